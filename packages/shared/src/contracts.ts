@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { requiredAmount } from './amount';
+
+export const CONTRACT_STATUSES = ['accepted', 'inProgress', 'done', 'abandoned'] as const;
+export const CONTRACT_SOURCES = ['camera', 'photo', 'manual'] as const;
+export const STOP_KINDS = ['pickup', 'drop'] as const;
+
+export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
+export type ContractSource = (typeof CONTRACT_SOURCES)[number];
+export type StopKind = (typeof STOP_KINDS)[number];
+
+export const MAX_BOXES = 999;
+export const MAX_SCU_PER_BOX = 100_000;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_CONTRACT_STOPS = 100;
+
+export interface Contract {
+  id: string;
+  /** Empty when the user gave none. */
+  title: string;
+  payout: number;
+  status: ContractStatus;
+  source: ContractSource;
+  createdAt: number;
+}
+
+export interface ContractStop {
+  id: string;
+  contractId: string;
+  /** Stops with one number form a load: a Deliver line with its Collect lines. Counts from 0. */
+  load: number;
+  /** The stop's position in its contract. */
+  order: number;
+  kind: StopKind;
+  /** Null for a place that was not in the cache, which is then known by its name alone. */
+  locationId: string | null;
+  locationName: string;
+  commodityId: string | null;
+  /** Empty when the user gave none. */
+  commodityName: string;
+  boxes: number;
+  scuPerBox: number;
+  /** The amount is a proposed share of a load whose split between pickups the game hides. */
+  estimated: boolean;
+  done: boolean;
+}
+
+export interface ContractWithStops extends Contract {
+  stops: readonly ContractStop[];
+}
+
+const nameField = z
+  .string()
+  .transform((typed) => typed.replace(/\s+/g, ' ').trim())
+  .pipe(z.string().max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`));
+
+export const stopFormSchema = z.object({
+  /** The saved stop that is being edited, so that it keeps its tick. */
+  stopId: z.string().nullable(),
+  kind: z.enum(STOP_KINDS),
+  locationId: z.string().nullable(),
+  locationName: nameField.pipe(z.string().min(1, 'Enter a location.')),
+  boxes: requiredAmount({ whole: true, min: 1, max: MAX_BOXES }),
+  scuPerBox: requiredAmount({ whole: false, min: 0.001, max: MAX_SCU_PER_BOX }),
+  estimated: z.boolean(),
+});
+
+const loadFormSchema = z.object({
+  commodityId: z.string().nullable(),
+  commodityName: nameField,
+  stops: z.array(stopFormSchema).min(1, 'Add a stop.'),
+});
+
+export const contractFormSchema = z.object({
+  title: nameField,
+  payout: requiredAmount({ whole: true, min: 0 }),
+  loads: z
+    .array(loadFormSchema)
+    .min(1, 'Add a load.')
+    .refine(
+      (loads) => loads.reduce((sum, { stops }) => sum + stops.length, 0) <= MAX_CONTRACT_STOPS,
+      `A contract can have at most ${MAX_CONTRACT_STOPS} stops.`,
+    ),
+});
+
+/** The review form as typed. */
+export type ContractForm = z.input<typeof contractFormSchema>;
+export type LoadForm = ContractForm['loads'][number];
+export type StopForm = LoadForm['stops'][number];
+
+/** The review form once it is valid. */
+export type ContractEntry = z.output<typeof contractFormSchema>;
