@@ -1,0 +1,34 @@
+import { MAX_BOXES } from '@companion/shared/contracts';
+
+export interface BoxCount {
+  boxes: number;
+  scuPerBox: number;
+}
+
+const GAME_BOX_SIZES = [1, 2, 4, 8, 16, 24, 32];
+const GRAINS_PER_SCU = 10_000;
+
+/** Amounts are added as whole grains, since fractions of an SCU would leave rounding errors. */
+export const toGrains = (scu: number): number => Math.round(scu * GRAINS_PER_SCU);
+export const fromGrains = (grains: number): number => grains / GRAINS_PER_SCU;
+
+export const scuOf = ({ boxes, scuPerBox }: BoxCount): number =>
+  fromGrains(toGrains(boxes * scuPerBox));
+
+export const totalScu = (counts: readonly BoxCount[]): number =>
+  fromGrains(counts.reduce((sum, count) => sum + toGrains(scuOf(count)), 0));
+
+/** Whole SCU as one-SCU boxes, or as bigger ones where there would be too many. Never rounded. */
+export function boxesFor(scu: number): BoxCount {
+  const size = GAME_BOX_SIZES.find((box) => scu % box === 0 && scu / box <= MAX_BOXES);
+  if (size) return { boxes: scu / size, scuPerBox: size };
+  let boxes = MAX_BOXES;
+  while (boxes > 1 && scu % boxes !== 0) boxes--;
+  return { boxes, scuPerBox: scu / boxes };
+}
+
+/** Shares a delivery evenly between its pickups, with at least 1 SCU each. */
+export const pickupShares = (scu: number, pickups: number): BoxCount[] =>
+  Array.from({ length: pickups }, (_, index) =>
+    boxesFor(Math.max(1, Math.floor(scu / pickups) + (index < scu % pickups ? 1 : 0))),
+  );

@@ -1,0 +1,4 @@
+export * from './boxes';
+export type { HaulStop } from './cargo';
+export * from './order-stops';
+export * from './progress';
