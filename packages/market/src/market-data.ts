@@ -1,0 +1,27 @@
+import type { Hull, Location, PriceList, ShopList, TravelTable } from '@companion/shared/market';
+
+export interface Fetched<List> {
+  list: List;
+  /** Rows that were malformed and left out. */
+  skipped: number;
+}
+
+export interface CallOptions {
+  signal?: AbortSignal;
+  /** Lists that the caller already holds, which spares asking for them again. */
+  locations?: readonly Location[];
+  hulls?: readonly Hull[];
+}
+
+/** Everything the app asks of a market. A call that fails rejects with a `MarketError`. */
+export interface MarketData {
+  /** Resolves only if the provider accepts the key. */
+  testKey(options?: CallOptions): Promise<void>;
+  hulls(options?: CallOptions): Promise<Fetched<readonly Hull[]>>;
+  /** Every parent comes before its children. */
+  locations(options?: CallOptions): Promise<Fetched<readonly Location[]>>;
+  /** At most one quote for each live terminal and commodity. */
+  prices(options?: CallOptions): Promise<Fetched<PriceList>>;
+  travel(options?: CallOptions): Promise<Fetched<TravelTable>>;
+  shopStock(options?: CallOptions): Promise<Fetched<ShopList>>;
+}

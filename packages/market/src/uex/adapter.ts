@@ -1,0 +1,37 @@
+import type { CallOptions, Fetched, MarketData } from '../market-data';
+import { readHulls } from './hulls';
+import { readLocations } from './locations';
+import { readPrices } from './prices';
+import { RowReader, type ReplySource } from './reader';
+import { readShop } from './shop';
+import { readTravel } from './travel';
+
+/** The cheapest call that needs the key. The provider's lists answer without one. */
+export const KEY_TEST = 'commodities_averages';
+
+/** UEX as `MarketData`, whether its replies come from the network or from saved files. */
+export function uexAdapter(source: ReplySource): MarketData {
+  const call =
+    <List>(read: (reader: RowReader, held: CallOptions) => Promise<List>) =>
+    async (options: CallOptions = {}): Promise<Fetched<List>> => {
+      const reader = new RowReader(source, options.signal);
+      const list = await read(reader, options);
+      return { list, skipped: reader.skipped };
+    };
+  const locations = async (reader: RowReader, held: CallOptions) =>
+    held.locations ?? readLocations(reader);
+  const hulls = async (reader: RowReader, held: CallOptions) => held.hulls ?? readHulls(reader);
+
+  return {
+    async testKey({ signal } = {}) {
+      await source(KEY_TEST, { id_commodity: 1 }, signal);
+    },
+    hulls: call(readHulls),
+    locations: call(readLocations),
+    prices: call((reader, held) => readPrices(reader, locations(reader, held))),
+    travel: call(async (reader, held) => readTravel(reader, await locations(reader, held))),
+    shopStock: call((reader, held) =>
+      readShop(reader, locations(reader, held), hulls(reader, held)),
+    ),
+  };
+}

@@ -1,0 +1,58 @@
+import type { z } from 'zod';
+import { MarketError, type ReplyFlaw } from '../problem';
+
+export type Params = Record<string, number>;
+
+/**
+ * Where replies come from: the network, or saved files. It gives the `data` of one reply, or
+ * undefined when a set of saved replies lacks that one.
+ */
+export type ReplySource = (
+  resource: string,
+  params: Params,
+  signal?: AbortSignal,
+) => Promise<unknown>;
+
+interface RowOptions {
+  params?: Params;
+  /** The list only adds detail, so saved replies need not include it. */
+  optional?: boolean;
+  /** The provider really has no rows for some parameters. */
+  mayBeEmpty?: boolean;
+}
+
+/** Reads the rows for one call of the adapter, and counts those that it had to skip. */
+export class RowReader {
+  skipped = 0;
+
+  constructor(
+    private readonly source: ReplySource,
+    private readonly signal?: AbortSignal,
+  ) {}
+
+  async rows<Row>(
+    resource: string,
+    schema: z.ZodType<Row>,
+    { params = {}, optional = false, mayBeEmpty = false }: RowOptions = {},
+  ): Promise<Row[]> {
+    const data = await this.source(resource, params, this.signal);
+    if (data === undefined && optional) return [];
+    // An empty result comes as [], null or false, depending on the endpoint.
+    const given = data || [];
+    if (!Array.isArray(given)) throw flawed('broken', resource);
+    if (given.length === 0 && !mayBeEmpty) throw flawed('empty', resource);
+
+    const rows: Row[] = [];
+    for (const row of given) {
+      const parsed = schema.safeParse(row);
+      if (parsed.success) rows.push(parsed.data);
+    }
+    // Mostly bad rows mean a changed format, and the few good ones must not replace a full cache.
+    if (rows.length < given.length / 2) throw flawed('broken', resource);
+    this.skipped += given.length - rows.length;
+    return rows;
+  }
+}
+
+export const flawed = (flaw: ReplyFlaw, resource: string): MarketError =>
+  new MarketError({ kind: 'badReply', flaw }, resource);
