@@ -1,0 +1,27 @@
+export const PROTOCOL_VERSION = 1;
+export const DEFAULT_PORT = 47821;
+
+export const CODE_LENGTH = 6;
+export const PAIRING_TRIES = 3;
+export const PAIRING_LOCK_MS = 60_000;
+export const PAIRING_OPEN_MS = 10 * 60_000;
+
+/** Noise's own limit for one message. */
+export const MAX_FRAME_BYTES = 65_535;
+export const MAX_GREETING_LENGTH = 1024;
+/** A connection may send this many frames at once, and then this many each second. */
+export const FRAME_BURST = 400;
+export const FRAMES_PER_SECOND = 200;
+
+export const HANDSHAKE_MS = 4000;
+export const HEARTBEAT_MS = 250;
+/** The bridge lets go of a hold after this much silence. */
+export const HOLD_SILENCE_MS = 700;
+/** The app gives a connection up after this many heartbeats without an answer. */
+export const MAX_MISSED_HEARTBEATS = 8;
+/** A press that took longer than this to arrive is dropped. */
+export const LATE_PRESS_MS = 400;
+/** No key goes down later than this after the touch, even when it had to wait for another tap. */
+export const PRESS_DEADLINE_MS = 750;
+export const ACKNOWLEDGE_MS = 1000;
+export const MAX_HOLD_MS = 120_000;
