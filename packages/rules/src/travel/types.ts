@@ -1,0 +1,39 @@
+/** Every figure is an estimate; see docs/route-search.md for the model. */
+export interface Trip {
+  /** Gigametres of quantum travel. A jump between systems adds none. */
+  gm: number;
+  /** Jumps between systems. */
+  jumps: number;
+  /** From take-off to landing, with no time for cargo. */
+  minutes: number;
+  /** The provider gives no figure for some part of the way, so a stand-in was used. */
+  guessed: boolean;
+}
+
+/** One stretch of a trip: a quantum flight inside a system, or a jump between two. */
+export interface TravelStep {
+  kind: 'flight' | 'jump';
+  /**
+   * The location at each end: the trip's own start and end, and between them the gateway's
+   * station. A gateway with no known station is named by its system.
+   */
+  fromId: string;
+  toId: string;
+  gm: number;
+  guessed: boolean;
+}
+
+export interface NearbyLocation {
+  id: string;
+  trip: Trip;
+}
+
+/** Takes location ids of any kind. An unknown id gives a guess, never an error. */
+export interface TravelModel {
+  /** No distance and no time between two terminals of one place. */
+  between(fromId: string, toId: string): Trip;
+  /** The same trip step by step. The steps' Gm add up to the trip's; empty inside one place. */
+  path(fromId: string, toId: string): TravelStep[];
+  /** The `count` candidates that are quickest to reach, nearest first. */
+  nearest(fromId: string, candidateIds: Iterable<string>, count: number): NearbyLocation[];
+}
