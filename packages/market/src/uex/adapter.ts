@@ -14,9 +14,19 @@ export function uexAdapter(source: ReplySource): MarketData {
   const call =
     <List>(read: (reader: RowReader, held: CallOptions) => Promise<List>) =>
     async (options: CallOptions = {}): Promise<Fetched<List>> => {
-      const reader = new RowReader(source, options.signal);
-      const list = await read(reader, options);
-      return { list, skipped: reader.skipped };
+      const requests = new AbortController();
+      const cancel = () => requests.abort();
+      if (options.signal?.aborted) cancel();
+      options.signal?.addEventListener('abort', cancel);
+      try {
+        const reader = new RowReader(source, requests.signal);
+        const list = await read(reader, options);
+        return { list, skipped: reader.skipped };
+      } finally {
+        // Once one request of a call has failed, the others would only use up the quota.
+        cancel();
+        options.signal?.removeEventListener('abort', cancel);
+      }
     };
   const locations = async (reader: RowReader, held: CallOptions) =>
     held.locations ?? readLocations(reader);
