@@ -22,6 +22,8 @@ export interface Run {
   needsLoadingDock: boolean;
   /** Cash at the start. Null is unlimited. */
   budget: number | null;
+  /** The route that the run was made from, by which a second tap on it finds this run. */
+  routeKey: string;
   createdAt: number;
   status: RunStatus;
 }

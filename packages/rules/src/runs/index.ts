@@ -2,3 +2,4 @@ export * from './drift';
 export * from './figures';
 export * from './history';
 export * from './leg';
+export * from './plan';

@@ -42,6 +42,7 @@ export const run = (legs, given = {}) => ({
   maxBoxScu: null,
   needsLoadingDock: false,
   budget: 20_000,
+  routeKey: 'route',
   createdAt: 2000,
   status: 'active',
   legs,
