@@ -1,0 +1,44 @@
+import { PRESS_MS, controlTileSchema, tileDraftSchema } from '@companion/shared/controls';
+import { z } from 'zod';
+import { TILE_GROUPS } from './groups';
+
+/** Ionicons names. Stored with each tile, so a name may be added but never removed. */
+// prettier-ignore
+export const TILE_ICONS = [
+  'star', 'rocket', 'power', 'flame', 'shield', 'shield-half', 'flash', 'refresh',
+  'swap-horizontal', 'speedometer', 'unlink', 'play-forward', 'hand-left', 'planet',
+  'download', 'headset', 'navigate-circle', 'swap-vertical', 'flashlight', 'cube',
+  'locate', 'skull', 'alert-circle', 'aperture', 'close-circle', 'radio',
+  'sparkles', 'cloud', 'trash', 'push', 'nuclear',
+  'scan', 'diamond', 'map', 'watch', 'eye', 'enter',
+  'lock-closed', 'people', 'chatbubble', 'mic', 'videocam', 'medkit', 'construct', 'magnet',
+] as const;
+
+export type TileIcon = (typeof TILE_ICONS)[number];
+
+/** A control tile with what only the app needs to know about it. */
+export const tileSchema = controlTileSchema.extend({
+  group: z.enum(TILE_GROUPS),
+  icon: z.enum(TILE_ICONS),
+  /** Takes two touches. Dangerous keys are guarded whatever this says. */
+  guarded: z.boolean(),
+});
+export type Tile = z.infer<typeof tileSchema>;
+
+/** What the Layout editor asks about a tile. */
+export const tileFormSchema = tileSchema
+  .pick({ group: true, icon: true, guarded: true, pressMs: true })
+  .extend(tileDraftSchema.shape);
+export type TileForm = z.infer<typeof tileFormSchema>;
+
+export const BLANK_TILE: TileForm = {
+  label: '',
+  keys: [],
+  mode: 'tap',
+  pressMs: PRESS_MS.short,
+  group: 'custom',
+  icon: 'star',
+  guarded: false,
+};
+
+export const isPressable = (tile: Tile): boolean => !tile.hidden && tile.keys.length > 0;
