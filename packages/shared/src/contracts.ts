@@ -54,6 +54,9 @@ const nameField = z
   .transform((typed) => typed.replace(/\s+/g, ' ').trim())
   .pipe(z.string().max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`));
 
+/** A reason to check a field. It stands for as long as the field holds the text that was read. */
+const doubtField = z.object({ read: z.string(), reason: z.string() }).nullable();
+
 export const stopFormSchema = z.object({
   /** The saved stop that is being edited, so that it keeps its tick. */
   stopId: z.string().nullable(),
@@ -63,17 +66,22 @@ export const stopFormSchema = z.object({
   boxes: requiredAmount({ whole: true, min: 1, max: MAX_BOXES }),
   scuPerBox: requiredAmount({ whole: false, min: 0.001, max: MAX_SCU_PER_BOX }),
   estimated: z.boolean(),
+  locationDoubt: doubtField,
+  boxesDoubt: doubtField,
 });
 
 const loadFormSchema = z.object({
   commodityId: z.string().nullable(),
   commodityName: nameField,
+  commodityDoubt: doubtField,
   stops: z.array(stopFormSchema).min(1, 'Add a stop.'),
 });
 
 export const contractFormSchema = z.object({
   title: nameField,
+  titleDoubt: doubtField,
   payout: requiredAmount({ whole: true, min: 0 }),
+  payoutDoubt: doubtField,
   loads: z
     .array(loadFormSchema)
     .min(1, 'Add a load.')
@@ -90,3 +98,5 @@ export type StopForm = LoadForm['stops'][number];
 
 /** The review form once it is valid. */
 export type ContractEntry = z.output<typeof contractFormSchema>;
+
+export type Doubt = z.input<typeof doubtField>;

@@ -98,13 +98,15 @@ export function orderStops<Stop extends HaulStop>(
     let bestGm = Infinity;
     let bestWaits = true;
     for (const site of sites) {
+      // Asked first because a distance costs far more to work out.
+      if (!site.tasks.some(isAllowed)) continue;
       let gm = UNKNOWN_GM;
       if (site.place === here) gm = -1;
       else if (site.place === bearing) gm = 0;
       else if (bearing !== null) gm = distance(bearing, site.place) ?? UNKNOWN_GM;
       if (gm > bestGm || (gm === bestGm && !bestWaits)) continue;
       const waits = site.tasks.some(isWaiting);
-      if ((gm === bestGm && waits) || !site.tasks.some(isAllowed)) continue;
+      if (gm === bestGm && waits) continue;
       best = site;
       bestGm = gm;
       bestWaits = waits;

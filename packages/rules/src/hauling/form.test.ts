@@ -1,0 +1,127 @@
+import { contractFormSchema } from '@companion/shared/contracts';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  blankContract,
+  boxesFor,
+  formFromContract,
+  formFromDraft,
+  imbalanceOf,
+  pickupShares,
+  sameContractAmong,
+  standingDoubt,
+  stopsFromEntry,
+  totalScu,
+  withEvenPickups,
+} from '.';
+import { draft, draftLoad, entryOf, read, saved } from './test/contracts';
+
+const stopsOf = (scu, pickups) =>
+  formFromDraft(draft([draftLoad(scu, pickups, 'X')])).loads[0].stops;
+const problemsOf = (form) =>
+  contractFormSchema.safeParse(form).error?.issues.map(({ path }) => path.join('.')) ?? [];
+
+describe('boxes', () => {
+  it('are 1 SCU each up to 999, then as small as the game has them', () => {
+    expect([999, 1000, 4000, 1001].map(boxesFor)).toEqual([
+      { boxes: 999, scuPerBox: 1 },
+      { boxes: 500, scuPerBox: 2 },
+      { boxes: 500, scuPerBox: 8 },
+      { boxes: 143, scuPerBox: 7 },
+    ]);
+  });
+
+  it('keep every amount exact and valid', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 4, max: 99_999 }), fc.integer({ min: 1, max: 4 }), (scu, n) => {
+        expect(totalScu([boxesFor(scu)])).toBe(scu);
+        expect(totalScu(pickupShares(scu, n))).toBe(scu);
+        const load = draftLoad(scu, Array(n).fill('A'), 'X');
+        expect(problemsOf(formFromDraft(draft([load])))).toEqual([]);
+      }),
+      { seed: 6 },
+    );
+  });
+});
+
+describe('the review form', () => {
+  it('proposes an even split of at least 1 each, as an estimate', () => {
+    const shown = (stops) => stops.map(({ boxes, estimated }) => (estimated ? '~' : '') + boxes);
+    expect(shown(stopsOf(10, ['A', 'B', 'C']))).toEqual(['~4', '~3', '~3', '10']);
+    expect(shown(stopsOf(2, ['A', 'B', 'C']))).toEqual(['~1', '~1', '~1', '2']);
+    expect(shown(stopsOf(10, ['A']))).toEqual(['10', '10']);
+  });
+
+  it('leaves what was not read blank, and doubts a field until it is changed', () => {
+    const load = { ...draftLoad(null, ['A'], 'X'), scu: read(null, 'Not read.') };
+    const form = formFromDraft({ ...draft([load]), payout: read(90_251, 'Odd.') });
+    expect(form.loads[0].stops.map(({ boxes }) => boxes)).toEqual(['', '']);
+    expect(standingDoubt(form.loads[0].stops[1].boxesDoubt, '')).toBe('Not read.');
+    expect(standingDoubt(form.payoutDoubt, form.payout)).toBe('Odd.');
+    expect(standingDoubt(form.payoutDoubt, '90250')).toBeNull();
+  });
+
+  it('needs a payout, and a location and boxes for each stop', () => {
+    expect(problemsOf(blankContract())).toEqual([
+      'payout',
+      ...[0, 1].flatMap((at) => [`loads.0.stops.${at}.locationName`, `loads.0.stops.${at}.boxes`]),
+    ]);
+  });
+
+  it.each([
+    ['payout', ['0', ' 1.250.000 ', '90k'], ['-1', '1.5', 'lots']],
+    ['boxes', ['1', '999'], ['0', '1000', '2.5']],
+  ])('holds %s to whole numbers in range', (field, good, bad) => {
+    const isValid = (text) => {
+      const form = formFromDraft(draft([draftLoad(5, ['A'], 'X')]));
+      (field === 'payout' ? form : form.loads[0].stops[0])[field] = text;
+      return problemsOf(form).length === 0;
+    };
+    expect([...good, ...bad].filter(isValid)).toEqual(good);
+  });
+
+  it('saves an unchanged contract as it was, ticks included', () => {
+    const contract = saved('c', [draftLoad(1500, ['A', 'B'], 'X'), draftLoad(7, ['A'], 'Y')]);
+    contract.stops[0].done = true;
+    const entry = contractFormSchema.parse(formFromContract(contract));
+    expect(stopsFromEntry(entry, 'c', contract.stops, () => 'new')).toEqual(contract.stops);
+  });
+});
+
+describe('balance', () => {
+  it('flags known amounts that differ, but never a proposed split', () => {
+    const [pickup, drop] = stopsOf(10, ['A']);
+    expect(imbalanceOf([pickup, drop])).toBeNull();
+    expect(imbalanceOf([{ ...pickup, boxes: '5', scuPerBox: '2' }, drop])).toBeNull();
+    expect(imbalanceOf([{ ...pickup, boxes: '' }, drop])).toBeNull();
+    expect(imbalanceOf([{ ...pickup, boxes: '8' }, drop])).toMatch(/8 SCU but delivers 10 SCU/);
+    expect(imbalanceOf([drop])).toMatch(/no pickup/);
+    expect(imbalanceOf([pickup])).toMatch(/no drop/);
+
+    const [first, ...rest] = stopsOf(2, ['A', 'B', 'C']);
+    expect(imbalanceOf([first, ...rest])).toBeNull();
+    expect(imbalanceOf([{ ...first, boxes: '3', estimated: false }, ...rest])).toMatch(/3 SCU/);
+  });
+
+  it('shares a corrected delivery between the pickups again', () => {
+    const [a, b, drop] = stopsOf(10, ['A', 'B']);
+    expect(withEvenPickups([a, b, { ...drop, boxes: '21' }])).toEqual(stopsOf(21, ['A', 'B']));
+    expect(withEvenPickups([a, b, { ...drop, boxes: '' }])).toBeNull();
+  });
+});
+
+describe('a contract that is already saved', () => {
+  const loads = [draftLoad(10, ['Port Tressler', 'B'], 'X'), draftLoad(7, ['A'], 'Y')];
+
+  it('is known by its payout and stops, in any order and spelling', () => {
+    const again = [loads[1], draftLoad(10, ['b', 'port  tressler'], 'x')];
+    const all = [saved('old', loads, { status: 'done' }), saved('open', loads, { title: 'Other' })];
+    expect(sameContractAmong(entryOf(again), all).id).toBe('open');
+  });
+
+  it('is not one that only shares its title and payout', () => {
+    const other = [loads[0], draftLoad(8, ['A'], 'Y')];
+    expect(sameContractAmong(entryOf(other), [saved('c', loads)])).toBeNull();
+    expect(sameContractAmong(entryOf(loads, 60_000), [saved('c', loads)])).toBeNull();
+  });
+});

@@ -1,0 +1,137 @@
+import { amountText, parseAmount } from '@companion/shared/amount';
+import type {
+  ContractEntry,
+  ContractForm,
+  ContractStop,
+  ContractWithStops,
+  Doubt,
+  LoadForm,
+  StopForm,
+  StopKind,
+} from '@companion/shared/contracts';
+import type { ContractDraft, DraftLoad, DraftName } from '@companion/shared/scan';
+import { boxesFor, pickupShares, type BoxCount } from './boxes';
+import { groupedBy } from './cargo';
+
+export const blankStop = (kind: StopKind): StopForm => ({
+  stopId: null,
+  kind,
+  locationId: null,
+  locationName: '',
+  locationDoubt: null,
+  boxes: '',
+  boxesDoubt: null,
+  scuPerBox: '1',
+  estimated: false,
+});
+
+export const blankLoad = (): LoadForm => ({
+  commodityId: null,
+  commodityName: '',
+  commodityDoubt: null,
+  stops: [blankStop('pickup'), blankStop('drop')],
+});
+
+export const blankContract = (): ContractForm => ({
+  title: '',
+  titleDoubt: null,
+  payout: '',
+  payoutDoubt: null,
+  loads: [blankLoad()],
+});
+
+const doubtAbout = (read: string, reason: string | null): Doubt =>
+  reason === null ? null : { read, reason };
+
+/** The reason to highlight a field, until the user has changed it. */
+export const standingDoubt = (doubt: Doubt | undefined, text: string): string | null =>
+  doubt?.read === text ? doubt.reason : null;
+
+export const countText = ({ boxes, scuPerBox }: BoxCount) => ({
+  boxes: amountText(boxes),
+  scuPerBox: amountText(scuPerBox),
+});
+
+function loadFromDraft({ commodity, scu, drop, pickups }: DraftLoad): LoadForm {
+  const stopAt = (kind: StopKind, place: DraftName, count: BoxCount | undefined): StopForm => ({
+    ...blankStop(kind),
+    ...(count && countText(count)),
+    locationId: place.id,
+    locationName: place.value ?? '',
+    locationDoubt: doubtAbout(place.value ?? '', place.doubt),
+  });
+  const estimated = pickups.length > 1;
+  const shares = scu.value ? pickupShares(scu.value, pickups.length) : [];
+  const delivery = stopAt('drop', drop, scu.value ? boxesFor(scu.value) : undefined);
+  return {
+    commodityId: commodity.id,
+    commodityName: commodity.value ?? '',
+    commodityDoubt: doubtAbout(commodity.value ?? '', commodity.doubt),
+    stops: [
+      ...pickups.map((place, index) => ({ ...stopAt('pickup', place, shares[index]), estimated })),
+      { ...delivery, boxesDoubt: doubtAbout(delivery.boxes, scu.doubt) },
+    ],
+  };
+}
+
+export function formFromDraft({ title, payout, loads }: ContractDraft): ContractForm {
+  return {
+    title: title.value ?? '',
+    titleDoubt: doubtAbout(title.value ?? '', title.doubt),
+    payout: amountText(payout.value),
+    payoutDoubt: doubtAbout(amountText(payout.value), payout.doubt),
+    loads: loads.length > 0 ? loads.map(loadFromDraft) : [blankLoad()],
+  };
+}
+
+export function formFromContract({ title, payout, stops }: ContractWithStops): ContractForm {
+  const loads = [...groupedBy(stops, (stop) => stop.load).values()].map((members) => ({
+    commodityId: members[0]!.commodityId,
+    commodityName: members[0]!.commodityName,
+    commodityDoubt: null,
+    stops: members.map((stop) => ({
+      ...blankStop(stop.kind),
+      ...countText(stop),
+      stopId: stop.id,
+      locationId: stop.locationId,
+      locationName: stop.locationName,
+      estimated: stop.estimated,
+    })),
+  }));
+  return { ...blankContract(), title, payout: amountText(payout), loads };
+}
+
+/** The stops that a valid form saves. Those that were saved before keep their ids and ticks. */
+export function stopsFromEntry(
+  { loads }: ContractEntry,
+  contractId: string,
+  saved: readonly ContractStop[],
+  newId: () => string,
+): ContractStop[] {
+  return loads
+    .flatMap(({ commodityId, commodityName, stops }, load) =>
+      stops.map(({ stopId, kind, locationId, locationName, boxes, scuPerBox, estimated }) => ({
+        id: stopId ?? newId(),
+        contractId,
+        load,
+        kind,
+        locationId,
+        locationName,
+        commodityId,
+        commodityName,
+        boxes,
+        scuPerBox,
+        estimated: estimated && kind === 'pickup',
+        done: saved.some((stop) => stop.id === stopId && stop.kind === kind && stop.done),
+      })),
+    )
+    .map((stop, order) => ({ ...stop, order }));
+}
+
+/** A stop's amount as typed so far, or null while it is not one. */
+export function typedCount(stop: Pick<StopForm, 'boxes' | 'scuPerBox'>): BoxCount | null {
+  const boxes = parseAmount(stop.boxes, { whole: true });
+  const size = parseAmount(stop.scuPerBox, { whole: false });
+  if (!boxes.ok || !size.ok || boxes.value <= 0 || size.value <= 0) return null;
+  return { boxes: boxes.value, scuPerBox: size.value };
+}
