@@ -21,6 +21,11 @@ interface RowOptions {
   mayBeEmpty?: boolean;
 }
 
+/** About one frame's work on a phone. */
+const ROWS_PER_SLICE = 1000;
+
+const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, 0));
+
 /** Reads the rows for one call of the adapter, and counts those that it had to skip. */
 export class RowReader {
   skipped = 0;
@@ -43,8 +48,9 @@ export class RowReader {
     if (given.length === 0 && !mayBeEmpty) throw flawed('empty', resource);
 
     const rows: Row[] = [];
-    for (const row of given) {
-      const parsed = schema.safeParse(row);
+    for (let index = 0; index < given.length; index++) {
+      if (index > 0 && index % ROWS_PER_SLICE === 0) await letScreenDraw();
+      const parsed = schema.safeParse(given[index]);
       if (parsed.success) rows.push(parsed.data);
     }
     // Mostly bad rows mean a changed format, and the few good ones must not replace a full cache.

@@ -1,0 +1,85 @@
+import type { Location } from '@companion/shared/market';
+import { searchOver } from '@companion/shared/search';
+
+/** Look-ups over the location tree. An id that it does not know gives nothing, never an error. */
+export interface Atlas {
+  all: readonly Location[];
+  byId(id: string): Location | undefined;
+  /** A terminal's short name, or any other location's name. */
+  name(id: string): string;
+  /** From the system down to the location itself. */
+  path(id: string): Location[];
+  /** What lies around it, nearest first: "Wala · ArcCorp · Stanton". */
+  where(id: string): string;
+  /** In order of name. Null gives the systems. */
+  children(id: string | null): readonly Location[];
+  /** Every terminal at or below the location. */
+  terminalsUnder(id: string): Location[];
+}
+
+const shortName = (location: Location) => location.terminal?.shortName ?? location.name;
+
+/** `localeCompare` is many times slower on phones, and these names are plain English. */
+export function sortedByName<Row>(rows: readonly Row[], nameOf: (row: Row) => string): Row[] {
+  return rows
+    .map((row) => ({ row, key: nameOf(row).toLowerCase() }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ row }) => row);
+}
+
+export function createAtlas(all: readonly Location[]): Atlas {
+  const index = new Map(all.map((location) => [location.id, location]));
+  let families: Map<string | null, Location[]> | undefined;
+
+  function path(id: string): Location[] {
+    const chain: Location[] = [];
+    for (let at = index.get(id); at; at = index.get(at.parentId ?? '')) chain.unshift(at);
+    return chain;
+  }
+
+  function children(id: string | null): readonly Location[] {
+    if (!families) {
+      families = new Map();
+      for (const location of sortedByName(all, ({ name }) => name)) {
+        const siblings = families.get(location.parentId);
+        if (siblings) siblings.push(location);
+        else families.set(location.parentId, [location]);
+      }
+    }
+    return families.get(id) ?? [];
+  }
+
+  function name(id: string): string {
+    const location = index.get(id);
+    return location ? shortName(location) : 'Unknown location';
+  }
+
+  function terminalsUnder(id: string): Location[] {
+    const location = index.get(id);
+    if (location?.kind === 'terminal') return [location];
+    return children(id).flatMap((child) => terminalsUnder(child.id));
+  }
+
+  function where(id: string): string {
+    const own = name(id);
+    const around = path(id).slice(0, -1).reverse();
+    // A terminal is often named after its place, which then says nothing more.
+    const repeats = (place: Location) => place.kind === 'station' && own.includes(place.name);
+    return around
+      .filter((each) => !repeats(each))
+      .map((each) => each.name)
+      .join(' · ');
+  }
+
+  return { all, byId: (id) => index.get(id), name, path, where, children, terminalsUnder };
+}
+
+/** Search-as-you-type over some locations, by their own names and those of all around them. */
+export const locationSearch = (atlas: Atlas, locations: readonly Location[]) =>
+  searchOver(sortedByName(locations, shortName), (location) => ({
+    name: shortName(location),
+    also: atlas
+      .path(location.id)
+      .map(({ name }) => name)
+      .join(' '),
+  }));
