@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = 'app.secondscreen.companion';
+const DARKEST_GREEN = '#1B5E20';
+const CAMERA_REASON = 'The camera reads hauling contracts off your screen. No picture is kept.';
+
+const config: ExpoConfig = {
+  name: 'Second Screen',
+  slug: 'second-screen',
+  scheme: 'secondscreen',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Flight controls and the journal connect to the bridge on your PC.',
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: DARKEST_GREEN },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        // The barcode scanner is Google's ML Kit, which reports usage.
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      { cameraPermission: CAMERA_REASON, photosPermission: false, microphonePermission: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    // The link to the bridge is ws:// with its own encryption inside.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 220, backgroundColor: DARKEST_GREEN },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,53 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { BridgeProvider } from '@/components/bridge/BridgeProvider';
+import { JournalFollower } from '@/components/journal/JournalFollower';
+import { FaultBoundary } from '@/components/layout/FaultBoundary';
+import { Overlays } from '@/components/layout/Overlays';
+import { MarketProvider } from '@/components/market/MarketProvider';
+import { usePreference } from '@/lib/db/preferences';
+import { queries } from '@/lib/queries';
+import { onboardedPreference } from '@/lib/settings/general';
+import { Themed } from '@/lib/theme/Themed';
+import { Navigation } from './Navigation';
+import { OnboardingScreen } from './onboarding/OnboardingScreen';
+import { Startup } from './Startup';
+
+function Screens() {
+  const [onboarded] = usePreference(onboardedPreference);
+  // A newcomer's next step is to add a ship.
+  const [firstTab] = useState(onboarded ? ('Trade' as const) : ('Fleet' as const));
+  if (!onboarded) return <OnboardingScreen />;
+  return (
+    <BridgeProvider>
+      <Navigation firstTab={firstTab} />
+      <JournalFollower />
+    </BridgeProvider>
+  );
+}
+
+export function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider preload={false}>
+          <QueryClientProvider client={queries}>
+            <Themed>
+              <FaultBoundary>
+                <Startup>
+                  <MarketProvider>
+                    <Screens />
+                  </MarketProvider>
+                </Startup>
+              </FaultBoundary>
+              <Overlays />
+            </Themed>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,36 @@
+import { reloadAppAsync } from 'expo';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { FullScreenFault } from '@/components/layout/FaultBoundary';
+import { openRecords } from '@/lib/db/databases';
+import { explainFailure } from '@/lib/db/problems';
+import { loadFonts } from '@/lib/theme/fonts';
+
+void preventAutoHideAsync();
+
+type Outcome = { kind: 'ready' } | { kind: 'failed'; message: string };
+
+async function start(): Promise<Outcome> {
+  // Without its fonts the app is only plainer, so that failure stops nothing.
+  const [records] = await Promise.allSettled([openRecords(), loadFonts()]);
+  return records.status === 'fulfilled'
+    ? { kind: 'ready' }
+    : { kind: 'failed', message: explainFailure(records.reason) };
+}
+
+/** Holds the splash screen until the records are open, or says why they cannot be. */
+export function Startup({ children }: { children: ReactNode }) {
+  const [outcome, setOutcome] = useState<Outcome>();
+  useEffect(() => {
+    void start().then(setOutcome).then(hide);
+  }, []);
+
+  if (outcome?.kind !== 'failed') return outcome && children;
+  return (
+    <FullScreenFault
+      title="Your records could not be opened"
+      message={outcome.message}
+      onRetry={() => void reloadAppAsync()}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+  ParamListBase,
+} from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { isTab, namesOf } from '@/lib/navigation/destinations';
+import { SCREENS, type ScreenName } from './screens';
+
+const names = namesOf(SCREENS);
+export const TAB_SCREENS = names.filter(isTab);
+export const STACKED_SCREENS = names.filter((name) => !isTab(name));
+
+const pathsOf = (screens: ScreenName[]) =>
+  Object.fromEntries(screens.map((name) => [name, SCREENS[name].path]));
+
+export const linking: LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }> = {
+  prefixes: [createURL('/'), 'secondscreen://'],
+  config: {
+    // A link straight to a stacked screen still has the tabs to go back to.
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: pathsOf(TAB_SCREENS) }, ...pathsOf(STACKED_SCREENS) },
+  },
+};

@@ -1,0 +1,16 @@
+import { BridgeSettings } from '@/components/bridge/BridgeSettings';
+import { FollowSettings } from '@/components/journal/FollowSettings';
+import { Page } from '@/components/layout/Page';
+import { KeySettings } from '@/components/market/KeySettings';
+import { DisplaySettings } from '@/components/profile/DisplaySettings';
+
+export function ProfileScreen() {
+  return (
+    <Page title="Profile" subtitle="Settings for this device">
+      <KeySettings />
+      <DisplaySettings />
+      <BridgeSettings />
+      <FollowSettings />
+    </Page>
+  );
+}

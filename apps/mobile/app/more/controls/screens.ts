@@ -1,0 +1,8 @@
+import { screen } from '@/lib/navigation/screen';
+import { ControlsScreen } from './ControlsScreen';
+import { PairingScreen } from './PairingScreen';
+
+export const controlScreens = {
+  Controls: screen({ path: 'controls', title: 'Controls', load: () => ControlsScreen }),
+  BridgePairing: screen({ path: 'pair', title: 'Bridge pairing', load: () => PairingScreen }),
+};

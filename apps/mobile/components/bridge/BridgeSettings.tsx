@@ -1,0 +1,3 @@
+export function BridgeSettings() {
+  return null;
+}

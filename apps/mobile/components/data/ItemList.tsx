@@ -1,0 +1,51 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column } from '@/components/ui/Flex';
+import { space } from '@/lib/theme/tokens';
+
+interface ItemListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor'
+> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  render: (item: Item, index: number) => ReactElement | null;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactElement | null;
+  /** No gaps or margins, for bare rows. */
+  dense?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const Gap = () => <View style={styles.gap} />;
+
+/** A virtual list that fills its parent. Rows are recycled, so keep no state inside them. */
+export function ItemList<Item>(props: ItemListProps<Item>) {
+  const { items, keyOf, render, header, footer, empty, dense, ...rest } = props;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => render(item, index)}
+      ItemSeparatorComponent={dense ? undefined : Gap}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
+      ListEmptyComponent={empty}
+      contentContainerStyle={dense ? undefined : styles.content}
+      // Otherwise a re-ranked list would scroll to follow the row that used to be first.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  gap: { height: space.sm },
+  header: { paddingBottom: space.md },
+  footer: { paddingTop: space.md },
+});

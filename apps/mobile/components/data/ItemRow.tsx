@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon, IconSquare, type IconName } from '@/components/ui/Icon';
+import { Pill, type PillProps } from '@/components/ui/Pill';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import type { Tone } from '@/lib/theme/schemes';
+import { corner, space } from '@/lib/theme/tokens';
+import { themedStyles } from '@/lib/theme/useScheme';
+
+export interface ItemRowProps {
+  title: string;
+  subtitle?: string;
+  detail?: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** At the right, in bold. */
+  figure?: string;
+  figureTone?: Tone;
+  /** Under the figure. */
+  pills?: readonly PillProps[];
+  selected?: boolean;
+  chevron?: boolean;
+  /** Without a card of its own, for a row inside a card or a sheet. */
+  bare?: boolean;
+  onPress?: () => unknown;
+  /** Under the words, inside the pressable area. */
+  children?: ReactNode;
+  /** Buttons at the far right, outside the pressable area. */
+  trailing?: ReactNode;
+}
+
+export function ItemRow(props: ItemRowProps) {
+  const { title, subtitle, detail, icon, figure, pills = [], selected, onPress } = props;
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon && <IconSquare name={icon} tone={props.iconTone} />}
+      <Column grow gap="none">
+        <Txt kind="strong">{title}</Txt>
+        {!!subtitle && <Txt kind="small">{subtitle}</Txt>}
+        {!!detail && (
+          <Txt kind="small" tone="muted">
+            {detail}
+          </Txt>
+        )}
+        {props.children}
+      </Column>
+      {(!!figure || pills.length > 0) && (
+        <Column gap="xs" align="flex-end" style={styles.aside}>
+          {!!figure && (
+            <Txt kind="strong" tone={props.figureTone}>
+              {figure}
+            </Txt>
+          )}
+          {pills.map((pill) => (
+            <Pill key={pill.label} {...pill} />
+          ))}
+        </Column>
+      )}
+      {selected && props.bare && <Icon name="checkmark" tone="good" />}
+      {props.chevron && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+  const ground = props.bare ? selected && styles.tinted : [styles.card, selected && styles.ringed];
+  return (
+    <Row gap="none" style={ground}>
+      {onPress ? (
+        <Tap onPress={onPress} accessibilityState={{ selected }} style={styles.main}>
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {props.trailing}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones, shadow }) => ({
+  card: { backgroundColor: colors.card, borderRadius: corner.lg, boxShadow: shadow },
+  ringed: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
+  tinted: { backgroundColor: tones.good.wash, borderRadius: corner.md },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  aside: { maxWidth: '45%' },
+}));

@@ -1,0 +1,62 @@
+import { searchOver, type SearchText } from '@companion/shared/search';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ItemList } from '@/components/data/ItemList';
+import { ItemRow, type ItemRowProps } from '@/components/data/ItemRow';
+import { Sheet } from '@/components/layout/Sheet';
+import { Blank } from '@/components/ui/Blank';
+import { Column } from '@/components/ui/Flex';
+import { space } from '@/lib/theme/tokens';
+import { SearchField } from './SearchField';
+
+interface PickerSheetProps<Item> {
+  title: string;
+  searchLabel?: string;
+  /** Keep this and `textOf` stable between renders: the search index is built from them. */
+  items: readonly Item[];
+  textOf: (item: Item) => SearchText;
+  keyOf: (item: Item) => string;
+  rowOf: (item: Item) => ItemRowProps;
+  /** Under the search field: filter chips, or a row that takes the text as typed. */
+  above?: (typed: string) => ReactNode;
+  /** Called after `onClose`. */
+  onPick: (item: Item) => unknown;
+  onClose: () => void;
+}
+
+/** A searchable list in a sheet. Render it only while it is open. */
+export function PickerSheet<Item>(props: PickerSheetProps<Item>) {
+  const { title, searchLabel = 'Search', items, textOf, keyOf, rowOf, onPick, onClose } = props;
+  const [typed, setTyped] = useState('');
+  const search = useMemo(() => searchOver(items, textOf), [items, textOf]);
+  const found = useMemo(() => search(typed), [search, typed]);
+
+  function pick(item: Item) {
+    onClose();
+    onPick(item);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} fill>
+      <Column gap="xs" style={styles.top}>
+        <SearchField
+          label={searchLabel}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={() => typed && found[0] !== undefined && pick(found[0])}
+          autoFocus
+        />
+        {props.above?.(typed)}
+      </Column>
+      <ItemList
+        dense
+        items={found}
+        keyOf={keyOf}
+        render={(item) => <ItemRow bare {...rowOf(item)} onPress={() => pick(item)} />}
+        empty={<Blank icon="search-outline" title="Nothing matches" message="Try fewer letters." />}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ top: { paddingHorizontal: space.lg, paddingBottom: space.sm } });

@@ -1,0 +1,31 @@
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { Labelled, useFieldBox, type FieldNotes } from './Labelled';
+
+export interface SelectFieldProps extends FieldNotes {
+  value: string | null | undefined;
+  placeholder?: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** Shows a choice and opens its picker. Screen readers and tests find it as "label: value". */
+export function SelectField(props: SelectFieldProps) {
+  const { value, placeholder = 'Choose', icon, onPress, ...notes } = props;
+  return (
+    <Labelled {...notes}>
+      <Tap
+        aria-label={`${notes.label}: ${value || placeholder}`}
+        onPress={onPress}
+        style={useFieldBox(notes)}
+      >
+        {icon && <Icon name={icon} />}
+        <Txt grow numberOfLines={2} tone={value ? undefined : 'muted'}>
+          {value || placeholder}
+        </Txt>
+        <Icon name="chevron-down" size={18} />
+      </Tap>
+    </Labelled>
+  );
+}

@@ -1,0 +1,3 @@
+export function JournalFollower() {
+  return null;
+}

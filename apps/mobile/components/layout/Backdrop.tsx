@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useScheme } from '@/lib/theme/useScheme';
+
+interface BackdropProps {
+  label: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Dims the app under a sheet or a dialog, and keeps that above the keyboard. */
+export function Backdrop({ label, onDismiss, children }: BackdropProps) {
+  const { colors } = useScheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

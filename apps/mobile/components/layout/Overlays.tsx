@@ -1,0 +1,27 @@
+import { useEffect, useId } from 'react';
+import { create } from 'zustand';
+import { QuestionDialog } from './QuestionDialog';
+import { ToastBar } from './ToastBar';
+
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/**
+ * Where toasts and questions appear. The app has one and so has each open sheet, since nothing
+ * outside a native modal can be drawn over it. The newest is the one in use.
+ */
+export function Overlays() {
+  const id = useId();
+  const newest = useHosts(({ ids }) => ids[ids.length - 1] === id);
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+
+  if (!newest) return null;
+  return (
+    <>
+      <ToastBar />
+      <QuestionDialog />
+    </>
+  );
+}

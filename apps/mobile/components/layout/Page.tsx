@@ -1,0 +1,88 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { SuggestionBar } from '@/components/journal/SuggestionBar';
+import { SampleLabel } from '@/components/market/SampleLabel';
+import { IconAction } from '@/components/ui/Action';
+import { Column, Row } from '@/components/ui/Flex';
+import { Txt } from '@/components/ui/Txt';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { isTab, MORE_TABS } from '@/lib/navigation/destinations';
+import { go, goBack } from '@/lib/navigation/go';
+import { space, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { themedStyles } from '@/lib/theme/useScheme';
+import { Frame } from './Frame';
+import { Scroller } from './Scroller';
+
+interface PageProps {
+  title: string;
+  subtitle?: string;
+  /** Buttons at the right of the title. */
+  actions?: ReactNode;
+  /** The children fill the page and do their own scrolling: an `ItemList`, `Panes`, a grid. */
+  fill?: boolean;
+  /** Buttons that stay at the foot of the page. */
+  footer?: ReactNode;
+  /** Leave out the journal's suggestion bar, on a page that places it itself. */
+  ownSuggestions?: boolean;
+  children?: ReactNode;
+}
+
+function Suggestions() {
+  return useIsFocused() && <SuggestionBar />;
+}
+
+export function Page(props: PageProps) {
+  const { title, subtitle, actions, fill, footer, ownSuggestions, children } = props;
+  const styles = useStyles();
+  const { name } = useRoute();
+  const { tablet, short } = useFormFactor();
+  const stacked = !isTab(name);
+  const onBack = stacked ? goBack : !tablet && name in MORE_TABS ? () => go('More') : undefined;
+  return (
+    <Frame except={{ left: tablet, bottom: !tablet && !stacked }}>
+      <Row gap="xs" style={[styles.header, onBack && styles.withBack, !short && styles.roomy]}>
+        {onBack && <IconAction icon="chevron-back" label="Back" onPress={onBack} />}
+        <Column grow gap="none">
+          <Txt
+            role="heading"
+            aria-level={1}
+            kind={stacked || short ? 'figure' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Txt>
+          {!!subtitle && !short && (
+            <Txt kind="small" tone="muted" numberOfLines={2}>
+              {subtitle}
+            </Txt>
+          )}
+        </Column>
+        {actions}
+      </Row>
+      <SampleLabel />
+      <Column grow gap="none">
+        {fill ? children : <Scroller>{children}</Scroller>}
+      </Column>
+      {!ownSuggestions && <Suggestions />}
+      {!!footer && (
+        <Row gap="md" style={styles.footer}>
+          {footer}
+        </Row>
+      )}
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  header: { minHeight: TOUCH_TARGET, paddingLeft: space.lg, paddingRight: space.md },
+  roomy: { minHeight: TOUCH_TARGET + space.lg, paddingVertical: space.sm },
+  withBack: { paddingLeft: space.xs },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+  },
+}));

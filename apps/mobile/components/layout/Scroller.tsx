@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Column } from '@/components/ui/Flex';
+import { space } from '@/lib/theme/tokens';
+
+/** Scrolling content with the page's margins, which keeps the focused field above the keyboard. */
+export function Scroller({ children, wide }: { children?: ReactNode; wide?: boolean }) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={space.xxl * 2}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+    >
+      <Column gap="lg" style={[styles.content, !wide && styles.readable]}>
+        {children}
+      </Column>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  readable: { width: '100%', maxWidth: 760 },
+});

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { MAIN_TABS, namesOf } from '@/lib/navigation/destinations';
+import { go, useWhereabouts } from '@/lib/navigation/go';
+import { corner, space } from '@/lib/theme/tokens';
+import { themedStyles } from '@/lib/theme/useScheme';
+
+export function TabBar() {
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const { short } = useFormFactor();
+  const current = useWhereabouts(({ tab }) => (tab in MAIN_TABS ? tab : 'More'));
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+    >
+      {namesOf(MAIN_TABS).map((name) => {
+        const { label, icon } = MAIN_TABS[name];
+        const selected = name === current;
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => go(name)}
+            style={[styles.tab, short ? styles.inline : styles.stacked]}
+          >
+            <View style={[styles.icon, selected && styles.selected]}>
+              <Icon name={icon} size={22} tone={selected ? 'good' : undefined} />
+            </View>
+            <Txt kind="tiny" tone={selected ? 'good' : 'muted'} maxFontSizeMultiplier={1.3}>
+              {label}
+            </Txt>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  tab: { flex: 1, alignItems: 'center' },
+  stacked: { paddingVertical: space.xs + 2 },
+  inline: { flexDirection: 'row', gap: space.xs },
+  icon: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: corner.pill },
+  selected: { backgroundColor: tones.good.wash },
+}));

@@ -1,0 +1,3 @@
+export function SampleLabel() {
+  return null;
+}

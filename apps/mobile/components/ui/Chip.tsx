@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { corner, space } from '@/lib/theme/tokens';
+import { themedStyles, useScheme } from '@/lib/theme/useScheme';
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Txt } from './Txt';
+
+interface ChipProps extends Omit<TapProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  /** Given either way, it makes the chip a checkbox, or a radio button with `role="radio"`. */
+  selected?: boolean;
+  /** Shows a cross: pressing the chip takes it away. */
+  removable?: boolean;
+}
+
+export function Chip({ label, icon, selected, removable, ...tap }: ChipProps) {
+  const styles = useStyles();
+  const { colors } = useScheme();
+  const filled = selected || removable;
+  const ink = filled ? colors.onPrimary : colors.text;
+  const leading = selected ? 'checkmark' : icon;
+  return (
+    <Tap
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={removable ? `Remove ${label}` : undefined}
+      {...tap}
+      style={[styles.target, tap.style]}
+    >
+      <View style={[styles.chip, filled && styles.filled]}>
+        {leading && <Icon name={leading} size={16} color={ink} />}
+        <Txt kind="label" color={ink}>
+          {label}
+        </Txt>
+        {removable && <Icon name="close" size={16} color={ink} />}
+      </View>
+    </Tap>
+  );
+}
+
+/** Chips that wrap, or with `scroll` keep to one line. */
+export function Chips(props: { children: ReactNode; scroll?: boolean; radioLabel?: string }) {
+  const { children, scroll, radioLabel } = props;
+  const styles = useStyles();
+  const chips = (
+    <View
+      role={radioLabel ? 'radiogroup' : undefined}
+      aria-label={radioLabel}
+      style={[styles.chips, !scroll && styles.wrapping]}
+    >
+      {children}
+    </View>
+  );
+  if (!scroll) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+interface ChoicesProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+  scroll?: boolean;
+}
+
+/** One choice out of a few, as chips. The label is for screen readers. */
+export function Choices<Value>({ label, options, value, onChange, scroll }: ChoicesProps<Value>) {
+  return (
+    <Chips radioLabel={label} scroll={scroll}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Chips>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  target: { maxWidth: '100%' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: 36,
+    paddingHorizontal: space.md,
+    borderRadius: corner.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  filled: { backgroundColor: colors.primary, borderColor: colors.primary },
+  chips: { flexDirection: 'row', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+}));

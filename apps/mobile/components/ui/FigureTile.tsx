@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Tone } from '@/lib/theme/schemes';
+import { space } from '@/lib/theme/tokens';
+import { useScheme } from '@/lib/theme/useScheme';
+import { Card } from './Card';
+import { Row } from './Flex';
+import { IconSquare, type IconName } from './Icon';
+import { Txt } from './Txt';
+
+interface FigureTileProps {
+  label: string;
+  value: string;
+  icon: IconName;
+  tone?: Tone;
+  note?: string;
+}
+
+/** A total. Screen readers and tests find it as "label: value". */
+export function FigureTile({ label, value, icon, tone = 'good', note }: FigureTileProps) {
+  const { tones } = useScheme();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Card
+      flush
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      accessibilityHint={note}
+      style={[styles.tile, { flexBasis: 140 * fontScale }]}
+    >
+      <Row justify="space-between">
+        <Txt kind="overline" tone="muted">
+          {label}
+        </Txt>
+        <IconSquare name={icon} tone={tone} size={28} />
+      </Row>
+      <Txt kind={value.length > 14 ? 'heading' : 'figure'}>{value}</Txt>
+      {!!note && (
+        <Txt kind="tiny" tone="muted">
+          {note}
+        </Txt>
+      )}
+      <View style={[styles.strip, { backgroundColor: tones[tone].solid }]} />
+    </Card>
+  );
+}
+
+/** Tiles share a row, and wrap where it is narrow. */
+export function FigureTiles({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap gap="md" align="stretch">
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexShrink: 1, padding: space.md },
+  strip: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/lib/theme/schemes';
+import { corner, space } from '@/lib/theme/tokens';
+import { useScheme } from '@/lib/theme/useScheme';
+import { Icon, type IconName } from './Icon';
+import { Txt } from './Txt';
+
+export interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+/** A badge that states something in a word or two. */
+export function Pill({ label, tone = 'neutral', icon }: PillProps) {
+  const { tones } = useScheme();
+  return (
+    <View style={[styles.pill, { backgroundColor: tones[tone].wash }]}>
+      {icon && <Icon name={icon} size={12} tone={tone} />}
+      <Txt kind="tiny" tone={tone}>
+        {label}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: corner.pill,
+  },
+});

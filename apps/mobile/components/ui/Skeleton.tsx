@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { corner } from '@/lib/theme/tokens';
+import { themedStyles } from '@/lib/theme/useScheme';
+import { Card } from './Card';
+import { Column } from './Flex';
+
+/** The outline of rows that are still loading. */
+export function Skeleton({ rows = 3, label = 'Loading' }: { rows?: number; label?: string }) {
+  const styles = useStyles();
+  return (
+    <Column accessible role="progressbar" aria-label={label}>
+      {Array.from({ length: rows }, (_, row) => (
+        <Card key={row}>
+          <View style={[styles.line, styles.short]} />
+          <View style={styles.line} />
+        </Card>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({ tones }) => ({
+  line: { height: 14, width: '85%', borderRadius: corner.sm, backgroundColor: tones.neutral.wash },
+  short: { width: '45%' },
+}));

@@ -1,0 +1,5 @@
+export const preferencesSql = `
+CREATE TABLE preferences (
+  key TEXT PRIMARY KEY NOT NULL,
+  value TEXT NOT NULL
+) STRICT;`;

@@ -1,0 +1,32 @@
+const MESSAGES = {
+  newer:
+    'Your records were saved by a newer version of this app. Update the app to open them. Nothing was changed.',
+  damaged:
+    'The file that holds your records is damaged, and was left as it is. To start again, clear this app’s data in the system or browser settings, then restore a backup.',
+  otherTab: 'The app is open in another tab of this browser. Close that tab, then try again.',
+  insecurePage:
+    'A browser keeps records only for a page on localhost or https. Open the app there, or install it on this device.',
+  full: 'This device’s storage is full, so that was not saved. Free some space and try again.',
+};
+
+export class StorageProblem extends Error {
+  constructor(readonly kind: keyof typeof MESSAGES) {
+    super(MESSAGES[kind]);
+  }
+}
+
+const SIGNS: [RegExp, StorageProblem['kind']][] = [
+  [/NoModificationAllowed|Invalid VFS state|Access Handle/i, 'otherTab'],
+  [/navigator\.storage/, 'insecurePage'],
+  [/not a database|malformed/, 'damaged'],
+  [/disk is full|disk I\/O|quota/i, 'full'],
+];
+
+/** A failure in words for the player. Drizzle's own message quotes the query, so use its cause. */
+export function explainFailure(error: unknown): string {
+  if (error instanceof StorageProblem) return error.message;
+  if (!(error instanceof Error)) return String(error);
+  if (error.message.startsWith('Failed query') && error.cause) return explainFailure(error.cause);
+  const kind = SIGNS.find(([sign]) => sign.test(`${error.name} ${error.message}`))?.[1];
+  return kind ? MESSAGES[kind] : error.message;
+}

@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+import { explainFailure } from '@/lib/db/problems';
+
+interface Toast {
+  id: number;
+  message: string;
+  action?: { label: string; run: () => unknown };
+  failure?: boolean;
+}
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+let lastId = 0;
+
+/** Shows one line at the foot of the screen, in place of any earlier one. */
+export function announce(message: string, more: Pick<Toast, 'action' | 'failure'> = {}): void {
+  useToast.setState({ toast: { id: ++lastId, message, ...more } });
+}
+
+export const announceWithUndo = (message: string, undo: () => unknown): void =>
+  announce(message, { action: { label: 'Undo', run: undo } });
+
+export const reportFailure = (error: unknown): void =>
+  announce(explainFailure(error), { failure: true });
+
+export const dismissToast = (id: number): void =>
+  useToast.setState(({ toast }) => ({ toast: toast?.id === id ? null : toast }));

@@ -1,0 +1,18 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { askToDiscard } from '@/lib/feedback/question';
+
+/**
+ * Asks before a screen with unsaved input is left. Call the function that it returns just before
+ * leaving on purpose, after a save or a Discard.
+ */
+export function useLeaveGuard(unsaved: boolean): () => void {
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (allowed.current || (await askToDiscard())) navigation.dispatch(data.action);
+  });
+  return useCallback(() => {
+    allowed.current = true;
+  }, []);
+}

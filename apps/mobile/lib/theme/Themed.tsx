@@ -1,0 +1,50 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { usePreference } from '@/lib/db/preferences';
+import { appearancePreference } from '@/lib/settings/general';
+import { darkScheme, lightScheme, type Scheme } from './schemes';
+import { typeface } from './tokens';
+import { SchemeContext } from './useScheme';
+
+function paperThemeOf({ dark, colors, tones }: Scheme) {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    roundness: 12,
+    fonts: configureFonts({ config: { fontFamily: typeface.regular } }),
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      background: colors.card,
+      surface: colors.card,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.muted,
+      outline: colors.outline,
+      outlineVariant: colors.line,
+      error: tones.bad.ink,
+      inverseSurface: colors.inverse,
+      inverseOnSurface: colors.onInverse,
+      inversePrimary: colors.inverseAccent,
+    },
+  };
+}
+
+/** Follows the system's light or dark scheme, unless Profile says otherwise. */
+export function Themed({ children }: { children: ReactNode }) {
+  const system = useColorScheme();
+  const [appearance] = usePreference(appearancePreference);
+  const dark = (appearance === 'system' ? system : appearance) === 'dark';
+  const scheme = dark ? darkScheme : lightScheme;
+  const paperTheme = useMemo(() => paperThemeOf(scheme), [scheme]);
+  return (
+    <SchemeContext value={scheme}>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar style={dark ? 'light' : 'dark'} />
+        {children}
+      </PaperProvider>
+    </SchemeContext>
+  );
+}

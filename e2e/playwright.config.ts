@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumLaunch, DEVICES } from '@companion/testing/browser';
+
+export default defineConfig({
+  outputDir: 'test-results',
+  fullyParallel: true,
+  workers: Number(process.env.BROWSER_WORKERS ?? 2),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: !!process.env.CI,
+  reporter: [['list'], ['./support/tally.ts']],
+  use: {
+    viewport: DEVICES.phone,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumLaunch(),
+  },
+});

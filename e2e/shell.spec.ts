@@ -1,0 +1,61 @@
+import {
+  button,
+  DEVICES,
+  expect,
+  field,
+  heading,
+  install,
+  openTab,
+  photograph,
+  setAirplaneMode,
+  shown,
+  test,
+} from './support/app';
+
+test('a phone has five tabs, and a tablet lists what More holds as well', async ({ page }) => {
+  await install(page, 'Skip');
+  await expect(page.getByRole('tab')).toHaveText([/Trade/, /Fleet/, /Hauling/, /Nav/, /More/]);
+  await openTab(page, 'More');
+  await photograph(page, 'more');
+
+  await page.setViewportSize(DEVICES.tablet);
+  await page.getByRole('tab', { name: 'Controls' }).click();
+  await expect(page).toHaveURL(/\/controls$/);
+  await button(page, 'Fold the sidebar').click();
+  await expect(shown(page, /^Second Screen$/)).toHaveCount(0);
+  await expect(page.getByRole('tab')).toHaveCount(11);
+});
+
+test('settings and the screen survive a restart in airplane mode', async ({ page, context }) => {
+  await install(page, 'Skip');
+  await openTab(page, 'Profile');
+  await field(page, 'Prices are stale after').fill('1,5');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('radio', { name: 'System' }).click();
+  await photograph(page, 'profile');
+
+  await setAirplaneMode(context, true);
+  await expect(async () => {
+    await page.reload();
+    await expect(field(page, 'Prices are stale after')).toHaveValue('1.5');
+  }).toPass();
+  await expect(heading(page, 'Profile')).toBeVisible();
+});
+
+test('a second tab says why it cannot open, and works once the first is closed', async ({
+  page,
+  context,
+}) => {
+  await install(page, 'Skip');
+  await openTab(page, 'Profile');
+  const second = await context.newPage();
+  await second.goto('/profile');
+  await expect(shown(second, 'The app is open in another tab')).toBeVisible();
+  await photograph(second, 'second-tab');
+
+  await field(page, 'Prices are stale after').fill('12');
+  await openTab(page, 'More');
+  await page.close();
+  await button(second, 'Try again').click();
+  await expect(field(second, 'Prices are stale after')).toHaveValue('12');
+});

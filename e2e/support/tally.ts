@@ -1,0 +1,18 @@
+import type { FullConfig, Reporter, Suite } from '@playwright/test/reporter';
+
+/** Ends the output with one plain line: "N passed, N failed". */
+export default class Tally implements Reporter {
+  private suite?: Suite;
+
+  onBegin(_config: FullConfig, suite: Suite): void {
+    this.suite = suite;
+  }
+
+  async onExit(): Promise<void> {
+    const outcomes = this.suite?.allTests().map((test) => test.outcome()) ?? [];
+    const count = (wanted: string) => outcomes.filter((outcome) => outcome === wanted).length;
+    const [passed, skipped] = [count('expected'), count('skipped')];
+    const failed = outcomes.length - passed - skipped;
+    console.log(`${passed} passed, ${failed} failed${skipped ? `, ${skipped} skipped` : ''}`);
+  }
+}

@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import sirv from 'sirv';
+import which from 'which';
+import { projectRoot } from './needs';
+
+export const DEVICES = {
+  phone: { width: 390, height: 844 },
+  tablet: { width: 1180, height: 820 },
+};
+
+const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+/** The browser named by CHROMIUM_PATH, or else the first one on PATH. */
+export const chromiumPath = (): string | undefined =>
+  process.env.CHROMIUM_PATH ??
+  COMMANDS.map((command) => which.sync(command, { nothrow: true })).find((path) => path !== null);
+
+export const chromiumLaunch = () => ({ executablePath: chromiumPath(), args: ['--disable-quic'] });
+
+export const WEB_BUILD = join(projectRoot, 'apps', 'mobile', 'dist', 'web');
+
+/** Serves the production web build on loopback. */
+export async function serveWebBuild(): Promise<{ url: string; close(): void }> {
+  if (!existsSync(WEB_BUILD)) throw new Error('There is no web build. Run: npm run build:web');
+  const server = createServer(sirv(WEB_BUILD, { single: true, dotfiles: true, etag: true }));
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => server.close().closeAllConnections(),
+  };
+}
