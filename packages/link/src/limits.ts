@@ -13,7 +13,8 @@ export const MAX_GREETING_LENGTH = 1024;
 export const FRAME_BURST = 400;
 export const FRAMES_PER_SECOND = 200;
 
-export const HANDSHAKE_MS = 4000;
+/** Longer than the 5 s for which Chromium may hold back a socket after many failed ones. */
+export const HANDSHAKE_MS = 6000;
 export const HEARTBEAT_MS = 250;
 /** The bridge lets go of a hold after this much silence. */
 export const HOLD_SILENCE_MS = 700;

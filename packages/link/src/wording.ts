@@ -24,7 +24,7 @@ export function failureText(failure: LinkFailure): string {
     case 'unreachable':
       return 'The bridge is unreachable. Check that it is running, and the address and port that it shows.';
     case 'timeout':
-      return 'The PC did not answer. Check that both are on the same network, and allow the bridge through Windows Firewall.';
+      return 'The PC did not answer. Check that the bridge is running on the same network, and allow it through Windows Firewall.';
     case 'not-the-bridge':
       return 'Something other than your bridge answered. Check the address and port.';
     case 'lost':
@@ -45,7 +45,7 @@ export function refusalText(refusal: PressRefusal): string {
     case 'game-not-in-front':
       return 'Star Citizen is not the window in front on the PC.';
     case 'not-sent':
-      return 'The PC would not take the key. It may be locked.';
+      return 'The PC would not take the key. It may be locked, or unable to send keys.';
     case 'busy':
       return `“${refusal.label}” is still down, and the keys would mix.`;
     case 'dangerous':

@@ -1,0 +1,45 @@
+import { HEARTBEAT_MS, MAX_MISSED_HEARTBEATS } from '../limits';
+
+const SAMPLES = 16;
+const SHOWN_FOR_MS = 1000;
+
+/** Pings the bridge, and from its answers knows the round trip and the time on its clock. */
+export class Heartbeat {
+  roundTripMs = 0;
+  private shownAt = -Infinity;
+  private offsets: number[] = [];
+  private missed = 0;
+  private timer?: ReturnType<typeof setInterval>;
+
+  constructor(private readonly now: () => number) {}
+
+  /** Beats are counted rather than timed, since a hidden browser tab runs its timers slowly. */
+  start(ping: (sentAt: number) => void, giveUp: () => void): void {
+    this.stop();
+    this.timer = setInterval(() => {
+      if (this.missed++ < MAX_MISSED_HEARTBEATS) ping(this.now());
+      else giveUp();
+    }, HEARTBEAT_MS);
+  }
+
+  answered(sentAt: number, bridgeClock: number): void {
+    const now = this.now();
+    this.missed = 0;
+    this.offsets = [bridgeClock - now, ...this.offsets.slice(0, SAMPLES - 1)];
+    if (now - this.shownAt < SHOWN_FOR_MS) return;
+    this.shownAt = now;
+    this.roundTripMs = Math.max(1, Math.round(now - sentAt));
+  }
+
+  /**
+   * Goes by the answer that came quickest. Any delay makes this earlier than the truth, so a press
+   * can look later than it is, but never fresher.
+   */
+  bridgeTime(): number {
+    return this.now() + Math.max(...this.offsets);
+  }
+
+  stop(): void {
+    clearInterval(this.timer);
+  }
+}
