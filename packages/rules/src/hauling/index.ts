@@ -1,6 +1,6 @@
 export * from './balance';
 export * from './boxes';
-export type { HaulStop } from './cargo';
+export { groupedBy, type HaulStop } from './cargo';
 export * from './form';
 export * from './haul-map';
 export * from './order-stops';

@@ -1,4 +1,9 @@
-import type { Contract, ContractStatus, ContractStop } from '@companion/shared/contracts';
+import type {
+  Contract,
+  ContractStatus,
+  ContractStop,
+  ContractWithStops,
+} from '@companion/shared/contracts';
 
 type Ticked = Pick<ContractStop, 'done'>;
 
@@ -14,6 +19,15 @@ export function statusFromStops(stops: readonly Ticked[]): ContractStatus {
   if (done === 0) return 'accepted';
   return done === stops.length ? 'done' : 'inProgress';
 }
+
+/** The status once the stops have changed. It follows the ticks, unless the player has set it. */
+export const statusWith = (
+  contract: ContractWithStops,
+  stops: readonly Ticked[],
+): ContractStatus =>
+  isOpenContract(contract) || contract.status === statusFromStops(contract.stops)
+    ? statusFromStops(stops)
+    : contract.status;
 
 /**
  * One contract's stops after a tick. A drop waits for its pickups, so ticking it ticks them, and

@@ -1,0 +1,99 @@
+import { groupedBy, statusWith, stopsFromEntry, withStopTicked } from '@companion/rules/hauling';
+import type {
+  ContractEntry,
+  ContractSource,
+  ContractStatus,
+  ContractStop,
+  ContractWithStops,
+} from '@companion/shared/contracts';
+import { desc, eq, inArray, type SQL } from 'drizzle-orm';
+import type { Sql } from '@/lib/db/connection';
+import { newId } from '@/lib/db/records';
+import { contracts, contractStops } from '@/lib/db/tables/contracts';
+
+export const CONTRACT_TABLES = [contracts, contractStops];
+
+/** Newest first. */
+export async function listContracts(sql: Sql, where?: SQL): Promise<ContractWithStops[]> {
+  const rows = await sql.select().from(contracts).where(where).orderBy(desc(contracts.createdAt));
+  const ids = sql.select({ id: contracts.id }).from(contracts).where(where);
+  const stops = await sql
+    .select()
+    .from(contractStops)
+    .where(inArray(contractStops.contractId, ids))
+    .orderBy(contractStops.order);
+  const stopsOf = groupedBy(stops, (stop) => stop.contractId);
+  return rows.map((row) => ({ ...row, stops: stopsOf.get(row.id) ?? [] }));
+}
+
+export const listOpenContracts = (sql: Sql): Promise<ContractWithStops[]> =>
+  listContracts(sql, inArray(contracts.status, ['accepted', 'inProgress']));
+
+export const findContract = async (sql: Sql, id: string): Promise<ContractWithStops | null> =>
+  (await listContracts(sql, eq(contracts.id, id)))[0] ?? null;
+
+async function existingContract(sql: Sql, id: string): Promise<ContractWithStops> {
+  const contract = await findContract(sql, id);
+  if (!contract) throw new Error('That contract has been deleted.');
+  return contract;
+}
+
+/** Leaves the ticks alone, so that setting the old status again undoes it. */
+export async function setContractStatus(sql: Sql, id: string, status: ContractStatus) {
+  await sql.update(contracts).set({ status }).where(eq(contracts.id, id));
+}
+
+export async function insertContract(sql: Sql, { stops, ...contract }: ContractWithStops) {
+  await sql.insert(contracts).values(contract);
+  if (stops.length > 0) await sql.insert(contractStops).values([...stops]);
+}
+
+export async function addContract(sql: Sql, entry: ContractEntry, source: ContractSource) {
+  const id = newId();
+  await insertContract(sql, {
+    id,
+    title: entry.title,
+    payout: entry.payout,
+    status: 'accepted',
+    source,
+    createdAt: Date.now(),
+    stops: stopsFromEntry(entry, id, [], newId),
+  });
+}
+
+/** Its stops go with it. Returns what `insertContract` needs to bring it back. */
+export async function deleteContract(sql: Sql, id: string): Promise<ContractWithStops> {
+  const contract = await existingContract(sql, id);
+  await sql.delete(contracts).where(eq(contracts.id, id));
+  return contract;
+}
+
+export async function editContract(sql: Sql, id: string, entry: ContractEntry) {
+  const saved = await deleteContract(sql, id);
+  const stops = stopsFromEntry(entry, id, saved.stops, newId);
+  const { title, payout } = entry;
+  await insertContract(sql, { ...saved, title, payout, stops, status: statusWith(saved, stops) });
+}
+
+/** Sets the ticks and the status to those of `contract`. */
+export async function writeProgress(sql: Sql, { id, status, stops }: ContractWithStops) {
+  const ticked = stops.filter((stop) => stop.done).map((stop) => stop.id);
+  await sql
+    .update(contractStops)
+    .set({ done: inArray(contractStops.id, ticked) })
+    .where(eq(contractStops.contractId, id));
+  await setContractStatus(sql, id, status);
+}
+
+export interface Ticked {
+  before: ContractWithStops;
+  after: ContractWithStops;
+}
+
+export async function tickStop(sql: Sql, stop: ContractStop, done: boolean): Promise<Ticked> {
+  const before = await existingContract(sql, stop.contractId);
+  const stops = withStopTicked(before.stops, stop.id, done);
+  const after = { ...before, stops, status: statusWith(before, stops) };
+  await writeProgress(sql, after);
+  return { before, after };
+}
