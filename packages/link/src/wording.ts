@@ -53,7 +53,7 @@ export function refusalText(refusal: PressRefusal): string {
   }
 }
 
-const HOLD_ENDS: Record<HoldEnd, string> = {
+export const HOLD_ENDS: Record<HoldEnd, string> = {
   offline: 'the connection ended',
   silence: 'the network stalled',
   'game-not-in-front': 'Star Citizen is no longer in front',

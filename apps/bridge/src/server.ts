@@ -1,0 +1,124 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo, Socket } from 'node:net';
+import { isLocalHost } from '@companion/link/address';
+import type { Frame } from '@companion/link/crypto/channel';
+import { HANDSHAKE_MS, MAX_FRAME_BYTES } from '@companion/link/limits';
+import { createAllowance } from '@companion/link/pc/allowance';
+import type { Inlet, Outlet } from '@companion/link/pc/door';
+import type { BridgeAddress } from '@companion/link/types';
+import { WebSocketServer, type WebSocket } from 'ws';
+import type { FAULTS } from './notices';
+import { Problem, codeOf, reasonOf } from './problem';
+
+const MAX_SOCKETS = 128;
+const MAX_SOCKETS_PER_ADDRESS = 16;
+const NEW_SOCKET_BURST = 60;
+const NEW_SOCKETS_PER_SECOND = 20;
+const MAX_KNOWN_ADDRESSES = 1024;
+/** A device this far behind with its reading is gone. It catches up when it reconnects. */
+const MAX_UNSENT_BYTES = 1 << 20;
+const CLOSING_MS = 1000;
+
+export interface ServerHooks {
+  accept(socket: Outlet<Frame>, from: string): Inlet<Frame>;
+  turnedAway(from: string, fault: keyof typeof FAULTS): void;
+}
+
+/** Any website open on the network could otherwise try codes. Only a local page is our web build. */
+export function isLocalOrigin(origin: string | undefined): boolean {
+  if (origin === undefined) return true;
+  return URL.canParse(origin) && isLocalHost(new URL(origin).hostname.replace(/^\[|\]$/g, ''));
+}
+
+/** Ends a new socket that comes from outside the local network, or from one address too often. */
+export function socketGuard(turnedAway: ServerHooks['turnedAway']) {
+  const known = new Map<string, { open: number; mayOpen(): boolean }>();
+  return (socket: Socket): void => {
+    const from = socket.remoteAddress?.replace(/%.*/, '') ?? '';
+    const refuse = (fault: 'not-local' | 'too-fast') => {
+      socket.destroy();
+      if (from) turnedAway(from, fault);
+    };
+    if (!isLocalHost(from)) return refuse('not-local');
+    if (known.size >= MAX_KNOWN_ADDRESSES) known.clear();
+    const peer = known.get(from) ?? {
+      open: 0,
+      mayOpen: createAllowance(NEW_SOCKET_BURST, NEW_SOCKETS_PER_SECOND, () => performance.now()),
+    };
+    known.set(from, peer);
+    if (peer.open >= MAX_SOCKETS_PER_ADDRESS || !peer.mayOpen()) return refuse('too-fast');
+    peer.open++;
+    socket.once('close', () => peer.open--);
+  };
+}
+
+function carry(socket: WebSocket, from: string, hooks: ServerHooks): void {
+  const inlet = hooks.accept(
+    {
+      send: (frame) =>
+        socket.bufferedAmount > MAX_UNSENT_BYTES ? socket.terminate() : socket.send(frame),
+      close() {
+        socket.close();
+        setTimeout(() => socket.terminate(), CLOSING_MS).unref();
+      },
+    },
+    from,
+  );
+  socket.on('message', (data: Buffer, binary) => inlet.receive(binary ? data : data.toString()));
+  socket.on('close', () => inlet.closed());
+  socket.on('error', (error) => {
+    const tooLarge = codeOf(error) === 'WS_ERR_UNSUPPORTED_MESSAGE_LENGTH';
+    hooks.turnedAway(from, tooLarge ? 'too-large' : 'malformed');
+    inlet.closed();
+    socket.terminate();
+  });
+}
+
+function listenProblem(error: unknown, { host, port }: BridgeAddress): Problem {
+  const messages: Record<string, string> = {
+    EADDRINUSE: `Port ${port} is in use. The bridge may already be running; if not, choose another with --port.`,
+    EACCES: `This PC does not allow listening on port ${port}. Choose another with --port.`,
+    EADDRNOTAVAIL: `${host} is not an address of this PC. Leave --host out to use all of them.`,
+  };
+  return new Problem(messages[codeOf(error) ?? ''] ?? `Cannot listen: ${reasonOf(error)}`);
+}
+
+export async function startServer(address: BridgeAddress, hooks: ServerHooks) {
+  const sockets = new WebSocketServer({
+    noServer: true,
+    maxPayload: MAX_FRAME_BYTES,
+    autoPong: false,
+  });
+  const server = createServer(
+    { requestTimeout: HANDSHAKE_MS, connectionsCheckingInterval: HANDSHAKE_MS },
+    // Opening the address in the phone's browser is the quickest test of the network.
+    (_request, response) =>
+      response
+        .writeHead(200, { 'content-type': 'text/plain', connection: 'close' })
+        .end('The Second Screen bridge can be reached from this device.\n'),
+  );
+  server.maxConnections = MAX_SOCKETS;
+  server.on('connection', socketGuard(hooks.turnedAway));
+  server.on('upgrade', (request, socket, head) => {
+    const from = request.socket.remoteAddress ?? '';
+    if (isLocalOrigin(request.headers.origin)) {
+      return sockets.handleUpgrade(request, socket, head, (opened) => carry(opened, from, hooks));
+    }
+    socket.destroy();
+    hooks.turnedAway(from, 'website');
+  });
+
+  try {
+    await once(server.listen(address), 'listening');
+  } catch (error) {
+    throw listenProblem(error, address);
+  }
+  return {
+    port: (server.address() as AddressInfo).port,
+    close(): void {
+      for (const socket of sockets.clients) socket.terminate();
+      server.close();
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { BridgeProcess } from '@companion/bridge/testing/process';
+
+export type { BridgeProcess };
+
+/** Starts the real bridge on loopback in a dry run, with pairing open. End it with `stop()`. */
+export const startBridge = (args: string[] = []): Promise<BridgeProcess> =>
+  BridgeProcess.start({ args });
+
+/** Writes the player's bindings where the game keeps them. The bridge notices within a second. */
+export function writeActionMaps(bridge: BridgeProcess, xml: string): void {
+  const folder = join(bridge.folder, 'user', 'client', '0', 'Profiles', 'default');
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(join(folder, 'actionmaps.xml'), xml);
+}
