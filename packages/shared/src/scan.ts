@@ -15,25 +15,21 @@ export interface Box {
   bottom: number;
 }
 
-export interface ScanWord {
-  text: string;
-  box: Box;
-}
-
 /** Words that stand together on one line of one column. */
 export interface ScanLine {
-  words: ScanWord[];
-  /** The whole line as each further, differently prepared reading gave it. */
+  /** Empty for a line that was found but not worth reading. */
+  text: string;
+  box: Box;
+  /** The words around the line's number, as each further, differently prepared reading gave them. */
   rereadings: string[];
   /** From 0 to 1: how sure the engine was of the line's least certain digit. 1 without digits. */
   digitCertainty: number;
+  /** The picture ends beside or just under this line, so more may lie outside it. */
+  atEdge: boolean;
 }
 
-export interface ScanText {
-  width: number;
-  height: number;
-  lines: ScanLine[];
-}
+/** Lines with their places in a picture, or bare text that something else has read. */
+export type ScanText = ScanLine[] | string;
 
 export interface ReadOptions {
   /** From 0 to 1. */
