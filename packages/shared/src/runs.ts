@@ -14,7 +14,7 @@ export type LegStatus = (typeof LEG_STATUSES)[number];
 
 export interface Run {
   id: string;
-  /** Null for the whole fleet, and once the ship has been deleted. */
+  /** Null for the whole fleet. The run outlives the ship, so it keeps the figures below. */
   shipId: string | null;
   shipName: string;
   cargoScu: number;

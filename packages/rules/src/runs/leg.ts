@@ -36,26 +36,27 @@ export const withPurchase = (leg: Leg, { scu, price }: Deal, at: number): Leg =>
   boughtAt: leg.boughtAt ?? at,
 });
 
-/** Records the whole sale, replacing any earlier one. What was sold must have been bought. */
-export const withSale = (leg: Leg, { scu, price }: Deal, at: number): Leg => ({
+/** Cargo Notes can hold no more of a leg than is left unsold. */
+const withNoteCapped = (leg: Leg): Leg => ({
   ...leg,
-  status: 'sold',
-  scu: leg.boughtAt === null ? scu : Math.max(leg.scu, scu),
-  sellPrice: price,
-  soldScu: scu,
-  notedScu: 0,
-  boughtAt: leg.boughtAt ?? at,
-  soldAt: leg.soldAt ?? at,
+  notedScu: Math.min(leg.notedScu, roundScu(leg.scu - leg.soldScu)),
 });
 
+/** Records the whole sale, replacing any earlier one. What was sold must have been bought. */
+export const withSale = (leg: Leg, { scu, price }: Deal, at: number): Leg =>
+  withNoteCapped({
+    ...leg,
+    status: 'sold',
+    scu: leg.boughtAt === null ? scu : Math.max(leg.scu, scu),
+    sellPrice: price,
+    soldScu: scu,
+    boughtAt: leg.boughtAt ?? at,
+    soldAt: leg.soldAt ?? at,
+  });
+
 /** Corrects what was paid, and keeps the leg's status and its sale. */
-export const withCorrectedPurchase = (leg: Leg, { scu, price }: Deal): Leg => ({
-  ...leg,
-  scu,
-  buyPrice: price,
-  soldScu: Math.min(leg.soldScu, scu),
-  notedScu: scu === leg.scu ? leg.notedScu : 0,
-});
+export const withCorrectedPurchase = (leg: Leg, { scu, price }: Deal): Leg =>
+  withNoteCapped({ ...leg, scu, buyPrice: price, soldScu: Math.min(leg.soldScu, scu) });
 
 function combined(first: Deal, second: Deal): Deal {
   const scu = roundScu(first.scu + second.scu);
@@ -91,7 +92,7 @@ export function withStatus(leg: Leg, status: LegStatus, at: number): Leg {
     case 'sold':
       return withSale(leg, saleOf(leg), at);
     case 'deferred':
-      return { ...unsold(leg), status, notedScu: 0 };
+      return { ...unsold(leg), status };
   }
 }
 

@@ -1,0 +1,5 @@
+import { Page } from '@/components/layout/Page';
+
+export function ChainScreen() {
+  return <Page title="Chain" />;
+}

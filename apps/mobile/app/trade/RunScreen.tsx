@@ -1,0 +1,5 @@
+import { Page } from '@/components/layout/Page';
+
+export function RunScreen() {
+  return <Page title="Run" />;
+}
