@@ -6,13 +6,14 @@ export type ParsedAmount = { ok: true; value: number } | { ok: false; message: s
 const MAX_LENGTH = 40;
 const SCALES: Record<string, number> = { k: 3, m: 6, mil: 6, million: 6, b: 9, bn: 9 };
 const SHAPE = /^([-−+]?)([\d.,' ’]*\d[\d.,' ’]*)(k|million|mil|m|bn|b)?$/;
+const GROUPED = /^(\d*|[1-9]\d{0,2}([.,' ’])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
 const UNIT = /^¤ ?| ?(a?uec|scu|gm|hours?|h|%)$/g;
 
 const refusal = (message: string): ParsedAmount => ({ ok: false, message });
 
-/** The digits of a whole number grouped in threes by one kind of mark, or null. */
+/** The digits of a whole number grouped by one kind of mark, in threes or by lakh, or null. */
 const ungrouped = (text: string): string | null =>
-  /^(\d*|[1-9]\d{0,2}([.,' ’])\d{3}(\2\d{3})*)$/.test(text) ? text.replace(/\D/g, '') : null;
+  GROUPED.test(text) ? text.replace(/\D/g, '') : null;
 
 /** Reads the last point or comma as the decimal mark. */
 function asDecimal(text: string): string | null {
@@ -48,7 +49,7 @@ export function parseAmount(typed: string, { whole }: { whole: boolean }): Parse
 /** A stored number as field text that `parseAmount` reads back unchanged. */
 export function amountText(value: number | null): string {
   if (value === null) return '';
-  const text = figure(value, 10).replace(/,/g, '');
+  const text = String(value).includes('e') ? value.toFixed(12) : String(value);
   return /[1-9].*\.\d{3}$/.test(text) ? `${text}0` : text;
 }
 

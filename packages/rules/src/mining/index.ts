@@ -1,0 +1,3 @@
+export { applyMods, defaultLoadoutName, tooManyGadgets, type Modified } from './calculator';
+export { CONSUMABLES, CONSUMABLES_VERSION, consumablesOf } from './consumables';
+export { ROCK_PRICES_DATE, ROCK_TYPES, ROCKS_VERSION } from './rocks';

@@ -1,0 +1,2 @@
+export { catalogueOf, catalogueSearch, type CatalogueEntry } from './catalogue';
+export { rarityOf, type Rarity } from './rarity';
