@@ -36,6 +36,9 @@ const tradeSchema = z.object({
   place: placeSchema.nullable(),
 });
 
+/** Only a ship that the player has boarded and that is not someone else's. No maker in `hull`. */
+const shipSchema = z.object({ hull: name });
+
 const contractSchema = z.object({
   state: z.enum(['accepted', 'objective', 'completed', 'failed', 'abandoned']),
   title: name.nullable(),
@@ -44,7 +47,7 @@ const contractSchema = z.object({
 export const journalEventSchema = z.discriminatedUnion('kind', [
   common.extend({ kind: z.enum(['session', 'travel', 'zone', 'health', 'claim', 'crash']) }),
   common.extend({ kind: z.literal('location'), data: placeSchema }),
-  common.extend({ kind: z.literal('ship'), data: z.object({ hull: name, aboard: z.boolean() }) }),
+  common.extend({ kind: z.literal('ship'), data: shipSchema.optional() }),
   // A refused trade or purchase has no data.
   common.extend({ kind: z.literal('trade'), data: tradeSchema.optional() }),
   common.extend({
@@ -117,3 +120,11 @@ export const NO_TOTALS: SessionTotals = { place: null, ship: null, earned: 0, sp
 /** The same for an event however often the log is read, and whichever end restarts. */
 export const eventId = (event: Pick<JournalEvent, 'session' | 'offset'>): string =>
   `${event.session}:${event.offset}`;
+
+/** What an event added to the player's balance, or took from it. */
+export function balanceChange(event: JournalEvent): number {
+  if (event.kind === 'payout') return event.data.amount;
+  if (event.kind === 'combat' && event.data) return -event.data.fine;
+  if ((event.kind !== 'trade' && event.kind !== 'purchase') || !event.data) return 0;
+  return event.data.side === 'sell' ? event.data.total : -event.data.total;
+}

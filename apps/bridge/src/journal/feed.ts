@@ -2,30 +2,22 @@ import {
   JOURNAL_LENGTH,
   MAX_EVENTS_PER_UPDATE,
   MAX_UPDATE_BYTES,
-  NO_TOTALS,
   type FollowStatus,
   type JournalCursor,
   type JournalEvent,
   type JournalUpdate,
-  type SessionTotals,
 } from '@companion/shared/journal';
+import { LogParser } from './parser';
 
 /** Decrypting and drawing share the phone's one thread with key presses, so a flood is paced. */
 const UPDATE_GAP_MS = 40;
 /** Room in an update for everything but its events. */
 const ENVELOPE_BYTES = 4_000;
 
-/** How far the present log has been read. */
-export interface LogProgress {
-  session: string | null;
-  totals: SessionTotals;
-  undecided: readonly number[];
-}
-
 interface Subscriber {
   cursor: JournalCursor | null;
   send(update: JournalUpdate): void;
-  /** The status and totals that it was last sent. */
+  /** How things stood when it last had everything. */
   shown?: string;
   resting?: NodeJS.Timeout;
 }
@@ -34,27 +26,25 @@ interface Subscriber {
 export class Feed {
   private events: JournalEvent[] = [];
   private status: FollowStatus = { state: 'searching', channel: null };
-  private progress: LogProgress = { session: null, totals: NO_TOTALS, undecided: [] };
+  /** Counts the events added, so that an idle poll need not look through them. */
+  private revision = 0;
+  private log = new LogParser(() => undefined);
   private readonly subscribers = new Set<Subscriber>();
 
-  /** Keeps events in the log's order, which a trade that was held back arrives out of. */
-  add(event: JournalEvent): void {
-    const { events } = this;
-    let at = events.length;
-    while (events[at - 1]?.session === event.session && events[at - 1]!.offset >= event.offset)
-      at--;
-    if (events[at]?.offset !== event.offset) events.splice(at, 0, event);
-    if (events.length >= 2 * JOURNAL_LENGTH) this.events = events.slice(-JOURNAL_LENGTH);
+  /** Starts a game session, whose log goes into the returned parser. */
+  openLog(): LogParser {
+    let isFirst = true;
+    return (this.log = new LogParser((event) => {
+      // The same log can be read twice, as when the player goes back to another channel's.
+      if (isFirst) this.events = this.events.filter(({ session }) => session !== event.session);
+      isFirst = false;
+      this.add(event);
+    }));
   }
 
-  /** Forgets an earlier reading of a log that is about to be read again from its start. */
-  forget(session: string): void {
-    this.events = this.events.filter((event) => event.session !== session);
-  }
-
-  publish(status: FollowStatus, progress = this.progress): void {
+  /** Sends whatever has changed. */
+  publish(status: FollowStatus): void {
     this.status = status;
-    this.progress = progress;
     for (const subscriber of this.subscribers) this.serve(subscriber);
   }
 
@@ -68,26 +58,39 @@ export class Feed {
     };
   }
 
+  /** Keeps events in the log's order, which a trade that was held back arrives out of. */
+  private add(event: JournalEvent): void {
+    const { events } = this;
+    let at = events.length;
+    while (events[at - 1]?.session === event.session && events[at - 1]!.offset > event.offset) at--;
+    events.splice(at, 0, event);
+    this.revision++;
+    if (events.length >= 2 * JOURNAL_LENGTH) this.events = events.slice(-JOURNAL_LENGTH);
+  }
+
   private serve(subscriber: Subscriber): void {
     if (subscriber.resting || !this.subscribers.has(subscriber)) return;
-    const { status, progress } = this;
-    const lacked = status.state === 'reading' ? [] : this.after(subscriber.cursor);
-    const shown = JSON.stringify([status, progress.totals]);
-    if (lacked.length === 0 && shown === subscriber.shown) return;
+    const { status } = this;
+    const { totals } = this.log;
+    const isReading = status.state === 'reading';
+    const standing = JSON.stringify(isReading ? status : [status, totals, this.revision]);
+    if (standing === subscriber.shown) return;
 
+    const lacked = isReading ? [] : this.after(subscriber.cursor);
     const events = oneUpdateOf(lacked);
     subscriber.cursor = this.advanced(subscriber.cursor, events.at(-1));
-    subscriber.shown = shown;
+    const more = events.length < lacked.length;
+    subscriber.shown = more ? undefined : standing;
     subscriber.resting = setTimeout(() => {
       subscriber.resting = undefined;
       this.serve(subscriber);
     }, UPDATE_GAP_MS).unref();
     subscriber.send({
       events,
-      more: events.length < lacked.length,
+      more,
       cursor: subscriber.cursor,
       status,
-      totals: progress.totals,
+      totals,
       sentAt: Date.now(),
     });
   }
@@ -95,7 +98,7 @@ export class Feed {
   private after(cursor: JournalCursor | null): JournalEvent[] {
     const held = this.events.slice(-JOURNAL_LENGTH);
     const resumeAt = held.findIndex((event) => event.session === cursor?.session);
-    if (!cursor || resumeAt < 0) return held.filter((e) => e.session === this.progress.session);
+    if (!cursor || resumeAt < 0) return held.filter((e) => e.session === this.log.session);
     return held
       .slice(resumeAt)
       .filter((e) => e.session !== cursor.session || lacks(cursor, e.offset));
@@ -105,7 +108,7 @@ export class Feed {
     if (!last) return cursor;
     const before = cursor?.session === last.session ? cursor : null;
     const through = Math.max(last.offset, before?.through ?? 0);
-    const waiting = last.session === this.progress.session ? this.progress.undecided : [];
+    const waiting = last.session === this.log.session ? this.log.undecided : [];
     const undecided = new Set([
       ...(before?.undecided.filter((offset) => offset > last.offset) ?? []),
       ...waiting.filter((offset) => offset < last.offset && (!before || lacks(before, offset))),

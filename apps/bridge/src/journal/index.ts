@@ -1,5 +1,9 @@
+import { dirname, resolve } from 'node:path';
 import type { JournalCursor, JournalUpdate } from '@companion/shared/journal';
+import { playDemo } from './demo/play';
 import { Feed } from './feed';
+import { finderAt, finderOn, thisMachine, type Machine } from './finder';
+import { Follower } from './follower';
 
 export type JournalSource =
   /** Looks for the game on this PC. */
@@ -12,6 +16,8 @@ export interface JournalOptions {
   source: JournalSource;
   /** Gets one sentence for the bridge's own window whenever the status changes. */
   report?(sentence: string): void;
+  /** Where `auto` looks, if not on this PC's own drives. */
+  machine?: Machine;
 }
 
 export interface Journal {
@@ -22,11 +28,29 @@ export interface Journal {
   stop(): void;
 }
 
-export function startJournal(_options: JournalOptions): Journal {
+export function startJournal({
+  source,
+  report = () => undefined,
+  machine,
+}: JournalOptions): Journal {
   const feed = new Feed();
+  const stopping = new AbortController();
+  let follower: Follower | undefined;
+  if (source.kind === 'demo') {
+    report('Playing a demo session in place of Game.log');
+    void playDemo(feed, stopping.signal);
+  } else {
+    const find =
+      source.kind === 'path' ? finderAt(resolve(source.path)) : finderOn(machine ?? thisMachine());
+    follower = new Follower(feed, find, report, stopping.signal);
+    void follower.run();
+  }
   return {
     subscribe: (cursor, send) => feed.subscribe(cursor, send),
-    gameFolder: async () => null,
-    stop: () => undefined,
+    async gameFolder() {
+      const log = await follower?.logPath();
+      return log ? dirname(log) : null;
+    },
+    stop: () => stopping.abort(),
   };
 }

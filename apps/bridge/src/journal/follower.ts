@@ -1,0 +1,101 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { FollowStatus } from '@companion/shared/journal';
+import type { Feed } from './feed';
+import { channelOf, type Finder } from './finder';
+import type { LogParser } from './parser';
+import { Tail } from './tail';
+
+/** Change notifications are unreliable for a file that the game holds open, so it is polled. */
+const POLL_MS = 60;
+const FIND_EVERY_MS = 2_000;
+
+type State = Exclude<FollowStatus['state'], 'demo'>;
+
+const SENTENCES: Record<State, (path: string | null) => string> = {
+  searching: () =>
+    'Game.log was not found. Start the game from its launcher, or give its folder with --log.',
+  waiting: (path) => `Waiting for the game to write ${path}`,
+  unreadable: (path) => `Cannot read ${path}. Check that this user may open it.`,
+  reading: (path) => `Catching up on ${path}`,
+  following: (path) => `Following ${path}`,
+};
+
+const MISSING = ['ENOENT', 'ENOTDIR'];
+
+/** Keeps a feed supplied from whichever log the finder names, until the signal is aborted. */
+export class Follower {
+  private path: string | null = null;
+  private state: State = 'searching';
+  private reported = '';
+  private parser: LogParser | null = null;
+  private found: Promise<void>;
+  private readonly tail: Tail;
+
+  constructor(
+    private readonly feed: Feed,
+    private readonly find: Finder,
+    private readonly report: (sentence: string) => void,
+    private readonly signal: AbortSignal,
+  ) {
+    this.tail = new Tail(
+      {
+        restart: () => {
+          this.parser?.end();
+          this.state = 'reading';
+          this.parser = feed.openLog();
+          this.publish();
+        },
+        bytes: (chunk) => {
+          this.parser?.push(chunk);
+          if (this.state === 'following') this.publish();
+        },
+      },
+      signal,
+    );
+    this.found = this.look();
+  }
+
+  async logPath(): Promise<string | null> {
+    await this.found;
+    return this.path;
+  }
+
+  /** Searching and polling run side by side, so that a slow drive holds up no line. */
+  async run(): Promise<void> {
+    await this.found;
+    await Promise.all([
+      this.repeat(FIND_EVERY_MS, () => this.look()),
+      this.repeat(POLL_MS, () => this.poll()),
+    ]);
+  }
+
+  private async repeat(pauseMs: number, work: () => Promise<void>): Promise<void> {
+    while (!this.signal.aborted) {
+      await work();
+      await sleep(pauseMs, undefined, { ref: false });
+    }
+  }
+
+  private async look(): Promise<void> {
+    this.path = await this.find(this.path);
+  }
+
+  private async poll(): Promise<void> {
+    const { path } = this;
+    try {
+      if (path) await this.tail.readOn(path);
+      this.state = path ? 'following' : 'searching';
+    } catch (error) {
+      const { code = '' } = error as NodeJS.ErrnoException;
+      this.state = MISSING.includes(code) ? 'waiting' : 'unreadable';
+    }
+    this.parser?.idle(performance.now());
+    this.publish();
+    const sentence = SENTENCES[this.state](path);
+    if (sentence !== this.reported) this.report((this.reported = sentence));
+  }
+
+  private publish(): void {
+    this.feed.publish({ state: this.state, channel: this.path && channelOf(this.path) });
+  }
+}
