@@ -1,4 +1,49 @@
+import { Column } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { STATUS_LOOKS, useBridgeStatus } from '@/lib/bridge/status';
+import { go } from '@/lib/navigation/go';
+import { corner, space } from '@/lib/theme/tokens';
+import { themedStyles, useScheme } from '@/lib/theme/useScheme';
+
 /** The live connection's state, at the foot of the sidebar. */
-export function BridgeBadge(_props: { folded: boolean }) {
-  return null;
+export function BridgeBadge({ folded }: { folded: boolean }) {
+  const styles = useStyles();
+  const { colors } = useScheme();
+  const status = useBridgeStatus();
+  const { label, icon } = STATUS_LOOKS[status];
+  const ink = { color: colors.sidebarText, maxFontSizeMultiplier: 1.4 };
+  return (
+    <Tap
+      aria-label={`Bridge: ${label}`}
+      onPress={() => go('BridgePairing')}
+      style={[styles.badge, status === 'connected' && styles.live]}
+    >
+      <Icon name={icon} size={22} color={colors.sidebarText} />
+      {!folded && (
+        <Column grow gap="none">
+          <Txt kind="overline" {...ink}>
+            Bridge
+          </Txt>
+          <Txt kind="label" {...ink}>
+            {label}
+          </Txt>
+        </Column>
+      )}
+    </Tap>
+  );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.sidebarActive,
+    borderRadius: corner.md,
+  },
+  live: { backgroundColor: colors.sidebarActive },
+}));

@@ -1,5 +1,25 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { bridgeClient } from '@/lib/bridge/client';
+import { pairingPreference, stayConnected } from '@/lib/bridge/pairing';
+import { usePreference } from '@/lib/db/preferences';
+import { reportFailure } from '@/lib/feedback/toast';
 
+/** Keeps the live connection up for as long as there is a pairing. */
 export function BridgeProvider({ children }: { children: ReactNode }) {
+  const [pc] = usePreference(pairingPreference);
+
+  useEffect(() => {
+    if (!pc) return;
+    const disconnect = stayConnected(pc, reportFailure);
+    const waking = AppState.addEventListener('change', (state) => {
+      if (state === 'active') bridgeClient.retryNow();
+    });
+    return () => {
+      waking.remove();
+      disconnect();
+    };
+  }, [pc]);
+
   return children;
 }

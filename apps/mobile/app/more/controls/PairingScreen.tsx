@@ -1,5 +1,63 @@
+import { useState } from 'react';
+import { AddressSheet } from '@/components/bridge/AddressSheet';
+import { ConnectionSummary } from '@/components/bridge/ConnectionSummary';
+import { ForgetAction } from '@/components/bridge/ForgetAction';
+import { PairingForm } from '@/components/bridge/PairingForm';
+import { PairingSteps } from '@/components/bridge/PairingSteps';
 import { Page } from '@/components/layout/Page';
+import { Section } from '@/components/layout/Section';
+import { Action } from '@/components/ui/Action';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { pairingPreference } from '@/lib/bridge/pairing';
+import { startingFields, type PairingLinkParams } from '@/lib/bridge/pairingForm';
+import { useBridgeStatus, useLinkState } from '@/lib/bridge/status';
+import { usePreference } from '@/lib/db/preferences';
+import { go, navigator } from '@/lib/navigation/go';
+import type { ScreenProps } from '@/lib/navigation/screen';
 
-export function PairingScreen() {
-  return <Page title="Bridge pairing" />;
+export function PairingScreen({ route }: ScreenProps<PairingLinkParams | undefined>) {
+  const [pc] = usePreference(pairingPreference);
+  const connected = useBridgeStatus() === 'connected';
+  const forgotten = useLinkState(
+    (link) => link.status === 'offline' && link.failure.cause === 'forgotten',
+  );
+  const [task, setTask] = useState<'move' | 'pair' | null>(null);
+  const start = startingFields(route.params, pc);
+  const pairing = !pc || forgotten || task === 'pair' || start.code !== '';
+
+  function finish() {
+    setTask(null);
+    // The link's code is used up, and should not come back with a reload.
+    navigator.setParams({ host: undefined, port: undefined, code: undefined });
+  }
+
+  return (
+    <Page title="Bridge pairing" subtitle="Encrypted, and only on your local network">
+      <Card>
+        <ConnectionSummary />
+        {connected && !pairing && (
+          <Action label="Open Controls" icon="game-controller" onPress={() => go('Controls')} />
+        )}
+        {pc && (
+          <Row wrap>
+            <Action label="Change address" look="tinted" onPress={() => setTask('move')} />
+            {!pairing && (
+              <Action label="Pair again" look="tinted" onPress={() => setTask('pair')} />
+            )}
+            <ForgetAction />
+          </Row>
+        )}
+      </Card>
+      {pairing && (
+        <>
+          <Section title={pc ? 'Pair again' : 'Pair with your PC'}>
+            <PairingForm key={JSON.stringify(route.params)} start={start} onPaired={finish} />
+          </Section>
+          <PairingSteps />
+        </>
+      )}
+      {task === 'move' && <AddressSheet start={start} onClose={() => setTask(null)} />}
+    </Page>
+  );
 }

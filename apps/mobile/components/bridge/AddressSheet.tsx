@@ -1,0 +1,29 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { Sheet } from '@/components/layout/Sheet';
+import { Action } from '@/components/ui/Action';
+import { Txt } from '@/components/ui/Txt';
+import { movePairing } from '@/lib/bridge/pairing';
+import { addressFormSchema, type AddressFields as Fields } from '@/lib/bridge/pairingForm';
+import { AddressFields } from './AddressFields';
+
+export function AddressSheet({ start, onClose }: { start: Fields; onClose: () => void }) {
+  const form = useForm({ resolver: zodResolver(addressFormSchema), defaultValues: start });
+  const save = form.handleSubmit(async (address) => (await movePairing(address)) && onClose());
+  return (
+    <Sheet
+      title="Change address"
+      onClose={onClose}
+      unsaved={form.formState.isDirty}
+      footer={<Action label="Connect" onPress={save} grow />}
+    >
+      <Txt tone="muted">
+        Routers sometimes give a PC a new address. Enter the one that the bridge shows now. You need
+        no code.
+      </Txt>
+      <FormProvider {...form}>
+        <AddressFields onSubmit={save} />
+      </FormProvider>
+    </Sheet>
+  );
+}

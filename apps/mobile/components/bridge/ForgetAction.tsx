@@ -1,0 +1,17 @@
+import { Action } from '@/components/ui/Action';
+import { forgetPairing } from '@/lib/bridge/pairing';
+import { ask } from '@/lib/feedback/question';
+
+async function confirmAndForget() {
+  const sure = await ask({
+    title: 'Forget this PC?',
+    message: 'Controls and the journal stop until you pair again. Your tiles are kept.',
+    yes: 'Forget',
+    destructive: true,
+  });
+  if (sure) await forgetPairing();
+}
+
+export function ForgetAction() {
+  return <Action label="Forget this PC" look="plain" tone="bad" onPress={confirmAndForget} />;
+}

@@ -1,0 +1,67 @@
+import type { LinkFailure } from '@companion/link/types';
+import { failureText } from '@companion/link/wording';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { FormText } from '@/components/forms/TextField';
+import { Action, useSinglePress } from '@/components/ui/Action';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { pairWithPc } from '@/lib/bridge/pairing';
+import { pairingFormSchema, type PairingFields } from '@/lib/bridge/pairingForm';
+import { useLockCountdown } from '@/lib/bridge/useLockCountdown';
+import { AddressFields } from './AddressFields';
+
+export function PairingForm({ start, onPaired }: { start: PairingFields; onPaired: () => void }) {
+  const form = useForm({ resolver: zodResolver(pairingFormSchema), defaultValues: start });
+  const [failure, setFailure] = useState<LinkFailure | null>(null);
+  const [secondsLeft, lockFor] = useLockCountdown();
+  const locked = secondsLeft > 0;
+
+  const pair = form.handleSubmit(async ({ code, ...address }) => {
+    setFailure(null);
+    const failed = await pairWithPc(address, code);
+    if (!failed) onPaired();
+    else if (failed.cause === 'wrong-code') {
+      form.setError('code', { message: failureText(failed) }, { shouldFocus: true });
+    } else if (failed.cause === 'locked') {
+      lockFor(failed.secondsLeft);
+      form.setValue('code', '');
+    } else setFailure(failed);
+  });
+  const submit = useSinglePress(locked ? undefined : pair);
+
+  return (
+    <FormProvider {...form}>
+      <Card>
+        <AddressFields onSubmit={() => form.setFocus('code')} />
+        <FormText
+          control={form.control}
+          name="code"
+          label="6-digit code"
+          icon="key-outline"
+          inputMode="numeric"
+          enterKeyHint="go"
+          selectTextOnFocus
+          onSubmitEditing={submit}
+        />
+        {failure && <Notice tone="bad" title="Could not pair" message={failureText(failure)} />}
+        {locked && (
+          <Notice
+            tone="warn"
+            icon="lock-closed-outline"
+            title="Pairing is locked"
+            message="That was three wrong codes. When the wait is over, the bridge shows a new one."
+          />
+        )}
+        <Action
+          label={locked ? `Try again in ${secondsLeft} s` : 'Pair'}
+          icon="link"
+          busy={form.formState.isSubmitting}
+          disabled={locked}
+          onPress={submit}
+        />
+      </Card>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,30 @@
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Flex';
+import { Step } from '@/components/ui/Step';
+import { Txt } from '@/components/ui/Txt';
+
+const STEPS = [
+  ['Start the bridge on your gaming PC', 'If Windows Firewall asks, allow private networks.'],
+  ['Join the same network', 'Your home Wi-Fi will do, with or without internet.'],
+  [
+    'Enter what the bridge shows',
+    'Or point this device’s camera app at its QR code, which fills in the form.',
+  ],
+];
+
+export function PairingSteps() {
+  return (
+    <Card>
+      <Column gap="none">
+        {STEPS.map(([title, detail], at) => (
+          <Step key={title} state="current" number={at + 1} last={at === STEPS.length - 1}>
+            <Txt kind="strong">{title}</Txt>
+            <Txt kind="small" tone="muted">
+              {detail}
+            </Txt>
+          </Step>
+        ))}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,14 @@
+import { createBridgeClient } from '@companion/link/client';
+import { WATCHED_ACTIONS } from '@companion/rules/controls';
+import Constants from 'expo-constants';
+import { getRandomValues } from 'expo-crypto';
+
+/** The app's one connection to the PC. `BridgeProvider` keeps it pointed at the stored pairing. */
+export const bridgeClient = createBridgeClient({
+  openSocket: (url) => new WebSocket(url),
+  // Not getRandomBytes, which falls back to Math.random in development builds.
+  randomBytes: (length) => getRandomValues(new Uint8Array(length)),
+  now: () => performance.now(),
+  deviceName: Constants.deviceName ?? 'Second Screen',
+  actions: WATCHED_ACTIONS,
+});

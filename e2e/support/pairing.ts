@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+import { button, expect, field, openTab, test as base } from './app';
+import { startBridge, type BridgeProcess } from './bridge';
+
+/** The app's `test`, with a real bridge of its own for each test that asks for `bridge`. */
+export const test = base.extend<{ bridge: BridgeProcess }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
+  bridge: async ({}, use) => {
+    const bridge = await startBridge();
+    await use(bridge);
+    await bridge.stop();
+  },
+});
+
+/** Pairs an installed app by typing what the bridge shows. It ends on Bridge pairing, connected. */
+export async function pair(page: Page, bridge: BridgeProcess): Promise<void> {
+  await openTab(page, 'Profile');
+  await button(page, 'Pair with your PC').click();
+  await field(page, 'PC address').fill(bridge.host);
+  await field(page, 'Port').fill(`${bridge.port}`);
+  await field(page, '6-digit code').fill(bridge.code);
+  await button(page, 'Pair').click();
+  await expect(button(page, 'Open Controls')).toBeVisible();
+}
