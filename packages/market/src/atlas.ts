@@ -1,5 +1,5 @@
 import type { Location } from '@companion/shared/market';
-import { searchOver } from '@companion/shared/search';
+import type { SearchText } from '@companion/shared/search';
 
 /** Look-ups over the location tree. An id that it does not know gives nothing, never an error. */
 export interface Atlas {
@@ -17,7 +17,7 @@ export interface Atlas {
   terminalsUnder(id: string): Location[];
 }
 
-const shortName = (location: Location) => location.terminal?.shortName ?? location.name;
+export const shortName = (location: Location) => location.terminal?.shortName ?? location.name;
 
 /** `localeCompare` is many times slower on phones, and these names are plain English. */
 export function sortedByName<Row>(rows: readonly Row[], nameOf: (row: Row) => string): Row[] {
@@ -74,12 +74,11 @@ export function createAtlas(all: readonly Location[]): Atlas {
   return { all, byId: (id) => index.get(id), name, path, where, children, terminalsUnder };
 }
 
-/** Search-as-you-type over some locations, by their own names and those of all around them. */
-export const locationSearch = (atlas: Atlas, locations: readonly Location[]) =>
-  searchOver(sortedByName(locations, shortName), (location) => ({
-    name: shortName(location),
-    also: atlas
-      .path(location.id)
-      .map(({ name }) => name)
-      .join(' '),
-  }));
+/** A location is found by its own names and by those of everything around it. */
+export const locationText = (atlas: Atlas, location: Location): SearchText => ({
+  name: shortName(location),
+  also: atlas
+    .path(location.id)
+    .map(({ name }) => name)
+    .join(' '),
+});

@@ -23,7 +23,11 @@ const isRecord = (value: unknown): value is Plain =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const mapValues = <From, To>(record: Record<string, From>, change: (value: From) => To) =>
-  Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]));
+  Object.fromEntries(
+    Object.entries(record)
+      .filter(([, value]) => value !== undefined)
+      .map(([key, value]) => [key, change(value)]),
+  );
 
 function columnOf(rows: readonly Plain[], field: string): Column {
   // Arrays and records are told apart by identity, so those shared before are shared after.

@@ -1,5 +1,5 @@
 import type { Hull } from '@companion/shared/market';
-import { searchOver } from '@companion/shared/search';
+import type { SearchText } from '@companion/shared/search';
 import { sortedByName } from './atlas';
 
 const initialsOf = (maker: string) => maker.match(/\b[A-Z]/g)?.join('') ?? '';
@@ -12,14 +12,14 @@ const SLANG = [
   ['Cutlass', 'cutty'],
 ] as const;
 
-/** Finds hulls by name, maker ("crusader", "rsi") or nickname. Flyable ships come first. */
-export function hullSearch(hulls: readonly Hull[]) {
-  const rank = (hull: Hull) => (hull.concept ? 2 : Number(hull.category !== 'ship'));
-  return searchOver(
-    sortedByName(hulls, (hull) => `${rank(hull)}${hull.name}`),
-    ({ name, maker }) => {
-      const slang = SLANG.find(([family]) => name.includes(family))?.[1] ?? '';
-      return { name, also: `${maker} ${initialsOf(maker)} ${slang}` };
-    },
-  );
+/** A hull is found by name, maker ("crusader", "rsi") or slang. */
+export function hullText({ name, maker }: Hull): SearchText {
+  const slang = SLANG.find(([family]) => name.includes(family))?.[1] ?? '';
+  return { name, also: `${maker} ${initialsOf(maker)} ${slang}` };
 }
+
+const rank = (hull: Hull) => (hull.concept ? 2 : Number(hull.category !== 'ship'));
+
+/** By name, with the ships that can be flown first. */
+export const sortedHulls = (hulls: readonly Hull[]): Hull[] =>
+  sortedByName(hulls, (hull) => `${rank(hull)}${hull.name}`);

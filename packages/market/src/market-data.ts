@@ -8,9 +8,9 @@ export interface Fetched<List> {
 
 export interface CallOptions {
   signal?: AbortSignal;
-  /** Lists that the caller already holds, which spares asking for them again. */
-  locations?: readonly Location[];
-  hulls?: readonly Hull[];
+  /** Lists that the caller holds or is fetching, which spares asking for them again. */
+  locations?: readonly Location[] | Promise<readonly Location[]>;
+  hulls?: readonly Hull[] | Promise<readonly Hull[]>;
 }
 
 /** Everything the app asks of a market. A call that fails rejects with a `MarketError`. */

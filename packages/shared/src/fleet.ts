@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Hull } from './market';
 
 /** The figures of a ship that the player can correct. Null means unknown. */
@@ -14,6 +15,42 @@ export interface ShipFigures {
 }
 
 export type ShipCorrections = { [Figure in keyof ShipFigures]?: number };
+
+const figure = z.number().min(0).max(1e12);
+const known = figure.nullable();
+
+/** These two check the parts of a ship that are stored as JSON. */
+export const hullSchema: z.ZodType<Hull> = z.object({
+  id: z.string(),
+  name: z.string(),
+  maker: z.string(),
+  cargoScu: figure,
+  crewMin: known,
+  crewMax: known,
+  hardpoints: known,
+  quantumFuel: known,
+  fuelPerGm: known,
+  fuelVersion: z.string().nullable(),
+  maxBoxScu: known,
+  category: z.enum(['ship', 'ground', 'addon']),
+  concept: z.boolean(),
+  needsLoadingDock: z.boolean(),
+});
+
+export const SHIP_FIGURES = [
+  'cargoScu',
+  'maxBoxScu',
+  'crewMin',
+  'crewMax',
+  'hardpoints',
+  'fuelQuantumCapacity',
+  'fuelPerGm',
+] as const satisfies (keyof ShipFigures)[];
+
+export const correctionsSchema: z.ZodType<ShipCorrections> = z.partialRecord(
+  z.enum(SHIP_FIGURES),
+  figure,
+);
 
 /** A ship as it is stored. */
 export interface ShipRecord {

@@ -1,10 +1,11 @@
+import { searchOver } from '@companion/shared/search';
 import { lackingRecordings, RECORDED_AT } from '@companion/testing/needs';
 import { enlarged } from '@companion/testing/provider-enlarged';
 import { recordedFiles } from '@companion/testing/provider-recordings';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createAtlas, locationSearch } from '../atlas';
+import { createAtlas, locationText } from '../atlas';
 import { pack } from '../columns';
-import { hullSearch } from '../hull-search';
+import { hullText, sortedHulls } from '../hull-search';
 import { adapterOver } from './test/saved';
 
 describe.skipIf(lackingRecordings())('on the recorded replies', { timeout: 60_000 }, () => {
@@ -26,9 +27,9 @@ describe.skipIf(lackingRecordings())('on the recorded replies', { timeout: 60_00
   });
 
   test('terminals are found by place, body and system', () => {
-    const search = locationSearch(
-      atlas,
+    const search = searchOver(
       locations.filter(({ terminal }) => terminal?.service === 'commodity'),
+      (each) => locationText(atlas, each),
     );
     const ids = (query) => search(query).map(({ id }) => id);
     expect(ids('tdd area18')).toEqual(['terminal:12']);
@@ -45,7 +46,7 @@ describe.skipIf(lackingRecordings())('on the recorded replies', { timeout: 60_00
 
   test('hulls are found as players name them', async () => {
     const { list } = await market.hulls();
-    const names = (query) => hullSearch(list)(query).map(({ name }) => name);
+    const names = (query) => searchOver(sortedHulls(list), hullText)(query).map(({ name }) => name);
     expect(list).toHaveLength(280);
     expect(names('c2')[0]).toBe('C2 Hercules Starlifter');
     expect(names('herc')).toHaveLength(3);

@@ -1,7 +1,7 @@
 import { sampleHulls } from '@companion/market/sample/hulls';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { activeShipIn, correctionsFrom, fleetTotals, holdOfFleet, hullFigures, ownedShip } from '.';
+import { activeShipIn, fleetTotals, holdOfFleet, ownedShip, shipForm, shipFormValues } from '.';
 
 const hulls = sampleHulls();
 const hull = (name) => hulls.find((each) => each.name === name);
@@ -29,10 +29,28 @@ describe('a ship', () => {
       hardpoints: 5,
     });
   });
+});
 
-  test('is corrected only where a typed figure differs, and 0 is a figure', () => {
-    const typed = { ...hullFigures(hull('RAFT')), cargoScu: 0, crewMax: null };
-    expect(correctionsFrom(hull('RAFT'), typed)).toEqual({ cargoScu: 0 });
+describe('the ship form', () => {
+  const raft = ship('RAFT', { corrections: { fuelPerGm: 0.018, hardpoints: 3 } });
+  const typed = (values) => shipForm(raft.hull).safeParse({ ...shipFormValues(raft), ...values });
+
+  test('keeps typed figures, 0 among them, and drops blank ones', () => {
+    expect(
+      typed({ nickname: ' Mule ', cargoScu: '1,250 SCU', crewMin: '0', hardpoints: ' ' }).data,
+    ).toEqual({
+      nickname: 'Mule',
+      corrections: { cargoScu: 1250, crewMin: 0, fuelPerGm: 0.018 },
+    });
+  });
+
+  test.each([
+    [{ crewMin: '3' }, 'crewMin'],
+    [{ crewMin: '2', crewMax: '1' }, 'crewMax'],
+    [{ cargoScu: '-1' }, 'cargoScu'],
+    [{ fuelPerGm: '0' }, 'fuelPerGm'],
+  ])('refuses %o beside %s', (values, field) => {
+    expect(typed(values).error.issues.map(({ path }) => path)).toEqual([[field]]);
   });
 });
 
