@@ -27,22 +27,19 @@ export function searchOver<Row>(
   rows: readonly Row[],
   textOf: (row: Row) => SearchText,
 ): (query: string) => readonly Row[] {
-  let index: { row: Row; name: string; all: string }[] | undefined;
+  const entries = rows.map((row) => {
+    const text = textOf(row);
+    const name = ` ${plainWords(text.name)}`;
+    // The name is there once more without spaces, so that "arcl1" finds "ARC-L1".
+    return { row, name, all: `${name} ${plainWords(text.also ?? '')} ${name.replace(/ /g, '')}` };
+  });
   let vocabulary: string[] | undefined;
-
-  const entries = () =>
-    (index ??= rows.map((row) => {
-      const text = textOf(row);
-      const name = ` ${plainWords(text.name)}`;
-      // The name is there once more without spaces, so that "arcl1" finds "ARC-L1".
-      return { row, name, all: `${name} ${plainWords(text.also ?? '')} ${name.replace(/ /g, '')}` };
-    }));
 
   function matching(words: string[]): Row[] {
     const starts = words.map((word) => ` ${word}`);
     const phrase = starts.join('');
     const ranks: Row[][] = [[], [], [], [], []];
-    for (const { row, name, all } of entries()) {
+    for (const { row, name, all } of entries) {
       if (!containsEvery(all, words)) continue;
       let rank = 4;
       if (name.startsWith(phrase)) rank = name === phrase ? 0 : 1;
@@ -55,7 +52,7 @@ export function searchOver<Row>(
 
   function corrected(word: string): string {
     if (word.length < MIN_TYPO_LENGTH) return word;
-    vocabulary ??= [...new Set(entries().flatMap(({ all }) => all.split(' ')))];
+    vocabulary ??= [...new Set(entries.flatMap(({ all }) => all.split(' ')))];
     if (vocabulary.some((known) => known.includes(word))) return word;
     return vocabulary.find((known) => known[0] === word[0] && oneSlipApart(word, known)) ?? word;
   }

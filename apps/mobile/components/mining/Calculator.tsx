@@ -1,0 +1,109 @@
+import {
+  applyMods,
+  CONSUMABLES_VERSION,
+  consumablesOf,
+  defaultLoadoutName,
+  tooManyGadgets,
+} from '@companion/rules/mining';
+import { figure } from '@companion/shared/format';
+import { loadoutFormSchema, type Consumable } from '@companion/shared/mining';
+import { useWatch } from 'react-hook-form';
+import { FormText } from '@/components/forms/TextField';
+import { Section } from '@/components/layout/Section';
+import { Action } from '@/components/ui/Action';
+import { Card } from '@/components/ui/Card';
+import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
+import { Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { Txt } from '@/components/ui/Txt';
+import { saveLoadout, useLoadouts } from '@/lib/mining/loadouts';
+import { BLANK_LOADOUT, type LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
+import { ConsumableChooser } from './ConsumableChooser';
+
+const FIGURES = [
+  { name: 'resistance', mod: 'resistanceMod', icon: 'shield-outline' },
+  { name: 'instability', mod: 'instabilityMod', icon: 'pulse-outline' },
+] as const;
+
+interface ResultProps {
+  of: (typeof FIGURES)[number];
+  typed: string;
+  chosen: Consumable[];
+}
+
+function Result({ of: { name, mod, icon }, typed, chosen }: ResultProps) {
+  const base = loadoutFormSchema.shape[name].safeParse(typed).data ?? null;
+  if (base === null) return null;
+  const { final, unclamped } = applyMods(
+    base,
+    chosen.map((item) => item[mod]),
+  );
+  return (
+    <FigureTile
+      label={`Final ${name}`}
+      value={`${figure(final, 2)}%`}
+      icon={icon}
+      tone={final === unclamped ? 'good' : 'warn'}
+      note={final === unclamped ? undefined : `${figure(unclamped, 2)} before the 0 to 100 limit`}
+    />
+  );
+}
+
+export function Calculator({ form }: { form: LoadoutFormApi }) {
+  const { control } = form;
+  const values = { ...BLANK_LOADOUT, ...useWatch({ control }) };
+  const saved = useLoadouts();
+  const chosen = consumablesOf(values.consumableIds);
+  const dangerous = tooManyGadgets(chosen);
+  const clear = <Action label="Clear" look="plain" onPress={() => form.reset(BLANK_LOADOUT)} />;
+  return (
+    <Section title="Calculator" aside={clear}>
+      <Card>
+        <Row gap="md" align="flex-start">
+          {FIGURES.map(({ name }) => (
+            <FormText
+              key={name}
+              control={control}
+              name={name}
+              label={`Base ${name}`}
+              unit="%"
+              inputMode="decimal"
+              grow
+            />
+          ))}
+        </Row>
+        <ConsumableChooser
+          ids={values.consumableIds}
+          onChange={(ids) => form.setValue('consumableIds', ids)}
+        />
+        {dangerous && (
+          <Notice
+            tone="bad"
+            title="Two gadgets destroy the rock"
+            message="Remove all but one to save this loadout."
+          />
+        )}
+        <FigureTiles>
+          {FIGURES.map((of) => (
+            <Result key={of.name} of={of} typed={values[of.name]} chosen={chosen} />
+          ))}
+        </FigureTiles>
+        <FormText
+          control={control}
+          name="name"
+          label="Loadout name"
+          placeholder={defaultLoadoutName(chosen)}
+          maxLength={60}
+        />
+        <Action
+          label="Save"
+          disabled={dangerous || !loadoutFormSchema.safeParse(values).success}
+          onPress={form.handleSubmit((loadout) => saveLoadout(loadout, saved))}
+        />
+        <Txt kind="small" tone="muted">
+          Enter what the scanner shows. Game {CONSUMABLES_VERSION} figures from QuantumWake.
+        </Txt>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,75 @@
+import { CONSUMABLES, consumablesOf } from '@companion/rules/mining';
+import { figure } from '@companion/shared/format';
+import { MAX_CONSUMABLES, type Consumable } from '@companion/shared/mining';
+import { useMemo, useState } from 'react';
+import { PickerSheet } from '@/components/forms/PickerSheet';
+import { Action } from '@/components/ui/Action';
+import { Chip, Chips } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Flex';
+import { Txt } from '@/components/ui/Txt';
+
+const textOf = ({ name }: Consumable) => ({ name });
+
+function effectOf({ resistanceMod, instabilityMod }: Consumable): string {
+  const change = (label: string, mod: number) =>
+    mod === 0 ? [] : [`${label} ${mod > 0 ? '+' : ''}${figure(mod * 100, 1)}%`];
+  const changes = [
+    ...change('Resistance', resistanceMod),
+    ...change('Instability', instabilityMod),
+  ];
+  return changes.join(' · ') || 'Changes neither figure';
+}
+
+interface ConsumableChooserProps {
+  ids: string[];
+  onChange: (ids: string[]) => void;
+}
+
+export function ConsumableChooser({ ids, onChange }: ConsumableChooserProps) {
+  const [adding, setAdding] = useState<Consumable['kind']>();
+  const offered = useMemo(() => CONSUMABLES.filter(({ kind }) => kind === adding), [adding]);
+  const chosen = consumablesOf(ids);
+  const full = chosen.length >= MAX_CONSUMABLES;
+  return (
+    <Column gap="xs">
+      <Row>
+        {(['module', 'gadget'] as const).map((kind) => (
+          <Action
+            key={kind}
+            label={`Add ${kind}`}
+            look="tinted"
+            grow
+            disabled={full}
+            onPress={() => setAdding(kind)}
+          />
+        ))}
+      </Row>
+      {full && (
+        <Txt kind="small" tone="muted">
+          A loadout holds at most {MAX_CONSUMABLES} items.
+        </Txt>
+      )}
+      <Chips>
+        {chosen.map((item, index) => (
+          <Chip
+            key={index}
+            removable
+            label={`${item.name} ${item.kind}`}
+            onPress={() => onChange(chosen.filter((_, at) => at !== index).map(({ id }) => id))}
+          />
+        ))}
+      </Chips>
+      {adding && (
+        <PickerSheet
+          title={`Add a ${adding}`}
+          items={offered}
+          textOf={textOf}
+          keyOf={({ id }) => id}
+          rowOf={(item) => ({ title: item.name, detail: effectOf(item) })}
+          onPick={({ id }) => onChange([...ids, id])}
+          onClose={() => setAdding(undefined)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,42 @@
+import { consumablesOf, defaultLoadoutName } from '@companion/rules/mining';
+import { amountText } from '@companion/shared/amount';
+import type { Loadout } from '@companion/shared/mining';
+import { ItemRow } from '@/components/data/ItemRow';
+import { Section } from '@/components/layout/Section';
+import { IconAction } from '@/components/ui/Action';
+import { Txt } from '@/components/ui/Txt';
+import { announceWithUndo } from '@/lib/feedback/toast';
+import { deleteLoadout, useLoadouts } from '@/lib/mining/loadouts';
+import type { LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
+
+export function SavedLoadouts({ form }: { form: LoadoutFormApi }) {
+  const saved = useLoadouts();
+
+  function open({ name, resistance, instability, consumableIds }: Loadout) {
+    const before = form.getValues();
+    const bases = { resistance: amountText(resistance), instability: amountText(instability) };
+    form.reset({ name, consumableIds, ...bases });
+    announceWithUndo(`“${name}” is in the calculator`, () => form.reset(before));
+  }
+
+  return (
+    <Section title="Saved loadouts">
+      {saved.length === 0 && <Txt tone="muted">Loadouts that you save appear here.</Txt>}
+      {saved.map((loadout) => (
+        <ItemRow
+          key={loadout.id}
+          title={loadout.name}
+          detail={defaultLoadoutName(consumablesOf(loadout.consumableIds))}
+          onPress={() => open(loadout)}
+          trailing={
+            <IconAction
+              icon="trash-outline"
+              label={`Delete ${loadout.name}`}
+              onPress={() => deleteLoadout(loadout)}
+            />
+          }
+        />
+      ))}
+    </Section>
+  );
+}
