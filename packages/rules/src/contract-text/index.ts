@@ -1,0 +1,2 @@
+export { doubtsIn, draftContract } from './draft';
+export { gazetteerOf, placeFinder, type Gazetteer } from './gazetteer';

@@ -1,0 +1,102 @@
+import { UNIT } from './quantity';
+import type { Sections, TextLine } from './sections';
+import { asPrefix, keyOf } from './spelling';
+
+/** What a sentence names, as it was read. Null for a part that it does not reach. */
+export interface Wording {
+  commodity: string | null;
+  place: string | null;
+}
+
+export interface Sentence {
+  kind: 'deliver' | 'collect';
+  opening: TextLine;
+  /** One for each way that its lines may join up, the likeliest first. */
+  wordings: Wording[];
+}
+
+/** How many signs a bullet may be read as. */
+const BULLET_LENGTH = 3;
+/** How far the rest of a sentence may have strayed among the letter's lines. */
+const STRAY_LINES = 5;
+const FULL_STOP = /[.:;,_][\s\W]*$/;
+/** The "[!]" that text mods put before illegal goods, however it was read. */
+const MOD_MARK = /^[\W_]*[l1It|!]{0,3}[\W_]*(?=[A-Z])/;
+
+/** Whether the line starts with the verb, after a bullet and with up to two slips. */
+function opensWith(verb: string, text: string): boolean {
+  const [wanted, key] = [keyOf(verb), keyOf(text.slice(0, 20))];
+  for (let skipped = 0; skipped <= BULLET_LENGTH; skipped++) {
+    if (asPrefix(wanted, key.slice(skipped)).edits <= (skipped < 2 ? 2 : 1)) return true;
+  }
+  return false;
+}
+
+function kindOf(text: string, interleaved: boolean): Sentence['kind'] | null {
+  const counts = /\/.{1,7}S ?[CG] ?U/i.test(text.slice(0, 30));
+  const delivers = opensWith('deliver', text) && /^.{0,18}[\d/]|^\W*\w{0,9}$/.test(text);
+  // The letter has lines such as "delivered:" and "collected from a few places".
+  if (interleaved && !/^.{0,4}[DC]/.test(text)) return counts ? 'deliver' : null;
+  if (counts || (delivers && (!interleaved || /\/|\d ?SCU/.test(text)))) return 'deliver';
+  const collects =
+    opensWith('collect', text) && /^.{0,9}t(?![a-z]{2})/.test(text.replace(/^.{0,3}(?=C)/, ''));
+  return collects ? 'collect' : null;
+}
+
+function wordingOf(kind: Sentence['kind'], text: string): Wording {
+  const opening =
+    kind === 'deliver' ? `^.*?(?:${UNIT.source}) ?(?:[oa0c][ft]|f\\b)?` : '^.*?[Cc]?.{4,5}t';
+  const rest = text.replace(new RegExp(opening, 'i'), '');
+  const joints =
+    kind === 'deliver'
+      ? [/(?:^| )to /, /t[o0a] ?(?=[A-Z])/]
+      : [/(?:^| )from /i, /(?:[ft]r?[o0a]|r[o0a])(?:m|rn) ?(?=[A-Z])/];
+  const joint = joints.map((pattern) => pattern.exec(rest)).find(Boolean);
+  const clean = (part: string) => part.replace(/^[\s¤]+|[^\w)]+$|_+$/g, '') || null;
+  return {
+    commodity: clean(rest.slice(0, joint?.index).replace(MOD_MARK, '')),
+    place: joint ? clean(rest.slice(joint.index + joint[0].length)) : null,
+  };
+}
+
+/** A bullet read on a line of its own, or a lone numeral, neither of which names anything. */
+const isSpeck = (text: string) =>
+  !/[a-z]{3}|\d{2}|[a-z]{2}\w*\W\w/i.test(text) || /^[IlV]+\W*$/.test(text);
+
+export interface Objectives {
+  sentences: Sentence[];
+  /** Text in the objectives' column that belongs to no sentence, such as a garbled line. */
+  strays: string[];
+}
+
+/** Joins wrapped lines into the Deliver and Collect sentences that they make. */
+export function sentencesOf({ objectives, interleaved }: Sections): Objectives {
+  const runs: { kind: Sentence['kind'] | null; opening: TextLine; after: string[] }[] = [];
+  for (const line of objectives.filter(({ text }) => !isSpeck(text))) {
+    const kind = kindOf(line.text, interleaved);
+    if (kind || runs.length === 0) runs.push({ kind, opening: line, after: [] });
+    else runs.at(-1)!.after.push(line.text);
+  }
+
+  const found: Objectives = { sentences: [], strays: [] };
+  for (const { kind, opening, after } of runs) {
+    const lines = [opening.text, ...after];
+    const end = kind ? lines.findIndex((text) => FULL_STOP.test(text)) + 1 || lines.length : 0;
+    // A full stop also ends "NB Int.", so a short remainder still belongs to the sentence.
+    const whole =
+      !interleaved && kind && lines.slice(end).join('').length < 12 ? lines.length : end;
+    if (!interleaved) found.strays.push(...lines.slice(whole));
+    if (!kind) continue;
+    const joins = [lines.slice(0, Math.min(whole, 3))];
+    if (interleaved && end > 1) {
+      joins.push(
+        [opening.text],
+        ...after.slice(0, STRAY_LINES).map((text) => [opening.text, text]),
+      );
+    }
+    if (!interleaved) found.strays.push(...lines.slice(3, whole));
+    const wordings = joins.map((join) => wordingOf(kind, join.join(' ')));
+    found.sentences.push({ kind, opening, wordings });
+  }
+  return found;
+}
