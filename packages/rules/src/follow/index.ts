@@ -1,0 +1,5 @@
+export * from './feed';
+export * from './places';
+export * from './review';
+export type * from './types';
+export * from './wording';
