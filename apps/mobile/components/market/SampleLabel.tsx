@@ -1,3 +1,32 @@
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Txt } from '@/components/ui/Txt';
+import { useSampleMode } from '@/lib/settings/sampleMode';
+import { space } from '@/lib/theme/tokens';
+import { themedStyles } from '@/lib/theme/useScheme';
+
+/** Stands on every page in sample mode, so that nobody flies a route on invented prices. */
 export function SampleLabel() {
-  return null;
+  const styles = useStyles();
+  if (!useSampleMode()) return null;
+  return (
+    <View style={styles.strip}>
+      <Icon name="flask-outline" size={13} tone="info" />
+      <Txt kind="tiny" tone="info">
+        Sample data, invented prices. Turn it off in Profile.
+      </Txt>
+    </View>
+  );
 }
+
+const useStyles = themedStyles(({ tones }) => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginBottom: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    backgroundColor: tones.info.wash,
+  },
+}));

@@ -1,0 +1,38 @@
+import { Action } from '@/components/ui/Action';
+import { Blank } from '@/components/ui/Blank';
+import { go } from '@/lib/navigation/go';
+import { setSampleMode } from '@/lib/settings/sampleMode';
+
+export const KEY_NEEDED = { title: 'Key needed', icon: 'key-outline' } as const;
+
+export const OPEN_SETTINGS = { label: 'Open Settings', onPress: () => go('Profile') };
+
+interface KeyNeededProps {
+  rejected: boolean;
+  message?: string;
+  /** Closes the sheet that this stands in, which would otherwise cover Settings. */
+  onLeave?: () => void;
+}
+
+export function KeyNeeded({ rejected, message, onLeave }: KeyNeededProps) {
+  const leaving = (next: () => unknown) => () => {
+    onLeave?.();
+    return next();
+  };
+  return (
+    <Blank
+      {...KEY_NEEDED}
+      tone="warn"
+      message={
+        rejected
+          ? 'UEX rejected your key. Test it again or replace it.'
+          : (message ?? 'Prices, ships and places come from UEX, with a free key of your own.')
+      }
+      action={{ ...OPEN_SETTINGS, onPress: leaving(OPEN_SETTINGS.onPress) }}
+    >
+      {!onLeave && (
+        <Action look="plain" label="Try with sample data" onPress={() => setSampleMode(true)} />
+      )}
+    </Blank>
+  );
+}

@@ -1,0 +1,98 @@
+import { locationText, shortName, sortedByName, type Atlas } from '@companion/market/atlas';
+import type { Location, LocationKind } from '@companion/shared/market';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { PickerSheet } from '@/components/forms/PickerSheet';
+import { Choices } from '@/components/ui/Chip';
+import type { IconName } from '@/components/ui/Icon';
+import { atlasOf, useLocations } from '@/lib/market/hooks';
+import { WaitingSheet } from './WaitingSheet';
+
+export const LOCATION_ICONS: Record<LocationKind, IconName> = {
+  terminal: 'storefront-outline',
+  station: 'business-outline',
+  moon: 'moon-outline',
+  planet: 'planet-outline',
+  system: 'sunny-outline',
+};
+
+const GROUPS: Record<LocationKind, string> = {
+  terminal: 'Terminals',
+  station: 'Places',
+  moon: 'Bodies',
+  planet: 'Bodies',
+  system: 'Systems',
+};
+const ALL = 'All';
+
+export interface LocationFilter {
+  /** Every kind unless given. */
+  kinds?: readonly LocationKind[];
+  /** Keep it stable between renders: the search index is built from what it lets through. */
+  accept?: (location: Location) => boolean;
+}
+
+interface LocationPickerProps extends LocationFilter {
+  title: string;
+  selectedId?: string | null;
+  /** Under the search field, such as a row for "Anywhere" or one that takes the text as typed. */
+  above?: (typed: string) => ReactNode;
+  onPick: (location: Location) => unknown;
+  onClose: () => void;
+}
+
+function LocationList({ atlas, ...props }: LocationPickerProps & { atlas: Atlas }) {
+  const { title, kinds, accept, selectedId, above, onPick, onClose } = props;
+  const [group, setGroup] = useState(ALL);
+  const wanted = (kinds ?? (Object.keys(GROUPS) as LocationKind[])).join();
+  const offered = useMemo(() => {
+    const fit = atlas.all.filter((each) => wanted.includes(each.kind) && (accept?.(each) ?? true));
+    return sortedByName(fit, shortName);
+  }, [atlas, wanted, accept]);
+  const items = useMemo(
+    () => (group === ALL ? offered : offered.filter(({ kind }) => GROUPS[kind] === group)),
+    [offered, group],
+  );
+  const textOf = useCallback((location: Location) => locationText(atlas, location), [atlas]);
+  const groups = new Set(
+    Object.entries(GROUPS).flatMap(([kind, label]) => (wanted.includes(kind) ? label : [])),
+  );
+
+  return (
+    <PickerSheet
+      title={title}
+      searchLabel="Search by name, body or system"
+      items={items}
+      textOf={textOf}
+      keyOf={({ id }) => id}
+      rowOf={(location) => ({
+        title: shortName(location),
+        detail: atlas.where(location.id) || 'System',
+        icon: LOCATION_ICONS[location.kind],
+        selected: location.id === selectedId,
+      })}
+      above={(typed) => (
+        <>
+          {groups.size > 1 && (
+            <Choices
+              scroll
+              label="Kind of location"
+              options={[ALL, ...groups].map((label) => ({ value: label, label }))}
+              value={group}
+              onChange={setGroup}
+            />
+          )}
+          {above?.(typed)}
+        </>
+      )}
+      onPick={onPick}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Finds a location by its name or by any around it. Render it only while it is open. */
+export function LocationPicker(props: LocationPickerProps) {
+  const locations = useLocations();
+  if (!locations.data) return <WaitingSheet {...props} list={locations} />;
+  return <LocationList {...props} atlas={atlasOf(locations.data)} />;
+}

@@ -1,0 +1,77 @@
+import { describeProblem } from '@companion/market/problem';
+import { ageLabel } from '@companion/shared/format';
+import { StyleSheet } from 'react-native';
+import { Column } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { useNow } from '@/lib/hooks/useNow';
+import { useUnsavedLists } from '@/lib/market/cache';
+import { oldestFetch, useObstacle, type MarketLists, type Obstacle } from '@/lib/market/status';
+import { useSampleMode } from '@/lib/settings/sampleMode';
+import { space } from '@/lib/theme/tokens';
+import { KEY_NEEDED, OPEN_SETTINGS } from './KeyNeeded';
+
+function ObstacleNotice({ obstacle, fetchedAt }: { obstacle: Obstacle; fetchedAt: number | null }) {
+  const now = useNow();
+  const saved = fetchedAt === null ? '' : `Showing data from ${ageLabel(fetchedAt, now)} ago.`;
+  const after = (cause: string) => `${cause} ${saved}`.trim();
+  switch (obstacle.kind) {
+    case 'key':
+      return (
+        <Notice
+          tone="warn"
+          {...KEY_NEEDED}
+          message={after(obstacle.rejected ? 'UEX rejected your key.' : 'Add yours for live data.')}
+          action={OPEN_SETTINGS}
+        />
+      );
+    case 'offline':
+      return (
+        <Notice
+          tone="warn"
+          icon="cloud-offline-outline"
+          title="Offline"
+          message={saved || 'Market data will load when you reconnect.'}
+        />
+      );
+    case 'problem':
+      return (
+        <Notice
+          tone="warn"
+          title="Refresh failed"
+          message={after(describeProblem(obstacle.problem))}
+          action={{ label: 'Try again', onPress: obstacle.retry }}
+        />
+      );
+  }
+}
+
+interface MarketBannersProps {
+  lists: MarketLists;
+  /** Brings the page's margins, for a page with `fill`. */
+  fill?: boolean;
+}
+
+/** Says why the data on screen is not fresh, or will not last. Otherwise it draws nothing. */
+export function MarketBanners({ lists, fill }: MarketBannersProps) {
+  const obstacle = useObstacle(lists);
+  const sample = useSampleMode();
+  const unsaved = useUnsavedLists((state) => Object.values(state).includes(true)) && !sample;
+  if (!obstacle && !unsaved) return null;
+  return (
+    <Column gap="sm" style={fill && styles.margins}>
+      {obstacle && <ObstacleNotice obstacle={obstacle} fetchedAt={oldestFetch(lists)} />}
+      {unsaved && (
+        <Notice
+          tone="warn"
+          icon="save-outline"
+          title="Not saved for offline use"
+          message="Storage refused the latest market data, and may be full. Free some space."
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  margins: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

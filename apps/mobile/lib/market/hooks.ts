@@ -1,0 +1,108 @@
+import { createAtlas, sortedByName, type Atlas } from '@companion/market/atlas';
+import { problemOf, type MarketProblem } from '@companion/market/problem';
+import { createTravelModel, type TravelModel } from '@companion/rules/travel';
+import type { Commodity, Location, PriceList, TravelTable } from '@companion/shared/market';
+import { useQuery } from '@tanstack/react-query';
+import { useSampleMode } from '@/lib/settings/sampleMode';
+import { restoration } from './cache';
+import { listQuery } from './fetching';
+import { useKeyState } from './key';
+import type { ListName, ListOf } from './lists';
+
+/** A list as the app has it now: cached at once, and refreshed behind. */
+export interface MarketList<List> {
+  data: List | undefined;
+  fetchedAt: number | null;
+  /** Malformed rows that were left out. */
+  skipped: number;
+  /** Storage has not been read yet, so a missing list may still turn up. */
+  restoring: boolean;
+  refreshing: boolean;
+  /** Why the last fetch failed. Any `data` is from before it. */
+  problem: MarketProblem | null;
+  refresh(): Promise<void>;
+}
+
+function useListQuery<Name extends ListName>(name: Name) {
+  const sample = useSampleMode();
+  const key = useKeyState();
+  const restored = useQuery({ ...restoration(name), enabled: !sample }).data === true;
+  const enabled = sample || (restored && key === 'valid');
+  const query = useQuery({ ...listQuery(sample ? 'sample' : 'live', name), enabled });
+  return { query, enabled, restoring: !sample && (!restored || key === 'loading') };
+}
+
+function useList<Name extends ListName>(name: Name): MarketList<ListOf<Name>> {
+  const { query, enabled, restoring } = useListQuery(name);
+  return {
+    data: query.data?.list,
+    fetchedAt: query.dataUpdatedAt || null,
+    skipped: query.data?.skipped ?? 0,
+    restoring,
+    refreshing: query.isFetching,
+    problem: query.error && problemOf(query.error),
+    async refresh() {
+      if (enabled) await query.refetch({ cancelRefetch: false });
+    },
+  };
+}
+
+/** Only the data, so that the caller is not drawn again each time a refresh starts or ends. */
+const useListData = <Name extends ListName>(name: Name): ListOf<Name> | undefined =>
+  useListQuery(name).query.data?.list;
+
+export const useHulls = () => useList('hulls');
+export const useLocations = () => useList('locations');
+export const usePrices = () => useList('prices');
+export const useTravelTable = () => useList('travel');
+export const useShopList = () => useList('shopStock');
+
+/** Builds once for each list, however many screens ask. */
+function oncePer<List extends object, Built>(build: (list: List) => Built) {
+  const built = new WeakMap<List, Built>();
+  return (list: List): Built => {
+    if (!built.has(list)) built.set(list, build(list));
+    return built.get(list)!;
+  };
+}
+
+export const atlasOf = oncePer(createAtlas);
+
+export function useAtlas(): Atlas | undefined {
+  const locations = useListData('locations');
+  return locations && atlasOf(locations);
+}
+
+export interface Commodities {
+  /** In order of name. */
+  all: readonly Commodity[];
+  byId(id: string): Commodity | undefined;
+  name(id: string): string;
+}
+
+export const commoditiesOf = oncePer(({ commodities }: PriceList): Commodities => {
+  const index = new Map(commodities.map((commodity) => [commodity.id, commodity]));
+  return {
+    all: sortedByName(commodities, ({ name }) => name),
+    byId: (id) => index.get(id),
+    name: (id) => index.get(id)?.name ?? 'Unknown commodity',
+  };
+});
+
+export function useCommodities(): Commodities | undefined {
+  const prices = useListData('prices');
+  return prices && commoditiesOf(prices);
+}
+
+const NO_DISTANCES: TravelTable = { distances: [], gateways: [], refuelTerminalIds: [] };
+
+const travelModelOf = oncePer((locations: readonly Location[]) =>
+  oncePer((table: TravelTable) => createTravelModel(locations, table)),
+);
+
+/** Until the distances have arrived, it gives guesses and marks them as such. */
+export function useTravelModel(): TravelModel | undefined {
+  const locations = useListData('locations');
+  const table = useListData('travel');
+  return locations && travelModelOf(locations)(table ?? NO_DISTANCES);
+}

@@ -1,0 +1,23 @@
+import type { Fetched, MarketData } from '@companion/market/market-data';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
+export type ListName = Exclude<keyof MarketData, 'testKey'>;
+
+export type ListOf<Name extends ListName> = Awaited<ReturnType<MarketData[Name]>>['list'];
+
+export type FetchedList<Name extends ListName> = Fetched<ListOf<Name>>;
+
+export type Source = 'live' | 'sample';
+
+/** How long the provider itself keeps each list, so asking sooner would bring nothing new. */
+export const FRESH_FOR: Record<ListName, number> = {
+  prices: 30 * millisecondsInMinute,
+  hulls: 12 * millisecondsInHour,
+  locations: 12 * millisecondsInHour,
+  shopStock: 12 * millisecondsInHour,
+  travel: 24 * millisecondsInHour,
+};
+
+export const LIVE_LISTS = ['market', 'live'] as const;
+
+export const listKey = (source: Source, name: ListName) => ['market', source, name] as const;
