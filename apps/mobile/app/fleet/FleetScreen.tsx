@@ -1,5 +1,89 @@
+import type { OwnedShip } from '@companion/shared/fleet';
+import { useState } from 'react';
+import { ItemList } from '@/components/data/ItemList';
+import { EmptyFleet } from '@/components/fleet/EmptyFleet';
+import { FleetTiles } from '@/components/fleet/FleetTiles';
+import { HullPicker } from '@/components/fleet/HullPicker';
+import { ShipPane } from '@/components/fleet/ShipPane';
+import { ShipRow } from '@/components/fleet/ShipRow';
 import { Page } from '@/components/layout/Page';
+import { Panes } from '@/components/layout/Panes';
+import { Scroller } from '@/components/layout/Scroller';
+import { MarketBanners } from '@/components/market/MarketBanners';
+import { UexCredit } from '@/components/market/UexCredit';
+import { Action } from '@/components/ui/Action';
+import { Txt } from '@/components/ui/Txt';
+import { askToDiscard } from '@/lib/feedback/question';
+import { enlistShip } from '@/lib/fleet/actions';
+import { useFleet } from '@/lib/fleet/hooks';
+import { setActiveShip } from '@/lib/fleet/store';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { useHulls } from '@/lib/market/hooks';
+import { go } from '@/lib/navigation/go';
 
 export function FleetScreen() {
-  return <Page title="Fleet" />;
+  const fleet = useFleet();
+  const hulls = useHulls();
+  const [adding, setAdding] = useState(false);
+  // A form with unsaved input keeps its pane, even if the active ship or the width changes.
+  const [editingId, setEditingId] = useState<string | null>(null);
+  const twoPanes = useFormFactor().twoPanes || editingId !== null;
+  const shown = fleet.ships.find(({ id }) => id === editingId) ?? fleet.active;
+
+  async function open(ship: OwnedShip) {
+    if (editingId !== null && editingId !== ship.id) {
+      if (!(await askToDiscard())) return;
+      setEditingId(null);
+    }
+    void setActiveShip(ship.id);
+    if (!twoPanes) go('Ship', { shipId: ship.id });
+  }
+
+  const list = (
+    <ItemList
+      items={fleet.ships}
+      extraData={fleet}
+      keyOf={({ id }) => id}
+      render={(ship) => (
+        <ShipRow
+          key={ship.id}
+          ship={ship}
+          active={ship === fleet.active}
+          onPress={() => open(ship)}
+        />
+      )}
+      header={
+        <>
+          <MarketBanners lists={[hulls]} />
+          <FleetTiles {...fleet} />
+        </>
+      }
+      footer={
+        <>
+          <Txt kind="small" tone="muted" center>
+            Tap a ship to make it active. Swipe left to delete.
+          </Txt>
+          <UexCredit />
+        </>
+      }
+    />
+  );
+  const pane = shown && <ShipPane key={shown.id} ship={shown} onEditing={setEditingId} />;
+
+  return (
+    <Page
+      fill
+      title="Fleet"
+      subtitle={fleet.active ? `Flying ${fleet.active.name}` : 'No ships yet'}
+      actions={<Action look="tinted" icon="add" label="Add" onPress={() => setAdding(true)} />}
+    >
+      {shown && (twoPanes ? <Panes left={list} right={pane} share={0.48} /> : list)}
+      {fleet.loaded && !shown && (
+        <Scroller wide>
+          <EmptyFleet onAdd={() => setAdding(true)} />
+        </Scroller>
+      )}
+      {adding && <HullPicker onPick={enlistShip} onClose={() => setAdding(false)} />}
+    </Page>
+  );
 }

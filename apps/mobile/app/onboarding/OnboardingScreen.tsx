@@ -1,12 +1,68 @@
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Frame } from '@/components/layout/Frame';
+import { KeyForm } from '@/components/market/KeyForm';
+import { KeySteps } from '@/components/market/KeySteps';
 import { Action } from '@/components/ui/Action';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Txt } from '@/components/ui/Txt';
 import { setPreference } from '@/lib/db/preferences';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { onboardedPreference } from '@/lib/settings/general';
+import { setSampleMode } from '@/lib/settings/sampleMode';
+import { space } from '@/lib/theme/tokens';
+import { Welcome } from './Welcome';
+
+const finish = () => setPreference(onboardedPreference, true);
+
+async function trySample(): Promise<void> {
+  if (await setSampleMode(true)) await finish();
+}
 
 export function OnboardingScreen() {
+  const { twoPanes } = useFormFactor();
   return (
     <Frame>
-      <Action label="Skip" onPress={() => setPreference(onboardedPreference, true)} />
+      <KeyboardAwareScrollView
+        // Room for the field's error and its button above the keyboard.
+        bottomOffset={space.xxl * 4}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.page, twoPanes && styles.sideBySide]}
+      >
+        <Column style={[styles.half, twoPanes && styles.shrinking]}>
+          <Welcome full={twoPanes} />
+        </Column>
+        <Column gap="sm" style={[styles.half, twoPanes && styles.shrinking]}>
+          <Card>
+            <Txt role="heading" aria-level={2} kind="heading">
+              Add your market key
+            </Txt>
+            <KeySteps />
+            <KeyForm label="UEX API key" onAccepted={finish} />
+          </Card>
+          <Row justify="center" wrap>
+            <Action look="plain" label="Try with sample data" onPress={trySample} />
+            <Action look="plain" tone="neutral" label="Skip" onPress={finish} />
+          </Row>
+          <Txt kind="tiny" tone="muted" center>
+            No account, no tracking. Your key is sent only to UEX.
+          </Txt>
+        </Column>
+      </KeyboardAwareScrollView>
     </Frame>
   );
 }
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    padding: space.lg,
+  },
+  sideBySide: { flexDirection: 'row', gap: space.xxl * 2, padding: space.xxl },
+  half: { width: '100%', maxWidth: 440 },
+  shrinking: { flexShrink: 1 },
+});

@@ -1,3 +1,102 @@
+import { describeProblem } from '@companion/market/problem';
+import { useState } from 'react';
+import { Toggle } from '@/components/forms/Toggle';
+import { Section } from '@/components/layout/Section';
+import { Action } from '@/components/ui/Action';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { Pill, type PillProps } from '@/components/ui/Pill';
+import { Txt } from '@/components/ui/Txt';
+import { ask } from '@/lib/feedback/question';
+import { announce } from '@/lib/feedback/toast';
+import { clearKey, retestKey, useKeyState, type KeyState } from '@/lib/market/key';
+import { setSampleMode, useSampleMode } from '@/lib/settings/sampleMode';
+import { KeyForm } from './KeyForm';
+import { KeySteps } from './KeySteps';
+
+const BADGES: Record<KeyState, PillProps> = {
+  loading: { label: 'Checking' },
+  missing: { label: 'No key', tone: 'warn', icon: 'key-outline' },
+  rejected: { label: 'Key rejected', tone: 'bad', icon: 'close' },
+  valid: { label: 'Key accepted', tone: 'good', icon: 'checkmark' },
+};
+
+async function askToClear(): Promise<void> {
+  const sure = await ask({
+    title: 'Clear your key?',
+    message: 'Prices stop refreshing until you add a key again. Your fleet and runs stay.',
+    yes: 'Clear',
+    destructive: true,
+  });
+  if (sure) await clearKey();
+}
+
+/** A key is added to see real prices, so it ends the sample too. */
+async function leaveSample(): Promise<void> {
+  await setSampleMode(false);
+  announce('Key saved');
+}
+
+function StoredKey({ rejected }: { rejected: boolean }) {
+  const [replacing, setReplacing] = useState(false);
+  const [testing, setTesting] = useState(false);
+
+  async function test() {
+    setTesting(true);
+    const problem = await retestKey();
+    setTesting(false);
+    announce(problem ? describeProblem(problem) : 'UEX accepts your key', { failure: !!problem });
+  }
+
+  return (
+    <>
+      <Txt kind="small" tone="muted">
+        {rejected
+          ? 'UEX rejected your key. It sometimes does so when overloaded, so test it again first.'
+          : 'Your key is stored encrypted on this device, and is sent only to UEX.'}
+      </Txt>
+      <Row wrap>
+        <Action look="tinted" label="Test again" busy={testing} onPress={test} />
+        <Action
+          look="tinted"
+          label={replacing ? 'Keep this key' : 'Replace key'}
+          onPress={() => setReplacing(!replacing)}
+        />
+        <Action look="plain" tone="bad" label="Clear key" onPress={askToClear} />
+      </Row>
+      {replacing && (
+        <KeyForm
+          label="New UEX API key"
+          onAccepted={() => {
+            setReplacing(false);
+            return leaveSample();
+          }}
+        />
+      )}
+    </>
+  );
+}
+
 export function KeySettings() {
-  return null;
+  const key = useKeyState();
+  const sample = useSampleMode();
+  return (
+    <Section title="Market data" aside={<Pill {...BADGES[key]} />}>
+      <Card>
+        {key === 'missing' && (
+          <>
+            <KeySteps />
+            <KeyForm label="UEX API key" onAccepted={leaveSample} />
+          </>
+        )}
+        {(key === 'valid' || key === 'rejected') && <StoredKey rejected={key === 'rejected'} />}
+        <Toggle
+          label="Sample data"
+          hint="Invented prices, with a fleet and runs kept apart from your own."
+          value={sample}
+          onChange={setSampleMode}
+        />
+      </Card>
+    </Section>
+  );
 }

@@ -9,7 +9,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { create } from 'zustand';
 import { queries } from '@/lib/queries';
-import { listKey, type ListName } from './lists';
+import { clearKey } from './key';
+import { FRESH_FOR, listKey, LIVE_LISTS, type ListName } from './lists';
 
 /** Raise it when a market record changes shape. Lists in another format are fetched afresh. */
 const FORMAT = '1';
@@ -20,12 +21,14 @@ queries.setQueryDefaults(['market'], { gcTime: Infinity });
 /** The lists whose latest copy could not be written. */
 export const useUnsavedLists = create<Partial<Record<ListName, boolean>>>(() => ({}));
 
+const storageKey = (name: string) => `market.${name}`;
+
 /** One entry a list: Android allows about 2 MB each, and a screen restores only what it needs. */
 const storeOf = (name: ListName) => ({
   queryClient: queries as never,
   buster: FORMAT,
   persister: createAsyncStoragePersister({
-    key: `market.${name}`,
+    key: storageKey(name),
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),
@@ -64,3 +67,11 @@ export const restoration = (name: ListName) =>
     staleTime: 'static',
     networkMode: 'always',
   });
+
+/** Removes the key and every list, from memory and from storage. */
+export async function forgetMarket(): Promise<void> {
+  await clearKey();
+  await AsyncStorage.multiRemove(Object.keys(FRESH_FOR).map(storageKey));
+  useUnsavedLists.setState({}, true);
+  await queries.resetQueries({ queryKey: LIVE_LISTS });
+}

@@ -58,7 +58,7 @@ export const useTravelTable = () => useList('travel');
 export const useShopList = () => useList('shopStock');
 
 /** Builds once for each list, however many screens ask. */
-function oncePer<List extends object, Built>(build: (list: List) => Built) {
+export function oncePer<List extends object, Built>(build: (list: List) => Built) {
   const built = new WeakMap<List, Built>();
   return (list: List): Built => {
     if (!built.has(list)) built.set(list, build(list));

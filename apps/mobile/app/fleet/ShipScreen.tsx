@@ -1,0 +1,49 @@
+import type { OwnedShip } from '@companion/shared/fleet';
+import { useIsFocused } from '@react-navigation/native';
+import { ShipButtons, ShipEditor } from '@/components/fleet/ShipEditor';
+import { Page } from '@/components/layout/Page';
+import { Blank } from '@/components/ui/Blank';
+import { removeShip } from '@/lib/fleet/actions';
+import { useFleet } from '@/lib/fleet/hooks';
+import { useShipForm } from '@/lib/fleet/useShipForm';
+import { useLeaveGuard } from '@/lib/hooks/useLeaveGuard';
+import { go, goBack } from '@/lib/navigation/go';
+import type { ScreenProps } from '@/lib/navigation/screen';
+
+function ShipPage({ ship, active }: { ship: OwnedShip; active: boolean }) {
+  const form = useShipForm(ship, leave);
+  const allowLeaving = useLeaveGuard(form.unsaved);
+  function leave() {
+    allowLeaving();
+    goBack();
+  }
+  return (
+    <Page
+      title={ship.name}
+      subtitle={active ? `Active ship · ${ship.hull.maker}` : ship.hull.maker}
+      footer={
+        <ShipButtons form={form} onDelete={async () => (await removeShip(ship)) && leave()} />
+      }
+    >
+      <ShipEditor ship={ship} form={form} />
+    </Page>
+  );
+}
+
+export function ShipScreen({ route }: ScreenProps<{ shipId: string }>) {
+  const { ships, active, loaded } = useFleet();
+  const focused = useIsFocused();
+  const ship = ships.find(({ id }) => id === route.params.shipId);
+  if (ship) return <ShipPage key={ship.id} ship={ship} active={ship === active} />;
+  return (
+    <Page title="Ship">
+      {loaded && focused && (
+        <Blank
+          icon="rocket-outline"
+          title="This ship is not in your fleet"
+          action={{ label: 'Open Fleet', onPress: () => go('Fleet') }}
+        />
+      )}
+    </Page>
+  );
+}

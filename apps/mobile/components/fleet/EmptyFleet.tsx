@@ -1,0 +1,26 @@
+import { KeyNeeded } from '@/components/market/KeyNeeded';
+import { Blank } from '@/components/ui/Blank';
+import { useHulls } from '@/lib/market/hooks';
+import { useObstacle } from '@/lib/market/status';
+import { MarketBanners } from '@/components/market/MarketBanners';
+
+export function EmptyFleet({ onAdd }: { onAdd: () => void }) {
+  const hulls = useHulls();
+  const obstacle = useObstacle([hulls]);
+  if (hulls.restoring) return null;
+  if (!hulls.data && obstacle?.kind === 'key') {
+    const message = 'Add your first ship once you have a key: the ship database comes from UEX.';
+    return <KeyNeeded rejected={obstacle.rejected} message={message} />;
+  }
+  return (
+    <>
+      <MarketBanners lists={[hulls]} />
+      <Blank
+        icon="rocket-outline"
+        title="Add your first ship"
+        message="Trade routes and hauling plans are sized to its hold."
+        action={{ label: 'Choose a hull', onPress: onAdd }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { hullFigures } from '@companion/rules/fleet';
+import type { OwnedShip, ShipFigures } from '@companion/shared/fleet';
+import { figure, orUnknown } from '@companion/shared/format';
+import { FormText } from '@/components/forms/TextField';
+import { Section } from '@/components/layout/Section';
+import { Action } from '@/components/ui/Action';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { Txt } from '@/components/ui/Txt';
+import type { ShipForm } from '@/lib/fleet/useShipForm';
+import { ShipFacts } from './ShipFacts';
+
+type Field = { name: keyof ShipFigures; label: string; unit?: string; decimal?: boolean };
+
+const FIELD_ROWS: Field[][] = [
+  [
+    { name: 'cargoScu', label: 'Cargo', unit: 'SCU' },
+    { name: 'maxBoxScu', label: 'Largest box', unit: 'SCU' },
+  ],
+  [
+    { name: 'crewMin', label: 'Least crew' },
+    { name: 'crewMax', label: 'Most crew' },
+    { name: 'hardpoints', label: 'Hardpoints' },
+  ],
+  [
+    { name: 'fuelQuantumCapacity', label: 'Quantum tank', unit: 'SCU', decimal: true },
+    { name: 'fuelPerGm', label: 'Fuel per Gm', unit: 'SCU', decimal: true },
+  ],
+];
+
+export function ShipEditor({ ship, form }: { ship: OwnedShip; form: ShipForm }) {
+  const stock = hullFigures(ship.hull);
+  const shared = {
+    control: form.control,
+    enterKeyHint: 'done',
+    onSubmitEditing: form.save,
+  } as const;
+  return (
+    <>
+      <Card>
+        <FormText {...shared} name="nickname" label="Nickname" placeholder={ship.hull.name} />
+        <ShipFacts ship={ship} />
+      </Card>
+      <Section title="Corrections">
+        <Card>
+          <Txt kind="small" tone="muted">
+            Type your own figure where the game differs, and no refresh will change it. A blank
+            field follows the hull.
+          </Txt>
+          {FIELD_ROWS.map((fields) => (
+            <Row key={fields[0]!.name} align="flex-start" gap="md">
+              {fields.map(({ decimal, ...field }) => (
+                <FormText
+                  key={field.name}
+                  {...shared}
+                  {...field}
+                  grow
+                  inputMode={decimal ? 'decimal' : 'numeric'}
+                  placeholder={orUnknown(stock[field.name], (value) => figure(value, 6))}
+                />
+              ))}
+            </Row>
+          ))}
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+export function ShipButtons({ form, onDelete }: { form: ShipForm; onDelete: () => unknown }) {
+  return (
+    <>
+      <Action
+        look="tinted"
+        tone="bad"
+        icon="trash-outline"
+        label="Delete ship"
+        onPress={onDelete}
+      />
+      <Action grow label="Save" disabled={!form.unsaved} onPress={form.save} />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { apiKeyField } from '@companion/market/key';
+import { describeProblem, type MarketProblem } from '@companion/market/problem';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getStringAsync } from 'expo-clipboard';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FormText } from '@/components/forms/TextField';
+import { Action, IconAction, useSinglePress } from '@/components/ui/Action';
+import { Column } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { useOffline } from '@/lib/market/connection';
+import { adoptKey } from '@/lib/market/key';
+
+const resolver = zodResolver(z.object({ key: apiKeyField }));
+
+/** Longer than any key, so that a wrong paste is refused rather than cut short. */
+const MAX_TYPED = 2000;
+
+const explain = (problem: MarketProblem) =>
+  problem.kind === 'keyRejected'
+    ? 'Key needed: UEX rejected this one. Copy your app’s token, not your profile’s secret key.'
+    : `${describeProblem(problem)} The key could not be tested, so try again in a moment.`;
+
+interface KeyFormProps {
+  label: string;
+  /** The key has passed its test and is stored. */
+  onAccepted: () => unknown;
+}
+
+export function KeyForm({ label, onAccepted }: KeyFormProps) {
+  const form = useForm({ resolver, defaultValues: { key: '' } });
+  const offline = useOffline();
+
+  const submit = useSinglePress(
+    form.handleSubmit(async ({ key }) => {
+      const problem = await adoptKey(key);
+      if (problem) return form.setError('key', { message: explain(problem) });
+      form.reset();
+      await onAccepted();
+    }),
+  );
+
+  async function paste() {
+    // A browser refuses the clipboard until the player allows it.
+    const text = await getStringAsync().catch(() => '');
+    if (text) form.setValue('key', text.slice(0, MAX_TYPED), { shouldValidate: true });
+    else
+      form.setError('key', { message: 'Nothing could be pasted. Paste into the field instead.' });
+  }
+
+  return (
+    <Column>
+      {offline && (
+        <Notice
+          tone="warn"
+          icon="cloud-offline-outline"
+          title="Offline"
+          message="Testing a key needs the internet."
+        />
+      )}
+      <FormText
+        control={form.control}
+        name="key"
+        label={label}
+        icon="key-outline"
+        placeholder="Paste your token"
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="off"
+        enterKeyHint="go"
+        maxLength={MAX_TYPED}
+        onSubmitEditing={submit}
+        trailing={<IconAction icon="clipboard-outline" label="Paste" onPress={paste} />}
+      />
+      <Action label="Test and save key" busy={form.formState.isSubmitting} onPress={submit} />
+    </Column>
+  );
+}

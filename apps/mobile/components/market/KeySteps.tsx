@@ -1,0 +1,34 @@
+import { openURL } from 'expo-linking';
+import { Action } from '@/components/ui/Action';
+import { Column } from '@/components/ui/Flex';
+import { Step } from '@/components/ui/Step';
+import { Txt } from '@/components/ui/Txt';
+
+const KEY_PAGE = 'https://uexcorp.space/api/apps';
+
+const STEPS = [
+  'Sign in at UEX, the players’ market database. It is free.',
+  'Create an app there under any name, with no client version lock.',
+  'Copy the app’s token and paste it below.',
+];
+
+export function KeySteps() {
+  return (
+    <Column gap="sm">
+      <Column gap="none">
+        {STEPS.map((step, index) => (
+          <Step key={step} state="current" number={index + 1} last={index === STEPS.length - 1}>
+            <Txt kind="small">{step}</Txt>
+          </Step>
+        ))}
+      </Column>
+      <Action
+        role="link"
+        look="tinted"
+        icon="open-outline"
+        label="Get a key at uexcorp.space"
+        onPress={() => openURL(KEY_PAGE)}
+      />
+    </Column>
+  );
+}
