@@ -1,0 +1,39 @@
+import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import spawn from 'cross-spawn';
+import workspace from '../../../../package.json';
+import { dependencies, version } from '../../package.json';
+import { Problem } from '../problem';
+import { bundle, inSource } from './bundle';
+
+export const NAME = 'second-screen-bridge';
+
+const MANIFEST = {
+  name: NAME,
+  version,
+  description: "The PC side of Second Screen: Star Citizen's flight keys and journal on a tablet.",
+  license: workspace.license,
+  engines: workspace.engines,
+  bin: { [NAME]: 'bridge.cjs' },
+  // Native, so npm picks the build for the PC that installs it.
+  dependencies: { koffi: dependencies.koffi },
+};
+
+/** Writes an npm package that needs nothing from this checkout, and returns its path. */
+export async function buildTarball(destination: string): Promise<string> {
+  const { script, licences } = await bundle('main.ts', { banner: { js: '#!/usr/bin/env node' } });
+  const folder = mkdtempSync(join(tmpdir(), `${NAME}-`));
+  try {
+    writeFileSync(join(folder, 'package.json'), JSON.stringify(MANIFEST, null, 2));
+    writeFileSync(join(folder, 'bridge.cjs'), script, { mode: 0o755 });
+    writeFileSync(join(folder, 'third-party-licences.txt'), licences.join('\n'));
+    copyFileSync(inSource('../../../LICENSE'), join(folder, 'LICENSE'));
+    copyFileSync(inSource('../../../docs/bridge.md'), join(folder, 'README.md'));
+    const packed = spawn.sync('npm', ['pack', '--pack-destination', destination], { cwd: folder });
+    if (packed.status !== 0) throw new Problem(`npm pack failed: ${packed.error ?? packed.stderr}`);
+    return join(destination, `${NAME}-${version}.tgz`);
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+}
