@@ -11,3 +11,7 @@ ignoredBuiltDependencies:
   - tesseract.js
   - unrs-resolver
 updateNotifier: false
+# The persister asks for an older copy, which would be bundled beside this one.
+overrides:
+  '@tanstack/query-core': 5.109.0
+  '@tanstack/query-persist-client-core': 5.109.0

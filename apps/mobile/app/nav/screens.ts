@@ -1,6 +1,12 @@
 import { screen } from '@/lib/navigation/screen';
 import { NavScreen } from './NavScreen';
+import { TerminalScreen } from './TerminalScreen';
 
 export const navScreens = {
-  Nav: screen({ path: 'nav', title: 'Nav', load: () => NavScreen }),
+  Nav: screen<{ view?: string } | undefined>({ path: 'nav', title: 'Nav', load: () => NavScreen }),
+  Terminal: screen<{ terminalId: string }>({
+    path: 'terminals/:terminalId',
+    title: 'Terminal',
+    load: () => TerminalScreen,
+  }),
 };

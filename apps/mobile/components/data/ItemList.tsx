@@ -1,5 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/ui/Flex';
 import { space } from '@/lib/theme/tokens';
@@ -17,6 +24,8 @@ interface ItemListProps<Item> extends Omit<
   empty?: ReactElement | null;
   /** No gaps or margins, for bare rows. */
   dense?: boolean;
+  /** Scrolls back to the top when this changes, as a search's text does. */
+  topOn?: string;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -24,9 +33,15 @@ const Gap = () => <View style={styles.gap} />;
 
 /** A virtual list that fills its parent. Rows are recycled, so keep no state inside them. */
 export function ItemList<Item>(props: ItemListProps<Item>) {
-  const { items, keyOf, render, header, footer, empty, dense, ...rest } = props;
+  const { items, keyOf, render, header, footer, empty, dense, topOn, ref, ...rest } = props;
+  const list = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => list.current!);
+  useEffect(() => {
+    if (topOn !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [topOn]);
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => render(item, index)}

@@ -22,6 +22,8 @@ export interface ItemRowProps {
   pills?: readonly PillProps[];
   selected?: boolean;
   chevron?: boolean;
+  /** For a row that opens and closes a branch. */
+  expanded?: boolean;
   /** Without a card of its own, for a row inside a card or a sheet. */
   bare?: boolean;
   onPress?: () => unknown;
@@ -32,7 +34,7 @@ export interface ItemRowProps {
 }
 
 export function ItemRow(props: ItemRowProps) {
-  const { title, subtitle, detail, icon, figure, pills = [], selected, onPress } = props;
+  const { title, subtitle, detail, icon, figure, pills = [], selected, expanded, onPress } = props;
   const styles = useStyles();
   const content = (
     <>
@@ -61,13 +63,19 @@ export function ItemRow(props: ItemRowProps) {
       )}
       {selected && props.bare && <Icon name="checkmark" tone="good" />}
       {props.chevron && <Icon name="chevron-forward" size={18} />}
+      {expanded !== undefined && <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} />}
     </>
   );
   const ground = props.bare ? selected && styles.tinted : [styles.card, selected && styles.ringed];
   return (
     <Row gap="none" style={ground}>
       {onPress ? (
-        <Tap onPress={onPress} accessibilityState={{ selected }} style={styles.main}>
+        <Tap
+          onPress={onPress}
+          aria-expanded={expanded}
+          accessibilityState={{ selected }}
+          style={styles.main}
+        >
           {content}
         </Tap>
       ) : (

@@ -1,12 +1,10 @@
 import { searchOver, type SearchText } from '@companion/shared/search';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ItemList } from '@/components/data/ItemList';
 import { ItemRow, type ItemRowProps } from '@/components/data/ItemRow';
+import { Inset } from '@/components/layout/Inset';
 import { Sheet } from '@/components/layout/Sheet';
-import { Blank } from '@/components/ui/Blank';
-import { Column } from '@/components/ui/Flex';
-import { space } from '@/lib/theme/tokens';
+import { NoMatches } from '@/components/ui/Blank';
 import { SearchField } from './SearchField';
 
 interface PickerSheetProps<Item> {
@@ -38,7 +36,7 @@ export function PickerSheet<Item>(props: PickerSheetProps<Item>) {
 
   return (
     <Sheet title={title} onClose={onClose} fill>
-      <Column gap="xs" style={styles.top}>
+      <Inset>
         <SearchField
           label={searchLabel}
           value={typed}
@@ -47,16 +45,15 @@ export function PickerSheet<Item>(props: PickerSheetProps<Item>) {
           autoFocus
         />
         {props.above?.(typed)}
-      </Column>
+      </Inset>
       <ItemList
         dense
         items={found}
+        topOn={typed}
         keyOf={keyOf}
         render={(item) => <ItemRow bare {...rowOf(item)} onPress={() => pick(item)} />}
-        empty={<Blank icon="search-outline" title="Nothing matches" message="Try fewer letters." />}
+        empty={<NoMatches />}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ top: { paddingHorizontal: space.lg, paddingBottom: space.sm } });

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/ui/Flex';
 import { Txt } from '@/components/ui/Txt';
+import { space } from '@/lib/theme/tokens';
 
 interface SectionProps {
   title: string;
@@ -12,13 +14,19 @@ interface SectionProps {
 export function Section({ title, aside, children }: SectionProps) {
   return (
     <Column gap="sm">
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.head}>
         <Txt role="heading" aria-level={2} kind="heading">
           {title}
         </Txt>
-        {aside}
+        <View style={styles.aside}>{aside}</View>
       </Row>
       {children}
     </Column>
   );
 }
+
+// A button beside the title overhangs it, so that sections line up with or without one.
+const styles = StyleSheet.create({
+  head: { minHeight: space.xxl },
+  aside: { maxWidth: '60%', marginVertical: -space.sm },
+});

@@ -36,6 +36,10 @@ export function Blank({ icon, title, message, tone, action, children }: BlankPro
   );
 }
 
+export function NoMatches() {
+  return <Blank icon="search-outline" title="Nothing matches" message="Try fewer letters." />;
+}
+
 const styles = StyleSheet.create({
   blank: {
     alignSelf: 'center',

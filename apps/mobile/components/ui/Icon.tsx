@@ -24,12 +24,22 @@ export function Icon({ name, size = 20, tone, color }: IconProps) {
 export function IconSquare({ name, size = 40, tone = 'good' }: Omit<IconProps, 'color'>) {
   const { tones } = useScheme();
   return (
-    <View style={[styles.square, { width: size, height: size, backgroundColor: tones[tone].wash }]}>
+    <View
+      style={[
+        styles.square,
+        {
+          width: size,
+          height: size,
+          borderRadius: size < 40 ? corner.sm : corner.md,
+          backgroundColor: tones[tone].wash,
+        },
+      ]}
+    >
       <Icon name={name} size={Math.round(size * 0.55)} tone={tone} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  square: { borderRadius: corner.md, alignItems: 'center', justifyContent: 'center' },
+  square: { alignItems: 'center', justifyContent: 'center' },
 });

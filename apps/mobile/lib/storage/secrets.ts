@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
-import type { SecretName } from './secretNames';
+
+export type SecretName = 'marketKey' | 'bridgeSecret';
 
 // Kept out of iCloud and of backups that move to another device.
 const options = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };

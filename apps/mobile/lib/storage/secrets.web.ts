@@ -1,5 +1,5 @@
 import { del, get, set } from 'idb-keyval';
-import type { SecretName } from './secretNames';
+import type { SecretName } from './secrets';
 
 /** Browsers have no secure store. The next best is a key that scripts can use but not export. */
 interface Sealed {

@@ -1,0 +1,27 @@
+import { Page } from '@/components/layout/Page';
+import { MarketGate } from '@/components/market/MarketGate';
+import { ItemOffers } from '@/components/shop/ItemOffers';
+import { Blank } from '@/components/ui/Blank';
+import type { ScreenProps } from '@/lib/navigation/screen';
+import { useCatalogue } from '@/lib/shop/useCatalogue';
+import { itemSummary } from '@/lib/shop/words';
+
+export function ShopItemScreen({ route }: ScreenProps<{ itemId: string }>) {
+  const { list, catalogue } = useCatalogue();
+  const entry = catalogue?.byId(route.params.itemId);
+  return (
+    <Page
+      title={entry?.item.name ?? 'Where to buy'}
+      subtitle={entry && itemSummary(entry.item)}
+      fill
+    >
+      <MarketGate lists={[list]} fill>
+        {entry ? (
+          <ItemOffers entry={entry} />
+        ) : (
+          <Blank icon="help-circle-outline" title="This item is not in the shop list" />
+        )}
+      </MarketGate>
+    </Page>
+  );
+}

@@ -1,0 +1,51 @@
+import { Page } from '@/components/layout/Page';
+import { MarketGate } from '@/components/market/MarketGate';
+import { UexCredit } from '@/components/market/UexCredit';
+import { TerminalPrices } from '@/components/nav/TerminalPrices';
+import { Action } from '@/components/ui/Action';
+import { Blank } from '@/components/ui/Blank';
+import { setPreference } from '@/lib/db/preferences';
+import { useAtlas, useLocations, usePrices } from '@/lib/market/hooks';
+import { flyTo } from '@/lib/nav/flyTo';
+import { kindLabel } from '@/lib/nav/words';
+import { go } from '@/lib/navigation/go';
+import type { ScreenProps } from '@/lib/navigation/screen';
+import { tradeStartPreference } from '@/lib/trade/preferences';
+
+function tradeFrom(locationId: string): void {
+  void setPreference(tradeStartPreference, locationId);
+  go('Trade');
+}
+
+export function TerminalScreen({ route }: ScreenProps<{ terminalId: string }>) {
+  const { terminalId } = route.params;
+  const locations = useLocations();
+  const prices = usePrices();
+  const atlas = useAtlas();
+  const terminal = atlas?.byId(terminalId);
+  // A shop or a pump trades no commodities, so the search starts from its place instead.
+  const startId = terminal?.terminal?.service === 'commodity' ? terminalId : terminal?.parentId;
+  return (
+    <Page
+      title={terminal?.name ?? 'Terminal'}
+      subtitle={terminal && `${kindLabel(terminal)} · ${atlas?.where(terminalId)}`}
+      footer={
+        startId && (
+          <>
+            <Action label="Fly here" look="tinted" grow onPress={() => flyTo(terminalId)} />
+            <Action label="Trade from here" grow onPress={() => tradeFrom(startId)} />
+          </>
+        )
+      }
+    >
+      <MarketGate lists={[locations, prices]}>
+        {terminal && prices.data ? (
+          <TerminalPrices prices={prices.data} terminalId={terminalId} />
+        ) : (
+          <Blank icon="help-circle-outline" title="This terminal is not on the map" />
+        )}
+        <UexCredit />
+      </MarketGate>
+    </Page>
+  );
+}

@@ -1,0 +1,118 @@
+import type { Atlas } from '@companion/market/atlas';
+import type { FlightStage, QuantumDrive } from '@companion/rules/nav';
+import type { OwnedShip } from '@companion/shared/fleet';
+import { counted, figure } from '@companion/shared/format';
+import { Fact } from '@/components/data/Fact';
+import { Blank } from '@/components/ui/Blank';
+import { Card } from '@/components/ui/Card';
+import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
+import { Column, Row } from '@/components/ui/Flex';
+import { Meter } from '@/components/ui/Meter';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { Step } from '@/components/ui/Step';
+import { Txt } from '@/components/ui/Txt';
+import { useFlightPlan } from '@/lib/nav/useFlightPlan';
+import { driveSource, fuel } from '@/lib/nav/words';
+
+interface StageProps {
+  atlas: Atlas;
+  stage: FlightStage;
+  last: boolean;
+}
+
+function StageSteps({ atlas, stage, last }: StageProps) {
+  return stage.steps.map(({ kind, toId, gm, guessed, fuelScu, leftScu }, index) => {
+    const end = index === stage.steps.length - 1;
+    const left = leftScu < 0 ? `${fuel(-leftScu)} short` : `${fuel(leftScu)} left`;
+    return (
+      <Step
+        key={index}
+        state="ahead"
+        icon={kind === 'jump' ? 'aperture-outline' : end && last ? 'flag-outline' : 'arrow-down'}
+        last={end && last}
+      >
+        <Row wrap>
+          <Txt kind="strong">
+            {kind === 'jump' ? 'Jump to' : 'Fly to'} {atlas.name(toId)}
+          </Txt>
+          {end && !last && <Pill label="Refuel here" tone="info" icon="water-outline" />}
+        </Row>
+        <Txt kind="small" tone={leftScu < 0 ? 'bad' : 'muted'}>
+          {kind === 'jump'
+            ? `Into ${atlas.path(toId)[0]?.name ?? 'the next system'}`
+            : `${figure(gm, 2)} Gm${guessed ? ' (a guess)' : ''} · ${fuel(fuelScu)} · ${left}`}
+        </Txt>
+      </Step>
+    );
+  });
+}
+
+interface FlightSummaryProps {
+  atlas: Atlas;
+  ship: OwnedShip;
+  flight: QuantumDrive & { fromId: string; toId: string };
+}
+
+export function FlightSummary({ atlas, ship, flight }: FlightSummaryProps) {
+  const plan = useFlightPlan(flight);
+  if (!plan) return null;
+  const { stages, fits } = plan;
+  const { tankScu } = flight;
+  if (stages[0]?.steps.length === 0) {
+    return <Blank icon="walk-outline" title="Both are at the same place" />;
+  }
+  return (
+    <>
+      {!fits && (
+        <Notice
+          tone="bad"
+          title="Not enough fuel"
+          message={`This takes ${fuel(plan.fuelScu)}, the tank holds ${fuel(tankScu)}, and the refuel stops on the way are too far apart.`}
+        />
+      )}
+      <FigureTiles>
+        <FigureTile
+          label="Distance"
+          icon="navigate-outline"
+          value={`${figure(plan.gm, 1)} Gm`}
+          note={counted(plan.jumps, 'system jump')}
+        />
+        <FigureTile
+          label="Estimated fuel"
+          icon="water-outline"
+          tone={fits ? 'info' : 'bad'}
+          value={fuel(plan.fuelScu)}
+          note={`${counted(stages.length - 1, 'refuel stop')} · about ${figure(plan.minutes)} min`}
+        />
+      </FigureTiles>
+      <Card>
+        {stages.map(({ fuelScu }, index) => (
+          <Column key={index} gap="xs">
+            <Fact
+              label={stages.length > 1 ? `Tank ${index + 1}` : 'Tank'}
+              value={`${fuel(fuelScu)} of ${fuel(tankScu)}`}
+            />
+            <Meter label="Fuel used" value={fuelScu} max={tankScu} tone={fits ? 'good' : 'bad'} />
+          </Column>
+        ))}
+        <Column gap="none">
+          <Step state="done" icon="rocket-outline">
+            <Txt kind="strong">Leave {atlas.name(flight.fromId)} on a full tank</Txt>
+          </Step>
+          {stages.map((stage, index) => (
+            <StageSteps
+              key={index}
+              atlas={atlas}
+              stage={stage}
+              last={index === stages.length - 1}
+            />
+          ))}
+        </Column>
+        <Txt kind="small" tone="muted">
+          Fuel and time are estimates, so keep a reserve. {driveSource(ship)}
+        </Txt>
+      </Card>
+    </>
+  );
+}

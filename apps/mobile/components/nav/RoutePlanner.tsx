@@ -1,0 +1,83 @@
+import type { Atlas } from '@companion/market/atlas';
+import type { OwnedShip } from '@companion/shared/fleet';
+import { ShipField } from '@/components/fleet/ShipField';
+import { LocationField } from '@/components/market/LocationField';
+import { MarketGate } from '@/components/market/MarketGate';
+import { IconAction } from '@/components/ui/Action';
+import { Blank } from '@/components/ui/Blank';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { usePreference } from '@/lib/db/preferences';
+import { useShip, useShipChoice } from '@/lib/fleet/hooks';
+import { useTravelTable } from '@/lib/market/hooks';
+import { destinationPreference, originPreference } from '@/lib/nav/preferences';
+import { go } from '@/lib/navigation/go';
+import { FlightSummary } from './FlightSummary';
+
+const ENDS = ['station', 'planet', 'moon', 'terminal'] as const;
+
+interface OutcomeProps {
+  atlas: Atlas;
+  ship: OwnedShip | null;
+  fromId: string | null;
+  toId: string | null;
+}
+
+function Outcome({ atlas, ship, fromId, toId }: OutcomeProps) {
+  if (!ship) {
+    return (
+      <Blank
+        icon="rocket-outline"
+        title="Add a ship first"
+        message="The plan draws fuel from your ship’s own tank."
+        action={{ label: 'Go to Fleet', onPress: () => go('Fleet') }}
+      />
+    );
+  }
+  const { fuelQuantumCapacity: tankScu, fuelPerGm: scuPerGm } = ship;
+  if (tankScu === null || scuPerGm === null) {
+    const missing = [tankScu === null && 'tank size', scuPerGm === null && 'fuel rate'];
+    return (
+      <Blank
+        icon="help-circle-outline"
+        tone="warn"
+        title={`Unknown ${missing.filter(Boolean).join(' and ')}`}
+        message={`Enter what the game shows for ${ship.name} to plan its fuel.`}
+        action={{ label: 'Enter figures', onPress: () => go('Ship', { shipId: ship.id }) }}
+      />
+    );
+  }
+  if (!fromId || !toId || !atlas.byId(fromId) || !atlas.byId(toId)) {
+    return <Blank icon="navigate-outline" title="Choose an origin and a destination" />;
+  }
+  return <FlightSummary atlas={atlas} ship={ship} flight={{ fromId, toId, tankScu, scuPerGm }} />;
+}
+
+export function RoutePlanner({ atlas }: { atlas: Atlas }) {
+  const [fromId, setFromId] = usePreference(originPreference);
+  const [toId, setToId] = usePreference(destinationPreference);
+  const [choice, choose] = useShipChoice();
+  const ship = useShip(choice);
+  const distances = useTravelTable();
+  return (
+    <>
+      <Card>
+        <Row gap="xs">
+          <Column grow>
+            <LocationField label="Origin" kinds={ENDS} value={fromId} onChange={setFromId} />
+            <LocationField label="Destination" kinds={ENDS} value={toId} onChange={setToId} />
+          </Column>
+          <IconAction
+            icon="swap-vertical-outline"
+            label="Swap origin and destination"
+            onPress={() => Promise.all([setFromId(toId), setToId(fromId)])}
+          />
+        </Row>
+        <ShipField value={choice} onChange={choose} />
+      </Card>
+      <MarketGate lists={[distances]} banners={false}>
+        <Outcome atlas={atlas} ship={ship} fromId={fromId} toId={toId} />
+      </MarketGate>
+    </>
+  );
+}

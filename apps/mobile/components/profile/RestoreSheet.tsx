@@ -1,0 +1,51 @@
+import { figure } from '@companion/shared/format';
+import { lightFormat } from 'date-fns/lightFormat';
+import { Fact } from '@/components/data/Fact';
+import { Sheet } from '@/components/layout/Sheet';
+import { Action } from '@/components/ui/Action';
+import { Column } from '@/components/ui/Flex';
+import { Txt } from '@/components/ui/Txt';
+import type { RestorePlan } from '@/lib/backup/actions';
+import { restoreRecords } from '@/lib/backup/records';
+import { backedUp } from '@/lib/backup/tables';
+import { announce } from '@/lib/feedback/toast';
+
+export function RestoreSheet({ plan, onClose }: { plan: RestorePlan; onClose: () => void }) {
+  const { backup, present } = plan;
+
+  async function restore() {
+    await restoreRecords(backup.records);
+    onClose();
+    announce('Backup restored');
+  }
+
+  return (
+    <Sheet
+      title="Restore this backup?"
+      onClose={onClose}
+      footer={
+        <>
+          <Action label="Cancel" look="tinted" tone="neutral" grow onPress={onClose} />
+          <Action label="Replace records" tone="bad" grow onPress={restore} />
+        </>
+      }
+    >
+      <Txt>
+        The backup of {lightFormat(backup.createdAt, 'yyyy-MM-dd HH:mm')} replaces your records on
+        this device. Your key and bridge pairing stay.
+      </Txt>
+      <Column gap="sm">
+        {backedUp.map(
+          ([name, { label }]) =>
+            label && (
+              <Fact
+                key={name}
+                label={label}
+                value={`${figure(present[name].length)} now, ${figure(backup.records[name].length)} after`}
+              />
+            ),
+        )}
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import type { CatalogueEntry } from '@companion/rules/shop';
+import { auec, figure } from '@companion/shared/format';
+import { ItemList } from '@/components/data/ItemList';
+import { ItemRow } from '@/components/data/ItemRow';
+import { Section } from '@/components/layout/Section';
+import { PriceAge } from '@/components/market/PriceAge';
+import { IconAction } from '@/components/ui/Action';
+import { Blank } from '@/components/ui/Blank';
+import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
+import { useAtlas } from '@/lib/market/hooks';
+import { flyTo } from '@/lib/nav/flyTo';
+import { rarityFigure, rarityTone, stockSummary } from '@/lib/shop/words';
+
+/** Where an item is sold, cheapest first. */
+export function ItemOffers({ entry, titled }: { entry: CatalogueEntry; titled?: boolean }) {
+  const atlas = useAtlas();
+  const { item, offers, rarity } = entry;
+  const tiles = (
+    <FigureTiles>
+      <FigureTile
+        label="Rarity index"
+        icon="sparkles-outline"
+        tone={rarityTone(rarity)}
+        value={rarityFigure(rarity)}
+        note={stockSummary(rarity)}
+      />
+      {offers[0] && (
+        <FigureTile label="Lowest price" icon="pricetag-outline" value={auec(offers[0].price)} />
+      )}
+    </FigureTiles>
+  );
+  return (
+    <ItemList
+      items={offers}
+      topOn={item.id}
+      keyOf={({ terminalId }) => terminalId}
+      header={titled ? <Section title={item.name}>{tiles}</Section> : tiles}
+      render={({ terminalId, price, observedAt }) => {
+        const name = atlas?.name(terminalId) ?? 'Terminal';
+        return (
+          <ItemRow
+            title={name}
+            detail={atlas?.where(terminalId)}
+            figure={figure(price)}
+            trailing={
+              <IconAction
+                icon="navigate-outline"
+                tone="good"
+                label={`Fly to ${name}`}
+                onPress={() => flyTo(terminalId)}
+              />
+            }
+          >
+            <PriceAge observedAt={observedAt} />
+          </ItemRow>
+        );
+      }}
+      empty={
+        rarity.index === null ? (
+          <Blank icon="help-circle-outline" title="Its stock could not be loaded" />
+        ) : (
+          <Blank
+            icon="storefront-outline"
+            title="Not stocked"
+            message="No known terminal sells it."
+          />
+        )
+      }
+    />
+  );
+}

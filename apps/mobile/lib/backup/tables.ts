@@ -1,0 +1,67 @@
+import { tileSchema } from '@companion/rules/controls';
+import { correctionsSchema, hullSchema } from '@companion/shared/fleet';
+import { loadoutFormSchema } from '@companion/shared/mining';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { createSelectSchema } from 'drizzle-zod';
+import { z } from 'zod';
+import { contracts, contractStops } from '@/lib/db/tables/contracts';
+import { ships } from '@/lib/db/tables/fleet';
+import { loadouts } from '@/lib/db/tables/loadouts';
+import { preferences } from '@/lib/db/tables/preferences';
+import { cargoNotes, legs, runs } from '@/lib/db/tables/runs';
+import { tiles } from '@/lib/db/tables/tiles';
+
+export type Row = Record<string, unknown>;
+
+interface BackedUp {
+  table: SQLiteTable;
+  row: z.ZodType<Row>;
+  /** What the player calls these, if they are worth counting before a restore. */
+  label?: string;
+}
+
+/** The settings that a backup carries. The rest describe this device, its pairing or a form. */
+export const BACKED_UP_SETTINGS = ['activeShipId', 'staleHours', 'appearance'];
+
+function isJson(text: string): boolean {
+  try {
+    JSON.parse(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Parents come before the rows that refer to them. */
+export const BACKUP_TABLES = {
+  ships: {
+    table: ships,
+    row: createSelectSchema(ships).extend({ hull: hullSchema, corrections: correctionsSchema }),
+    label: 'Ships',
+  },
+  runs: { table: runs, row: createSelectSchema(runs), label: 'Runs' },
+  legs: { table: legs, row: createSelectSchema(legs) },
+  cargoNotes: { table: cargoNotes, row: createSelectSchema(cargoNotes), label: 'Cargo notes' },
+  contracts: { table: contracts, row: createSelectSchema(contracts), label: 'Contracts' },
+  contractStops: { table: contractStops, row: createSelectSchema(contractStops) },
+  loadouts: {
+    table: loadouts,
+    row: createSelectSchema(loadouts).extend({
+      consumableIds: loadoutFormSchema.shape.consumableIds,
+    }),
+    label: 'Mining loadouts',
+  },
+  tiles: { table: tiles, row: tileSchema, label: 'Added or changed tiles' },
+  settings: {
+    table: preferences,
+    row: z.object({
+      key: z.enum(BACKED_UP_SETTINGS),
+      value: z.string().refine(isJson, 'Not valid JSON'),
+    }),
+  },
+} satisfies Record<string, BackedUp>;
+
+export type TableName = keyof typeof BACKUP_TABLES;
+export type Records = Record<TableName, Row[]>;
+
+export const backedUp = Object.entries(BACKUP_TABLES) as [TableName, BackedUp][];

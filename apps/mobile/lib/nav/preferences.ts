@@ -1,0 +1,8 @@
+import { z } from 'zod';
+import { definePreference } from '@/lib/db/preferences';
+
+const locationPreference = (key: string) =>
+  definePreference(key, z.string().nullable(), null, 'market');
+
+export const originPreference = locationPreference('nav.origin');
+export const destinationPreference = locationPreference('nav.destination');

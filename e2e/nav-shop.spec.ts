@@ -1,0 +1,117 @@
+import { lackingRecordings, RECORDED_AT } from '@companion/testing/needs';
+import { recordedFiles } from '@companion/testing/provider-recordings';
+import type { Page } from '@playwright/test';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  install,
+  openTab,
+  photograph,
+  setAirplaneMode,
+  shown,
+} from './support/app';
+import { addShip, startWithKey, test } from './support/provider';
+
+async function choose(page: Page, label: string, place: string) {
+  await button(page, new RegExp(`^${label}:`)).click();
+  await page.getByRole('dialog').getByRole('textbox').fill(place);
+  await page.keyboard.press('Enter');
+}
+
+test('Nav and Shop ask for a key, and Shop never calls unloaded stock rare', async ({
+  page,
+  provider,
+}) => {
+  await install(page, 'Skip');
+  for (const tab of ['Nav', 'Shop']) {
+    await openTab(page, tab);
+    await expect(shown(page, /^Key needed$/)).toBeVisible();
+  }
+  await expect(shown(page, /Rarity|Not stocked/)).toHaveCount(0);
+  expect(provider.requests).toEqual([]);
+});
+
+test.describe('on the recorded market', () => {
+  test.skip(lackingRecordings(), 'The recordings are not here');
+
+  test.beforeEach(async ({ page, provider }) => {
+    await page.clock.setSystemTime(RECORDED_AT);
+    await startWithKey(page, provider, { market: recordedFiles() });
+  });
+
+  test('the tree leads to a terminal’s prices, and on to a trade search', async ({ page }) => {
+    await addShip(page, 'Cutlass Black');
+    await openTab(page, 'Nav');
+    await button(page, /^Nyx System/).click();
+    await expect(button(page, /^Levski/)).toBeVisible();
+    await field(page, 'Search the map').fill('wala');
+    await button(page, /^Wala Moon/).click();
+    await button(page, /^ArcCorp Mining Area 056 Outpost/).click();
+    await photograph(page, 'nav');
+
+    await button(page, /056 Trade terminal/).click();
+    await expect(heading(page, 'You can buy')).toBeVisible();
+    await expect(shown(page, /^\d+ (min|h|d)$/).first()).toBeVisible();
+    await photograph(page, 'terminal');
+    await button(page, 'Trade from here').click();
+    await expect(heading(page, 'Trade')).toBeVisible();
+    await expect(button(page, /^Start.*056/)).toBeVisible();
+  });
+
+  test('a plan to Pyro uses the gateways, and follows the ship’s tank', async ({ page }) => {
+    const planWith = async (hull: string) => {
+      await addShip(page, hull);
+      await openTab(page, 'Nav');
+      await button(page, /^Ship:/).click();
+      await page.getByRole('dialog').getByRole('button', { name: hull }).click();
+    };
+    await addShip(page, 'C2 Hercules Starlifter');
+    await openTab(page, 'Nav');
+    await page.getByRole('radio', { name: 'Route planner' }).click();
+    await choose(page, 'Origin', 'Area 18');
+    await choose(page, 'Destination', 'Ruin Station');
+    await expect(shown(page, /^(Fly|Jump) to/)).toHaveText([/Pyro Gate/, /Stanton Gate/, /Ruin/]);
+    await expect(shown(page, /^3\.6\d? SCU of 20\.9 SCU$/)).toBeVisible();
+    await expect(shown(page, 'as in game 4.10.2')).toBeVisible();
+
+    await planWith('C1 Spirit');
+    await expect(shown(page, 'Refuel here').first()).toBeVisible();
+    await photograph(page, 'planner');
+
+    await planWith('Banu Merchantman');
+    await expect(shown(page, 'Unknown tank size and fuel rate')).toBeVisible();
+    await button(page, 'Enter figures').click();
+    await field(page, /tank/i).fill('1');
+    await field(page, /fuel (rate|use)/i).fill('0,5');
+    await button(page, 'Save').click();
+    await expect(page.getByRole('alert').getByText('Not enough fuel')).toBeVisible();
+  });
+
+  test('Shop shows terminals, rarity and what nobody stocks, offline too', async ({
+    page,
+    context,
+    provider,
+  }) => {
+    const askedForItems = () => JSON.stringify(provider.requests).includes('items');
+    expect(askedForItems()).toBe(false);
+    await openTab(page, 'Shop');
+    const search = field(page, 'Search components and ships');
+    await search.fill('s2 quantum');
+    await expect(shown(page, /^Quantum drive · Size 2/).first()).toBeVisible();
+    await expect(shown(page, 'Not stocked').first()).toBeVisible();
+    await photograph(page, 'shop');
+    expect(JSON.stringify(provider.requests)).not.toContain('items_prices_all');
+
+    await setAirplaneMode(context, true);
+    await search.fill('raft');
+    await button(page, /^RAFT/).click();
+    await expect(page.getByRole('group', { name: /^Rarity index: \d+$/ })).toContainText(
+      /\d of \d terminals/,
+    );
+    await expect(shown(page, /Lorville · Hurston/)).toBeVisible();
+    await expect(shown(page, /^Offline/)).toBeVisible();
+    await photograph(page, 'shop-item');
+  });
+});
