@@ -1,4 +1,4 @@
-import type { Contract } from '@companion/shared/contracts';
+import type { ContractWithStops } from '@companion/shared/contracts';
 import type { OwnedShip } from '@companion/shared/fleet';
 import type { Commodity } from '@companion/shared/market';
 import type { CargoNote, Deal, Leg, RunWithLegs } from '@companion/shared/runs';
@@ -9,7 +9,7 @@ export interface Situation {
   /** Active runs and the latest finished ones, newest first. */
   runs: readonly RunWithLegs[];
   notes: readonly CargoNote[];
-  openContracts: readonly Contract[];
+  openContracts: readonly ContractWithStops[];
   ships: readonly Pick<OwnedShip, 'id' | 'name' | 'hull'>[];
   activeShipId: string | null;
   tradeStartId: string | null;
@@ -38,7 +38,7 @@ export type Change =
       kind: 'contract';
       status: 'done' | 'abandoned';
       /** More than one when saved contracts share the title. */
-      choices: readonly Contract[];
+      choices: readonly ContractWithStops[];
     };
 
 export interface Suggestion {

@@ -1,1 +1,5 @@
-export const journalSql = '';
+export const journalSql = `
+CREATE TABLE answered_events (
+  id TEXT PRIMARY KEY NOT NULL,
+  at INTEGER NOT NULL
+) STRICT;`;

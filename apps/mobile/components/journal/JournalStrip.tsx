@@ -1,0 +1,42 @@
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Txt } from '@/components/ui/Txt';
+import { useJournal } from '@/lib/journal/feed';
+import { lookOf } from '@/lib/journal/looks';
+import { inFront, useSuggestions } from '@/lib/journal/suggestions';
+import { corner, space, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { themedStyles } from '@/lib/theme/useScheme';
+import { SuggestionBar } from './SuggestionBar';
+
+function Latest() {
+  const styles = useStyles();
+  const event = useJournal(({ events }) => events[0]);
+  const look = event && lookOf(event);
+  return (
+    <Row grow style={styles.latest}>
+      <Icon name={look?.icon ?? 'pulse-outline'} tone={look?.tone} />
+      <Txt kind="small" tone="muted" grow numberOfLines={2} maxFontSizeMultiplier={1.2}>
+        {event?.text ?? 'Your game’s latest event shows here.'}
+      </Txt>
+    </Row>
+  );
+}
+
+/** A suggestion or else the latest event, always at one height, so nothing beside it ever moves. */
+export function JournalStrip() {
+  const styles = useStyles();
+  const suggesting = useSuggestions((state) => inFront(state) !== null);
+  return <Row style={styles.strip}>{suggesting ? <SuggestionBar slim /> : <Latest />}</Row>;
+}
+
+const useStyles = themedStyles(({ colors, shadow }) => ({
+  strip: {
+    height: TOUCH_TARGET + space.sm,
+    overflow: 'hidden',
+    paddingLeft: space.md,
+    borderRadius: corner.lg,
+    backgroundColor: colors.card,
+    boxShadow: shadow,
+  },
+  latest: { paddingRight: space.md },
+}));

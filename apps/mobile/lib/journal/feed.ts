@@ -1,0 +1,58 @@
+import { clockSkewOf, withArrivals } from '@companion/rules/follow';
+import {
+  NO_TOTALS,
+  type FollowStatus,
+  type JournalEvent,
+  type JournalUpdate,
+  type SessionTotals,
+} from '@companion/shared/journal';
+import { create } from 'zustand';
+import { bridgeClient } from '@/lib/bridge/client';
+
+interface JournalFeed {
+  /** The last 500, newest first. They are never stored. */
+  events: readonly JournalEvent[];
+  totals: SessionTotals;
+  /** Null until the bridge has said. */
+  status: FollowStatus | null;
+  /** False while the bridge has more to send, when the newest event here may be long past. */
+  caughtUp: boolean;
+  clockSkew: number;
+}
+
+const EMPTY: JournalFeed = {
+  events: [],
+  totals: NO_TOTALS,
+  status: null,
+  caughtUp: false,
+  clockSkew: 0,
+};
+
+export const useJournal = create<JournalFeed>(() => EMPTY);
+
+/** Fills `useJournal` from the bridge. The returned function stops that and empties it. */
+export function followBridge(): () => void {
+  let leastGap = Infinity;
+
+  function receive({ events, totals, status, more, sentAt }: JournalUpdate): void {
+    leastGap = Math.min(leastGap, Date.now() - sentAt);
+    useJournal.setState((held) => ({
+      events: withArrivals(held.events, events),
+      totals,
+      status,
+      caughtUp: !more && status.state !== 'reading',
+      clockSkew: clockSkewOf(leastGap),
+    }));
+  }
+
+  const stopFollowing = bridgeClient.followJournal(receive);
+  const stopWatching = bridgeClient.subscribe(() => {
+    // Either clock may have been set while the two were apart.
+    if (bridgeClient.getState().status !== 'connected') leastGap = Infinity;
+  });
+  return () => {
+    stopFollowing();
+    stopWatching();
+    useJournal.setState(EMPTY);
+  };
+}

@@ -1,0 +1,104 @@
+import { TOPICS, type Topic } from '@companion/rules/follow';
+import type { FollowStatus, JournalEvent, JournalKind } from '@companion/shared/journal';
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import type { IconName } from '@/components/ui/Icon';
+import { useBridgeStatus } from '@/lib/bridge/status';
+import { go } from '@/lib/navigation/go';
+import type { Tone } from '@/lib/theme/schemes';
+import { useJournal } from './feed';
+
+interface Look {
+  icon: IconName;
+  tone: Tone;
+}
+
+const KIND_LOOKS: Record<JournalKind, Look> = {
+  session: { icon: 'power-outline', tone: 'neutral' },
+  location: { icon: 'location-outline', tone: 'info' },
+  travel: { icon: 'navigate-outline', tone: 'info' },
+  zone: { icon: 'shield-outline', tone: 'neutral' },
+  ship: { icon: 'rocket-outline', tone: 'info' },
+  trade: { icon: 'swap-horizontal-outline', tone: 'good' },
+  purchase: { icon: 'bag-handle-outline', tone: 'good' },
+  contract: { icon: 'document-text-outline', tone: 'info' },
+  payout: { icon: 'cash-outline', tone: 'good' },
+  health: { icon: 'medkit-outline', tone: 'warn' },
+  combat: { icon: 'flash-outline', tone: 'bad' },
+  claim: { icon: 'umbrella-outline', tone: 'neutral' },
+  crash: { icon: 'bug-outline', tone: 'bad' },
+};
+const REFUSED: Look = { icon: 'close-circle-outline', tone: 'warn' };
+
+export const lookOf = (event: JournalEvent): Look =>
+  event.kind === 'trade' && !event.data ? REFUSED : KIND_LOOKS[event.kind];
+
+export const clockTime = (ts: number): string =>
+  format(ts, isToday(ts) ? 'HH:mm:ss' : 'd MMM, HH:mm');
+
+export const TOPIC_CHOICES = [
+  { value: null, label: 'All' },
+  ...(Object.keys(TOPICS) as Topic[]).map((topic) => ({ value: topic, label: topic })),
+];
+
+/** How the journal stands. One with a `trouble` needs the player's attention. */
+export interface Standing {
+  summary: string;
+  trouble?: Look & {
+    title: string;
+    message: string;
+    action?: { label: string; onPress: () => unknown };
+  };
+}
+
+const noBridge = (summary: string, message: string, label: string): Standing => ({
+  summary,
+  trouble: {
+    icon: 'cloud-offline-outline',
+    tone: 'warn',
+    title: 'Bridge not connected',
+    message,
+    action: { label, onPress: () => go('BridgePairing') },
+  },
+});
+
+const noLog = (title: string, message: string, tone: Tone = 'warn'): Standing => ({
+  summary: 'Not following a log',
+  trouble: { icon: 'document-outline', tone, title, message },
+});
+
+const UNPAIRED = noBridge(
+  'Not paired',
+  'Start the bridge on your gaming PC and pair with it, to see your game as it happens.',
+  'Pair the bridge',
+);
+const OFFLINE = noBridge('Offline', 'What you miss is filled in when it is back.', 'Connection');
+const CONNECTING: Standing = { summary: 'Connecting' };
+
+const LOG_STANDINGS: Record<FollowStatus['state'], (log: string) => Standing> = {
+  searching: () =>
+    noLog(
+      'Game.log not found',
+      "Start the game once from its launcher, or start the bridge with --log and the game's folder.",
+    ),
+  waiting: (log) =>
+    noLog('Waiting for the game', `Start the game, and the bridge will follow its ${log}.`, 'info'),
+  unreadable: () =>
+    noLog(
+      'Game.log cannot be read',
+      "The bridge's window shows the file. Start the bridge as the Windows user who plays the game.",
+    ),
+  reading: (log) => ({ summary: `Catching up on the ${log}` }),
+  following: (log) => ({ summary: `Following the ${log}` }),
+  demo: () => ({ summary: 'Playing the demo session' }),
+};
+
+export function useStanding(): Standing {
+  const bridge = useBridgeStatus();
+  const state = useJournal(({ status }) => status?.state);
+  const channel = useJournal(({ status }) => status?.channel);
+  if (bridge === 'unpaired') return UNPAIRED;
+  if (bridge === 'offline') return OFFLINE;
+  if (bridge === 'connecting' || !state) return CONNECTING;
+  return LOG_STANDINGS[state](`${channel ?? 'game'} log`);
+}
