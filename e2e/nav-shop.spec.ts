@@ -110,7 +110,7 @@ test.describe('on the recorded market', () => {
     await expect(page.getByRole('group', { name: /^Rarity index: \d+$/ })).toContainText(
       /\d of \d terminals/,
     );
-    await expect(shown(page, /Lorville · Hurston/)).toBeVisible();
+    await expect(shown(page, 'New Deal Lorville')).toBeVisible();
     await expect(shown(page, /^Offline/)).toBeVisible();
     await photograph(page, 'shop-item');
   });

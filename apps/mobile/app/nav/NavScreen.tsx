@@ -7,19 +7,22 @@ import { MarketGate } from '@/components/market/MarketGate';
 import { LocationTree } from '@/components/nav/LocationTree';
 import { RoutePlanner } from '@/components/nav/RoutePlanner';
 import { Choices } from '@/components/ui/Chip';
+import { usePreference } from '@/lib/db/preferences';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { atlasOf, useLocations } from '@/lib/market/hooks';
-import { go } from '@/lib/navigation/go';
-import type { ScreenProps } from '@/lib/navigation/screen';
+import { navViewPreference } from '@/lib/nav/preferences';
+import { useLocationTree } from '@/lib/nav/useLocationTree';
 
 const VIEWS = [
   { value: 'map', label: 'Map', icon: 'planet-outline' },
   { value: 'planner', label: 'Route planner', icon: 'navigate-outline' },
 ] as const;
 
-function MapAndPlanner({ atlas, planning }: { atlas: Atlas; planning: boolean }) {
+function MapAndPlanner({ atlas }: { atlas: Atlas }) {
   const { twoPanes } = useFormFactor();
-  const map = <LocationTree atlas={atlas} />;
+  const [view, setView] = usePreference(navViewPreference);
+  const tree = useLocationTree(atlas);
+  const map = <LocationTree atlas={atlas} tree={tree} />;
   const planner = (
     <Scroller>
       <RoutePlanner atlas={atlas} />
@@ -29,25 +32,19 @@ function MapAndPlanner({ atlas, planning }: { atlas: Atlas; planning: boolean })
   return (
     <>
       <Inset>
-        <Choices
-          label="View"
-          options={VIEWS}
-          value={planning ? 'planner' : 'map'}
-          onChange={(view) => go('Nav', { view })}
-        />
+        <Choices label="View" options={VIEWS} value={view} onChange={setView} />
       </Inset>
-      {planning ? planner : map}
+      {view === 'planner' ? planner : map}
     </>
   );
 }
 
-export function NavScreen({ route }: ScreenProps<{ view?: string } | undefined>) {
+export function NavScreen() {
   const locations = useLocations();
-  const planning = route.params?.view === 'planner';
   return (
     <Page title="Nav" fill>
       <MarketGate lists={[locations]} fill>
-        {locations.data && <MapAndPlanner atlas={atlasOf(locations.data)} planning={planning} />}
+        {locations.data && <MapAndPlanner atlas={atlasOf(locations.data)} />}
       </MarketGate>
     </Page>
   );

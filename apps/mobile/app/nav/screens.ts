@@ -3,7 +3,7 @@ import { NavScreen } from './NavScreen';
 import { TerminalScreen } from './TerminalScreen';
 
 export const navScreens = {
-  Nav: screen<{ view?: string } | undefined>({ path: 'nav', title: 'Nav', load: () => NavScreen }),
+  Nav: screen({ path: 'nav', title: 'Nav', load: () => NavScreen }),
   Terminal: screen<{ terminalId: string }>({
     path: 'terminals/:terminalId',
     title: 'Terminal',

@@ -4,7 +4,8 @@ import { Row } from '@/components/ui/Flex';
 
 interface PanesProps {
   left: ReactNode;
-  right: ReactNode;
+  /** Without it the left pane fills the width, and keeps its state when the device turns. */
+  right?: ReactNode;
   /** The left pane's part of the width. */
   share?: number;
 }
@@ -14,7 +15,7 @@ export function Panes({ left, right, share = 0.45 }: PanesProps) {
   return (
     <Row grow align="stretch" gap="none">
       <View style={{ flex: share * 100 }}>{left}</View>
-      <View style={{ flex: (1 - share) * 100 }}>{right}</View>
+      {!!right && <View style={{ flex: (1 - share) * 100 }}>{right}</View>}
     </Row>
   );
 }

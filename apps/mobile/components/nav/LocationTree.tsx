@@ -13,13 +13,12 @@ import { UexCredit } from '@/components/market/UexCredit';
 import { IconAction } from '@/components/ui/Action';
 import { NoMatches } from '@/components/ui/Blank';
 import { flyTo } from '@/lib/nav/flyTo';
-import { useLocationTree } from '@/lib/nav/useLocationTree';
+import type { TreeState } from '@/lib/nav/useLocationTree';
 import { kindLabel } from '@/lib/nav/words';
 import { go } from '@/lib/navigation/go';
 import { space } from '@/lib/theme/tokens';
 
-export function LocationTree({ atlas }: { atlas: Atlas }) {
-  const tree = useLocationTree(atlas);
+export function LocationTree({ atlas, tree }: { atlas: Atlas; tree: TreeState }) {
   const list = useRef<FlashListRef<TreeRow>>(null);
 
   function reveal(id: string) {

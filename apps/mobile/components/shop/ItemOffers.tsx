@@ -1,5 +1,5 @@
 import type { CatalogueEntry } from '@companion/rules/shop';
-import { auec, figure } from '@companion/shared/format';
+import { figure } from '@companion/shared/format';
 import { ItemList } from '@/components/data/ItemList';
 import { ItemRow } from '@/components/data/ItemRow';
 import { Section } from '@/components/layout/Section';
@@ -25,7 +25,12 @@ export function ItemOffers({ entry, titled }: { entry: CatalogueEntry; titled?: 
         note={stockSummary(rarity)}
       />
       {offers[0] && (
-        <FigureTile label="Lowest price" icon="pricetag-outline" value={auec(offers[0].price)} />
+        <FigureTile
+          label="Lowest price"
+          icon="pricetag-outline"
+          value={figure(offers[0].price)}
+          note="aUEC"
+        />
       )}
     </FigureTiles>
   );

@@ -35,7 +35,7 @@ export function FigureTile({ label, value, icon, tone = 'good', note }: FigureTi
         </Txt>
         <IconSquare name={icon} tone={tone} size={28} />
       </Row>
-      <Txt kind={value.length > 14 ? 'heading' : 'figure'}>{value}</Txt>
+      <Txt kind={value.length > 12 ? 'heading' : 'figure'}>{value}</Txt>
       {!!note && (
         <Txt kind="tiny" tone="muted">
           {note}

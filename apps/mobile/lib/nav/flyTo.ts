@@ -1,9 +1,10 @@
 import { setPreference } from '@/lib/db/preferences';
 import { go } from '@/lib/navigation/go';
-import { destinationPreference } from './preferences';
+import { destinationPreference, navViewPreference } from './preferences';
 
 /** Opens the route planner with this destination. */
 export function flyTo(locationId: string): void {
   void setPreference(destinationPreference, locationId);
-  go('Nav', { view: 'planner' });
+  void setPreference(navViewPreference, 'planner');
+  go('Nav');
 }

@@ -6,3 +6,6 @@ const locationPreference = (key: string) =>
 
 export const originPreference = locationPreference('nav.origin');
 export const destinationPreference = locationPreference('nav.destination');
+
+/** Which of the two a phone shows. */
+export const navViewPreference = definePreference('nav.view', z.enum(['map', 'planner']), 'map');

@@ -34,3 +34,5 @@ export function useLocationTree(atlas: Atlas) {
 
   return { typed, setTyped, searching, rows, open, toggle, reveal };
 }
+
+export type TreeState = ReturnType<typeof useLocationTree>;

@@ -12,21 +12,18 @@ import { useCatalogue, type Catalogue } from '@/lib/shop/useCatalogue';
 function Browser({ catalogue }: { catalogue: Catalogue }) {
   const { twoPanes } = useFormFactor();
   const [selectedId, setSelectedId] = useState<string>();
-  if (!twoPanes) {
-    return <ShopResults catalogue={catalogue} onOpen={(itemId) => go('ShopItem', { itemId })} />;
-  }
-  const entry = catalogue.byId(selectedId);
+  const entry = twoPanes ? catalogue.byId(selectedId) : undefined;
+  const open = twoPanes ? setSelectedId : (itemId: string) => go('ShopItem', { itemId });
+  const offers = entry ? (
+    <ItemOffers entry={entry} titled />
+  ) : (
+    <Blank icon="storefront-outline" title="Pick an item to see where it is sold" />
+  );
   return (
     <Panes
       share={0.5}
-      left={<ShopResults catalogue={catalogue} selectedId={selectedId} onOpen={setSelectedId} />}
-      right={
-        entry ? (
-          <ItemOffers entry={entry} titled />
-        ) : (
-          <Blank icon="storefront-outline" title="Pick an item to see where it is sold" />
-        )
-      }
+      left={<ShopResults catalogue={catalogue} selectedId={entry?.item.id} onOpen={open} />}
+      right={twoPanes && offers}
     />
   );
 }
