@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemList } from '@/components/data/ItemList';
 import { Action } from '@/components/ui/Action';
-import { Blank } from '@/components/ui/Blank';
+import { Blank, NoMatches } from '@/components/ui/Blank';
 import { Notice } from '@/components/ui/Notice';
 import { useJournal } from '@/lib/journal/feed';
 import { useStanding } from '@/lib/journal/looks';
@@ -55,17 +55,7 @@ export function EventList({ topic = null, query = '', header }: EventListProps) 
         keyOf={eventId}
         render={(event) => <EventRow event={event} />}
         header={any && (trouble || header) ? top : null}
-        empty={
-          any ? (
-            <Blank
-              icon="search-outline"
-              title="No event matches"
-              message="Try another word or filter."
-            />
-          ) : (
-            <Blank {...nothing} />
-          )
-        }
+        empty={any ? <NoMatches /> : <Blank {...nothing} />}
       />
       {unseen > 0 && (
         <View style={styles.float}>

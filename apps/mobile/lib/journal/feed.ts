@@ -9,6 +9,10 @@ import {
 import { create } from 'zustand';
 import { bridgeClient } from '@/lib/bridge/client';
 
+/** Drawing shares one thread with key presses, so a flood of events is drawn less often. */
+const BURST = 10;
+const BURST_REDRAW_MS = 400;
+
 interface JournalFeed {
   /** The last 500, newest first. They are never stored. */
   events: readonly JournalEvent[];
@@ -33,16 +37,26 @@ export const useJournal = create<JournalFeed>(() => EMPTY);
 /** Fills `useJournal` from the bridge. The returned function stops that and empties it. */
 export function followBridge(): () => void {
   let leastGap = Infinity;
+  let feed = EMPTY;
+  let redraw: ReturnType<typeof setTimeout> | undefined;
+
+  function show(): void {
+    clearTimeout(redraw);
+    redraw = undefined;
+    useJournal.setState(feed);
+  }
 
   function receive({ events, totals, status, more, sentAt }: JournalUpdate): void {
     leastGap = Math.min(leastGap, Date.now() - sentAt);
-    useJournal.setState((held) => ({
-      events: withArrivals(held.events, events),
+    feed = {
+      events: withArrivals(feed.events, events),
       totals,
       status,
       caughtUp: !more && status.state !== 'reading',
       clockSkew: clockSkewOf(leastGap),
-    }));
+    };
+    if (events.length < BURST && !more) show();
+    else redraw ??= setTimeout(show, BURST_REDRAW_MS);
   }
 
   const stopFollowing = bridgeClient.followJournal(receive);
@@ -53,6 +67,7 @@ export function followBridge(): () => void {
   return () => {
     stopFollowing();
     stopWatching();
-    useJournal.setState(EMPTY);
+    feed = EMPTY;
+    show();
   };
 }
