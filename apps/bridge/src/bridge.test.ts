@@ -5,6 +5,7 @@ import { startPairing } from '@companion/link/crypto/keys';
 import { NO_TOTALS } from '@companion/shared/journal';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { Devices } from './devices';
+import { Guest } from './guest';
 import { BRAKE, GEAR, pressOf, startScene } from './test/scene';
 import { nodeClient, nodePlatform, pairedClient, reaches, testTile } from './testing/node-client';
 
@@ -49,6 +50,16 @@ describe('presses', () => {
       expect(scene.lines.at(-1)).toMatch(/^Refused N \(gear\). The network stalled/),
     );
     expect(scene.desktop.sent).toEqual(['+x', '-x']);
+  });
+
+  it('keeps a hold down for as long as heartbeats come', async () => {
+    const scene = await startScene();
+    const { client } = await paired(scene, [BRAKE]);
+    await client.press('brake');
+    const heardFrom = vi.spyOn(Guest.prototype, 'receive');
+    onTestFinished(() => heardFrom.mockRestore());
+    await soon(() => expect(heardFrom.mock.calls.length).toBeGreaterThanOrEqual(4));
+    expect(scene.desktop.sent).toEqual(['+x']);
   });
 
   it.each([

@@ -162,7 +162,7 @@ describe('a connection', () => {
     const press = client.press('gear');
     await pass(1000);
     expect((await press).refusal).toEqual({ cause: 'no-answer' });
-    await pass(1250);
+    await pass(2000);
     expect(client.getState()).toEqual({ status: 'offline', failure: { cause: 'lost' } });
   });
 

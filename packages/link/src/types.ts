@@ -64,7 +64,7 @@ export type LinkState =
       dryRun: boolean;
       /** Null when the bridge does not look. */
       gameInFront: boolean | null;
-      /** Changes at most once a second. */
+      /** Changes about once a second. */
       roundTripMs: number;
       /** Null until the bridge has reported them. */
       bindings: BindingsReport | null;

@@ -60,6 +60,7 @@ describe('the file', () => {
   });
 
   it.each([
+    ['empty', '', 'empty'],
     ['half written', REBOUND.slice(0, 120), 'not valid'],
     ['some other XML', '<Attributes/>', 'no ActionMaps'],
     ['too large', REBOUND + ' '.repeat(2 ** 20), '1 MB'],

@@ -47,6 +47,7 @@ function bindingOf(action: string, rebind: Element): Binding {
 
 /** The keyboard changes in the game's actionmaps.xml, or in a profile exported from it. */
 export function parseActionMaps(xml: string): Binding[] {
+  if (xml.trim() === '') throw new Problem('actionmaps.xml is empty.');
   const verdict = XMLValidator.validate(xml.trimStart());
   if (verdict !== true) {
     throw new Problem(`actionmaps.xml is not valid UTF-8 XML at line ${verdict.err.line}.`);

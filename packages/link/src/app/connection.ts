@@ -109,6 +109,7 @@ export class Connection {
     this.heartbeat.start(
       (sentAt) => this.send({ type: 'ping', sentAt }),
       () => this.close(),
+      () => this.presses.holding(),
     );
     this.state = {
       status: 'connected',

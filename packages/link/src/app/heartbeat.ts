@@ -1,7 +1,9 @@
 import { HEARTBEAT_MS, MAX_MISSED_HEARTBEATS } from '../limits';
 
 const SAMPLES = 16;
-const SHOWN_FOR_MS = 1000;
+const SHOWN_FOR_MS = 900;
+/** With no hold to keep alive, one beat in this many is enough, and spares both ends' processors. */
+const BEATS_PER_IDLE_PING = 4;
 
 /** Pings the bridge, and from its answers knows the round trip and the time on its clock. */
 export class Heartbeat {
@@ -14,9 +16,11 @@ export class Heartbeat {
   constructor(private readonly now: () => number) {}
 
   /** Beats are counted rather than timed, since a hidden browser tab runs its timers slowly. */
-  start(ping: (sentAt: number) => void, giveUp: () => void): void {
+  start(ping: (sentAt: number) => void, giveUp: () => void, holding: () => boolean): void {
+    let beats = 0;
     this.stop();
     this.timer = setInterval(() => {
+      if (++beats % BEATS_PER_IDLE_PING !== 0 && this.missed === 0 && !holding()) return;
       if (this.missed++ < MAX_MISSED_HEARTBEATS) ping(this.now());
       else giveUp();
     }, HEARTBEAT_MS);

@@ -42,6 +42,10 @@ export class Presses {
     this.unanswered.delete(id);
   }
 
+  holding(): boolean {
+    return this.holds.size > 0;
+  }
+
   release(tileId: string): void {
     for (const [id, held] of this.holds) if (held === tileId) this.letGo(id);
   }
