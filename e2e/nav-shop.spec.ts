@@ -80,7 +80,7 @@ test.describe('on the recorded market', () => {
     await expect(shown(page, 'Refuel here').first()).toBeVisible();
     await photograph(page, 'planner');
 
-    await planWith('Banu Merchantman');
+    await planWith('Merchantman');
     await expect(shown(page, 'Unknown tank size and fuel rate')).toBeVisible();
     await button(page, 'Enter figures').click();
     await field(page, /tank/i).fill('1');

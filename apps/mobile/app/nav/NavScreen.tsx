@@ -8,6 +8,7 @@ import { LocationTree } from '@/components/nav/LocationTree';
 import { RoutePlanner } from '@/components/nav/RoutePlanner';
 import { Choices } from '@/components/ui/Chip';
 import { usePreference } from '@/lib/db/preferences';
+import { useShipChoice } from '@/lib/fleet/hooks';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { atlasOf, useLocations } from '@/lib/market/hooks';
 import { navViewPreference } from '@/lib/nav/preferences';
@@ -21,11 +22,13 @@ const VIEWS = [
 function MapAndPlanner({ atlas }: { atlas: Atlas }) {
   const { twoPanes } = useFormFactor();
   const [view, setView] = usePreference(navViewPreference);
+  // Held here, so that both survive a change of view or of orientation.
+  const shipChoice = useShipChoice();
   const tree = useLocationTree(atlas);
   const map = <LocationTree atlas={atlas} tree={tree} />;
   const planner = (
     <Scroller>
-      <RoutePlanner atlas={atlas} />
+      <RoutePlanner atlas={atlas} shipChoice={shipChoice} />
     </Scroller>
   );
   if (twoPanes) return <Panes left={map} right={planner} share={0.5} />;

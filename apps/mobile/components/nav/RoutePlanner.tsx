@@ -8,7 +8,7 @@ import { Blank } from '@/components/ui/Blank';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { usePreference } from '@/lib/db/preferences';
-import { useShip, useShipChoice } from '@/lib/fleet/hooks';
+import { useShip, type useShipChoice } from '@/lib/fleet/hooks';
 import { useTravelTable } from '@/lib/market/hooks';
 import { destinationPreference, originPreference } from '@/lib/nav/preferences';
 import { go } from '@/lib/navigation/go';
@@ -53,10 +53,14 @@ function Outcome({ atlas, ship, fromId, toId }: OutcomeProps) {
   return <FlightSummary atlas={atlas} ship={ship} flight={{ fromId, toId, tankScu, scuPerGm }} />;
 }
 
-export function RoutePlanner({ atlas }: { atlas: Atlas }) {
+interface RoutePlannerProps {
+  atlas: Atlas;
+  shipChoice: ReturnType<typeof useShipChoice>;
+}
+
+export function RoutePlanner({ atlas, shipChoice: [choice, choose] }: RoutePlannerProps) {
   const [fromId, setFromId] = usePreference(originPreference);
   const [toId, setToId] = usePreference(destinationPreference);
-  const [choice, choose] = useShipChoice();
   const ship = useShip(choice);
   const distances = useTravelTable();
   return (
