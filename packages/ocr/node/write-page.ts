@@ -1,0 +1,3 @@
+import { writeReaderPage } from './reader-page';
+
+writeReaderPage(process.argv[2]!);

@@ -1,0 +1,66 @@
+import pLimit from 'p-limit';
+import { alphabetOf, type EngineFiles, type Models, type Network } from '../src/models';
+import type { WorkerJob, WorkerResult } from './worker';
+
+/** Each lane holds its own copy of the engine. Two nearly halve the time; more would strain a phone. */
+const LANES = 2;
+
+export function bytesOf(base64: string): Uint8Array<ArrayBuffer> {
+  const text = atob(base64);
+  const bytes = new Uint8Array(text.length);
+  for (let at = 0; at < text.length; at++) bytes[at] = text.charCodeAt(at);
+  return bytes;
+}
+
+/** A file that the build packed into this page. Its text is dropped, to free the memory. */
+async function unpacked(name: keyof EngineFiles | 'worker'): Promise<Uint8Array<ArrayBuffer>> {
+  const holder = document.getElementById(name)!;
+  holder.remove();
+  const packed = new Blob([bytesOf(holder.textContent)]).stream();
+  const file = new Response(packed.pipeThrough(new DecompressionStream('gzip')));
+  return new Uint8Array(await file.arrayBuffer());
+}
+
+function startLane(script: string) {
+  const worker = new Worker(script);
+  const inTurn = pLimit(1);
+  const ask = (job: WorkerJob) =>
+    new Promise<Float32Array>((resolve, reject) => {
+      worker.onerror = ({ message }) => reject(new Error(message));
+      worker.onmessage = ({ data }: MessageEvent<WorkerResult>) =>
+        'output' in data ? resolve(data.output) : reject(new Error(data.failure));
+      worker.postMessage(job);
+    });
+  return {
+    run: (job: WorkerJob) => inTurn(ask, job),
+    backlog: () => inTurn.activeCount + inTurn.pendingCount,
+  };
+}
+
+/** Starts the networks in workers, so that this page stays free to hear a request to stop. */
+export async function startEngine(): Promise<Models> {
+  const [worker, runtime, detector, recogniser, alphabet] = await Promise.all([
+    unpacked('worker'),
+    unpacked('runtime'),
+    unpacked('detector'),
+    unpacked('recogniser'),
+    unpacked('alphabet'),
+  ]);
+  const script = URL.createObjectURL(new Blob([worker], { type: 'text/javascript' }));
+  const lanes = Array.from({ length: LANES }, () => startLane(script));
+  const files = { runtime, detector, recogniser, alphabet };
+  await Promise.all(lanes.map((lane) => lane.run({ files })));
+
+  const onFreestLane =
+    (network: 'detector' | 'recogniser'): Network =>
+    (plane, width, height) =>
+      lanes
+        .reduce((freest, lane) => (lane.backlog() < freest.backlog() ? lane : freest))
+        .run({ network, plane, width, height });
+  return {
+    detector: onFreestLane('detector'),
+    recogniser: onFreestLane('recogniser'),
+    alphabet: alphabetOf(alphabet),
+    lanes: LANES,
+  };
+}
