@@ -53,7 +53,7 @@ test('only a key that passes its test is kept, and it goes nowhere else', async 
   page.on('request', (request) => requests.push(request));
   await page.goto('/');
   await enterKey(page, 'not-my-key');
-  await expect(shown(page, 'Key needed: UEX rejected this one')).toBeVisible();
+  await expect(shown(page, 'Key needed. UEX rejected this key.')).toBeVisible();
   provider.fail('blocked');
   await enterKey(page);
   await expect(shown(page, 'The bot filter in front of UEX')).toBeVisible();
@@ -71,7 +71,7 @@ test('only a key that passes its test is kept, and it goes nowhere else', async 
   await openTab(page, 'Profile');
   await button(page, 'Replace key').click();
   await enterKey(page, 'not-my-key');
-  await expect(shown(page, 'UEX rejected this one')).toBeVisible();
+  await expect(shown(page, 'UEX rejected this key.')).toBeVisible();
   await photograph(page, 'profile-key');
   await page.reload();
   await button(page, 'Test again').click();
@@ -132,6 +132,18 @@ test('the cache serves in airplane mode, and refreshes on reconnection', async (
   await setAirplaneMode(context, false);
   await expect.poll(() => provider.requests.map(({ resource }) => resource)).toContain('vehicles');
   await expect(shown(page, 'Offline')).toHaveCount(0);
+});
+
+test('after a 429 the app waits, then tries again by itself', async ({ page, provider }) => {
+  await page.clock.install();
+  provider.fail('rateLimited', 'vehicles');
+  await startWithKey(page, provider);
+  await button(page, 'Add').click();
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByText('asked for a pause')).toBeVisible();
+  provider.recover();
+  await page.clock.fastForward('05:01');
+  await expect(sheet.getByText('Cutlass Black')).toBeVisible();
 });
 
 test('full storage is announced, and the last stored list survives', async ({ page, provider }) => {

@@ -27,8 +27,13 @@ export const RESOURCES = [
 export const replyBody = (data: unknown, status = 'ok', httpCode = 200): string =>
   JSON.stringify({ status, http_code: httpCode, data, message: '' });
 
-export const rowsOf = (files: ReplyFiles, resource: string): Row[] =>
-  JSON.parse(files(resource) ?? '{}').data || [];
+export function rowsOf(files: ReplyFiles, resource: string): Row[] {
+  try {
+    return JSON.parse(files(resource) ?? '{}').data || [];
+  } catch (cause) {
+    throw new Error(`${resource}.json is not JSON.`, { cause });
+  }
+}
 
 /** Builds each body once. */
 export function remembered(files: ReplyFiles): ReplyFiles {

@@ -6,6 +6,7 @@ import { Blank } from '@/components/ui/Blank';
 import { removeShip } from '@/lib/fleet/actions';
 import { useFleet } from '@/lib/fleet/hooks';
 import { useShipForm } from '@/lib/fleet/useShipForm';
+import { shipSubtitle } from '@/lib/fleet/words';
 import { useLeaveGuard } from '@/lib/hooks/useLeaveGuard';
 import { go, goBack } from '@/lib/navigation/go';
 import type { ScreenProps } from '@/lib/navigation/screen';
@@ -20,7 +21,7 @@ function ShipPage({ ship, active }: { ship: OwnedShip; active: boolean }) {
   return (
     <Page
       title={ship.name}
-      subtitle={active ? `Active ship · ${ship.hull.maker}` : ship.hull.maker}
+      subtitle={(active ? 'Active ship · ' : '') + shipSubtitle(ship)}
       footer={
         <ShipButtons form={form} onDelete={async () => (await removeShip(ship)) && leave()} />
       }

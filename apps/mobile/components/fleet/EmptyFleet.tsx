@@ -1,8 +1,8 @@
 import { KeyNeeded } from '@/components/market/KeyNeeded';
+import { MarketBanners } from '@/components/market/MarketBanners';
 import { Blank } from '@/components/ui/Blank';
 import { useHulls } from '@/lib/market/hooks';
 import { useObstacle } from '@/lib/market/status';
-import { MarketBanners } from '@/components/market/MarketBanners';
 
 export function EmptyFleet({ onAdd }: { onAdd: () => void }) {
   const hulls = useHulls();

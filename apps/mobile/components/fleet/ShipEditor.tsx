@@ -38,7 +38,7 @@ export function ShipEditor({ ship, form }: { ship: OwnedShip; form: ShipForm }) 
   return (
     <>
       <Card>
-        <FormText {...shared} name="nickname" label="Nickname" placeholder={ship.hull.name} />
+        <FormText {...shared} name="nickname" label="Nickname" placeholder="Optional" />
         <ShipFacts ship={ship} />
       </Card>
       <Section title="Corrections">
@@ -56,7 +56,7 @@ export function ShipEditor({ ship, form }: { ship: OwnedShip; form: ShipForm }) 
                   {...field}
                   grow
                   inputMode={decimal ? 'decimal' : 'numeric'}
-                  placeholder={orUnknown(stock[field.name], (value) => figure(value, 6))}
+                  placeholder={orUnknown(stock[field.name], (value) => `Hull: ${figure(value, 6)}`)}
                 />
               ))}
             </Row>

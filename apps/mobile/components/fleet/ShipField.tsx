@@ -8,7 +8,7 @@ import { SelectField } from '@/components/forms/SelectField';
 import { Sheet } from '@/components/layout/Sheet';
 import { Column } from '@/components/ui/Flex';
 import { useFleet, useHold } from '@/lib/fleet/hooks';
-import { hullPills, leftOutNote } from '@/lib/fleet/words';
+import { hullPills, leftOutNote, shipSubtitle } from '@/lib/fleet/words';
 import { go } from '@/lib/navigation/go';
 
 interface ShipFieldProps extends Partial<FieldNotes> {
@@ -47,7 +47,7 @@ export function ShipField({ value, onChange, allowWholeFleet, ...notes }: ShipFi
                 key={ship.id}
                 bare
                 title={ship.name}
-                detail={ship.nickname ? ship.hull.name : ship.hull.maker}
+                detail={shipSubtitle(ship)}
                 figure={scu(ship.cargoScu)}
                 pills={hullPills(ship.hull, ship === active)}
                 selected={ship.id === hold?.shipId}

@@ -8,7 +8,7 @@ import { useSinglePress } from '@/components/ui/Action';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { removeShip } from '@/lib/fleet/actions';
-import { crewAndHardpoints, hullPills } from '@/lib/fleet/words';
+import { crewAndHardpoints, hullPills, shipSubtitle } from '@/lib/fleet/words';
 import { corner } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 
@@ -48,7 +48,7 @@ export function ShipRow({ ship, active, onPress }: ShipRowProps) {
     >
       <ItemRow
         title={ship.name}
-        subtitle={ship.nickname ? ship.hull.name : ship.hull.maker}
+        subtitle={shipSubtitle(ship)}
         detail={crewAndHardpoints(ship)}
         figure={scu(ship.cargoScu)}
         pills={hullPills(ship.hull, active)}

@@ -9,17 +9,19 @@ import { Action, IconAction, useSinglePress } from '@/components/ui/Action';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { useOffline } from '@/lib/market/connection';
-import { adoptKey } from '@/lib/market/key';
+import { adoptKey, useKeyState } from '@/lib/market/key';
 
 const resolver = zodResolver(z.object({ key: apiKeyField }));
 
 /** Longer than any key, so that a wrong paste is refused rather than cut short. */
 const MAX_TYPED = 2000;
 
-const explain = (problem: MarketProblem) =>
-  problem.kind === 'keyRejected'
-    ? 'Key needed: UEX rejected this one. Copy your app’s token, not your profile’s secret key.'
-    : `${describeProblem(problem)} The key could not be tested, so try again in a moment.`;
+function explain(problem: MarketProblem, hasKey: boolean): string {
+  const cause = describeProblem(problem);
+  if (problem.kind !== 'keyRejected') return `${cause} The key could not be tested, so try again.`;
+  const advice = 'Copy your app’s token, not your profile’s secret key.';
+  return `${hasKey ? '' : 'Key needed. '}${cause} ${advice}`;
+}
 
 interface KeyFormProps {
   label: string;
@@ -30,11 +32,12 @@ interface KeyFormProps {
 export function KeyForm({ label, onAccepted }: KeyFormProps) {
   const form = useForm({ resolver, defaultValues: { key: '' } });
   const offline = useOffline();
+  const hasKey = useKeyState() === 'valid';
 
   const submit = useSinglePress(
     form.handleSubmit(async ({ key }) => {
       const problem = await adoptKey(key);
-      if (problem) return form.setError('key', { message: explain(problem) });
+      if (problem) return form.setError('key', { message: explain(problem, hasKey) });
       form.reset();
       await onAccepted();
     }),

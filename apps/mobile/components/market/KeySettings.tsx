@@ -55,23 +55,34 @@ function StoredKey({ rejected }: { rejected: boolean }) {
           ? 'UEX rejected your key. It sometimes does so when overloaded, so test it again first.'
           : 'Your key is stored encrypted on this device, and is sent only to UEX.'}
       </Txt>
-      <Row wrap>
-        <Action look="tinted" label="Test again" busy={testing} onPress={test} />
-        <Action
-          look="tinted"
-          label={replacing ? 'Keep this key' : 'Replace key'}
-          onPress={() => setReplacing(!replacing)}
-        />
-        <Action look="plain" tone="bad" label="Clear key" onPress={askToClear} />
-      </Row>
-      {replacing && (
-        <KeyForm
-          label="New UEX API key"
-          onAccepted={() => {
-            setReplacing(false);
-            return leaveSample();
-          }}
-        />
+      {replacing ? (
+        <>
+          <KeyForm
+            label="New UEX API key"
+            onAccepted={() => {
+              setReplacing(false);
+              return leaveSample();
+            }}
+          />
+          <Action look="plain" label="Keep the present key" onPress={() => setReplacing(false)} />
+        </>
+      ) : (
+        <Row wrap>
+          <Action look="tinted" label="Test again" busy={testing} onPress={test} />
+          <Action
+            look="tinted"
+            label="Replace"
+            aria-label="Replace key"
+            onPress={() => setReplacing(true)}
+          />
+          <Action
+            look="tinted"
+            tone="bad"
+            label="Clear"
+            aria-label="Clear key"
+            onPress={askToClear}
+          />
+        </Row>
       )}
     </>
   );

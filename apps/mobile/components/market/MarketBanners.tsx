@@ -39,7 +39,7 @@ function ObstacleNotice({ obstacle, fetchedAt }: { obstacle: Obstacle; fetchedAt
           tone="warn"
           title="Refresh failed"
           message={after(describeProblem(obstacle.problem))}
-          action={{ label: 'Try again', onPress: obstacle.retry }}
+          action={obstacle.retry}
         />
       );
   }

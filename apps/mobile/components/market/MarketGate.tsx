@@ -38,7 +38,7 @@ export function MissingLists({ lists, onLeave }: MissingListsProps) {
           tone="bad"
           title="Market data could not be loaded"
           message={`${describeProblem(obstacle.problem)} The app will try again by itself.`}
-          action={{ label: 'Try again', onPress: obstacle.retry }}
+          action={obstacle.retry}
         />
       );
   }

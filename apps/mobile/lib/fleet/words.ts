@@ -1,4 +1,4 @@
-import type { Hold, ShipFigures } from '@companion/shared/fleet';
+import type { Hold, ShipFigures, ShipRecord } from '@companion/shared/fleet';
 import { figure, orUnknown } from '@companion/shared/format';
 import type { Hull } from '@companion/shared/market';
 import type { PillProps } from '@/components/ui/Pill';
@@ -12,7 +12,13 @@ export function crewRange(least: number | null, most: number | null): string {
 type Manning = Pick<ShipFigures, 'crewMin' | 'crewMax' | 'hardpoints'>;
 
 export const crewAndHardpoints = ({ crewMin, crewMax, hardpoints }: Manning): string =>
-  `Crew ${crewRange(crewMin, crewMax)} · Hardpoints ${orUnknown(hardpoints, figure)}`;
+  crewMax === null && crewMin === null && hardpoints === null
+    ? 'Crew and hardpoints unknown'
+    : `Crew ${crewRange(crewMin, crewMax)} · Hardpoints ${orUnknown(hardpoints, figure)}`;
+
+/** What stands under a ship's name. */
+export const shipSubtitle = ({ nickname, hull }: ShipRecord): string =>
+  nickname ? hull.name : hull.maker;
 
 export function hullPills(hull: Hull, active = false): PillProps[] {
   const pills: PillProps[] = active ? [{ label: 'Active', tone: 'good', icon: 'checkmark' }] : [];

@@ -19,6 +19,9 @@ import {
 const FIRST_RETRY_MS = 15_000;
 const SLOWEST_RETRY_MS = 5 * 60_000;
 
+/** The query's own count spans its whole stored life, which would slow a first retry. */
+const failuresInARow = new Map<ListName, number>();
+
 const sample = sampleMarket({ now: () => Date.now() });
 
 async function restored<Name extends ListName>(name: Name): Promise<ListOf<Name> | undefined> {
@@ -44,14 +47,17 @@ async function fetchLive(name: ListName): Promise<FetchedList<ListName>> {
   if (name !== 'locations' && name !== 'hulls') options.locations = foundation('locations');
   if (name === 'shopStock') options.hulls = foundation('hulls');
   try {
-    return await session.market[name](options);
+    const fetched = await session.market[name](options);
+    failuresInARow.delete(name);
+    return fetched;
   } catch (error) {
+    failuresInARow.set(name, (failuresInARow.get(name) ?? 0) + 1);
     if (problemOf(error).kind === 'keyRejected') await markKey(session, true);
     throw error;
   }
 }
 
-function retryDelay(error: unknown, failures: number): number {
+function retryDelay(error: unknown, failures = 1): number {
   const problem = problemOf(error);
   if (problem.kind === 'rateLimited') return problem.retryAfterMs + 500;
   return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), SLOWEST_RETRY_MS);
@@ -71,7 +77,7 @@ export const listQuery = <Name extends ListName>(source: Source, name: Name) =>
     retryOnMount: false,
     refetchOnMount: ({ state }) => !state.error,
     refetchInterval: ({ state }) =>
-      state.error ? retryDelay(state.error, state.errorUpdateCount) : FRESH_FOR[name],
+      state.error ? retryDelay(state.error, failuresInARow.get(name)) : FRESH_FOR[name],
   });
 
 /** What the app holds of a list, for code outside React. It never calls the provider. */

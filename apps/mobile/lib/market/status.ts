@@ -1,4 +1,5 @@
 import type { MarketProblem } from '@companion/market/problem';
+import type { NextStep } from '@/components/ui/Notice';
 import { useSampleMode } from '@/lib/settings/sampleMode';
 import { useOffline } from './connection';
 import type { MarketList } from './hooks';
@@ -10,7 +11,7 @@ export type MarketLists = readonly MarketList<unknown>[];
 export type Obstacle =
   | { kind: 'key'; rejected: boolean }
   | { kind: 'offline' }
-  | { kind: 'problem'; problem: MarketProblem; retry: () => Promise<unknown> };
+  | { kind: 'problem'; problem: MarketProblem; retry: NextStep };
 
 export function useObstacle(lists: MarketLists): Obstacle | null {
   const sample = useSampleMode();
@@ -21,14 +22,17 @@ export function useObstacle(lists: MarketLists): Obstacle | null {
       return { kind: 'key', rejected: key === 'rejected' };
     if (offline) return { kind: 'offline' };
   }
-  const failed = lists.filter(({ problem }) => problem);
+  // A rejection from before the key was accepted is no news while the list is fetched again.
+  const failed = lists.filter(
+    ({ problem, refreshing }) => problem && !(refreshing && problem.kind === 'keyRejected'),
+  );
   const problem = failed[0]?.problem;
   if (!problem) return null;
-  return {
-    kind: 'problem',
-    problem,
-    retry: () => Promise.all(failed.map((list) => list.refresh())),
+  const retry = {
+    label: failed.some(({ refreshing }) => refreshing) ? 'Trying…' : 'Try again',
+    onPress: () => Promise.all(failed.map((list) => list.refresh())),
   };
+  return { kind: 'problem', problem, retry };
 }
 
 /** When the oldest of some lists was fetched. */

@@ -125,6 +125,11 @@ test('a 0 between two orbits is a gap, and a gateway pair is listed once', async
   expect((await twoWay.travel()).list.gateways).toHaveLength(1);
 });
 
+test('a travel table with no distances at all is an empty reply', async () => {
+  const problem = await problemFrom(withRows('orbits_distances', () => []).travel());
+  expect(problem).toEqual({ kind: 'badReply', flaw: 'empty' });
+});
+
 describe('the shop', () => {
   test('lists parts and ships that nobody stocks', async () => {
     const { items, stock } = (await withRows('items', (rows) => rows).shopStock()).list;

@@ -29,6 +29,8 @@ const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, 0));
 /** Reads the rows for one call of the adapter, and counts those that it had to skip. */
 export class RowReader {
   skipped = 0;
+  /** Optional lists that the saved replies did not have. */
+  readonly absent = new Set<string>();
 
   constructor(
     private readonly source: ReplySource,
@@ -41,7 +43,10 @@ export class RowReader {
     { params = {}, optional = false, mayBeEmpty = false }: RowOptions = {},
   ): Promise<Row[]> {
     const data = await this.source(resource, params, this.signal);
-    if (data === undefined && optional) return [];
+    if (data === undefined && optional) {
+      this.absent.add(resource);
+      return [];
+    }
     // An empty result comes as [], null or false, depending on the endpoint.
     const given = data || [];
     if (!Array.isArray(given)) throw flawed('broken', resource);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { amount, id } from './fields';
 import { idIn, providerNumber } from './ids';
 import { terminalIdsIn } from './locations';
-import type { RowReader } from './reader';
+import { flawed, type RowReader } from './reader';
 
 const QUANTUM_FUEL = 87;
 
@@ -34,6 +34,10 @@ export async function readTravel(
       });
     }),
   ]);
+  // A new system may have no distances yet, but not every system at once.
+  if (tables.every((rows) => rows.length === 0) && !reader.absent.has('orbits_distances')) {
+    throw flawed('empty', 'orbits_distances');
+  }
   const pairKey = (row: z.infer<typeof linkRow>) =>
     [row.id_orbit_origin, row.id_orbit_destination].sort().join();
   const live = terminalIdsIn(locations);
