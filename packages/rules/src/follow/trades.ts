@@ -58,8 +58,8 @@ class Placing {
   onNote(changeScu: number): Change | null {
     const { note, goods } = this;
     const slack = note && this.fromLog(note.updatedAt) ? LOG_SLACK_MS : 0;
-    // A note that was written after the trade already allows for it.
-    if (note && note.updatedAt > this.at + slack) return null;
+    // A note written since, or from this very trade before a backup, already allows for it.
+    if (note && note.updatedAt >= this.at + slack) return null;
     const commodityId = note?.commodityId ?? goods?.id;
     const commodityName = note?.commodityName ?? goods?.name;
     if (!commodityId || !commodityName) return null;
