@@ -1,6 +1,6 @@
 import { DANGEROUS_ACTIONS, actionIdSchema } from '@companion/shared/controls';
 import { expect, test } from 'vitest';
-import { BUILT_INS, inGroups, isPressable, tileSchema, withBuiltIns } from '.';
+import { BUILT_INS, inGroups, isPressable, pressText, tileSchema, withBuiltIns } from '.';
 import { STANDARD, ownTile, standard } from './test/tiles';
 
 test('every built-in tile is valid, with its own id, label, icon and action', () => {
@@ -50,4 +50,13 @@ test('a stored tile replaces its built-in, and others are added', () => {
   const tiles = withBuiltIns([{ ...standard('lights'), hidden: true }, ownTile(0)]);
   expect(tiles).toHaveLength(37);
   expect(tiles.filter(({ id }) => id === 'lights')).toMatchObject([{ hidden: true }]);
+});
+
+test.each([
+  ['flight-ready', 'Right Alt + R'],
+  ['auto-land', 'N for 0.4 s'],
+  ['boost', 'Hold Left Shift'],
+  ['doors', 'Bind this in the game first'],
+])('%s reads “%s”', (id, text) => {
+  expect(pressText(standard(id))).toBe(text);
 });

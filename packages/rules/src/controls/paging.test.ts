@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MIN_TILE, PANEL_GAP, PANEL_HEADING, TILE_GAP, TILE_GROUPS } from '.';
-import { inGroups, pagesOfGroup, paginate } from '.';
+import { inGroups, pageTabs, paginate } from '.';
 import { STANDARD, ownTile } from './test/tiles';
 
 const span = (size, count, gap) => size * count + gap * (count - 1);
@@ -28,8 +28,18 @@ test('a lone tile is the same size as those of a full group', () => {
 test('a long group continues on further pages', () => {
   const own = Array.from({ length: 40 }, (_, at) => ownTile(at));
   const paging = paginate([...STANDARD, ...own], { width: 366, height: 540 });
-  expect(pagesOfGroup(paging, 'custom')).toEqual([6, 7, 8]);
+  expect(pageTabs(paging).slice(5)).toEqual([
+    { groups: ['systems'], pages: [5] },
+    { groups: ['custom'], pages: [6, 7, 8] },
+  ]);
   expect(paging.pages.slice(6).map(([panel]) => panel.tiles.length)).toEqual([15, 15, 10]);
+});
+
+test('a tab names every group on its page', () => {
+  expect(pageTabs(paginate(STANDARD, { width: 880, height: 620 }))).toEqual([
+    { groups: ['power', 'flight', 'landing'], pages: [0] },
+    { groups: ['targeting', 'defence', 'systems'], pages: [1] },
+  ]);
 });
 
 test('no tiles make no pages, and no room still shows one tile at a time', () => {

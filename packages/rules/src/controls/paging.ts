@@ -119,6 +119,22 @@ export function paginate<T extends Placed>(tiles: readonly T[], area: Size): Pag
   }).paging;
 }
 
-/** The positions of the pages that show some of `group`. */
-export const pagesOfGroup = <T>({ pages }: Paging<T>, group: TileGroup): number[] =>
-  pages.flatMap((page, at) => (page.some((panel) => panel.group === group) ? at : []));
+export interface PageTab {
+  groups: TileGroup[];
+  /** Positions in `Paging.pages`. Pressing the tab again turns to the next. */
+  pages: number[];
+}
+
+/** Pages that begin with the same group share a tab, so there are never more tabs than groups. */
+export function pageTabs<T>({ pages }: Paging<T>): PageTab[] {
+  const tabs = new Map<TileGroup, PageTab>();
+  pages.forEach((page, at) => {
+    const groups = page.map(({ group }) => group);
+    const tab = tabs.get(groups[0]!) ?? { groups: [], pages: [] };
+    tabs.set(groups[0]!, {
+      groups: [...new Set([...tab.groups, ...groups])],
+      pages: [...tab.pages, at],
+    });
+  });
+  return [...tabs.values()];
+}

@@ -1,4 +1,9 @@
-import { PRESS_MS, controlTileSchema, tileDraftSchema } from '@companion/shared/controls';
+import {
+  PRESS_MS,
+  combinationText,
+  controlTileSchema,
+  tileDraftSchema,
+} from '@companion/shared/controls';
 import { z } from 'zod';
 import { TILE_GROUPS } from './groups';
 
@@ -31,6 +36,9 @@ export const tileFormSchema = tileSchema
   .extend(tileDraftSchema.shape);
 export type TileForm = z.infer<typeof tileFormSchema>;
 
+/** A built-in tile may be left with no key, until the player binds one in the game. */
+export const builtInFormSchema = tileFormSchema.extend({ keys: tileSchema.shape.keys });
+
 export const BLANK_TILE: TileForm = {
   label: '',
   keys: [],
@@ -41,4 +49,14 @@ export const BLANK_TILE: TileForm = {
   guarded: false,
 };
 
+export const NO_KEY_TEXT = 'Bind this in the game first';
+
 export const isPressable = (tile: Tile): boolean => !tile.hidden && tile.keys.length > 0;
+
+/** "Hold Left Shift", or "N for 0.4 s" for a tap that outlasts one of the game's thresholds. */
+export function pressText({ keys, mode, pressMs }: TileForm): string {
+  if (keys.length === 0) return NO_KEY_TEXT;
+  const combination = combinationText(keys);
+  if (mode === 'hold') return `Hold ${combination}`;
+  return pressMs > PRESS_MS.short ? `${combination} for ${pressMs / 1000} s` : combination;
+}

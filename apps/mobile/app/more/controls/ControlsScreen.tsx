@@ -1,5 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { ButtonBox } from '@/components/controls/ButtonBox';
+import { JournalPane } from '@/components/journal/JournalPane';
+import { JournalStrip } from '@/components/journal/JournalStrip';
 import { Page } from '@/components/layout/Page';
+import { IconAction } from '@/components/ui/Action';
+import { Row } from '@/components/ui/Flex';
+import { useBridgeStatus } from '@/lib/bridge/status';
+import { journalBesidePreference } from '@/lib/controls/settings';
+import { useTiles } from '@/lib/controls/tiles';
+import { usePreference } from '@/lib/db/preferences';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { go } from '@/lib/navigation/go';
+import { space } from '@/lib/theme/tokens';
 
 export function ControlsScreen() {
-  return <Page title="Controls" />;
+  const tiles = useTiles();
+  const { twoPanes, short } = useFormFactor();
+  const [journal, setJournal] = usePreference(journalBesidePreference);
+  const paired = useBridgeStatus() !== 'unpaired';
+  const beside = twoPanes && journal && paired;
+  const actions = (
+    <>
+      {twoPanes && paired && (
+        <IconAction
+          icon="pulse-outline"
+          label={journal ? 'Hide the journal' : 'Show the journal'}
+          look={journal ? 'tinted' : 'plain'}
+          tone={journal ? 'good' : 'neutral'}
+          onPress={() => setJournal(!journal)}
+        />
+      )}
+      <IconAction icon="create-outline" label="Edit layout" onPress={() => go('LayoutEditor')} />
+    </>
+  );
+  return (
+    <Page title="Controls" actions={actions} fill ownSuggestions>
+      <Row grow align="stretch" gap="none">
+        {tiles ? <ButtonBox tiles={tiles} /> : <View style={styles.loading} />}
+        {beside && (
+          <View style={styles.journal}>
+            <JournalPane />
+          </View>
+        )}
+      </Row>
+      {paired && !beside && !short && (
+        <View style={styles.strip}>
+          <JournalStrip />
+        </View>
+      )}
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  loading: { flex: 1 },
+  journal: { width: 320 },
+  strip: { marginHorizontal: space.md, marginBottom: space.sm },
+});

@@ -1,0 +1,104 @@
+import { inGroups, withGuards, type Tile, type TileGroup } from '@companion/rules/controls';
+import { MAX_TILES } from '@companion/shared/controls';
+import { useMemo, useState } from 'react';
+import { BindingsStatus } from '@/components/controls/BindingsStatus';
+import { GroupPreview } from '@/components/controls/GroupPreview';
+import { GROUP_CHOICES } from '@/components/controls/TileFields';
+import { TileSheet } from '@/components/controls/TileSheet';
+import { TileSorter } from '@/components/controls/TileSorter';
+import { Inset } from '@/components/layout/Inset';
+import { Page } from '@/components/layout/Page';
+import { Panes } from '@/components/layout/Panes';
+import { Action } from '@/components/ui/Action';
+import { Blank } from '@/components/ui/Blank';
+import { Choices } from '@/components/ui/Chip';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { offerAllChangesAgain, useBindings } from '@/lib/controls/bindings';
+import { NO_ROOM_TEXT, resetBuiltInTiles, useTiles } from '@/lib/controls/tiles';
+import { ask } from '@/lib/feedback/question';
+import { announce } from '@/lib/feedback/toast';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
+
+const TITLE = 'Layout editor';
+
+async function confirmAndReset() {
+  const sure = await ask({
+    title: 'Reset the built-in tiles?',
+    message:
+      'They all show again, in their first order and with the game’s default keys. Tiles that you added are kept.',
+    yes: 'Reset tiles',
+    destructive: true,
+  });
+  if (sure && (await resetBuiltInTiles())) await offerAllChangesAgain();
+}
+
+function Editor({ tiles }: { tiles: Tile[] }) {
+  const { twoPanes, short } = useFormFactor();
+  const bindings = useBindings();
+  const [chosen, setGroup] = useState<TileGroup>();
+  const group = chosen ?? 'power';
+  const [editing, setEditing] = useState<{ tile?: Tile } | null>(null);
+  const listed = useMemo(
+    () => inGroups(withGuards(tiles, bindings)).find((each) => each.group === group)?.tiles ?? [],
+    [tiles, bindings, group],
+  );
+  const add = () =>
+    tiles.length < MAX_TILES ? setEditing({}) : announce(NO_ROOM_TEXT, { failure: true });
+
+  const list = (
+    <TileSorter tiles={listed} onEdit={(tile) => setEditing({ tile })}>
+      {listed.length === 0 && (
+        <Blank
+          icon="grid-outline"
+          title="No tiles here yet"
+          message="Add a tile for any key that you use in the game."
+        />
+      )}
+      <BindingsStatus tiles={tiles} />
+    </TileSorter>
+  );
+
+  return (
+    <Page
+      title={TITLE}
+      subtitle="Tap a tile to edit it, or drag its handle"
+      fill
+      footer={
+        <>
+          <Action label="Reset" look="tinted" tone="neutral" onPress={confirmAndReset} />
+          <Action label="Add a tile" icon="add" onPress={add} grow={!twoPanes} />
+        </>
+      }
+    >
+      <Inset>
+        <Choices
+          label="Show group"
+          options={GROUP_CHOICES}
+          value={group}
+          onChange={setGroup}
+          scroll={short}
+        />
+      </Inset>
+      {twoPanes ? <Panes share={0.56} left={list} right={<GroupPreview tiles={listed} />} /> : list}
+      {editing && (
+        <TileSheet
+          tiles={tiles}
+          tile={editing.tile}
+          group={chosen ?? 'custom'}
+          onSaved={setGroup}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function LayoutScreen() {
+  const tiles = useTiles();
+  if (tiles) return <Editor tiles={tiles} />;
+  return (
+    <Page title={TITLE}>
+      <Skeleton />
+    </Page>
+  );
+}

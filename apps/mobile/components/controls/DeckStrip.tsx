@@ -1,0 +1,118 @@
+import type { LinkState } from '@companion/link/types';
+import { failureText } from '@companion/link/wording';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { Action } from '@/components/ui/Action';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import type { NextStep } from '@/components/ui/Notice';
+import { Txt } from '@/components/ui/Txt';
+import { millisecondsText, useBridgeStatus, useLinkState } from '@/lib/bridge/status';
+import type { Deck } from '@/lib/controls/deck';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { go } from '@/lib/navigation/go';
+import type { Tone } from '@/lib/theme/schemes';
+import { corner, space, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { useScheme } from '@/lib/theme/useScheme';
+
+interface Line {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  detail: string;
+  action?: NextStep;
+}
+
+const MAX_ZOOM = 1.3;
+
+const NOTICE_LOOKS = {
+  sent: { tone: 'good', icon: 'checkmark-circle' },
+  armed: { tone: 'bad', icon: 'lock-open' },
+  refused: { tone: 'warn', icon: 'close-circle' },
+} as const;
+
+function offlineLine(link: LinkState, paired: boolean): Line {
+  const waiting = paired ? 'Looking for the bridge.' : 'Pair with the bridge on your gaming PC.';
+  return {
+    tone: 'warn',
+    icon: 'cloud-offline-outline',
+    title: 'Controls disabled – bridge offline',
+    // Only the cause fits here. Bridge pairing has the advice that goes with it.
+    detail: link.status === 'offline' ? failureText(link.failure).replace(/\. .*/, '.') : waiting,
+    action: { label: paired ? 'Fix' : 'Pair', onPress: () => go('BridgePairing') },
+  };
+}
+
+function restingLine(link: LinkState & { status: 'connected' }, onReview?: () => void): Line {
+  if (onReview) {
+    const detail = 'Update the tiles to match your bindings.';
+    const action = { label: 'Review', onPress: onReview };
+    return { tone: 'info', icon: 'sync', title: 'Your game uses other keys', detail, action };
+  }
+  if (link.gameInFront === false) {
+    const detail = 'Keys go only to the game. Click its window on the PC.';
+    return { tone: 'warn', icon: 'browsers', title: 'Star Citizen is not in front', detail };
+  }
+  const detail = link.dryRun ? 'Dry run: keys are logged, not pressed.' : 'Ready for a touch.';
+  return { tone: 'good', icon: 'desktop-outline', title: `Connected to ${link.pcName}`, detail };
+}
+
+interface DeckStripProps {
+  deck: Deck;
+  /** Given while the game's bindings differ from the tiles. */
+  onReview?: () => void;
+}
+
+/** The connection, or the outcome of the last touch. Its height is fixed, so tiles never move. */
+export function DeckStrip({ deck, onReview }: DeckStripProps) {
+  const { tones } = useScheme();
+  const { fontScale, width } = useWindowDimensions();
+  const { short } = useFormFactor();
+  const link = useLinkState((state) => state);
+  const paired = useBridgeStatus() !== 'unpaired';
+  const notice = useStore(deck.store, (state) => state.notice);
+
+  useEffect(() => {
+    // Phones do not read out a changed status by themselves. On web this does nothing.
+    if (notice) AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.detail}`);
+  }, [notice]);
+
+  const { tone, icon, title, detail, action }: Line =
+    link.status !== 'connected'
+      ? offlineLine(link, paired)
+      : notice
+        ? { ...notice, ...NOTICE_LOOKS[notice.tone] }
+        : restingLine(link, onReview);
+  const zoom = Math.min(MAX_ZOOM, Math.max(1, fontScale));
+  const words = { tone, maxFontSizeMultiplier: MAX_ZOOM };
+  return (
+    <Row
+      style={[
+        styles.strip,
+        { height: (short ? TOUCH_TARGET : 56) * zoom, backgroundColor: tones[tone].wash },
+      ]}
+    >
+      {width / zoom >= 360 && <Icon name={icon} size={22} tone={tone} />}
+      <Column grow gap="none" role="status">
+        <Txt kind="label" numberOfLines={2} {...words}>
+          {title}
+        </Txt>
+        <Txt kind="tiny" numberOfLines={2} {...words}>
+          {detail}
+        </Txt>
+      </Column>
+      {action && <Action {...action} look="plain" tone={tone} style={styles.action} />}
+      {!action && !notice && link.status === 'connected' && (
+        <Txt kind="label" {...words}>
+          {millisecondsText(link.roundTripMs)}
+        </Txt>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: space.md, borderRadius: corner.md, overflow: 'hidden' },
+  action: { paddingHorizontal: 0 },
+});

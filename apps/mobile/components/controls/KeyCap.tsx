@@ -1,0 +1,48 @@
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { corner, space } from '@/lib/theme/tokens';
+import { themedStyles, useScheme } from '@/lib/theme/useScheme';
+
+interface KeyCapProps {
+  label: string;
+  /** Shown in place of the label, which makes the cap one of a set of radio buttons. */
+  icon?: IconName;
+  selected: boolean;
+  onPress: () => void;
+}
+
+/** A square choice, for a keyboard key or an icon. A chosen one is drawn pressed down. */
+export function KeyCap({ label, icon, selected, onPress }: KeyCapProps) {
+  const styles = useStyles();
+  const { colors } = useScheme();
+  const ink = selected ? colors.onPrimary : colors.text;
+  return (
+    <Tap
+      role={icon ? 'radio' : 'checkbox'}
+      aria-label={label}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.cap, selected && styles.selected]}
+    >
+      {icon ? (
+        <Icon name={icon} size={24} color={ink} />
+      ) : (
+        <Txt kind="strong" color={ink}>
+          {label}
+        </Txt>
+      )}
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  cap: {
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: corner.sm,
+    backgroundColor: tones.neutral.wash,
+    boxShadow: `inset 0 -3px 0 ${colors.pressed}`,
+  },
+  selected: { backgroundColor: colors.primary, boxShadow: `inset 0 3px 0 ${colors.scrim}` },
+}));

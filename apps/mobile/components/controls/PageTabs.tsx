@@ -1,0 +1,67 @@
+import { GROUP_LOOKS, type PageTab } from '@companion/rules/controls';
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { corner, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { themedStyles, useScheme } from '@/lib/theme/useScheme';
+
+export const PAGE_TABS_HEIGHT = TOUCH_TARGET;
+const FULL_NAMES_FROM = 480;
+
+interface PageTabsProps {
+  tabs: readonly PageTab[];
+  page: number;
+  width: number;
+  onTurn: (page: number) => void;
+}
+
+export function PageTabs({ tabs, page, width, onTurn }: PageTabsProps) {
+  const styles = useStyles();
+  const { colors } = useScheme();
+  return (
+    <Row role="radiogroup" aria-label="Page of tiles" gap="none" style={styles.bar}>
+      {tabs.map(({ groups, pages }) => {
+        const at = pages.indexOf(page);
+        const ink = at >= 0 ? colors.onPrimary : colors.muted;
+        const looks = groups.map((group) => GROUP_LOOKS[group]);
+        const names = looks.map(({ name }) => name).join(', ');
+        const shown = looks.map((look) => (width >= FULL_NAMES_FROM ? look.name : look.short));
+        const turning = at >= 0 && pages.length > 1;
+        return (
+          <Tap
+            key={groups[0]}
+            role="radio"
+            aria-checked={at >= 0}
+            aria-label={turning ? `${names}, page ${at + 1} of ${pages.length}` : names}
+            onPress={() => onTurn(pages[(at + 1) % pages.length]!)}
+            style={[styles.tab, at >= 0 && styles.current]}
+          >
+            <Row>
+              {looks.map(({ icon }) => (
+                <Icon key={icon} name={icon} size={18} color={ink} />
+              ))}
+            </Row>
+            <Txt kind="tiny" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {turning ? `${at + 1}/${pages.length} ›` : shown.join(' · ')}
+            </Txt>
+          </Tap>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors, shadow }) => ({
+  bar: { borderRadius: corner.md, backgroundColor: colors.card, boxShadow: shadow },
+  tab: {
+    flex: 1,
+    // Seven tabs share the narrowest phone.
+    minWidth: 0,
+    height: PAGE_TABS_HEIGHT,
+    alignItems: 'center',
+    gap: 2,
+    borderRadius: corner.md,
+  },
+  current: { backgroundColor: colors.primary },
+}));

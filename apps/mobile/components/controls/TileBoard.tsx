@@ -1,0 +1,75 @@
+import { PANEL_GAP, pageTabs, paginate, type Size, type Tile } from '@companion/rules/controls';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Deck } from '@/lib/controls/deck';
+import { space } from '@/lib/theme/tokens';
+import { LiveTile } from './LiveTile';
+import { PAGE_TABS_HEIGHT, PageTabs } from './PageTabs';
+import { TilePanel } from './TilePanel';
+import { useMeasured } from './useMeasured';
+
+interface TileBoardProps {
+  tiles: readonly Tile[];
+  deck: Deck;
+  disabled: boolean;
+}
+
+/** Tabs take room from the tiles only when there is more than one page. */
+function pagingFor(tiles: readonly Tile[], room: Size) {
+  const whole = paginate(tiles, room);
+  if (whole.pages.length <= 1) return whole;
+  return paginate(tiles, { ...room, height: room.height - PAGE_TABS_HEIGHT - space.sm });
+}
+
+function Pages({ tiles, deck, disabled, room }: TileBoardProps & { room: Size }) {
+  const paging = useMemo(() => pagingFor(tiles, room), [tiles, room]);
+  const { pages, frame, across, down } = paging;
+  // A tile rather than a number, so that the page stays when the device is turned.
+  const [anchor, setAnchor] = useState<string>();
+  const page = Math.max(
+    0,
+    pages.findIndex((panels) => panels.some((each) => each.tiles.some(({ id }) => id === anchor))),
+  );
+
+  function turnTo(next: number) {
+    deck.letGo();
+    setAnchor(pages[next]?.[0]?.tiles[0]?.id);
+  }
+
+  return (
+    <View style={styles.pages}>
+      {pages.length > 1 && (
+        <PageTabs tabs={pageTabs(paging)} page={page} width={room.width} onTurn={turnTo} />
+      )}
+      <View style={styles.page}>
+        {pages[page]?.map((panel) => (
+          <TilePanel
+            key={panel.tiles[0]!.id}
+            panel={panel}
+            frame={frame}
+            headed={across * down > 1}
+            render={(tile, size) => (
+              <LiveTile key={tile.id} tile={tile} size={size} deck={deck} disabled={disabled} />
+            )}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Fills its parent with pages of tiles. Nothing scrolls or swipes, since a touch is a press. */
+export function TileBoard(props: TileBoardProps) {
+  const [room, onLayout] = useMeasured();
+  return (
+    <View testID="board" onLayout={onLayout} style={styles.board}>
+      {room && <Pages {...props} room={room} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flex: 1 },
+  pages: { position: 'absolute', top: 0, left: 0, right: -1, gap: space.sm },
+  page: { flexDirection: 'row', flexWrap: 'wrap', gap: PANEL_GAP },
+});

@@ -1,0 +1,64 @@
+import { pressText, type Tile } from '@companion/rules/controls';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { IconAction } from '@/components/ui/Action';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { editTiles, moveTile } from '@/lib/controls/tiles';
+import { space, TOUCH_TARGET } from '@/lib/theme/tokens';
+
+interface TileRowProps {
+  tile: Tile;
+  position: number;
+  last: boolean;
+  onEdit: (tile: Tile) => void;
+}
+
+/** A tile in the Layout editor: drag it by its handle, or move it with the arrows. */
+export function TileRow({ tile, position, last, onEdit }: TileRowProps) {
+  const { id, label, hidden } = tile;
+  const notes = [hidden && 'Hidden', pressText(tile), tile.guarded && 'Guarded'];
+  return (
+    <Card flush style={styles.row}>
+      <Sortable.Handle>
+        <View testID={`handle-${id}`} style={styles.handle}>
+          <Icon name="reorder-two" size={24} />
+        </View>
+      </Sortable.Handle>
+      <Tap aria-label={`Edit ${label}`} onPress={() => onEdit(tile)} style={styles.words}>
+        <Txt kind="strong" tone={hidden ? 'muted' : undefined}>
+          {label}
+        </Txt>
+        <Txt kind="small" tone="muted">
+          {notes.filter(Boolean).join(' · ')}
+        </Txt>
+      </Tap>
+      <IconAction
+        icon="arrow-up"
+        label={`Move ${label} up`}
+        disabled={position === 0}
+        onPress={() => moveTile(id, position - 1)}
+      />
+      <IconAction
+        icon="arrow-down"
+        label={`Move ${label} down`}
+        disabled={last}
+        onPress={() => moveTile(id, position + 1)}
+      />
+      <IconAction
+        icon={hidden ? 'eye-off-outline' : 'eye-outline'}
+        label={`${hidden ? 'Show' : 'Hide'} ${label}`}
+        tone={hidden ? 'neutral' : 'good'}
+        onPress={() => editTiles([{ id, hidden: !hidden }])}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  handle: { width: TOUCH_TARGET, height: 60, alignItems: 'center', justifyContent: 'center' },
+  words: { flex: 1, paddingVertical: space.sm },
+});

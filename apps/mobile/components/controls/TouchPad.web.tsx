@@ -1,0 +1,61 @@
+import { useRef, type CSSProperties, type KeyboardEvent } from 'react';
+import type { TouchPadProps } from './touchPadProps';
+
+const STYLE: CSSProperties = {
+  display: 'flex',
+  cursor: 'pointer',
+  touchAction: 'none',
+  userSelect: 'none',
+  WebkitUserSelect: 'none',
+  WebkitTapHighlightColor: 'transparent',
+};
+
+/**
+ * Pointer events tell fingers apart by themselves. Gesture Handler's web twin is not used, since it
+ * takes a key's auto-repeat for new presses.
+ */
+export function TouchPad(props: TouchPadProps) {
+  const { label, hint, disabled, testID, onDown, onUp, onActivate, children } = props;
+
+  const heldByKey = useRef(false);
+
+  function keyDown(event: KeyboardEvent) {
+    if (event.key !== ' ' && event.key !== 'Enter') return;
+    event.preventDefault();
+    if (event.repeat || disabled) return;
+    heldByKey.current = true;
+    onDown();
+  }
+
+  function keyUp() {
+    if (heldByKey.current) onUp();
+    heldByKey.current = false;
+  }
+
+  return (
+    <div
+      role="button"
+      tabIndex={0}
+      data-testid={testID}
+      aria-label={label}
+      aria-description={hint}
+      aria-disabled={disabled}
+      style={STYLE}
+      onPointerDown={(event) => {
+        if (disabled || event.button !== 0) return;
+        event.currentTarget.setPointerCapture(event.pointerId);
+        onDown();
+      }}
+      onLostPointerCapture={onUp}
+      onKeyDown={keyDown}
+      onKeyUp={keyUp}
+      // Tab moves the key's release to another element.
+      onBlur={keyUp}
+      // A click with no pointer behind it comes from a screen reader.
+      onClick={(event) => event.detail === 0 && !disabled && onActivate()}
+      onContextMenu={(event) => event.preventDefault()}
+    >
+      {children}
+    </div>
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  bindingChanges,
+  changeKey,
+  type BindingChange,
+  type Tile,
+} from '@companion/rules/controls';
+import type { Binding, BindingsReport } from '@companion/shared/controls';
+import { useMemo } from 'react';
+import { z } from 'zod';
+import { useLinkState } from '@/lib/bridge/status';
+import { definePreference, setPreference, usePreference } from '@/lib/db/preferences';
+import { editTiles } from './tiles';
+
+const NONE: Binding[] = [];
+
+const declinedPreference = definePreference('declinedBindings', z.array(z.string()), []);
+
+/** What the bridge found in the game's actionmaps.xml, or null while it is not connected. */
+export const useBindingsReport = (): BindingsReport | null =>
+  useLinkState((link) => (link.status === 'connected' ? link.bindings : null));
+
+export function useBindings(): readonly Binding[] {
+  const report = useBindingsReport();
+  return report?.status === 'read' ? report.bindings : NONE;
+}
+
+/** Where the tiles differ from the game, and whether any of that is news to the player. */
+export function useBindingChanges(tiles: readonly Tile[]) {
+  const report = useBindingsReport();
+  const [declined] = usePreference(declinedPreference);
+  const changes = useMemo(
+    () => (report?.status === 'read' ? bindingChanges(tiles, report.bindings) : []),
+    [tiles, report],
+  );
+  const isDeclined = (change: BindingChange) => declined.includes(changeKey(change));
+  return { changes, isDeclined, news: !changes.every(isDeclined) };
+}
+
+/** Applies the accepted changes. The declined ones are not offered again on Controls. */
+export async function settleChanges(
+  accepted: readonly BindingChange[],
+  declined: readonly BindingChange[],
+): Promise<boolean> {
+  const edits = accepted.map(({ after: { id, keys, mode, pressMs } }) => ({
+    id,
+    keys,
+    mode,
+    pressMs,
+  }));
+  return (await editTiles(edits)) && setPreference(declinedPreference, declined.map(changeKey));
+}
+
+export const offerAllChangesAgain = (): Promise<boolean> => setPreference(declinedPreference, []);
