@@ -23,7 +23,7 @@ jest.mock('@/lib/runs/hooks', () => ({
 }));
 
 const raft = sampleHulls().find(({ name }) => name === 'RAFT');
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 const stored = () => AsyncStorage.getItem('market.hulls');
 
 test('a key goes from onboarding to secure storage, and a ship into the totals', async () => {

@@ -25,7 +25,7 @@ const storageKey = (name: string) => `market.${name}`;
 
 /** One entry a list: Android allows about 2 MB each, and a screen restores only what it needs. */
 const storeOf = (name: ListName) => ({
-  queryClient: queries as never,
+  queryClient: queries,
   buster: FORMAT,
   persister: createAsyncStoragePersister({
     key: storageKey(name),
