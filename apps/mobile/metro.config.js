@@ -1,4 +1,14 @@
+const { execFileSync } = require('node:child_process');
+const { dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+
+// The contract reader is one page, made here so that the dev server and every export have it.
+const pageWriter = require.resolve('@companion/ocr/node/write-page');
+execFileSync(
+  process.execPath,
+  ['--import', 'tsx', pageWriter, join(__dirname, 'generated', 'reader.html')],
+  { cwd: dirname(pageWriter), stdio: 'inherit' },
+);
 
 const config = getDefaultConfig(__dirname);
 

@@ -18,7 +18,7 @@ const bundled = (name: string): string =>
     write: false,
     target: ['safari16.4', 'chrome100'],
     // The runtime works out addresses from its own, though it is handed every file.
-    define: { 'import.meta.url': '"file:///"' },
+    define: { 'import.meta.url': '"app://reader/"' },
   }).outputFiles[0]!.text;
 
 /**

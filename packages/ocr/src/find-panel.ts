@@ -67,13 +67,12 @@ export async function findLines(detector: Network, grey: Grey, reader: LineReade
     const scale = Math.min(MAX_ENLARGEMENT, Math.sqrt(pixels / (width * height)));
     const strips = await detectLines(detector, grey, whole, scale);
     const direction = mainDirection(strips);
+    lines = levelled(strips, direction, grey).map(unread);
     // A photo taken with the phone on its side has lines that could run either way.
-    const sideways = Math.abs(direction) > Math.PI / 4;
-    for (const way of sideways ? [direction, direction + Math.PI] : [direction]) {
-      lines = levelled(strips, way, grey).map(unread);
-      const heading = await headingAmong(lines, reader);
-      if (heading) return closeUp(detector, grey, heading, strips);
-    }
+    const eitherWay = Math.abs(direction) > Math.PI / 4 || pixels === LOOKS.at(-1);
+    const reversed = eitherWay ? levelled(strips, direction + Math.PI, grey).map(unread) : [];
+    const heading = (await headingAmong(lines, reader)) ?? (await headingAmong(reversed, reader));
+    if (heading) return closeUp(detector, grey, heading, strips);
   }
   return lines;
 }

@@ -23,7 +23,8 @@ export interface Sections {
 
 export const MAX_TEXT_LENGTH = 100_000;
 const MAX_LINE_LENGTH = 200;
-const TABS_AND_LABELS = /^(offers|accepted|history|beacons|abandon|reward|contra\w+ (by|av|de))/i;
+const NOT_TITLE =
+  /^(offers|accepted|history|beacons|abandon|reward)|ntra\w+ (by|av|de)|(linehaul|contractors|hauling)$/i;
 
 const tidy = (text: string) =>
   text.slice(0, MAX_LINE_LENGTH).replace(/[‘’`]/g, "'").replace(/\s+/g, ' ').trim();
@@ -34,12 +35,14 @@ function titleLines(lines: string[]): string[] {
   const head = lines.slice(0, Math.max(0, end));
   const wording = head.filter(
     (line, index) =>
-      !TABS_AND_LABELS.test(line) &&
+      !NOT_TITLE.test(line) &&
       !readsAs(head[index - 1] ?? '', 'contracted by') &&
       /[a-z]{4}|^>$/i.test(line),
   );
   const start = wording.findIndex((line) => /\b(Haul|Hauler|Shipment)\b/.test(line));
-  return start < 0 ? wording.slice(-1) : wording.slice(start, start + 4);
+  // The list's cards repeat other titles in capitals.
+  const inMixedCase = wording.slice(start).filter((line) => /[a-z]{3}|^>$/.test(line));
+  return start < 0 ? wording.slice(-1) : inMixedCase.slice(0, 4);
 }
 
 function sectionsOfText(text: string): Sections {
@@ -54,7 +57,7 @@ function sectionsOfText(text: string): Sections {
     title: titleLines(lines),
     reward: label < 0 ? [] : lines.slice(label, label + 3).map(readOnce),
     letter: lines,
-    objectives: lines.slice(lines.findIndex(isObjectivesHeading) + 1).map(readOnce),
+    objectives: lines.map(readOnce),
     list: lines,
     interleaved: true,
     mayContinue: false,

@@ -13,7 +13,7 @@ const LOOKALIKES: Record<string, string> = {
   0: 'OoDQ',
   1: 'lIi|',
   2: 'Zz',
-  5: 'Ss§',
+  5: 'S§',
   8: 'B',
   9: 'g',
 };
