@@ -48,3 +48,12 @@ test('it runs on tablets, in both orientations, with no over-the-air updates', (
   expect(application.activity[0].$['android:screenOrientation']).toBe('unspecified');
   expect(android.package).toBe(ios.bundleIdentifier);
 });
+
+test('Android builds the camera without ML Kit', () => {
+  expect(_internal.modResults.android.gradleProperties).toContainEqual(
+    expect.objectContaining({ key: 'expo.camera.barcode-scanner-enabled', value: 'false' }),
+  );
+  expect(require('./package.json').expo.autolinking.android.buildFromSource).toEqual([
+    'expo-camera',
+  ]);
+});

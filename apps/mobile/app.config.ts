@@ -42,7 +42,8 @@ const config: ExpoConfig = {
         cameraPermission: CAMERA_REASON,
         microphonePermission: false,
         recordAudioAndroid: false,
-        // The barcode scanner is Google's ML Kit, which reports usage.
+        // The barcode scanner is Google's ML Kit, which reports usage. The prebuilt library has it
+        // whatever this says, so package.json has expo-camera built from source.
         barcodeScannerEnabled: false,
       },
     ],
