@@ -15,6 +15,7 @@ export async function startDisplay() {
   const server = spawn('Xvfb', ['-displayfd', '3', '-nolisten', 'tcp', '-noreset'], {
     stdio: ['ignore', 'ignore', 'ignore', 'pipe'],
   });
+  process.once('exit', () => server.kill());
   const [number] = await once(createInterface({ input: server.stdio[3] as Readable }), 'line');
   return { env: { ...process.env, DISPLAY: `:${number}` }, stop: () => void server.kill() };
 }
