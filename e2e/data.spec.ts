@@ -1,0 +1,118 @@
+import { largeBackup } from '@companion/testing/player-backup';
+import { VALID_KEY } from '@companion/testing/provider-server';
+import type { Page } from '@playwright/test';
+import { button, expect, install, openTab, photograph, shown } from './support/app';
+import { backUp, pickBackup, restore } from './support/backup';
+import { startWithKey, test } from './support/provider';
+
+const backupOf = (runs: number) => largeBackup({ runs, cargoNotes: 3, contracts: 2 }, 1.79e12);
+const recordsIn = async (page: Page) => JSON.parse(await backUp(page)).records;
+
+/** Everything that the browser holds for the app, as text. The database must not be open. */
+const storedText = (page: Page) =>
+  page.evaluate(async () => {
+    const textIn = async (folder) => {
+      const texts = [];
+      for await (const entry of folder.values()) {
+        texts.push(
+          entry.kind === 'file' ? await (await entry.getFile()).text() : await textIn(entry),
+        );
+      }
+      return texts.join();
+    };
+    return JSON.stringify(localStorage) + (await textIn(await navigator.storage.getDirectory()));
+  });
+
+test('a backup has no secret, erasing leaves nothing, and a restore brings it all back', async ({
+  page,
+  provider,
+}) => {
+  await startWithKey(page, provider, { ship: 'Constellation Andromeda' });
+  const backup = await backUp(page);
+  expect(backup).not.toContain(VALID_KEY);
+  await photograph(page, 'data');
+
+  await page.goto('/metadata.json');
+  expect(await storedText(page)).toContain('Andromeda');
+  expect(await storedText(page)).not.toContain(VALID_KEY);
+
+  await page.goto('/profile');
+  await button(page, 'Erase everything').click();
+  const restarted = page.waitForEvent('load');
+  await button(page, 'Erase').click();
+  await restarted;
+  await page.goto('/metadata.json');
+  expect(await storedText(page)).not.toContain('Andromeda');
+
+  await install(page, 'Skip');
+  await expect(shown(page, 'Key needed').first()).toBeVisible();
+  await pickBackup(
+    page,
+    `\ufeff${JSON.stringify(JSON.parse(backup), null, 2).replace(/\n/g, '\r\n')}`,
+  );
+  await expect(shown(page, '0 now, 1 after')).toBeVisible();
+  await photograph(page, 'restore');
+  await button(page, 'Replace records').click();
+  await openTab(page, 'Fleet');
+  await expect(page.getByRole('group', { name: 'Total cargo: 96 SCU' })).toBeVisible();
+});
+
+test('a damaged backup names its fault and changes nothing', async ({ page }) => {
+  await install(page, 'Skip');
+  await restore(page, backupOf(2));
+  const before = await recordsIn(page);
+  await pickBackup(page, backupOf(5).replace('"runId":"run4"', '"runId":"lost"'));
+  await expect(shown(page, /That backup is damaged: .*FOREIGN KEY/)).toBeVisible();
+  expect(await recordsIn(page)).toEqual(before);
+});
+
+test('an app killed in the middle of a write keeps the old records or the new, never a mix', async ({
+  page,
+  context,
+}) => {
+  await install(page, 'Skip');
+  await restore(page, backupOf(2));
+  const before = await recordsIn(page);
+
+  await pickBackup(page, backupOf(1000));
+  await expect(button(page, 'Replace records')).toBeVisible();
+  // A tiny cache makes SQLite write pages before the commit. Then its worker goes silent.
+  const stalled = page.evaluate(
+    () =>
+      new Promise<void>((resolve) => {
+        const send = Worker.prototype.postMessage;
+        Worker.prototype.postMessage = function (message) {
+          const source = message.data?.source ?? '';
+          if (source.startsWith('BEGIN')) message.data.source = `PRAGMA cache_size = 5; ${source}`;
+          if (source.startsWith('insert into "contracts"')) resolve();
+          else send.call(this, message);
+        };
+      }),
+  );
+  await button(page, 'Replace records').click();
+  await stalled;
+  await page.close();
+
+  const reopened = await context.newPage();
+  await reopened.goto('/metadata.json');
+  expect((await storedText(reopened)).includes('leg100-')).toBe(true);
+  await reopened.goto('/');
+  expect(await recordsIn(reopened)).toEqual(before);
+});
+
+test('full storage is said to be so, and loses nothing', async ({ page, context, baseURL }) => {
+  await install(page, 'Skip');
+  await restore(page, backupOf(2));
+  const before = await recordsIn(page);
+  await pickBackup(page, backupOf(1000));
+  await expect(button(page, 'Replace records')).toBeVisible();
+
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: 1 });
+  await button(page, 'Replace records').click();
+  await expect(shown(page, 'storage is full')).toBeVisible();
+
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL! });
+  await page.reload();
+  expect(await recordsIn(page)).toEqual(before);
+});
