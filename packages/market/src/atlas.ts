@@ -61,10 +61,10 @@ export function createAtlas(all: readonly Location[]): Atlas {
   }
 
   function where(id: string): string {
-    const own = name(id);
-    const around = path(id).slice(0, -1).reverse();
+    const [own, ...around] = path(id).reverse();
     // A terminal is often named after its place, which then says nothing more.
-    const repeats = (place: Location) => place.kind === 'station' && own.includes(place.name);
+    const repeats = (place: Location) =>
+      place.kind === 'station' && (own?.name === place.name || name(id).includes(place.name));
     return around
       .filter((each) => !repeats(each))
       .map((each) => each.name)

@@ -17,6 +17,7 @@ test('rows of any shape come back whole', () => {
   const cell = fc.oneof(
     fc.constantFrom(null, 0, -1, '', 'a', true),
     fc.array(fc.nat()),
+    fc.array(fc.record({ inner: fc.nat() })),
     fc.record({ plain: fc.nat(), rows: fc.string() }, { requiredKeys: [] }),
   );
   const rows = fc.array(fc.record({ a: cell, b: cell, c: cell }, { requiredKeys: [] }));
@@ -24,6 +25,13 @@ test('rows of any shape come back whole', () => {
     fc.property(rows, (list) => void expect(stored({ list })).toEqual({ list })),
     { seed: 1 },
   );
+});
+
+test('a list is packed however deep it lies', () => {
+  const list = Array.from({ length: 50 }, () => ({ terminalId: 'terminal:12' }));
+  const wrapped = { queries: [{ state: { data: { list } } }] };
+  expect(JSON.stringify(pack(wrapped)).match(/terminal:12/g)).toHaveLength(1);
+  expect(stored(wrapped)).toEqual(wrapped);
 });
 
 test('a damaged column is refused', () => {

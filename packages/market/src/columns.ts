@@ -16,6 +16,7 @@ interface Column {
 
 export type Packed =
   | { plain: unknown }
+  | { lists: Packed[] }
   | { fields: Record<string, Packed> }
   | { rows: number; columns: Record<string, Column> };
 
@@ -45,7 +46,11 @@ function columnOf(rows: readonly Plain[], field: string): Column {
 
 export function pack(value: unknown): Packed {
   if (isRecord(value)) return { fields: mapValues(value, pack) };
-  if (!Array.isArray(value) || !value.every(isRecord)) return { plain: value };
+  if (!Array.isArray(value)) return { plain: value };
+  if (value.some((each) => Array.isArray(each) && isRecord(each[0]))) {
+    return { lists: value.map(pack) };
+  }
+  if (!value.every(isRecord)) return { plain: value };
   const columns: Record<string, Column> = {};
   for (const row of value) for (const field in row) columns[field] ??= columnOf(value, field);
   return { rows: value.length, columns };
@@ -54,6 +59,7 @@ export function pack(value: unknown): Packed {
 /** Throws on anything that `pack` did not make. */
 export function unpack(packed: Packed): unknown {
   if ('plain' in packed) return packed.plain;
+  if ('lists' in packed) return packed.lists.map(unpack);
   if ('fields' in packed) return mapValues(packed.fields, unpack);
   const columns = Object.entries(packed.columns).map(([field, { values, at }]) => ({
     field,

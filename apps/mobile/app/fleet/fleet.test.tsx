@@ -23,7 +23,11 @@ jest.mock('@/lib/runs/hooks', () => ({
 }));
 
 const raft = sampleHulls().find(({ name }) => name === 'RAFT');
-const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  // Not awaited: a press that asks a question settles only when that is answered.
+  await act(async () => void fireEvent.press(button));
+}
 const stored = () => AsyncStorage.getItem('market.hulls');
 
 test('a key goes from onboarding to secure storage, and a ship into the totals', async () => {
@@ -62,6 +66,8 @@ test('a damaged cache is replaced, and the refresh spares a correction', async (
   quiet.forEach((spy) => spy.mockRestore());
 
   await waitFor(async () => expect(await stored()).toContain('RAFT'));
+  // Stored by column, so a maker of several hulls is written once.
+  expect((await stored()).match(/Drake Interplanetary/g)).toHaveLength(1);
   screen.unmount();
   queries.clear();
   expect(await cachedList('hulls')).toEqual(sampleHulls());

@@ -5,6 +5,7 @@ import { PickerSheet } from '@/components/forms/PickerSheet';
 import { Choices } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { atlasOf, useLocations } from '@/lib/market/hooks';
+import { kindLabel } from '@/lib/nav/words';
 import { WaitingSheet } from './WaitingSheet';
 
 export const LOCATION_ICONS: Record<LocationKind, IconName> = {
@@ -66,7 +67,7 @@ function LocationList({ atlas, ...props }: LocationPickerProps & { atlas: Atlas 
       keyOf={({ id }) => id}
       rowOf={(location) => ({
         title: shortName(location),
-        detail: atlas.where(location.id) || 'System',
+        detail: [kindLabel(location), atlas.where(location.id)].filter(Boolean).join(' · '),
         icon: LOCATION_ICONS[location.kind],
         selected: location.id === selectedId,
       })}

@@ -21,7 +21,8 @@ describe.skipIf(lackingRecordings())('on the recorded replies', { timeout: 60_00
     expect(systems.map(({ name }) => name)).toEqual(['Nyx', 'Pyro', 'Stanton']);
     const terminals = systems.flatMap(({ id }) => atlas.terminalsUnder(id));
     expect([terminals.length, new Set(terminals).size]).toEqual([759, 759]);
-    expect(atlas.where('terminal:6')).toBe('ArcCorp Mining Area 045 · Wala · ArcCorp · Stanton');
+    expect(atlas.where('terminal:6')).toBe('Wala · ArcCorp · Stanton');
+    expect(atlas.where('terminal:148')).toBe('Area 18 · ArcCorp · Stanton');
     expect(atlas.path('terminal:259').at(-2).name).toBe('Seraphim Station');
     expect(atlas.where('terminal:778')).toBe('Nyx');
   });
