@@ -43,6 +43,8 @@ export interface ContractStop {
   /** The amount is a proposed share of a load whose split between pickups the game hides. */
   estimated: boolean;
   done: boolean;
+  /** Its turn among the stops ticked on the present haul. Null if undone, or cleared from it. */
+  turn: number | null;
 }
 
 export interface ContractWithStops extends Contract {
@@ -65,7 +67,8 @@ export const stopFormSchema = z.object({
   locationName: nameField.pipe(z.string().min(1, 'Enter a location.')),
   boxes: requiredAmount({ whole: true, min: 1, max: MAX_BOXES }),
   scuPerBox: requiredAmount({ whole: false, min: 0.001, max: MAX_SCU_PER_BOX }),
-  estimated: z.boolean(),
+  /** A pickup whose amount nobody has typed, and which so follows what its load delivers. */
+  proposed: z.boolean(),
   locationDoubt: doubtField,
   boxesDoubt: doubtField,
 });

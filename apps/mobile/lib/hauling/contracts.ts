@@ -6,7 +6,7 @@ import type {
   ContractStop,
   ContractWithStops,
 } from '@companion/shared/contracts';
-import { desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { desc, eq, inArray, isNotNull, max, or, type SQL } from 'drizzle-orm';
 import type { Sql } from '@/lib/db/connection';
 import { newId } from '@/lib/db/records';
 import { contracts, contractStops } from '@/lib/db/tables/contracts';
@@ -26,8 +26,19 @@ export async function listContracts(sql: Sql, where?: SQL): Promise<ContractWith
   return rows.map((row) => ({ ...row, stops: stopsOf.get(row.id) ?? [] }));
 }
 
+const OPEN = inArray(contracts.status, ['accepted', 'inProgress']);
+
 export const listOpenContracts = (sql: Sql): Promise<ContractWithStops[]> =>
-  listContracts(sql, inArray(contracts.status, ['accepted', 'inProgress']));
+  listContracts(sql, OPEN);
+
+/** The open contracts and those with a stop ticked on the present haul, oldest first. */
+export async function listHaulContracts(sql: Sql): Promise<ContractWithStops[]> {
+  const ticked = sql
+    .select({ id: contractStops.contractId })
+    .from(contractStops)
+    .where(isNotNull(contractStops.turn));
+  return (await listContracts(sql, or(OPEN, inArray(contracts.id, ticked)))).reverse();
+}
 
 export const findContract = async (sql: Sql, id: string): Promise<ContractWithStops | null> =>
   (await listContracts(sql, eq(contracts.id, id)))[0] ?? null;
@@ -75,25 +86,21 @@ export async function editContract(sql: Sql, id: string, entry: ContractEntry) {
   await insertContract(sql, { ...saved, title, payout, stops, status: statusWith(saved, stops) });
 }
 
-/** Sets the ticks and the status to those of `contract`. */
-export async function writeProgress(sql: Sql, { id, status, stops }: ContractWithStops) {
-  const ticked = stops.filter((stop) => stop.done).map((stop) => stop.id);
-  await sql
-    .update(contractStops)
-    .set({ done: inArray(contractStops.id, ticked) })
-    .where(eq(contractStops.contractId, id));
-  await setContractStatus(sql, id, status);
+/** Tells whether the tick finished the contract. */
+export async function tickStop(sql: Sql, { id, contractId }: ContractStop, done: boolean) {
+  const before = await existingContract(sql, contractId);
+  const [last] = await sql.select({ turn: max(contractStops.turn) }).from(contractStops);
+  const stops = withStopTicked(before.stops, id, done, last?.turn ?? 0);
+  for (const stop of stops.filter((each) => !before.stops.includes(each))) {
+    const tick = { done: stop.done, turn: stop.turn };
+    await sql.update(contractStops).set(tick).where(eq(contractStops.id, stop.id));
+  }
+  const status = statusWith(before, stops);
+  await setContractStatus(sql, contractId, status);
+  return { contract: before, finished: status === 'done' && before.status !== 'done' };
 }
 
-export interface Ticked {
-  before: ContractWithStops;
-  after: ContractWithStops;
-}
-
-export async function tickStop(sql: Sql, stop: ContractStop, done: boolean): Promise<Ticked> {
-  const before = await existingContract(sql, stop.contractId);
-  const stops = withStopTicked(before.stops, stop.id, done);
-  const after = { ...before, stops, status: statusWith(before, stops) };
-  await writeProgress(sql, after);
-  return { before, after };
+/** Takes the done stops off the haul's route. They stay done. */
+export async function clearTurns(sql: Sql) {
+  await sql.update(contractStops).set({ turn: null }).where(isNotNull(contractStops.turn));
 }

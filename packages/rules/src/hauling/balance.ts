@@ -1,7 +1,7 @@
 import type { StopForm } from '@companion/shared/contracts';
 import { scu } from '@companion/shared/format';
 import { pickupShares, totalScu, type BoxCount } from './boxes';
-import { countText, typedCount } from './form';
+import { countText, isEstimate, isProposed, typedCount } from './form';
 
 const pickupsOf = (stops: readonly StopForm[]) => stops.filter((stop) => stop.kind === 'pickup');
 const dropsOf = (stops: readonly StopForm[]) => stops.filter((stop) => stop.kind === 'drop');
@@ -17,24 +17,22 @@ export function imbalanceOf(stops: readonly StopForm[]): string | null {
   const [pickups, drops] = [pickupsOf(stops), dropsOf(stops)];
   if (pickups.length === 0) return 'This load has no pickup, so it counts as already aboard.';
   if (drops.length === 0) return 'This load has no drop, so it stays aboard.';
-  const known = pickups.filter((stop) => !stop.estimated);
+  const known = pickups.filter((stop) => !isEstimate(stop, stops));
   const [collected, delivered] = [typedScu(known), typedScu(drops)];
   if (collected === null || delivered === null || collected === delivered) return null;
   if (known.length < pickups.length && collected < delivered) return null;
   return `This load collects ${scu(collected)} but delivers ${scu(delivered)}.`;
 }
 
-/**
- * The load's stops with its pickups sharing what it delivers, or null if that is not yet known.
- * With several pickups the shares are estimates.
- */
-export function withEvenPickups(stops: readonly StopForm[]): StopForm[] | null {
-  const pickups = pickupsOf(stops);
+/** The load's stops, with the proposed pickups sharing what the typed ones leave to collect. */
+export function withProposedShares(stops: readonly StopForm[]): readonly StopForm[] {
+  const proposed = stops.filter(isProposed);
   const delivered = typedScu(dropsOf(stops));
-  if (!delivered || !Number.isInteger(delivered) || pickups.length === 0) return null;
-  const shares = pickupShares(delivered, pickups.length);
+  const collected = typedScu(pickupsOf(stops).filter((stop) => !stop.proposed));
+  if (!delivered || collected === null) return stops;
+  const shares = pickupShares(Math.ceil(delivered - collected), proposed.length);
   return stops.map((stop) => {
-    const share = shares[pickups.indexOf(stop)];
-    return share ? { ...stop, ...countText(share), estimated: pickups.length > 1 } : stop;
+    const share = shares[proposed.indexOf(stop)];
+    return share ? { ...stop, ...countText(share) } : stop;
   });
 }

@@ -41,7 +41,7 @@ const grainsIn = (stops: HaulStop[]) => stops.reduce((sum, stop) => sum + toGrai
  * A load's state after its done stops. Where the amounts leave doubt it takes the larger: a
  * delivery bigger than its pickups is reserved whole, and one with no pickup is already aboard.
  */
-export function cargoOf(load: string, stops: readonly HaulStop[]): Cargo {
+function cargoOf(load: string, stops: readonly HaulStop[]): Cargo {
   const pickups = stops.filter((stop) => stop.kind === 'pickup');
   const drops = stops.filter((stop) => stop.kind === 'drop');
   const counted = pickups.filter((stop) => !stop.estimated || drops.length === 0);
@@ -61,6 +61,14 @@ export function cargoOf(load: string, stops: readonly HaulStop[]): Cargo {
     reservesWhole,
   };
 }
+
+export const cargoesOf = (stops: readonly HaulStop[]): Map<string, Cargo> =>
+  new Map(
+    [...groupedBy(stops, (stop) => stop.load)].map(([load, own]) => [load, cargoOf(load, own)]),
+  );
+
+export const grainsAboard = (cargoes: readonly Cargo[]): number =>
+  cargoes.reduce((sum, cargo) => sum + cargo.aboard, 0);
 
 /** The room that a pickup of `grains` would take now. */
 export const roomTakenBy = (cargo: Cargo, grains: number): number =>

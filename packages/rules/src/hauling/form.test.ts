@@ -7,12 +7,13 @@ import {
   formFromContract,
   formFromDraft,
   imbalanceOf,
+  isEstimate,
   pickupShares,
   sameContractAmong,
   standingDoubt,
   stopsFromEntry,
   totalScu,
-  withEvenPickups,
+  withProposedShares,
 } from '.';
 import { draft, draftLoad, entryOf, read, saved } from './test/contracts';
 
@@ -46,7 +47,7 @@ describe('boxes', () => {
 
 describe('the review form', () => {
   it('proposes an even split of at least 1 each, as an estimate', () => {
-    const shown = (stops) => stops.map(({ boxes, estimated }) => (estimated ? '~' : '') + boxes);
+    const shown = (stops) => stops.map((stop) => (isEstimate(stop, stops) ? '~' : '') + stop.boxes);
     expect(shown(stopsOf(10, ['A', 'B', 'C']))).toEqual(['~4', '~3', '~3', '10']);
     expect(shown(stopsOf(2, ['A', 'B', 'C']))).toEqual(['~1', '~1', '~1', '2']);
     expect(shown(stopsOf(10, ['A']))).toEqual(['10', '10']);
@@ -100,13 +101,20 @@ describe('balance', () => {
 
     const [first, ...rest] = stopsOf(2, ['A', 'B', 'C']);
     expect(imbalanceOf([first, ...rest])).toBeNull();
-    expect(imbalanceOf([{ ...first, boxes: '3', estimated: false }, ...rest])).toMatch(/3 SCU/);
+    expect(imbalanceOf([{ ...first, boxes: '3', proposed: false }, ...rest])).toMatch(/3 SCU/);
   });
 
   it('shares a corrected delivery between the pickups again', () => {
     const [a, b, drop] = stopsOf(10, ['A', 'B']);
-    expect(withEvenPickups([a, b, { ...drop, boxes: '21' }])).toEqual(stopsOf(21, ['A', 'B']));
-    expect(withEvenPickups([a, b, { ...drop, boxes: '' }])).toBeNull();
+    expect(withProposedShares([a, b, { ...drop, boxes: '21' }])).toEqual(stopsOf(21, ['A', 'B']));
+    expect(withProposedShares([a, b, { ...drop, boxes: '' }]).slice(0, 2)).toEqual([a, b]);
+  });
+
+  it('gives the last pickup exactly what a typed one leaves', () => {
+    const [a, b, drop] = stopsOf(10, ['A', 'B']);
+    const stops = withProposedShares([{ ...a, boxes: '3', proposed: false }, b, drop]);
+    expect(stops.map(({ boxes }) => boxes)).toEqual(['3', '7', '10']);
+    expect(isEstimate(stops[1], stops)).toBe(false);
   });
 });
 

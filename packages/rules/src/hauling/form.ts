@@ -22,7 +22,7 @@ export const blankStop = (kind: StopKind): StopForm => ({
   boxes: '',
   boxesDoubt: null,
   scuPerBox: '1',
-  estimated: false,
+  proposed: true,
 });
 
 export const blankLoad = (): LoadForm => ({
@@ -60,7 +60,6 @@ function loadFromDraft({ commodity, scu, drop, pickups }: DraftLoad): LoadForm {
     locationName: place.value ?? '',
     locationDoubt: doubtAbout(place.value ?? '', place.doubt),
   });
-  const estimated = pickups.length > 1;
   const shares = scu.value ? pickupShares(scu.value, pickups.length) : [];
   const delivery = stopAt('drop', drop, scu.value ? boxesFor(scu.value) : undefined);
   return {
@@ -68,7 +67,7 @@ function loadFromDraft({ commodity, scu, drop, pickups }: DraftLoad): LoadForm {
     commodityName: commodity.value ?? '',
     commodityDoubt: doubtAbout(commodity.value ?? '', commodity.doubt),
     stops: [
-      ...pickups.map((place, index) => ({ ...stopAt('pickup', place, shares[index]), estimated })),
+      ...pickups.map((place, index) => stopAt('pickup', place, shares[index])),
       { ...delivery, boxesDoubt: doubtAbout(delivery.boxes, scu.doubt) },
     ],
   };
@@ -95,11 +94,19 @@ export function formFromContract({ title, payout, stops }: ContractWithStops): C
       stopId: stop.id,
       locationId: stop.locationId,
       locationName: stop.locationName,
-      estimated: stop.estimated,
+      proposed: stop.estimated,
     })),
   }));
   return { ...blankContract(), title, payout: amountText(payout), loads };
 }
+
+type Share = Pick<StopForm, 'kind' | 'proposed'>;
+
+export const isProposed = ({ kind, proposed }: Share): boolean => proposed && kind === 'pickup';
+
+/** A lone proposed pickup is no estimate: it brings exactly what the others do not. */
+export const isEstimate = (stop: Share, load: readonly Share[]): boolean =>
+  isProposed(stop) && load.filter(isProposed).length > 1;
 
 /** The stops that a valid form saves. Those that were saved before keep their ids and ticks. */
 export function stopsFromEntry(
@@ -108,12 +115,16 @@ export function stopsFromEntry(
   saved: readonly ContractStop[],
   newId: () => string,
 ): ContractStop[] {
-  return loads
-    .flatMap(({ commodityId, commodityName, stops }, load) =>
-      stops.map(({ stopId, kind, locationId, locationName, boxes, scuPerBox, estimated }) => ({
+  let order = 0;
+  return loads.flatMap(({ commodityId, commodityName, stops }, load) =>
+    stops.map((stop) => {
+      const { stopId, kind, locationId, locationName, boxes, scuPerBox } = stop;
+      const before = saved.find((old) => old.id === stopId && old.kind === kind);
+      return {
         id: stopId ?? newId(),
         contractId,
         load,
+        order: order++,
         kind,
         locationId,
         locationName,
@@ -121,12 +132,27 @@ export function stopsFromEntry(
         commodityName,
         boxes,
         scuPerBox,
-        estimated: estimated && kind === 'pickup',
-        done: saved.some((stop) => stop.id === stopId && stop.kind === kind && stop.done),
-      })),
-    )
-    .map((stop, order) => ({ ...stop, order }));
+        estimated: isEstimate(stop, stops),
+        done: before?.done ?? false,
+        turn: before?.turn ?? null,
+      };
+    }),
+  );
 }
+
+/** How many fields are still highlighted. */
+export const standingDoubts = (form: ContractForm): number =>
+  [
+    standingDoubt(form.titleDoubt, form.title),
+    standingDoubt(form.payoutDoubt, form.payout),
+    ...form.loads.flatMap((load) => [
+      standingDoubt(load.commodityDoubt, load.commodityName),
+      ...load.stops.flatMap((stop) => [
+        standingDoubt(stop.locationDoubt, stop.locationName),
+        standingDoubt(stop.boxesDoubt, stop.boxes),
+      ]),
+    ]),
+  ].filter(Boolean).length;
 
 /** A stop's amount as typed so far, or null while it is not one. */
 export function typedCount(stop: Pick<StopForm, 'boxes' | 'scuPerBox'>): BoxCount | null {

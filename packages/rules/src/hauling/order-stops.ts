@@ -1,11 +1,22 @@
+import type { StopKind } from '@companion/shared/contracts';
 import { fromGrains, toGrains } from './boxes';
-import { cargoOf, groupedBy, makeStop, roomTakenBy, type Cargo, type HaulStop } from './cargo';
+import {
+  cargoesOf,
+  grainsAboard,
+  groupedBy,
+  makeStop,
+  roomTakenBy,
+  type Cargo,
+  type HaulStop,
+} from './cargo';
 import { leavesWayToFinish, lowestPeak, wayToFinish } from './way-to-finish';
 
 export interface HaulSetting {
   holdScu: number;
   /** Null lets the route begin anywhere. */
   start: string | null;
+  /** Where nearness is judged from, if the start is not on the map. */
+  lastKnown?: string | null;
   /** Gigametres between two different places, or null where that is not known. */
   distance(from: string, to: string): number | null;
   /** Whether `distance` can measure from this place. */
@@ -18,16 +29,8 @@ export interface Step<Stop> {
   aboardScu: number;
 }
 
-export interface Visit<Stop> {
-  place: string;
-  /** From the visit before, or from the start. Null where it is not known. */
-  gm: number | null;
-  steps: Step<Stop>[];
-}
-
 export type StopOrder<Stop> =
-  | { fits: true; visits: Visit<Stop>[]; aboardScu: number; peakScu: number }
-  | { fits: false; exceedsBy: number; load: string };
+  { fits: true; steps: Step<Stop>[] } | { fits: false; exceedsBy: number; load: string };
 
 interface Task<Stop> {
   stop: Stop;
@@ -53,12 +56,9 @@ const isWaiting = ({ stop, cargo }: Task<HaulStop>) =>
  */
 export function orderStops<Stop extends HaulStop>(
   stops: readonly Stop[],
-  { holdScu, start, distance, isKnown }: HaulSetting,
+  { holdScu, start, lastKnown, distance, isKnown }: HaulSetting,
 ): StopOrder<Stop> {
-  const cargoByLoad = new Map<string, Cargo>();
-  groupedBy(stops, (stop) => stop.load).forEach((members, load) =>
-    cargoByLoad.set(load, cargoOf(load, members)),
-  );
+  const cargoByLoad = cargoesOf(stops);
   const cargoes = [...cargoByLoad.values()];
   const hold = toGrains(holdScu);
   const lowest = lowestPeak(cargoes);
@@ -66,9 +66,7 @@ export function orderStops<Stop extends HaulStop>(
     return { fits: false, exceedsBy: fromGrains(lowest.peak - hold), load: lowest.load };
   }
 
-  const aboardAtStart = cargoes.reduce((sum, cargo) => sum + cargo.aboard, 0);
-  let aboard = aboardAtStart;
-  let peak = aboard;
+  let aboard = grainsAboard(cargoes);
   let way: Cargo[] | null = null;
 
   function isAllowed({ stop, cargo, grains }: Task<Stop>): boolean {
@@ -85,7 +83,6 @@ export function orderStops<Stop extends HaulStop>(
     for (let next; (next = tasks.findIndex(isAllowed)) >= 0;) {
       const { stop, cargo, grains } = tasks.splice(next, 1)[0]!;
       aboard += makeStop(cargo, stop.kind, grains);
-      peak = Math.max(peak, aboard);
       way = null;
       steps.push({ stop, aboardScu: fromGrains(aboard) });
     }
@@ -115,34 +112,34 @@ export function orderStops<Stop extends HaulStop>(
   }
 
   const sites = sitesOf(stops, cargoByLoad);
-  const visits: Visit<Stop>[] = [];
+  const steps: Step<Stop>[] = [];
   let here = start;
   // From a place that is not on the map, nearness is judged from the last one that was.
-  let bearing = start;
+  let bearing = start !== null && isKnown(start) ? start : (lastKnown ?? null);
   while (sites.length > 0) {
     const site = nearest(sites, here, bearing);
     const { place } = site;
-    const gm = here === null || here === place ? 0 : distance(here, place);
-    visits.push({ place, gm, steps: stepsAt(site) });
+    steps.push(...stepsAt(site));
     if (site.tasks.length === 0) sites.splice(sites.indexOf(site), 1);
     here = place;
     if (isKnown(place)) bearing = place;
   }
-  return { fits: true, visits, aboardScu: fromGrains(aboardAtStart), peakScu: fromGrains(peak) };
+  return { fits: true, steps };
 }
 
+/** Done stops count toward the sites' order, so that ticking one never changes how ties fall. */
 function sitesOf<Stop extends HaulStop>(
   stops: readonly Stop[],
   cargoByLoad: ReadonlyMap<string, Cargo>,
 ): Site<Stop>[] {
-  const tasks = stops
-    .filter((stop) => !stop.done)
-    .map((stop) => ({ stop, cargo: cargoByLoad.get(stop.load)!, grains: toGrains(stop.scu) }));
-  return [...groupedBy(tasks, (task) => task.stop.place)].map(([place, here]) => ({
-    place,
-    tasks: [
-      ...here.filter((task) => task.stop.kind === 'drop'),
-      ...here.filter((task) => task.stop.kind === 'pickup'),
-    ],
-  }));
+  const sites = [...groupedBy(stops, (stop) => stop.place)].map(([place, here]) => {
+    const left = (kind: StopKind) => here.filter((stop) => stop.kind === kind && !stop.done);
+    const tasks = [...left('drop'), ...left('pickup')].map((stop) => ({
+      stop,
+      cargo: cargoByLoad.get(stop.load)!,
+      grains: toGrains(stop.scu),
+    }));
+    return { place, tasks };
+  });
+  return sites.filter(({ tasks }) => tasks.length > 0);
 }

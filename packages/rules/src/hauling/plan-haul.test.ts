@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { haulMap, payoutTotals, planHaul, statusFromStops, withStopTicked } from '.';
+import { haulMap, payoutTotals, planHaul, statusFromStops, statusWith, withStopTicked } from '.';
 import { createTravelModel } from '../travel';
 import { draftLoad, saved } from './test/contracts';
 
@@ -47,11 +48,56 @@ describe('planHaul', () => {
   });
 
   it('names the contract that is too big', () => {
-    expect(planHaul({ contracts, holdScu: 72, start: null }, map)).toEqual({
-      fits: false,
-      exceedsBy: 8,
-      cause: contracts[0],
+    expect(planHaul({ contracts, holdScu: 72, start: null }, map)).toMatchObject({
+      visits: [],
+      shortfall: { exceedsBy: 8, cause: contracts[0] },
     });
+  });
+
+  it('stays as it is while its stops are ticked in order', () => {
+    const place = fc.constantFrom('A', 'B', 'C', 'Depot', 'Camp');
+    const pickups = fc.array(place, { minLength: 1, maxLength: 3 });
+    const load = fc.tuple(fc.integer({ min: 1, max: 20 }), pickups, place);
+    const rows = (plan) =>
+      plan.visits.map(({ name, trip, stops }) => [
+        name,
+        trip,
+        stops.map(({ stop, aboardScu }) => [stop.id, aboardScu]),
+      ]);
+    fc.assert(
+      fc.property(fc.array(load, { minLength: 1, maxLength: 5 }), (loads) => {
+        let contracts = loads.map((each, index) => saved(`c${index}.`, [draftLoad(...each)]));
+        const plan = () => planHaul({ contracts, holdScu: 25, start: null }, map);
+        const first = plan();
+        for (const [turn, { stop }] of first.visits.flatMap(({ stops }) => stops).entries()) {
+          contracts = contracts.map((contract) => {
+            const stops = withStopTicked(contract.stops, stop.id, true, turn);
+            return { ...contract, stops, status: statusWith(contract, stops) };
+          });
+          expect(rows(plan())).toEqual(rows(first));
+        }
+        expect(plan()).toMatchObject({ stopsLeft: 0, gm: 0 });
+      }),
+      { seed: 6 },
+    );
+  });
+
+  it('still lists ticks that overfill the hold, so that they can be undone', () => {
+    const ticked = contracts.map((contract, turn) => ({
+      ...contract,
+      stops: withStopTicked(contract.stops, contract.stops[0].id, true, turn),
+    }));
+    const plan = planHaul({ contracts: ticked, holdScu: 96, start: null }, map);
+    expect(plan.shortfall.exceedsBy).toBe(54);
+    expect(plan.visits.map(({ name }) => name)).toEqual(['A', 'C']);
+  });
+
+  it('forgets the cargo of a contract that was closed by hand', () => {
+    const stops = withStopTicked(contracts[0].stops, 'a0', true, 0);
+    for (const status of ['done', 'abandoned']) {
+      const all = [{ ...contracts[0], stops, status }, contracts[1]];
+      expect(planHaul({ contracts: all, holdScu: 70, start: null }, map).peakScu).toBe(70);
+    }
   });
 
   it('treats two spellings of a typed place as one visit', () => {
@@ -69,16 +115,16 @@ describe('progress', () => {
   const ticks = (some) => some.map(({ done }) => (done ? 'x' : '-')).join('');
 
   it('never leaves a drop done without its pickups', () => {
-    const delivered = withStopTicked(stops, 'c2', true);
-    expect(ticks(withStopTicked(stops, 'c0', true))).toBe('x----');
+    const delivered = withStopTicked(stops, 'c2', true, 0);
+    expect(ticks(withStopTicked(stops, 'c0', true, 0))).toBe('x----');
     expect(ticks(delivered)).toBe('xxx--');
-    expect(ticks(withStopTicked(delivered, 'c2', false))).toBe('xx---');
-    expect(ticks(withStopTicked(delivered, 'c0', false))).toBe('-x---');
+    expect(ticks(withStopTicked(delivered, 'c2', false, 0))).toBe('xx---');
+    expect(ticks(withStopTicked(delivered, 'c0', false, 0))).toBe('-x---');
   });
 
   it('moves a contract from accepted to done', () => {
-    const half = withStopTicked(stops, 'c2', true);
-    expect([stops, half, withStopTicked(half, 'c4', true)].map(statusFromStops)).toEqual([
+    const half = withStopTicked(stops, 'c2', true, 0);
+    expect([stops, half, withStopTicked(half, 'c4', true, 0)].map(statusFromStops)).toEqual([
       'accepted',
       'inProgress',
       'done',

@@ -1,9 +1,10 @@
 import type { ContractStop, ContractWithStops } from '@companion/shared/contracts';
 import type { Trip } from '../travel';
-import { scuOf } from './boxes';
-import type { HaulStop } from './cargo';
+import { fromGrains, scuOf, toGrains } from './boxes';
+import { cargoesOf, grainsAboard, makeStop, type HaulStop } from './cargo';
 import type { HaulMap, NamedPlace } from './haul-map';
-import { orderStops } from './order-stops';
+import { orderStops, type Step } from './order-stops';
+import { isOpenContract, statusFromStops } from './progress';
 
 export interface PlannedStop {
   stop: ContractStop;
@@ -20,19 +21,22 @@ export interface PlannedVisit {
   stops: PlannedStop[];
 }
 
-export interface HaulRoute {
-  fits: true;
+export interface HaulPlan {
+  /** The stops ticked on this haul, then those to come. With a shortfall, none are to come. */
   visits: PlannedVisit[];
-  /** Cargo of stops that are done. */
-  aboardScu: number;
+  shortfall: { exceedsBy: number; cause: ContractWithStops } | null;
+  /** Cargo of stops that are done but no longer listed. */
+  aboardAtStartScu: number;
   peakScu: number;
-  /** Over the trips that are known. */
+  /** What is left to fly, over the trips that are known. */
   gm: number;
-  /** Some of the room in use is reserved for loads whose split is not known. */
+  stopsLeft: number;
+  payout: number;
+  /** Room is reserved for loads whose split between pickups is not known. */
   reserves: boolean;
+  /** Where the last stop was ticked. */
+  reached: NamedPlace | null;
 }
-
-export type HaulPlan = HaulRoute | { fits: false; exceedsBy: number; cause: ContractWithStops };
 
 export interface HaulRequest {
   contracts: readonly ContractWithStops[];
@@ -40,44 +44,93 @@ export interface HaulRequest {
   start: NamedPlace | null;
 }
 
-/** The visits that finish the given contracts, or by how much the hold is too small. */
+interface Entry extends HaulStop {
+  record: ContractStop;
+  contract: ContractWithStops;
+}
+
+/** A contract that was closed with stops left has no cargo and no place on the route. */
+const isHauled = (contract: ContractWithStops) =>
+  isOpenContract(contract) ||
+  (contract.status === 'done' && statusFromStops(contract.stops) === 'done');
+
+const isListedDone = ({ record }: Entry) => record.done && record.turn !== null;
+
+/** The ticked stops in their turns, with the room that was in use after each. */
+function retrace(entries: readonly Entry[]): { aboardScu: number; steps: Step<Entry>[] } {
+  const cargoes = cargoesOf(
+    entries.map((entry) => (isListedDone(entry) ? { ...entry, done: false } : entry)),
+  );
+  const atStart = grainsAboard([...cargoes.values()]);
+  let aboard = atStart;
+  const steps = entries
+    .filter(isListedDone)
+    .sort((a, b) => a.record.turn! - b.record.turn!)
+    .map((stop) => {
+      aboard += makeStop(cargoes.get(stop.load)!, stop.kind, toGrains(stop.scu));
+      return { stop, aboardScu: fromGrains(Math.max(0, aboard)) };
+    });
+  return { aboardScu: fromGrains(atStart), steps };
+}
+
+function visitsOf(steps: Step<Entry>[], start: string | null, map: HaulMap): PlannedVisit[] {
+  const visits: PlannedVisit[] = [];
+  let here = start;
+  for (const { stop, aboardScu } of steps) {
+    const { place, record, contract } = stop;
+    if (place !== here || visits.length === 0) {
+      const onMap = map.isKnown(place);
+      const from = onMap && here !== null && here !== place && map.isKnown(here) ? here : null;
+      const trip = from === null ? null : map.travel.between(from, place);
+      visits.push({ name: record.locationName, trip, onMap, stops: [] });
+    }
+    visits[visits.length - 1]!.stops.push({ stop: record, contract, aboardScu });
+    here = place;
+  }
+  return visits;
+}
+
+/**
+ * The visits that finish the given contracts, going on from the last ticked stop. Ticking them in
+ * order leaves the plan as it was, so nothing moves on screen.
+ */
 export function planHaul({ contracts, holdScu, start }: HaulRequest, map: HaulMap): HaulPlan {
-  const stops = contracts.flatMap((contract) =>
-    contract.stops.map((stop): HaulStop & Omit<PlannedStop, 'aboardScu'> => ({
-      stop,
+  const hauled = contracts.filter(isHauled);
+  const entries = hauled.flatMap((contract) =>
+    contract.stops.map((record): Entry => ({
+      record,
       contract,
-      load: `${contract.id} ${stop.load}`,
-      place: map.placeOf(stop),
-      kind: stop.kind,
-      scu: scuOf(stop),
-      estimated: stop.estimated,
-      done: stop.done,
+      load: `${contract.id} ${record.load}`,
+      place: map.placeOf(record),
+      kind: record.kind,
+      scu: scuOf(record),
+      estimated: record.estimated,
+      done: record.done,
     })),
   );
+  const past = retrace(entries);
   const first = start && map.placeOf(start);
-  const order = orderStops(stops, { ...map, holdScu, start: first });
-  if (!order.fits) {
-    const cause = stops.find(({ load }) => load === order.load)!.contract;
-    return { fits: false, exceedsBy: order.exceedsBy, cause };
-  }
+  const been = [...(first ? [first] : []), ...past.steps.map(({ stop }) => stop.place)].reverse();
+  const setting = { ...map, holdScu, start: been[0] ?? null, lastKnown: been.find(map.isKnown) };
+  const order = orderStops(entries, setting);
 
-  const visits = order.visits.map(({ place, gm, steps }, index): PlannedVisit => {
-    const from = order.visits[index - 1]?.place ?? first ?? place;
-    return {
-      name: steps[0]!.stop.stop.locationName,
-      trip: gm === null || from === place ? null : map.travel.between(from, place),
-      onMap: map.isKnown(place),
-      stops: steps.map(({ stop: { stop, contract }, aboardScu }) => ({
-        stop,
-        contract,
-        aboardScu,
-      })),
-    };
-  });
+  const steps = order.fits ? [...past.steps, ...order.steps] : past.steps;
+  const visits = visitsOf(steps, first, map);
+  const ahead = visits.filter(({ stops }) => !stops[0]!.stop.done);
   return {
-    ...order,
     visits,
-    gm: visits.reduce((sum, { trip }) => sum + (trip?.gm ?? 0), 0),
-    reserves: stops.some((stop) => stop.estimated && !stop.done),
+    shortfall: order.fits
+      ? null
+      : {
+          exceedsBy: order.exceedsBy,
+          cause: entries.find(({ load }) => load === order.load)!.contract,
+        },
+    aboardAtStartScu: past.aboardScu,
+    peakScu: steps.reduce((peak, step) => Math.max(peak, step.aboardScu), past.aboardScu),
+    gm: ahead.reduce((sum, { trip }) => sum + (trip?.gm ?? 0), 0),
+    stopsLeft: entries.filter(({ done }) => !done).length,
+    payout: hauled.reduce((sum, { payout }) => sum + payout, 0),
+    reserves: steps.some(({ stop }) => stop.estimated),
+    reached: past.steps[past.steps.length - 1]?.stop.record ?? null,
   };
 }

@@ -31,19 +31,24 @@ export const statusWith = (
 
 /**
  * One contract's stops after a tick. A drop waits for its pickups, so ticking it ticks them, and
- * unticking a pickup unticks the load's drops.
+ * unticking a pickup unticks the load's drops. New ticks take the turns after `lastTurn`.
  */
-export function withStopTicked<Stop extends Pick<ContractStop, 'id' | 'load' | 'kind' | 'done'>>(
-  stops: readonly Stop[],
+export function withStopTicked(
+  stops: readonly ContractStop[],
   stopId: string,
   done: boolean,
-): Stop[] {
+  lastTurn: number,
+): ContractStop[] {
   const ticked = stops.find((stop) => stop.id === stopId);
-  const follows = (stop: Stop) =>
-    stop.load === ticked?.load &&
-    stop.kind !== ticked.kind &&
-    stop.kind === (done ? 'pickup' : 'drop');
-  return stops.map((stop) => (stop === ticked || follows(stop) ? { ...stop, done } : stop));
+  const following = stops.filter(
+    ({ load, kind }) =>
+      load === ticked?.load && kind !== ticked.kind && kind === (done ? 'pickup' : 'drop'),
+  );
+  const changed = [...following, ticked].filter((stop) => stop?.done !== done);
+  return stops.map((stop) => {
+    const index = changed.indexOf(stop);
+    return index < 0 ? stop : { ...stop, done, turn: done ? lastTurn + 1 + index : null };
+  });
 }
 
 export interface PayoutTotals {

@@ -26,4 +26,5 @@ export const contractStops = sqliteTable('contract_stops', {
   scuPerBox: real('scu_per_box').notNull(),
   estimated: integer('estimated', { mode: 'boolean' }).notNull(),
   done: integer('done', { mode: 'boolean' }).notNull(),
+  turn: integer('turn'),
 });

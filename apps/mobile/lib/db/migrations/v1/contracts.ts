@@ -21,7 +21,8 @@ CREATE TABLE contract_stops (
   boxes INTEGER NOT NULL CHECK (boxes BETWEEN 1 AND 999),
   scu_per_box REAL NOT NULL CHECK (scu_per_box BETWEEN 0.001 AND 100000),
   estimated INTEGER NOT NULL CHECK (estimated IN (0, 1)),
-  done INTEGER NOT NULL CHECK (done IN (0, 1))
+  done INTEGER NOT NULL CHECK (done IN (0, 1)),
+  turn INTEGER
 ) STRICT;
 
 CREATE INDEX contract_stops_by_contract ON contract_stops (contract_id);`;
