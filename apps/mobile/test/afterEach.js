@@ -7,7 +7,7 @@ afterEach(async () => {
   cleanup();
   require('@/lib/queries').queries.clear();
   require('@/lib/db/databases').useDatabases.setState({}, true);
-  require('@/lib/feedback/toast').useToast.setState({ toast: null });
+  require('@/lib/feedback/toast').clearToast();
   require('./sqlite').files.clear();
   require('expo-secure-store').secrets.clear();
   await require('@react-native-async-storage/async-storage').clear();

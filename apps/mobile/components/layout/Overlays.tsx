@@ -1,5 +1,6 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { create } from 'zustand';
+import { useToast } from '@/lib/feedback/toast';
 import { QuestionDialog } from './QuestionDialog';
 import { ToastBar } from './ToastBar';
 
@@ -12,6 +13,9 @@ const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 export function Overlays() {
   const id = useId();
   const newest = useHosts(({ ids }) => ids[ids.length - 1] === id);
+  // A toast from before a sheet opened would only cover its rows. It returns afterwards.
+  const { toast } = useToast();
+  const [earlier] = useState(toast);
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
@@ -20,7 +24,7 @@ export function Overlays() {
   if (!newest) return null;
   return (
     <>
-      <ToastBar />
+      {toast && toast !== earlier && <ToastBar toast={toast} />}
       <QuestionDialog />
     </>
   );

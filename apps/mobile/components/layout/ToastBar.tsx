@@ -4,7 +4,7 @@ import { Row } from '@/components/ui/Flex';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { Icon } from '@/components/ui/Icon';
-import { dismissToast, useToast } from '@/lib/feedback/toast';
+import { dismissToast, type Toast } from '@/lib/feedback/toast';
 import { space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 
@@ -13,10 +13,8 @@ const LONG_MS = 10_000;
 /** Clears the tab bar and a page's footer buttons. */
 const LIFT = 72;
 
-export function ToastBar() {
-  const { toast } = useToast();
+export function ToastBar({ toast }: { toast: Toast }) {
   const { colors } = useScheme();
-  if (!toast) return null;
   const { id, message, action, failure } = toast;
   const dismiss = () => dismissToast(id);
   return (

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { explainFailure } from '@/lib/db/problems';
 
-interface Toast {
+export interface Toast {
   id: number;
   message: string;
   action?: { label: string; run: () => unknown };
@@ -22,6 +22,9 @@ export const announceWithUndo = (message: string, undo: () => unknown): void =>
 
 export const reportFailure = (error: unknown): void =>
   announce(explainFailure(error), { failure: true });
+
+/** For when the records are swapped for others, on which a pending Undo must not run. */
+export const clearToast = (): void => useToast.setState({ toast: null });
 
 export const dismissToast = (id: number): void =>
   useToast.setState(({ toast }) => ({ toast: toast?.id === id ? null : toast }));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { SAMPLE_MODE_KEY, useDatabases, type Databases } from '@/lib/db/databases';
 import { definePreference, writePreference } from '@/lib/db/preferences';
 import { saveRecords } from '@/lib/db/records';
+import { clearToast } from '@/lib/feedback/toast';
 
 const preference = definePreference(SAMPLE_MODE_KEY, z.boolean(), false);
 
@@ -12,5 +13,7 @@ export const useSampleMode = (): boolean => useDatabases(sampleModeIn);
 
 export const inSampleMode = (): boolean => sampleModeIn(useDatabases.getState());
 
-export const setSampleMode = async (on: boolean): Promise<boolean> =>
-  (await saveRecords((sql) => writePreference(sql, preference, on), 'device')).ok;
+export async function setSampleMode(on: boolean): Promise<boolean> {
+  clearToast();
+  return (await saveRecords((sql) => writePreference(sql, preference, on), 'device')).ok;
+}
