@@ -6,7 +6,7 @@ import type { LogParser } from './parser';
 import { Tail } from './tail';
 
 /** Change notifications are unreliable for a file that the game holds open, so it is polled. */
-const POLL_MS = 60;
+const POLL_MS = 80;
 const FIND_EVERY_MS = 2_000;
 
 type State = Exclude<FollowStatus['state'], 'demo'>;

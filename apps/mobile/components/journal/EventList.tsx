@@ -15,12 +15,13 @@ import { EventRow } from './EventRow';
 interface EventListProps {
   topic?: Topic | null;
   query?: string;
+  wide?: boolean;
   /** Above the rows, once there are any. */
   header?: (totals: SessionTotals) => ReactNode;
 }
 
 /** The journal, newest first. Scrolled away from its top, it holds still and counts what is new. */
-export function EventList({ topic = null, query = '', header }: EventListProps) {
+export function EventList({ topic = null, query = '', wide, header }: EventListProps) {
   const all = useJournal((journal) => journal.events);
   const liveTotals = useJournal((journal) => journal.totals);
   const standing = useStanding();
@@ -53,7 +54,7 @@ export function EventList({ topic = null, query = '', header }: EventListProps) 
         onScroll={list.onScroll}
         items={shown}
         keyOf={eventId}
-        render={(event) => <EventRow event={event} />}
+        render={(event) => <EventRow event={event} wide={wide} />}
         header={any && (trouble || header) ? top : null}
         empty={any ? <NoMatches /> : <Blank {...nothing} />}
       />

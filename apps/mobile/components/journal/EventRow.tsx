@@ -1,16 +1,24 @@
-import { eventId, type JournalEvent } from '@companion/shared/journal';
+import { signed } from '@companion/shared/format';
+import { balanceChange, eventId, type JournalEvent } from '@companion/shared/journal';
 import { memo } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
 import { IconAction } from '@/components/ui/Action';
 import { clockTime, lookOf } from '@/lib/journal/looks';
 import { undo, useSuggestions } from '@/lib/journal/suggestions';
 
-export const EventRow = memo(function EventRow({ event }: { event: JournalEvent }) {
+interface EventRowProps {
+  event: JournalEvent;
+  /** There is room for the money in a column of its own. */
+  wide?: boolean;
+}
+
+export const EventRow = memo(function EventRow({ event, wide }: EventRowProps) {
   const id = eventId(event);
   const outcome = useSuggestions(({ outcomes }) =>
     outcomes.find(({ eventIds }) => eventIds.at(-1) === id),
   );
   const { icon, tone } = lookOf(event);
+  const money = wide ? balanceChange(event) : 0;
   const time = clockTime(event.ts);
   return (
     <ItemRow
@@ -18,6 +26,8 @@ export const EventRow = memo(function EventRow({ event }: { event: JournalEvent 
       iconTone={tone}
       title={event.text}
       detail={outcome ? `${time} · Applied` : time}
+      figure={money === 0 ? undefined : signed(money)}
+      figureTone={money > 0 ? 'good' : undefined}
       trailing={
         outcome && (
           <IconAction
