@@ -38,11 +38,13 @@ export const useJournal = create<JournalFeed>(() => EMPTY);
 export function followBridge(): () => void {
   let leastGap = Infinity;
   let feed = EMPTY;
+  let drawnAt = -Infinity;
   let redraw: ReturnType<typeof setTimeout> | undefined;
 
   function show(): void {
     clearTimeout(redraw);
     redraw = undefined;
+    drawnAt = performance.now();
     useJournal.setState(feed);
   }
 
@@ -55,8 +57,9 @@ export function followBridge(): () => void {
       caughtUp: !more && status.state !== 'reading',
       clockSkew: clockSkewOf(leastGap),
     };
-    if (events.length < BURST && !more) show();
-    else redraw ??= setTimeout(show, BURST_REDRAW_MS);
+    const wait = more ? BURST_REDRAW_MS : drawnAt + BURST_REDRAW_MS - performance.now();
+    if (wait <= 0 || (!more && events.length < BURST)) show();
+    else redraw ??= setTimeout(show, wait);
   }
 
   const stopFollowing = bridgeClient.followJournal(receive);
