@@ -9,9 +9,9 @@ import {
 import { create } from 'zustand';
 import { bridgeClient } from '@/lib/bridge/client';
 
-/** Drawing shares one thread with key presses, so a flood of events is drawn less often. */
+/** Drawing shares one thread with key presses, so a flood of events is drawn only once it ends. */
 const BURST = 10;
-const BURST_REDRAW_MS = 400;
+const LULL_MS = 200;
 
 interface JournalFeed {
   /** The last 500, newest first. They are never stored. */
@@ -38,13 +38,11 @@ export const useJournal = create<JournalFeed>(() => EMPTY);
 export function followBridge(): () => void {
   let leastGap = Infinity;
   let feed = EMPTY;
-  let drawnAt = -Infinity;
+  let burstAt = -Infinity;
   let redraw: ReturnType<typeof setTimeout> | undefined;
 
   function show(): void {
     clearTimeout(redraw);
-    redraw = undefined;
-    drawnAt = performance.now();
     useJournal.setState(feed);
   }
 
@@ -57,9 +55,15 @@ export function followBridge(): () => void {
       caughtUp: !more && status.state !== 'reading',
       clockSkew: clockSkewOf(leastGap),
     };
-    const wait = more ? BURST_REDRAW_MS : drawnAt + BURST_REDRAW_MS - performance.now();
-    if (wait <= 0 || (!more && events.length < BURST)) show();
-    else redraw ??= setTimeout(show, wait);
+    const now = performance.now();
+    const isBurst = events.length >= BURST;
+    if (more || (isBurst && now - burstAt < LULL_MS)) {
+      clearTimeout(redraw);
+      redraw = setTimeout(show, LULL_MS);
+    } else {
+      show();
+    }
+    if (isBurst) burstAt = now;
   }
 
   const stopFollowing = bridgeClient.followJournal(receive);
