@@ -8,7 +8,7 @@ export type { BridgeProcess };
 export const startBridge = (args: string[] = []): Promise<BridgeProcess> =>
   BridgeProcess.start({ args });
 
-/** Writes the player's bindings where the game keeps them. The bridge notices within a second. */
+/** Writes the player's bindings where the game keeps them. The bridge notices within 2 s. */
 export function writeActionMaps(bridge: BridgeProcess, xml: string): void {
   const folder = join(bridge.folder, 'user', 'client', '0', 'Profiles', 'default');
   mkdirSync(folder, { recursive: true });

@@ -14,7 +14,8 @@ import { FAULTS } from './notices';
 import { reasonOf } from './problem';
 import type { ServerHooks } from './server';
 
-const UPKEEP_MS = 1000;
+/** How often the config and the bindings are looked at, which is much of what an idle bridge does. */
+const UPKEEP_MS = 2000;
 
 export interface BridgeParts {
   devices: Devices;
