@@ -1,5 +1,40 @@
 import { Page } from '@/components/layout/Page';
+import { MarketGate } from '@/components/market/MarketGate';
+import { MissingRun } from '@/components/runs/MissingRun';
+import { ChainFinder } from '@/components/trade/ChainFinder';
+import { RefreshPrices } from '@/components/trade/RefreshPrices';
+import { Blank } from '@/components/ui/Blank';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useLocations, usePrices } from '@/lib/market/hooks';
+import { goInstead } from '@/lib/navigation/go';
+import type { ScreenProps } from '@/lib/navigation/screen';
+import { useRun } from '@/lib/runs/hooks';
 
-export function ChainScreen() {
-  return <Page title="Chain" />;
+const TITLE = 'Chain next leg';
+
+export function ChainScreen({ route }: ScreenProps<{ runId: string; legId: string }>) {
+  const { runId, legId } = route.params;
+  const lists = [usePrices(), useLocations()];
+  const run = useRun(runId).data;
+  if (!run) return <Page title={TITLE}>{run === null ? <MissingRun /> : <Skeleton />}</Page>;
+  const sold = run.legs.find(({ id, status }) => id === legId && status === 'sold');
+  if (!sold) {
+    return (
+      <Page title={TITLE}>
+        <Blank
+          icon="link-outline"
+          title="That leg is not sold"
+          message="Chain continues a run from where its cargo was sold."
+          action={{ label: 'Open the run', onPress: () => goInstead('RunDetail', { runId }) }}
+        />
+      </Page>
+    );
+  }
+  return (
+    <Page title={TITLE} subtitle={`From ${sold.toName}`} fill actions={<RefreshPrices />}>
+      <MarketGate lists={lists} fill>
+        <ChainFinder key={legId} run={run} sold={sold} />
+      </MarketGate>
+    </Page>
+  );
 }

@@ -1,5 +1,46 @@
+import { chainPoint } from '@companion/rules/runs';
+import { scu } from '@companion/shared/format';
 import { Page } from '@/components/layout/Page';
+import { MissingRun } from '@/components/runs/MissingRun';
+import { RunView } from '@/components/runs/RunView';
+import { RefreshPrices } from '@/components/trade/RefreshPrices';
+import { Action, IconAction } from '@/components/ui/Action';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { go } from '@/lib/navigation/go';
+import type { ScreenProps } from '@/lib/navigation/screen';
+import { deleteRun } from '@/lib/runs/actions';
+import { useRun } from '@/lib/runs/hooks';
 
-export function RunScreen() {
-  return <Page title="Run" />;
+export function RunScreen({ route }: ScreenProps<{ runId: string }>) {
+  const { runId } = route.params;
+  const run = useRun(runId).data;
+  if (!run) return <Page title="Run">{run === null ? <MissingRun /> : <Skeleton />}</Page>;
+  const sold = chainPoint(run.legs);
+  return (
+    <Page
+      title="Run"
+      subtitle={`${run.shipName} · ${scu(run.cargoScu)}`}
+      fill
+      actions={
+        <>
+          <RefreshPrices />
+          <IconAction icon="trash-outline" label="Delete run" onPress={() => deleteRun(runId)} />
+        </>
+      }
+      footer={
+        sold && (
+          <Action
+            grow
+            icon="link-outline"
+            label="Chain next leg from here"
+            look={run.status === 'done' ? 'filled' : 'tinted'}
+            accessibilityHint={`Finds routes from ${sold.toName}`}
+            onPress={() => go('Chain', { runId, legId: sold.id })}
+          />
+        )
+      }
+    >
+      <RunView key={runId} run={run} />
+    </Page>
+  );
 }

@@ -9,9 +9,18 @@ const tables = [runs, legs];
 export const useRun = (id: string) =>
   useRecords({ key: ['run', id], tables, read: (sql) => readRun(sql, id) });
 
-/** The newest `limit` runs. */
-export const useRuns = (status: RunStatus, limit: number) =>
-  useRecords({ key: ['runs', status, limit], tables, read: (sql) => readRuns(sql, status, limit) });
+const PAGE = 20;
+
+/** One page of runs, newest first. Lists read only the pages in view, however many there are. */
+const useRunPage = (status: RunStatus, page: number) =>
+  useRecords({
+    key: ['runs', status, page],
+    tables,
+    read: (sql) => readRuns(sql, status, PAGE, page * PAGE),
+  }).data;
+
+export const useRunAt = (status: RunStatus, index: number) =>
+  useRunPage(status, Math.floor(index / PAGE))?.[index % PAGE];
 
 export const useRunTotals = () => useRecords({ key: ['runTotals'], tables, read: readRunTotals });
 

@@ -1,26 +1,29 @@
 import { runStatusOf, type ProfitAt } from '@companion/rules/runs';
 import type { Leg, RunStatus, RunWithLegs } from '@companion/shared/runs';
 import { and, count, desc, eq, gte, inArray, sql as raw, type SQL } from 'drizzle-orm';
+import type { SQLiteSelect } from 'drizzle-orm/sqlite-core';
 import { adjustCargo } from '@/lib/cargo/store';
 import type { Sql } from '@/lib/db/connection';
 import { legs, runs } from '@/lib/db/tables/runs';
 
-/** Newest first. A limit of -1 is SQLite's "all". */
-async function readRunsWhere(sql: Sql, where: SQL | undefined, limit = -1): Promise<RunWithLegs[]> {
-  const newest = [desc(runs.createdAt), desc(raw`rowid`)];
-  const rows = await sql
-    .select()
-    .from(runs)
-    .where(where)
-    .orderBy(...newest)
-    .limit(limit);
+interface Slice {
+  limit: number;
+  offset: number;
+}
+
+/** Newest first. */
+async function readRunsWhere(
+  sql: Sql,
+  where: SQL | undefined,
+  slice?: Slice,
+): Promise<RunWithLegs[]> {
+  const chosen = <Query extends SQLiteSelect>(query: Query) => {
+    const sorted = query.where(where).orderBy(desc(runs.createdAt), desc(raw`rowid`));
+    return slice ? sorted.limit(slice.limit).offset(slice.offset) : sorted;
+  };
+  const rows = await chosen(sql.select().from(runs).$dynamic());
   if (rows.length === 0) return [];
-  const ids = sql
-    .select({ id: runs.id })
-    .from(runs)
-    .where(where)
-    .orderBy(...newest)
-    .limit(limit);
+  const ids = chosen(sql.select({ id: runs.id }).from(runs).$dynamic());
   const legRows = await sql
     .select()
     .from(legs)
@@ -34,8 +37,8 @@ async function readRunsWhere(sql: Sql, where: SQL | undefined, limit = -1): Prom
 export const readRun = async (sql: Sql, id: string): Promise<RunWithLegs | null> =>
   (await readRunsWhere(sql, eq(runs.id, id)))[0] ?? null;
 
-export const readRuns = (sql: Sql, status: RunStatus, limit?: number) =>
-  readRunsWhere(sql, eq(runs.status, status), limit);
+export const readRuns = (sql: Sql, status: RunStatus, limit?: number, offset = 0) =>
+  readRunsWhere(sql, eq(runs.status, status), limit ? { limit, offset } : undefined);
 
 export const readActiveRunsOfShip = (sql: Sql, shipId: string) =>
   readRunsWhere(sql, and(eq(runs.status, 'active'), eq(runs.shipId, shipId)));

@@ -10,14 +10,6 @@ export const tradeStartPreference = definePreference(
   'market',
 );
 
-/** A ship other than the active one, or the whole fleet. It lapses when the active ship changes. */
-export const tradeShipPreference = definePreference(
-  'trade.ship',
-  z.object({ choice: z.string(), activeShipId: z.string().nullable() }).nullable(),
-  null,
-  'market',
-);
-
 /** Null is unlimited. */
 export const budgetPreference = definePreference(
   'trade.budget',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { latestSale, nextAction, runFigures, runStatusOf } from './figures';
+import { chainPoint, nextAction, runFigures, runStatusOf } from './figures';
 import { withPurchase, withSale, withStatus } from './leg';
 import { flownRuns, leg, run, SEEDED } from './test/records';
 
@@ -56,9 +56,10 @@ describe('a run', () => {
     expect(nextAction(legs)).toEqual({ kind: 'sell', leg: legs[0] });
   });
 
-  it('finds the latest sale by time, whatever the order', () => {
+  it('chains from the latest sale, until the next load is bought', () => {
     const legs = [withStatus(leg(), 'sold', 9000), withStatus(leg({ order: 2 }), 'sold', 8000)];
-    expect(latestSale(legs)).toBe(legs[0]);
-    expect(latestSale([leg()])).toBeNull();
+    expect(chainPoint(legs)).toBe(legs[0]);
+    expect(chainPoint([...legs, withStatus(leg({ order: 3 }), 'bought', 9500)])).toBeNull();
+    expect(chainPoint([leg()])).toBeNull();
   });
 });

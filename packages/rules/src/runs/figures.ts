@@ -54,11 +54,13 @@ export function nextAction(legs: readonly Leg[]): NextAction | null {
   return leg ? { kind: leg.status === 'planned' ? 'buy' : 'sell', leg } : null;
 }
 
-/** Where the player most probably stands: at the buyer of the latest sale. */
-export function latestSale(legs: readonly Leg[]): Leg | null {
+/** The sold leg at whose buyer the player stands: the latest sale, unless they have loaded since. */
+export function chainPoint(legs: readonly Leg[]): Leg | null {
   let latest: Leg | null = null;
   for (const leg of legs) {
     if (leg.soldAt !== null && leg.soldAt >= (latest?.soldAt ?? 0)) latest = leg;
   }
-  return latest;
+  const soldAt = latest?.soldAt ?? Infinity;
+  const underWay = legs.some((leg) => leg.status === 'bought' && leg.boughtAt! > soldAt);
+  return underWay ? null : latest;
 }

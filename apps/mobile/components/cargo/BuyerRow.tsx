@@ -1,0 +1,46 @@
+import type { Atlas } from '@companion/market/atlas';
+import type { Buyer } from '@companion/rules/cargo';
+import type { Trip } from '@companion/rules/travel';
+import { figure } from '@companion/shared/format';
+import { PriceAge } from '@/components/market/PriceAge';
+import { Column, Row } from '@/components/ui/Flex';
+import { Txt } from '@/components/ui/Txt';
+import { demandLabel, distanceLabel, dotted, priceLabel } from '@/lib/trade/wording';
+
+interface BuyerRowProps {
+  buyer: Buyer;
+  /** The cargo on offer, which the buyer may not take all of. */
+  scu: number;
+  atlas: Atlas | undefined;
+  trip?: Trip;
+}
+
+export function BuyerRow({
+  buyer: { quote, price, takesScu, value },
+  scu,
+  atlas,
+  trip,
+}: BuyerRowProps) {
+  const system = atlas?.path(quote.terminalId)[0]?.name;
+  return (
+    <Column gap="none" role="listitem">
+      <Row>
+        <Txt kind="label" grow>
+          {atlas?.name(quote.terminalId)}
+        </Txt>
+        <Txt kind="label">{`${priceLabel(price)} each`}</Txt>
+        <PriceAge observedAt={quote.observedAt} />
+      </Row>
+      <Row align="flex-start">
+        <Txt kind="small" grow tone={takesScu < scu ? 'warn' : 'muted'}>
+          {dotted(
+            system,
+            trip && distanceLabel(trip.gm, trip.jumps, trip.guessed),
+            demandLabel(quote),
+          )}
+        </Txt>
+        <Txt kind="small" tone="muted">{`pays ${figure(value)}`}</Txt>
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,60 @@
+import { betterBuyers, type Buyer } from '@companion/rules/cargo';
+import { withBuyer } from '@companion/rules/runs';
+import type { Leg } from '@companion/shared/runs';
+import { BuyerRow } from '@/components/cargo/BuyerRow';
+import { Sheet } from '@/components/layout/Sheet';
+import { MarketGate } from '@/components/market/MarketGate';
+import { Column } from '@/components/ui/Flex';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { useQuotesOf } from '@/lib/cargo/hooks';
+import { useAtlas, useLocations, usePrices, useTravelModel } from '@/lib/market/hooks';
+import { changeLeg } from '@/lib/runs/actions';
+import { loadLabel } from '@/lib/runs/wording';
+
+interface BuyersSheetProps {
+  leg: Leg;
+  needsLoadingDock: boolean;
+  onClose: () => void;
+}
+
+/** Terminals that pay more for a leg's cargo than its own buyer does now. */
+export function BuyersSheet({ leg, needsLoadingDock, onClose }: BuyersSheetProps) {
+  const lists = [usePrices(), useLocations()];
+  const atlas = useAtlas();
+  const travel = useTravelModel();
+  const reachable = useQuotesOf()(leg.commodityId).filter(
+    ({ terminalId }) => !needsLoadingDock || atlas?.byId(terminalId)?.terminal?.hasLoadingDock,
+  );
+  const buyers = betterBuyers(reachable, leg.scu, leg.toTerminalId);
+
+  async function choose({ quote: { terminalId, observedAt }, price }: Buyer) {
+    const name = atlas!.name(terminalId);
+    const change = (stored: Leg) => withBuyer(stored, { terminalId, name, price, observedAt });
+    if (await changeLeg(leg, `Now bound for ${name}`, change)) onClose();
+  }
+
+  return (
+    <Sheet title={`Buyers for ${loadLabel(leg)}`} onClose={onClose}>
+      <MarketGate lists={lists}>
+        <Txt tone="muted">
+          {buyers.length === 0
+            ? `Nobody pays more for this load than ${leg.toName}.`
+            : `These pay more than ${leg.toName}. Distances are from ${leg.fromName}.`}
+        </Txt>
+        <Column>
+          {buyers.map((buyer) => (
+            <Tap key={buyer.quote.terminalId} onPress={() => choose(buyer)}>
+              <BuyerRow
+                buyer={buyer}
+                scu={leg.scu}
+                atlas={atlas}
+                trip={travel?.between(leg.fromTerminalId, buyer.quote.terminalId)}
+              />
+            </Tap>
+          ))}
+        </Column>
+      </MarketGate>
+    </Sheet>
+  );
+}

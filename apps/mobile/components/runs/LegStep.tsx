@@ -1,0 +1,156 @@
+import {
+  aboardScu,
+  plannedProfit,
+  realProfit,
+  resumed,
+  saleOf,
+  withCargoNoted,
+  withStatus,
+} from '@companion/rules/runs';
+import { scu, signed } from '@companion/shared/format';
+import { LEG_STATUSES, type Leg, type LegStatus } from '@companion/shared/runs';
+import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
+import { PriceAge } from '@/components/market/PriceAge';
+import { Action } from '@/components/ui/Action';
+import { Choices } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Step } from '@/components/ui/Step';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { changeLeg } from '@/lib/runs/actions';
+import { courseLabel, gainTone, loadLabel, STATUS_LABELS } from '@/lib/runs/wording';
+import { priceLabel } from '@/lib/trade/wording';
+import type { DealRequest } from './DealSheet';
+
+const STATUSES = LEG_STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }));
+
+function PlannedPrice({
+  verb,
+  price,
+  observedAt,
+}: {
+  verb: string;
+  price: number;
+  observedAt: number;
+}) {
+  return (
+    <Row gap="xs" wrap>
+      <Txt kind="small">{`${verb} at ${priceLabel(price)}`}</Txt>
+      <PriceAge observedAt={observedAt} />
+    </Row>
+  );
+}
+
+function RealDeal({ text, plan, onPress }: { text: string; plan: string; onPress: () => void }) {
+  return (
+    <Tap onPress={onPress} accessibilityHint="Corrects these figures">
+      <Row>
+        <Column grow gap="none">
+          <Txt kind="small">{text}</Txt>
+          <Txt kind="tiny" tone="muted">
+            {plan}
+          </Txt>
+        </Column>
+        <Icon name="create-outline" size={18} />
+      </Row>
+    </Tap>
+  );
+}
+
+interface LegStepProps {
+  leg: Leg;
+  number: number;
+  current: boolean;
+  last: boolean;
+  onDeal: (request: DealRequest) => void;
+  onBuyers: (leg: Leg) => void;
+}
+
+export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegStepProps) {
+  const { status, commodityName } = leg;
+  const [sold, deferred] = [status === 'sold', status === 'deferred'];
+  const profit = sold ? realProfit(leg) : plannedProfit(leg);
+  const leftOver = sold || deferred ? aboardScu(leg) : 0;
+  const planOf = (price: number) => `Plan: ${scu(leg.plannedScu)} at ${priceLabel(price)}`;
+
+  function choose(next: LegStatus) {
+    if (next === 'bought' || next === 'sold') {
+      return onDeal({ kind: next === 'bought' ? 'buy' : 'sell', leg });
+    }
+    if (next === status) return;
+    return changeLeg(leg, `${commodityName} is ${next}`, (stored, now) =>
+      withStatus(stored, next, now),
+    );
+  }
+
+  return (
+    <Step
+      state={sold ? 'done' : current ? 'current' : 'ahead'}
+      number={number}
+      icon={deferred ? 'pause' : undefined}
+      last={last}
+    >
+      <Column gap="xs" role="group" aria-label={`Leg ${number}: ${commodityName}`}>
+        <Row align="flex-start">
+          <Txt kind="strong" grow>
+            {loadLabel(leg)}
+          </Txt>
+          {leg.illegal && <Pill {...ILLEGAL_PILL} />}
+          {!deferred && (
+            <Txt kind={sold ? 'strong' : 'body'} tone={sold ? gainTone(profit) : 'muted'}>
+              {signed(profit)}
+            </Txt>
+          )}
+        </Row>
+        <Txt kind="label" tone="muted">
+          {courseLabel([leg])}
+        </Txt>
+        <Column gap="none">
+          {leg.boughtAt === null ? (
+            <PlannedPrice verb="Buy" price={leg.buyPrice} observedAt={leg.buyObservedAt} />
+          ) : (
+            <RealDeal
+              text={`Bought ${scu(leg.scu)} at ${priceLabel(leg.buyPrice)}`}
+              plan={planOf(leg.plannedBuyPrice)}
+              onPress={() => onDeal({ kind: 'correctPurchase', leg })}
+            />
+          )}
+          {sold ? (
+            <RealDeal
+              text={`Sold ${scu(saleOf(leg).scu)} at ${priceLabel(leg.sellPrice)}`}
+              plan={`${planOf(leg.plannedSellPrice)}, for ${signed(plannedProfit(leg))}`}
+              onPress={() => onDeal({ kind: 'sell', leg })}
+            />
+          ) : (
+            <PlannedPrice verb="Sell" price={leg.sellPrice} observedAt={leg.sellObservedAt} />
+          )}
+        </Column>
+        <Choices label="Status" options={STATUSES} value={status} onChange={choose} />
+        {leg.notedScu > 0 && (
+          <Txt kind="small" tone="muted">{`${scu(leg.notedScu)} is in Cargo Notes.`}</Txt>
+        )}
+        <Row wrap>
+          {status === 'bought' && (
+            <Action look="tinted" label="Other buyers" onPress={() => onBuyers(leg)} />
+          )}
+          {deferred && (
+            <Action
+              look="tinted"
+              label="Resume"
+              onPress={() => changeLeg(leg, `${commodityName} resumed`, resumed)}
+            />
+          )}
+          {leftOver > 0 && (
+            <Action
+              look="tinted"
+              label={`Add ${scu(leftOver)} to Cargo Notes`}
+              onPress={() => changeLeg(leg, 'Added to Cargo Notes', withCargoNoted)}
+            />
+          )}
+        </Row>
+      </Column>
+    </Step>
+  );
+}

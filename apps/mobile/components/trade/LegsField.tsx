@@ -1,0 +1,42 @@
+import { MAX_LEGS } from '@companion/rules/trade';
+import { StyleSheet, View } from 'react-native';
+import { Labelled, useFieldBox } from '@/components/forms/Labelled';
+import { IconAction } from '@/components/ui/Action';
+import { Txt } from '@/components/ui/Txt';
+import { usePreference, type Preference } from '@/lib/db/preferences';
+
+const notes = { label: 'Max legs' };
+
+export function LegsField({ preference }: { preference: Preference<number> }) {
+  const [legs, setLegs] = usePreference(preference);
+  const step = (by: number) => () => void setLegs(legs + by);
+  return (
+    <Labelled {...notes}>
+      <View style={[useFieldBox(notes), styles.box]}>
+        <IconAction
+          icon="remove"
+          label="Fewer legs"
+          disabled={legs <= 1}
+          onPress={step(-1)}
+          style={styles.button}
+        />
+        <Txt kind="strong" grow center role="status" aria-label={`Max legs: ${legs}`}>
+          {legs}
+        </Txt>
+        <IconAction
+          icon="add"
+          label="More legs"
+          disabled={legs >= MAX_LEGS}
+          onPress={step(1)}
+          style={styles.button}
+        />
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: 0, gap: 0 },
+  // They overlap the box's border, so that it is as tall as the field beside it.
+  button: { marginVertical: -1 },
+});

@@ -1,0 +1,148 @@
+import type { RouteLeg, TradeRoute } from '@companion/rules/trade';
+import { compact, figure, scu, signed } from '@companion/shared/format';
+import { Fragment, memo } from 'react';
+import { View } from 'react-native';
+import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
+import { PriceAge } from '@/components/market/PriceAge';
+import { Action, useSinglePress } from '@/components/ui/Action';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/lib/theme/tokens';
+import { themedStyles } from '@/lib/theme/useScheme';
+import { changeOptions } from '@/lib/trade/filters';
+import type { NamedMarket } from '@/lib/trade/search';
+import {
+  boxesLabel,
+  boxWarning,
+  demandLabel,
+  distanceLabel,
+  dotted,
+  LIMIT_LABELS,
+  minutesLabel,
+  priceLabel,
+} from '@/lib/trade/wording';
+
+function Stop({ id, market: { atlas } }: { id: string; market: NamedMarket }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.stop}>
+      <View style={styles.dot} />
+      <Txt kind="strong">
+        {atlas.name(id)}
+        <Txt kind="small" tone="muted">{`  ${atlas.where(id)}`}</Txt>
+      </Txt>
+    </View>
+  );
+}
+
+function Load({ leg, market }: { leg: RouteLeg; market: NamedMarket }) {
+  const styles = useStyles();
+  const warning = boxWarning(leg.boxPlan);
+  return (
+    <View style={styles.load}>
+      <View style={styles.line}>
+        <Txt kind="label" grow>{`${scu(leg.scu)} ${market.commodityName(leg.commodityId)}`}</Txt>
+        {leg.illegal && <Pill {...ILLEGAL_PILL} />}
+        <Txt kind="label" tone="good">
+          {signed(leg.profit)}
+        </Txt>
+      </View>
+      <View style={styles.prices}>
+        <View style={styles.line}>
+          <Txt kind="small">{`Buy ${priceLabel(leg.buyPrice)}`}</Txt>
+          <PriceAge observedAt={leg.buyQuote.observedAt} />
+        </View>
+        <View style={styles.line}>
+          <Txt kind="small">{`Sell ${priceLabel(leg.sellPrice)}`}</Txt>
+          <PriceAge observedAt={leg.sellQuote.observedAt} />
+        </View>
+      </View>
+      <Txt kind="tiny" tone="muted">
+        {dotted(LIMIT_LABELS[leg.limitedBy], demandLabel(leg.sellQuote), boxesLabel(leg.boxPlan))}
+      </Txt>
+      {warning && (
+        <Txt kind="tiny" tone="warn">
+          {warning}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+interface RouteCardProps {
+  route: TradeRoute;
+  market: NamedMarket;
+  perHour: boolean;
+  onPick: (route: TradeRoute) => unknown;
+}
+
+/** Keys are positions, so that the list can reuse a card's views for the next route it shows. */
+export const RouteCard = memo(function RouteCard(props: RouteCardProps) {
+  const { route, market, perHour, onPick } = props;
+  const styles = useStyles();
+  const hourly = `${compact(route.profitPerHour)} per hour`;
+  const spareScu = Math.max(...route.hops.map((hop) => hop.spareScu));
+  return (
+    <Card flush testID="route">
+      <Tap onPress={useSinglePress(() => onPick(route))} style={styles.body}>
+        <View style={styles.top}>
+          <Txt kind="figure" tone="good">{`${signed(route.profit)} aUEC`}</Txt>
+          <Txt kind={perHour ? 'strong' : 'label'} tone={perHour ? 'good' : 'muted'}>
+            {hourly}
+          </Txt>
+        </View>
+        <Txt kind="small" tone="muted" style={styles.summary}>
+          {`${figure(route.profitPerScu)} per SCU · invest ${figure(route.investment)}\n`}
+          {`About ${minutesLabel(route.minutes)} · ${distanceLabel(route.gm, route.jumps, route.distanceGuessed)}`}
+        </Txt>
+        <Stop id={route.hops[0]!.fromTerminalId} market={market} />
+        {route.hops.map((hop, at) => (
+          <Fragment key={at}>
+            {hop.legs.map((leg, good) => (
+              <Load key={good} leg={leg} market={market} />
+            ))}
+            <Stop id={hop.toTerminalId} market={market} />
+          </Fragment>
+        ))}
+      </Tap>
+      {route.couldFill && (
+        <Action
+          look="plain"
+          icon="layers-outline"
+          label={`Fill spare hold (${scu(spareScu)} free)`}
+          onPress={() => changeOptions({ fill: true })}
+          style={styles.offer}
+        />
+      )}
+    </Card>
+  );
+});
+
+const DOT = 10;
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  body: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  summary: { paddingBottom: space.sm },
+  stop: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  dot: { width: DOT, height: DOT, borderRadius: DOT / 2, backgroundColor: tones.good.solid },
+  load: {
+    marginLeft: DOT / 2 - 1,
+    paddingLeft: DOT / 2 - 1 + space.sm,
+    paddingVertical: space.xs,
+    gap: 2,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.line,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
+  offer: { borderRadius: 0, borderTopWidth: 1, borderTopColor: colors.line },
+}));

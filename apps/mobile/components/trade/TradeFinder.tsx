@@ -1,0 +1,37 @@
+import type { TradeRoute } from '@companion/rules/trade';
+import { useCallback } from 'react';
+import { Column } from '@/components/ui/Flex';
+import { setPreference } from '@/lib/db/preferences';
+import { useShipChoice } from '@/lib/fleet/hooks';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { startRun } from '@/lib/runs/actions';
+import { tradeStartPreference } from '@/lib/trade/preferences';
+import { useRouteSearch } from '@/lib/trade/search';
+import { useTradeWish } from '@/lib/trade/useTradeWish';
+import { BestShip } from './BestShip';
+import { FilterBar } from './FilterBar';
+import { RouteList } from './RouteList';
+import { RunInHand } from './RunInHand';
+import { TradeForm } from './TradeForm';
+
+const setStart = (id: string) => setPreference(tradeStartPreference, id);
+
+/** The form, and the routes that follow it. */
+export function TradeFinder() {
+  const { twoPanes } = useFormFactor();
+  const [shipChoice, chooseShip] = useShipChoice();
+  const { found, searching } = useRouteSearch(useTradeWish(shipChoice));
+  const onPick = useCallback((route: TradeRoute) => found && startRun(route, found), [found]);
+
+  const controls = (
+    <Column gap={twoPanes ? 'md' : 'sm'}>
+      <Column gap="xs">
+        <TradeForm shipChoice={shipChoice} onShip={chooseShip} />
+        <FilterBar routeCount={found?.routes.length} />
+      </Column>
+      <RunInHand />
+      <BestShip found={found} searching={searching} listed={twoPanes} onShip={chooseShip} />
+    </Column>
+  );
+  return <RouteList found={found} controls={controls} onPick={onPick} onStart={setStart} />;
+}

@@ -1,0 +1,44 @@
+import { holdOfShip } from '@companion/rules/fleet';
+import { bestRoutePerShip, type Task } from '@companion/rules/trade';
+import type { Hold } from '@companion/shared/fleet';
+import { useMemo } from 'react';
+import { useFleet } from '@/lib/fleet/hooks';
+import { indexOf, type Found } from './search';
+import { useTask } from './useTask';
+
+export interface ShipEarning {
+  hold: Hold;
+  /** Its best route's profit, or profit per hour when routes are ranked by that. */
+  earns: number;
+}
+
+function* compare({ market, query }: Found<Hold>, holds: Hold[]): Task<ShipEarning[]> {
+  const routes = yield* bestRoutePerShip(yield* indexOf(market), query, holds);
+  const measure = query.options?.rankBy ?? 'profit';
+  const inUse = ({ hold }: ShipEarning) => Number(hold.shipId === query.ship.shipId);
+  return holds
+    .map((hold, at) => ({ hold, earns: routes[at]?.[measure] ?? 0 }))
+    .sort((a, b) => b.earns - a.earns || inUse(b) - inUse(a));
+}
+
+/**
+ * The fleet's flyable cargo ships, best earner first. `wanted` is false when there is no choice
+ * to make. The comparison waits for the routes, so that it never delays them.
+ */
+export function useShipEarnings(found: Found<Hold> | undefined, searching: boolean) {
+  const { ships } = useFleet();
+  const holds = useMemo(
+    () =>
+      ships
+        .filter(({ hull, cargoScu }) => hull.category === 'ship' && !hull.concept && cargoScu >= 1)
+        .map(holdOfShip),
+    [ships],
+  );
+  const wanted = holds.length > 1;
+  const start = useMemo(
+    () => (wanted && found && !searching ? () => compare(found, holds) : null),
+    [wanted, found, searching, holds],
+  );
+  const { result, working } = useTask(start);
+  return { wanted, earnings: result ?? [], current: start !== null && !working };
+}

@@ -1,0 +1,34 @@
+import { runInSlices, type Task } from '@companion/rules/trade';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { reportFailure } from '@/lib/feedback/toast';
+
+const slicing = {
+  clock: () => performance.now(),
+  pause: () => new Promise<void>((resume) => setTimeout(resume)),
+  sliceMs: 12,
+};
+
+/**
+ * Runs a task a slice at a time while the screen is in front. A new `start` cancels the old task.
+ * The last result stays until the next is ready, so that a list never blinks.
+ */
+export function useTask<Result>(start: (() => Task<Result>) | null) {
+  const focused = useIsFocused();
+  const [last, setLast] = useState<{ start: () => Task<Result>; result: Result }>();
+  const working = start !== null && start !== last?.start;
+
+  useEffect(() => {
+    if (!start || !working || !focused) return;
+    const signal = { aborted: false };
+    runInSlices(start(), { ...slicing, signal }).then(
+      (result) => signal.aborted || setLast({ start, result }),
+      (error: unknown) => signal.aborted || reportFailure(error),
+    );
+    return () => {
+      signal.aborted = true;
+    };
+  }, [start, working, focused]);
+
+  return { result: last?.result, working };
+}
