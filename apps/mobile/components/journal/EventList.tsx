@@ -6,9 +6,8 @@ import { ItemList } from '@/components/data/ItemList';
 import { Action } from '@/components/ui/Action';
 import { Blank, NoMatches } from '@/components/ui/Blank';
 import { Notice } from '@/components/ui/Notice';
-import { useJournal } from '@/lib/journal/feed';
 import { useStanding } from '@/lib/journal/looks';
-import { useStillList } from '@/lib/journal/useStillList';
+import { useJournalInFront, useStillList } from '@/lib/journal/useStillList';
 import { space } from '@/lib/theme/tokens';
 import { EventRow } from './EventRow';
 
@@ -22,8 +21,7 @@ interface EventListProps {
 
 /** The journal, newest first. Scrolled away from its top, it holds still and counts what is new. */
 export function EventList({ topic = null, query = '', wide, header }: EventListProps) {
-  const all = useJournal((journal) => journal.events);
-  const liveTotals = useJournal((journal) => journal.totals);
+  const { events: all, totals: liveTotals } = useJournalInFront();
   const standing = useStanding();
   const list = useStillList({ events: all, totals: liveTotals, trouble: standing.trouble });
   const { events, totals, trouble } = list.content;

@@ -51,7 +51,7 @@ function Bar({ icon, title, detail, slim, children }: FrameProps) {
     const timer = setTimeout(() => setArmed(true), ARMING_MS);
     return () => clearTimeout(timer);
   }, []);
-  const limits = slim && { numberOfLines: detail ? 1 : 2, maxFontSizeMultiplier: 1.2 };
+  const limits = slim && { numberOfLines: 2, maxFontSizeMultiplier: 1.2 };
   return (
     <Row
       role="region"
@@ -66,8 +66,8 @@ function Bar({ icon, title, detail, slim, children }: FrameProps) {
           <Txt kind="label" {...limits}>
             {title}
           </Txt>
-          {!!detail && (
-            <Txt kind="small" tone="muted" {...limits}>
+          {!!detail && !slim && (
+            <Txt kind="small" tone="muted">
               {detail}
             </Txt>
           )}
