@@ -11,7 +11,8 @@ import { usePreference } from '@/lib/db/preferences';
 
 function explanation(link: LinkState): string {
   if (link.status === 'offline') return failureText(link.failure);
-  if (link.status !== 'connected') return 'Looking for the bridge on your network.';
+  if (link.status === 'idle') return 'The pairing is not loaded. If this lasts, pair again.';
+  if (link.status === 'connecting') return 'Looking for the bridge on your network.';
   return link.dryRun
     ? `${link.pcName} is in a dry run: it logs keys and presses none.`
     : `Encrypted, to ${link.pcName}.`;

@@ -9,8 +9,8 @@ import { Txt } from '@/components/ui/Txt';
 import { settleChanges, useBindingChanges } from '@/lib/controls/bindings';
 
 const PROBLEMS = {
-  unbound: 'no key: bind this in the game first',
-  unsendable: 'an input that no tile can send: bind it to a key in the game first',
+  unbound: 'no key. Bind this in the game first.',
+  unsendable: 'not a key that tiles can send. Bind it to one in the game first.',
 };
 
 function changeText({ before, after, problem }: BindingChange): string {

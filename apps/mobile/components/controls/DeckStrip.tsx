@@ -66,7 +66,7 @@ interface DeckStripProps {
 
 /** The connection, or the outcome of the last touch. Its height is fixed, so tiles never move. */
 export function DeckStrip({ deck, onReview }: DeckStripProps) {
-  const { tones } = useScheme();
+  const { colors, tones, shadow } = useScheme();
   const { fontScale, width } = useWindowDimensions();
   const { short } = useFormFactor();
   const link = useLinkState((state) => state);
@@ -84,13 +84,18 @@ export function DeckStrip({ deck, onReview }: DeckStripProps) {
       : notice
         ? { ...notice, ...NOTICE_LOOKS[notice.tone] }
         : restingLine(link, onReview);
+  const resting = tone === 'good' && !notice;
   const zoom = Math.min(MAX_ZOOM, Math.max(1, fontScale));
   const words = { tone, maxFontSizeMultiplier: MAX_ZOOM };
   return (
     <Row
       style={[
         styles.strip,
-        { height: (short ? TOUCH_TARGET : 56) * zoom, backgroundColor: tones[tone].wash },
+        {
+          height: (short ? TOUCH_TARGET : 56) * zoom,
+          backgroundColor: resting ? colors.card : tones[tone].wash,
+          boxShadow: shadow,
+        },
       ]}
     >
       {width / zoom >= 360 && <Icon name={icon} size={22} tone={tone} />}

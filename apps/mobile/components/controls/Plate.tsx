@@ -1,6 +1,7 @@
 import type { Size } from '@companion/rules/controls';
+import { useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 /** How far a tile's face stands above its base, and sinks when pressed. */
 export const TRAVEL = 4;
@@ -38,6 +39,7 @@ function lampShape(width: number, top: number, hazard: boolean): string {
 /** The drawn body of a tile. */
 export function Plate({ face, edge, lamp, hazard, sunk, ...size }: PlateProps) {
   const top = sunk ? TRAVEL : 0;
+  const glow = useId().replace(/\W/g, '');
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       <Path d={outline(size, TRAVEL)} fill={edge} opacity={0.4} />
@@ -48,6 +50,13 @@ export function Plate({ face, edge, lamp, hazard, sunk, ...size }: PlateProps) {
         strokeWidth={EDGE}
         strokeLinejoin="round"
       />
+      <Defs>
+        <LinearGradient id={glow} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={lamp} stopOpacity={0.2} />
+          <Stop offset="0.6" stopColor={lamp} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Path d={outline(size, top)} fill={`url(#${glow})`} />
       <Path d={lampShape(size.width, top, hazard)} fill={lamp} />
     </Svg>
   );

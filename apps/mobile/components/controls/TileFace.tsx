@@ -18,8 +18,8 @@ const LIT: Partial<Record<TileSignal, { tone: Tone; caption: string; icon?: Icon
 };
 
 const SCALES = [
-  { from: 160, ring: 68, label: 'heading', caption: 'label', zoom: 1.3 },
-  { from: 124, ring: 48, label: 'strong', caption: 'tiny', zoom: 1.15 },
+  { from: 160, ring: 64, label: 'heading', caption: 'label', zoom: 1.3 },
+  { from: 128, ring: 46, label: 'strong', caption: 'tiny', zoom: 1.15 },
   { from: 104, ring: 36, label: 'label', caption: 'tiny', zoom: 1.1 },
   { from: 0, ring: 26, label: 'tiny', caption: 'tiny', zoom: 1.1 },
 ] as const;
@@ -42,7 +42,7 @@ function paintOf({ colors, tones }: Scheme, { tile, signal, greyed }: TileFacePr
   if (greyed || tile.keys.length === 0) {
     const { wash, solid } = tones.neutral;
     const words = { icon: colors.outline, label: colors.muted, caption: colors.muted };
-    return { face: wash, edge: colors.line, lamp: solid, ring: colors.line, ...words };
+    return { face: wash, edge: solid, lamp: solid, ring: colors.line, ...words };
   }
   const { wash, solid, ink } = tones[tile.guarded ? 'bad' : GROUP_TONES[tile.group]];
   const face = signal === 'pressing' ? wash : colors.card;
@@ -53,12 +53,16 @@ function paintOf({ colors, tones }: Scheme, { tile, signal, greyed }: TileFacePr
 /** How a tile looks. It takes no touches itself. */
 export function TileFace(props: TileFaceProps) {
   const { tile, size, signal, greyed } = props;
-  const paint = paintOf(useScheme(), props);
+  const scheme = useScheme();
+  const paint = paintOf(scheme, props);
   const lit = signal && !greyed ? LIT[signal] : undefined;
-  const scale = SCALES.find(({ from }) => Math.min(size.width * 1.1, size.height) >= from)!;
+  const scale = SCALES.find(({ from }) => Math.min(size.width * 1.15, size.height) >= from)!;
   const sunk = signal === 'pressing' || signal === 'held';
   const words = { center: true, maxFontSizeMultiplier: scale.zoom };
   const unbound = tile.keys.length === 0;
+  const roomy = scale.from > 104;
+  const keyCap = roomy &&
+    !unbound && [styles.keyCap, { borderColor: lit ? paint.caption : scheme.colors.line }];
   return (
     <View style={size}>
       <Plate
@@ -81,7 +85,13 @@ export function TileFace(props: TileFaceProps) {
         <Txt kind={scale.label} color={paint.label} numberOfLines={unbound ? 1 : 2} {...words}>
           {tile.label}
         </Txt>
-        <Txt kind={scale.caption} color={paint.caption} numberOfLines={unbound ? 2 : 1} {...words}>
+        <Txt
+          kind={scale.caption}
+          color={paint.caption}
+          numberOfLines={unbound ? 2 : 1}
+          style={keyCap}
+          {...words}
+        >
           {lit?.caption ?? props.caption ?? pressText(tile)}
         </Txt>
       </View>
@@ -97,6 +107,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs + 2,
     paddingTop: space.xs,
     paddingBottom: TRAVEL,
+  },
+  keyCap: {
+    flexShrink: 0,
+    marginTop: 2,
+    paddingHorizontal: space.sm,
+    borderWidth: 1,
+    borderRadius: corner.sm,
   },
   sunk: { transform: [{ translateY: TRAVEL }] },
   ring: {

@@ -2,7 +2,8 @@ import { GROUP_LOOKS, TILE_GROUPS, TILE_ICONS, type TileForm } from '@companion/
 import { PRESS_MS } from '@companion/shared/controls';
 import { Labelled } from '@/components/forms/Labelled';
 import { Toggle } from '@/components/forms/Toggle';
-import { Chips, Choices } from '@/components/ui/Chip';
+import { Choices } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { KeyCap } from './KeyCap';
 
@@ -74,7 +75,7 @@ export function TileFields({ tile, danger, onChange }: TileFieldsProps) {
         />
       </Labelled>
       <Labelled label="Icon">
-        <Chips radioLabel="Icon" scroll>
+        <Row role="radiogroup" aria-label="Icon" wrap gap="xs">
           {TILE_ICONS.map((icon) => (
             <KeyCap
               key={icon}
@@ -84,7 +85,7 @@ export function TileFields({ tile, danger, onChange }: TileFieldsProps) {
               onPress={() => onChange({ icon })}
             />
           ))}
-        </Chips>
+        </Row>
       </Labelled>
     </>
   );

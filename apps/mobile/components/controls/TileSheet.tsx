@@ -23,7 +23,7 @@ import { KeyPicker } from './KeyPicker';
 import { TileFace } from './TileFace';
 import { TileFields } from './TileFields';
 
-const PREVIEW = { width: 112, height: 124 };
+const PREVIEW = { width: 132, height: 124 };
 
 interface TileSheetProps {
   tiles: readonly Tile[];

@@ -45,6 +45,8 @@ export function TileSorter({ tiles, onEdit, children }: TileSorterProps) {
           customHandle
           overDrag="vertical"
           dragActivationDelay={0}
+          // Or a quick pull on the handle would count as a scroll.
+          dragActivationFailOffset={Infinity}
           activeItemScale={1.02}
           inactiveItemOpacity={1}
           itemEntering={null}

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { TouchPadProps } from './touchPadProps';
 
@@ -25,6 +25,10 @@ export function TouchPad(props: TouchPadProps) {
     [disabled, testID, onDown, onUp],
   );
   const activate = () => !disabled && onActivate();
+  // TalkBack and keyboards send a click, as Pressable relies on. View's types leave the prop out.
+  const androidActivation = {
+    onClick: ({ nativeEvent }: GestureResponderEvent) => 'pointerType' in nativeEvent || activate(),
+  };
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -36,8 +40,8 @@ export function TouchPad(props: TouchPadProps) {
         aria-label={label}
         aria-disabled={disabled}
         accessibilityHint={hint}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={activate}
+        onAccessibilityTap={activate}
+        {...androidActivation}
       >
         {children}
       </View>

@@ -1,6 +1,12 @@
 import type { BridgeAddress, LinkFailure } from '@companion/link/types';
 import { z } from 'zod';
-import { definePreference, preferenceValue, setPreference } from '@/lib/db/preferences';
+import {
+  definePreference,
+  preferenceValue,
+  setPreference,
+  writePreference,
+} from '@/lib/db/preferences';
+import { saveRecords } from '@/lib/db/records';
 import { eraseSecret, readSecret, writeSecret } from '@/lib/storage/secrets';
 import { bridgeClient } from './client';
 
@@ -20,7 +26,9 @@ export async function pairWithPc(
   const { host, port, sharedSecret } = result.pairing;
   await writeSecret('bridgeSecret', sharedSecret);
   bridgeClient.unpair();
-  await setPreference(pairingPreference, { host, port, pairedAt: Date.now() });
+  // Not setPreference, which would show "Connected" before the pairing is safely stored.
+  const pc = { host, port, pairedAt: Date.now() };
+  await saveRecords((sql) => writePreference(sql, pairingPreference, pc), 'device');
   return null;
 }
 
@@ -32,8 +40,10 @@ export async function movePairing({ host, port }: BridgeAddress): Promise<boolea
 
 /** Forgets the PC, and has the bridge forget this device if it can be reached. */
 export async function forgetPairing(): Promise<void> {
+  // The secret goes first: without it, an address left behind is dropped at the next start.
+  await eraseSecret('bridgeSecret');
   bridgeClient.unpair();
-  if (await setPreference(pairingPreference, null)) await eraseSecret('bridgeSecret');
+  await setPreference(pairingPreference, null);
 }
 
 /** Stays connected to `pc` until the function that it returns is called. */
@@ -42,7 +52,7 @@ export function stayConnected(pc: PairedPc, onFailure: (error: unknown) => void)
   readSecret('bridgeSecret').then((sharedSecret) => {
     if (!wanted) return;
     if (sharedSecret) bridgeClient.connect({ host: pc.host, port: pc.port, sharedSecret });
-    // A device backup brings the database to a new phone without the secret.
+    // As when a device backup brings the database to a new phone without the secret.
     else void setPreference(pairingPreference, null);
   }, onFailure);
   return () => {

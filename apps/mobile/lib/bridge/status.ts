@@ -14,7 +14,7 @@ export function useBridgeStatus(): BridgeStatus {
   const [pc] = usePreference(pairingPreference);
   const status = useLinkState((state) => state.status);
   if (!pc) return 'unpaired';
-  return status === 'idle' ? 'connecting' : status;
+  return status === 'idle' ? 'offline' : status;
 }
 
 export const STATUS_LOOKS = {
