@@ -1,12 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FollowStatus } from '@companion/shared/journal';
+import { ChangeAlarm, POLL_MS } from './alarm';
 import type { Feed } from './feed';
 import { channelOf, type Finder } from './finder';
 import type { LogParser } from './parser';
 import { Tail } from './tail';
 
-/** Change notifications are unreliable for a file that the game holds open, so it is polled. */
-const POLL_MS = 80;
+/** For a change that the alarm missed, as one made just before it was set. */
+const RECHECK_MS = 1_000;
 const FIND_EVERY_MS = 2_000;
 
 type State = Exclude<FollowStatus['state'], 'demo'>;
@@ -30,6 +31,7 @@ export class Follower {
   private parser: LogParser | null = null;
   private found: Promise<void>;
   private readonly tail: Tail;
+  private readonly alarm = new ChangeAlarm();
 
   constructor(
     private readonly feed: Feed,
@@ -63,21 +65,27 @@ export class Follower {
   /** Searching and polling run side by side, so that a slow drive holds up no line. */
   async run(): Promise<void> {
     await this.found;
-    await Promise.all([
-      this.repeat(FIND_EVERY_MS, () => this.look()),
-      this.repeat(POLL_MS, () => this.poll()),
-    ]);
+    await Promise.all([this.keepLooking(), this.keepReading()]);
+    this.alarm.watch(null);
   }
 
-  private async repeat(pauseMs: number, work: () => Promise<void>): Promise<void> {
+  private async keepLooking(): Promise<void> {
     while (!this.signal.aborted) {
-      await work();
-      await sleep(pauseMs, undefined, { ref: false });
+      await sleep(FIND_EVERY_MS, undefined, { ref: false });
+      await this.look();
+    }
+  }
+
+  private async keepReading(): Promise<void> {
+    while (!this.signal.aborted) {
+      await this.poll();
+      await this.alarm.sleep(this.parser?.undecided.length ? POLL_MS / 2 : RECHECK_MS);
     }
   }
 
   private async look(): Promise<void> {
     this.path = await this.find(this.path);
+    this.alarm.watch(this.path);
   }
 
   private async poll(): Promise<void> {
