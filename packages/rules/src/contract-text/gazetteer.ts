@@ -5,6 +5,8 @@ import { asPrefix, keyOf } from './spelling';
 export interface KnownName {
   name: string;
   key: string;
+  /** Its digits, in key letters. In "Mining Area 045" another digit is another place, not a slip. */
+  numbers: string[];
   ids: string[];
 }
 
@@ -27,11 +29,25 @@ const WHEREABOUTS = /^(.{0,2}$|[oa]n|a[tl]|in|ab.ve)/;
 const LETTERS_PER_SURE_EDIT = 7;
 const LETTERS_PER_EDIT = 4;
 
+/** Contracts name a city by its spaceport, and one station by its nickname. */
+const OTHER_NAMES = new Map([
+  ['Lorville', ['Teasa Spaceport']],
+  ['Area 18', ['Riker Memorial Spaceport']],
+  ['Orison', ['August Dunlow Spaceport']],
+  ['New Babbage', ['NB Int. Spaceport', 'New Babbage Interstellar Spaceport']],
+  ['Green Imperial Housing Exchange', ['Grim HEX']],
+]);
+
 function knownNames(entries: [name: string, id: string][]): KnownName[] {
   const byKey = new Map<string, KnownName>();
   for (const [name, id] of entries) {
     const key = keyOf(name);
-    const known = byKey.get(key) ?? { name, key, ids: [] };
+    const known = byKey.get(key) ?? {
+      name,
+      key,
+      numbers: (name.match(/\d+/g) ?? []).map(keyOf),
+      ids: [],
+    };
     if (!known.ids.includes(id)) known.ids.push(id);
     if (key) byKey.set(key, known);
   }
@@ -41,7 +57,8 @@ function knownNames(entries: [name: string, id: string][]): KnownName[] {
 /** The provider says "Stanton Gateway (Pyro)" and "Checkmate Station" where contracts say less. */
 function printedNames(name: string): string[] {
   const bare = name.replace(LAGRANGE_CODE, '').replace(/ \(.*\)$/, '');
-  return /^\S+ Station$/.test(bare) ? [bare, bare.replace(' Station', '')] : [bare];
+  const short = /^\S+ Station$/.test(bare) ? [bare.replace(' Station', '')] : [];
+  return [bare, ...short, ...(OTHER_NAMES.get(bare) ?? [])];
 }
 
 export function gazetteerOf(
@@ -63,6 +80,7 @@ export function gazetteerOf(
 function nearest(names: KnownName[], text: string, mayFollow: RegExp): NameMatch | null {
   const key = keyOf(text);
   const [best, ...others] = names
+    .filter(({ numbers }) => numbers.every((number) => key.includes(number)))
     .map((known) => {
       const { edits, rest } = asPrefix(known.key, key);
       return { known, edits: mayFollow.test(rest) ? edits : edits + rest.length };
@@ -73,9 +91,7 @@ function nearest(names: KnownName[], text: string, mayFollow: RegExp): NameMatch
 
   const { known, edits } = best;
   const rival = others.find((other) => other.known.ids[0] !== known.ids[0]);
-  // In "Mining Area 046" one wrong sign is another place, not a slip.
-  const slip =
-    edits <= Math.min(2, known.key.length / LETTERS_PER_SURE_EDIT) && !/\d/.test(known.name);
+  const slip = edits <= Math.min(2, known.key.length / LETTERS_PER_SURE_EDIT);
   return { known, sure: edits === 0 || (slip && (rival?.edits ?? Infinity) > edits + 1) };
 }
 

@@ -10,7 +10,7 @@ const GROUPED = /^[1-9](\d{0,2}([.,]\d{3})+|\d{2,7})$/;
 const valueOf = (text: string) => (GROUPED.test(text) ? Number(text.replace(/\D/g, '')) : null);
 
 interface Reward extends Vote {
-  /** The first digit may be the currency sign, since nothing else stands before it. */
+  /** The first digit may be the currency sign, and the list does not settle it. */
   bare: boolean;
 }
 
@@ -32,7 +32,8 @@ function rewardIn(text: string, listed: number[]): Reward | null {
   if (tail !== null && signFirst && !isListed(whole, listed)) {
     return { value: tail, mended, bare: false };
   }
-  const bare = tail !== null && tail >= LEAST_USUAL_REWARD;
+  const plausible = tail !== null && tail >= LEAST_USUAL_REWARD;
+  const bare = plausible && isListed(tail, listed) === isListed(whole, listed);
   return whole === null ? null : { value: whole, mended, bare };
 }
 
@@ -49,8 +50,7 @@ export function payoutOf({ reward, list }: Sections): DraftField<number> {
   if (value % REWARD_STEP !== 0 || value < LEAST_USUAL_REWARD) {
     return { value, doubt: 'This is an unusual reward for a haul. Check it against the picture.' };
   }
-  if (isListed(value, listed)) return { value, doubt: null };
-  if (listed.length > 0) {
+  if (listed.length > 0 && !isListed(value, listed)) {
     return {
       value,
       doubt: 'No contract in the list shows this reward. Check it against the picture.',

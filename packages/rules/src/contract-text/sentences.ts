@@ -19,7 +19,9 @@ export interface Sentence {
 const BULLET_LENGTH = 3;
 /** How far the rest of a sentence may have strayed among the letter's lines. */
 const STRAY_LINES = 5;
-const FULL_STOP = /[.:;,_][\s\W]*$/;
+/** However it was read, but not the one in "NB Int. Spaceport". */
+const FULL_STOP = /(?<!\bInt)[.:;,_]\W*$/;
+const MAX_LINES = 3;
 /** The "[!]" that text mods put before illegal goods, however it was read. */
 const MOD_MARK = /^[\W_]*[l1It|!]{0,3}[\W_]*(?=[A-Z])/;
 
@@ -63,6 +65,16 @@ function wordingOf(kind: Sentence['kind'], text: string): Wording {
 const isSpeck = (text: string) =>
   !/[a-z]{3}|\d{2}|[a-z]{2}\w*\W\w/i.test(text) || /^[IlV]+\W*$/.test(text);
 
+/** The first line alone, or with one or two of the next, skipping what may be the letter's. */
+function joinsAmong([first = '', ...after]: string[]): string[][] {
+  const near = after.slice(0, STRAY_LINES);
+  return [
+    [first],
+    ...near.map((second) => [first, second]),
+    ...near.flatMap((second, at) => near.slice(at + 1).map((third) => [first, second, third])),
+  ];
+}
+
 export interface Objectives {
   sentences: Sentence[];
   /** Text in the objectives' column that belongs to no sentence, such as a garbled line. */
@@ -82,20 +94,12 @@ export function sentencesOf({ objectives, interleaved }: Sections): Objectives {
   for (const { kind, opening, after } of runs) {
     const lines = [opening.text, ...after];
     const end = kind ? lines.findIndex((text) => FULL_STOP.test(text)) + 1 || lines.length : 0;
-    // A full stop also ends "NB Int.", so a short remainder still belongs to the sentence.
-    const whole =
-      !interleaved && kind && lines.slice(end).join('').length < 12 ? lines.length : end;
-    if (!interleaved) found.strays.push(...lines.slice(whole));
+    const own = lines.slice(0, Math.min(end, MAX_LINES));
+    if (!interleaved) found.strays.push(...lines.slice(own.length));
     if (!kind) continue;
-    const joins = [lines.slice(0, Math.min(whole, 3))];
-    if (interleaved && end > 1) {
-      joins.push(
-        [opening.text],
-        ...after.slice(0, STRAY_LINES).map((text) => [opening.text, text]),
-      );
-    }
-    if (!interleaved) found.strays.push(...lines.slice(3, whole));
-    const wordings = joins.map((join) => wordingOf(kind, join.join(' ')));
+    const wordings = [own, ...(interleaved && end > 1 ? joinsAmong(lines) : [])].map((join) =>
+      wordingOf(kind, join.join(' ')),
+    );
     found.sentences.push({ kind, opening, wordings });
   }
   return found;
