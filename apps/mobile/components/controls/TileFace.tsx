@@ -47,7 +47,7 @@ function paintOf({ colors, tones }: Scheme, { tile, signal, greyed }: TileFacePr
   const { wash, solid, ink } = tones[tile.guarded ? 'bad' : GROUP_TONES[tile.group]];
   const face = signal === 'pressing' ? wash : colors.card;
   const words = { icon: ink, label: colors.text, caption: colors.muted };
-  return { face, edge: solid, lamp: solid, ring: wash, ...words };
+  return { face, edge: solid, lamp: solid, ring: colors.card, ...words };
 }
 
 /** How a tile looks. It takes no touches itself. */

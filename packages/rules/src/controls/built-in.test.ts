@@ -54,7 +54,7 @@ test('a stored tile replaces its built-in, and others are added', () => {
 
 test.each([
   ['flight-ready', 'Right Alt + R'],
-  ['auto-land', 'N for 0.4 s'],
+  ['auto-land', 'N, 0.4 s'],
   ['boost', 'Hold Left Shift'],
   ['doors', 'Bind this in the game first'],
 ])('%s reads “%s”', (id, text) => {

@@ -53,10 +53,10 @@ export const NO_KEY_TEXT = 'Bind this in the game first';
 
 export const isPressable = (tile: Tile): boolean => !tile.hidden && tile.keys.length > 0;
 
-/** "Hold Left Shift", or "N for 0.4 s" for a tap that outlasts one of the game's thresholds. */
+/** "Hold Left Shift", or "N, 0.4 s" for a tap that outlasts one of the game's thresholds. */
 export function pressText({ keys, mode, pressMs }: TileForm): string {
   if (keys.length === 0) return NO_KEY_TEXT;
   const combination = combinationText(keys);
   if (mode === 'hold') return `Hold ${combination}`;
-  return pressMs > PRESS_MS.short ? `${combination} for ${pressMs / 1000} s` : combination;
+  return pressMs > PRESS_MS.short ? `${combination}, ${pressMs / 1000} s` : combination;
 }
