@@ -1,5 +1,56 @@
+import { ShipField } from '@/components/fleet/ShipField';
+import { AddContract, NoContracts } from '@/components/hauling/AddContract';
+import { ContractChoices } from '@/components/hauling/ContractChoices';
+import { HaulRoute } from '@/components/hauling/HaulRoute';
+import { StartField } from '@/components/hauling/StartField';
 import { Page } from '@/components/layout/Page';
+import { Panes } from '@/components/layout/Panes';
+import { Scroller } from '@/components/layout/Scroller';
+import { Section } from '@/components/layout/Section';
+import { Action } from '@/components/ui/Action';
+import { Card } from '@/components/ui/Card';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useShipChoice } from '@/lib/fleet/hooks';
+import { useHaul } from '@/lib/hauling/useHaul';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { go } from '@/lib/navigation/go';
 
 export function HaulingScreen() {
-  return <Page title="Hauling" />;
+  const { twoPanes } = useFormFactor();
+  const [ship, chooseShip] = useShipChoice();
+  const haul = useHaul();
+  if (!haul || (haul.open.length === 0 && !(twoPanes && haul.chosen.length > 0))) {
+    return <Page title="Hauling">{haul ? <NoContracts /> : <Skeleton />}</Page>;
+  }
+
+  const setUp = (
+    <Scroller>
+      <AddContract />
+      <Card>
+        <ShipField value={ship} onChange={chooseShip} allowWholeFleet />
+        <StartField haul={haul} />
+      </Card>
+      {haul.open.length > 0 && <ContractChoices haul={haul} />}
+    </Scroller>
+  );
+  const route = (
+    <Scroller>
+      <Section title="Haul route">
+        <HaulRoute ship={ship} />
+      </Section>
+    </Scroller>
+  );
+  const optimize = (
+    <Action
+      grow
+      icon="git-branch-outline"
+      label={haul.reached ? 'Continue the route' : 'Optimize route'}
+      onPress={() => go('HaulRoute', ship ? { ship } : undefined)}
+    />
+  );
+  return (
+    <Page title="Hauling" fill footer={!twoPanes && optimize}>
+      {twoPanes ? <Panes left={setUp} right={route} /> : setUp}
+    </Page>
+  );
 }

@@ -1,6 +1,23 @@
 import { screen } from '@/lib/navigation/screen';
 import { HaulingScreen } from './HaulingScreen';
+import { HaulRouteScreen, type HaulRouteParams } from './HaulRouteScreen';
+import { EditContractScreen, ScanReviewScreen, type ReviewParams } from './ReviewScreens';
 
 export const haulingScreens = {
   Hauling: screen({ path: 'hauling', title: 'Hauling', load: () => HaulingScreen }),
+  HaulRoute: screen<HaulRouteParams>({
+    path: 'hauling/route',
+    title: 'Haul route',
+    load: () => HaulRouteScreen,
+  }),
+  ScanReview: screen<ReviewParams>({
+    path: 'hauling/review',
+    title: 'Scan review',
+    load: () => ScanReviewScreen,
+  }),
+  EditContract: screen<{ contractId: string }>({
+    path: 'contracts/:contractId/edit',
+    title: 'Edit contract',
+    load: () => EditContractScreen,
+  }),
 };

@@ -59,7 +59,7 @@ describe('the review form', () => {
     expect(form.loads[0].stops.map(({ boxes }) => boxes)).toEqual(['', '']);
     expect(standingDoubt(form.loads[0].stops[1].boxesDoubt, '')).toBe('Not read.');
     expect(standingDoubt(form.payoutDoubt, form.payout)).toBe('Odd.');
-    expect(standingDoubt(form.payoutDoubt, '90250')).toBeNull();
+    expect(standingDoubt(form.payoutDoubt, '90250')).toBeUndefined();
   });
 
   it('needs a payout, and a location and boxes for each stop', () => {

@@ -44,8 +44,8 @@ const doubtAbout = (read: string, reason: string | null): Doubt =>
   reason === null ? null : { read, reason };
 
 /** The reason to highlight a field, until the user has changed it. */
-export const standingDoubt = (doubt: Doubt | undefined, text: string): string | null =>
-  doubt?.read === text ? doubt.reason : null;
+export const standingDoubt = (doubt: Doubt | undefined, text: string): string | undefined =>
+  doubt?.read === text ? doubt.reason : undefined;
 
 export const countText = ({ boxes, scuPerBox }: BoxCount) => ({
   boxes: amountText(boxes),

@@ -26,8 +26,16 @@ export function haulMap(
   const byId = new Map(locations.map((location) => [location.id, location]));
   const isKnown = (place: string) => byId.has(place);
 
+  const found = new Map<string, string | null>();
+
+  /** Remembered, since a forgiving look-up costs more than ordering the stops. */
+  function idOf(name: string): string | null {
+    if (!found.has(name)) found.set(name, idOfName(name));
+    return found.get(name) ?? null;
+  }
+
   function placeOf({ locationId, locationName }: NamedPlace): string {
-    const location = byId.get(locationId ?? '') ?? byId.get(idOfName(locationName) ?? '');
+    const location = byId.get(locationId ?? '') ?? byId.get(idOf(locationName) ?? '');
     if (!location) return `typed ${plainWords(locationName) || locationName}`;
     const parent = byId.get(location.parentId ?? '');
     return location.kind === 'terminal' && parent?.kind === 'station' ? parent.id : location.id;

@@ -31,11 +31,10 @@ export interface HaulPlan {
   /** What is left to fly, over the trips that are known. */
   gm: number;
   stopsLeft: number;
+  visitsLeft: number;
   payout: number;
   /** Room is reserved for loads whose split between pickups is not known. */
   reserves: boolean;
-  /** Where the last stop was ticked. */
-  reached: NamedPlace | null;
 }
 
 export interface HaulRequest {
@@ -50,7 +49,7 @@ interface Entry extends HaulStop {
 }
 
 /** A contract that was closed with stops left has no cargo and no place on the route. */
-const isHauled = (contract: ContractWithStops) =>
+export const isHauled = (contract: ContractWithStops) =>
   isOpenContract(contract) ||
   (contract.status === 'done' && statusFromStops(contract.stops) === 'done');
 
@@ -129,8 +128,17 @@ export function planHaul({ contracts, holdScu, start }: HaulRequest, map: HaulMa
     peakScu: steps.reduce((peak, step) => Math.max(peak, step.aboardScu), past.aboardScu),
     gm: ahead.reduce((sum, { trip }) => sum + (trip?.gm ?? 0), 0),
     stopsLeft: entries.filter(({ done }) => !done).length,
+    visitsLeft: visits.filter(({ stops }) => stops.some(({ stop }) => !stop.done)).length,
     payout: hauled.reduce((sum, { payout }) => sum + payout, 0),
     reserves: steps.some(({ stop }) => stop.estimated),
-    reached: past.steps[past.steps.length - 1]?.stop.record ?? null,
   };
 }
+
+/** The stop that was ticked last on the present haul. */
+export const lastTicked = (contracts: readonly ContractWithStops[]): ContractStop | null =>
+  contracts
+    .flatMap(({ stops }) => stops)
+    .reduce<ContractStop | null>(
+      (last, stop) => ((stop.turn ?? -1) > (last?.turn ?? -1) ? stop : last),
+      null,
+    );

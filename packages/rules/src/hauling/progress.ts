@@ -67,3 +67,14 @@ export function payoutTotals(contracts: readonly Contract[]): PayoutTotals {
 
 export const contractTitle = ({ title }: Pick<Contract, 'title'>): string =>
   title || 'Untitled contract';
+
+export const openFirst = <Kept extends Contract>(contracts: readonly Kept[]): Kept[] => [
+  ...contracts.filter(isOpenContract),
+  ...contracts.filter((contract) => !isOpenContract(contract)),
+];
+
+/** Null when every stop is ticked: such a contract is reopened by unticking one. */
+export function reopenedStatus({ stops }: ContractWithStops): ContractStatus | null {
+  const status = statusFromStops(stops);
+  return status === 'done' ? null : status;
+}

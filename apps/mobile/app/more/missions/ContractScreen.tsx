@@ -1,0 +1,37 @@
+import { contractTitle } from '@companion/rules/hauling';
+import { ContractView } from '@/components/hauling/ContractView';
+import { MissingContract } from '@/components/hauling/MissingContract';
+import { Page } from '@/components/layout/Page';
+import { IconAction } from '@/components/ui/Action';
+import { removeContract } from '@/lib/hauling/actions';
+import { useContract } from '@/lib/hauling/hooks';
+import { go, goBack } from '@/lib/navigation/go';
+import type { ScreenProps } from '@/lib/navigation/screen';
+
+export function ContractScreen({ route }: ScreenProps<{ contractId: string }>) {
+  const { contractId } = route.params;
+  const contract = useContract(contractId);
+  if (!contract) return <MissingContract loading={contract === undefined} />;
+  const remove = () => {
+    goBack();
+    return removeContract(contractId);
+  };
+  return (
+    <Page
+      title="Contract"
+      subtitle={contractTitle(contract)}
+      actions={
+        <>
+          <IconAction
+            icon="create-outline"
+            label="Edit"
+            onPress={() => go('EditContract', { contractId })}
+          />
+          <IconAction icon="trash-outline" tone="bad" label="Delete" onPress={remove} />
+        </>
+      }
+    >
+      <ContractView contract={contract} />
+    </Page>
+  );
+}

@@ -1,0 +1,70 @@
+import { contractTitle, openFirst, payoutTotals } from '@companion/rules/hauling';
+import type { ContractWithStops } from '@companion/shared/contracts';
+import { auec, figure } from '@companion/shared/format';
+import { useMemo, type ReactNode } from 'react';
+import { ItemList } from '@/components/data/ItemList';
+import { ItemRow } from '@/components/data/ItemRow';
+import { Blank } from '@/components/ui/Blank';
+import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { cargoLine, progressLine, STATUS_PILLS } from '@/lib/hauling/words';
+import { go } from '@/lib/navigation/go';
+
+interface ContractListProps {
+  /** Undefined while they load. */
+  contracts: readonly ContractWithStops[] | undefined;
+  header?: ReactNode;
+}
+
+export function ContractList({ contracts, header }: ContractListProps) {
+  const items = useMemo(() => openFirst(contracts ?? []), [contracts]);
+  const { earned, pending } = payoutTotals(items);
+  const totals = items.length > 0 && (
+    <FigureTiles>
+      <FigureTile
+        label="Earned"
+        icon="wallet-outline"
+        value={figure(earned)}
+        note="aUEC from done contracts"
+      />
+      <FigureTile
+        label="Pending"
+        icon="time-outline"
+        tone="info"
+        value={figure(pending)}
+        note="aUEC from open contracts"
+      />
+    </FigureTiles>
+  );
+  const none = (
+    <Blank
+      icon="clipboard-outline"
+      title="No contracts yet"
+      message="Those that you scan or enter are tracked here."
+      action={{ label: 'Scan a contract', onPress: () => go('HaulingScan') }}
+    />
+  );
+  return (
+    <ItemList
+      items={items}
+      keyOf={({ id }) => id}
+      header={
+        <>
+          {header}
+          {totals}
+        </>
+      }
+      empty={contracts ? none : <Skeleton />}
+      render={(contract) => (
+        <ItemRow
+          title={contractTitle(contract)}
+          subtitle={cargoLine(contract)}
+          detail={progressLine(contract)}
+          figure={auec(contract.payout)}
+          pills={[STATUS_PILLS[contract.status]]}
+          onPress={() => go('Contract', { contractId: contract.id })}
+        />
+      )}
+    />
+  );
+}

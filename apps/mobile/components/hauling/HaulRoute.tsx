@@ -1,0 +1,111 @@
+import { contractTitle, planHaul, type HaulPlan } from '@companion/rules/hauling';
+import { counted, figure, scu } from '@companion/shared/format';
+import { useMemo } from 'react';
+import { Action } from '@/components/ui/Action';
+import { Blank } from '@/components/ui/Blank';
+import { Card } from '@/components/ui/Card';
+import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
+import { Column } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Txt } from '@/components/ui/Txt';
+import { useFleet, useHold } from '@/lib/fleet/hooks';
+import { putOnRoute, startFrom } from '@/lib/hauling/actions';
+import { useHaul, useHaulMap } from '@/lib/hauling/useHaul';
+import { cargoLine, routeNote } from '@/lib/hauling/words';
+import { go } from '@/lib/navigation/go';
+import { VisitStep } from './VisitStep';
+
+/** Without a key there may be no ship, and the stops are still worth ordering. */
+const UNLIMITED_SCU = Infinity;
+
+function Shortfall({ exceedsBy, cause }: NonNullable<HaulPlan['shortfall']>) {
+  return (
+    <Notice
+      tone="bad"
+      title={`Exceeds capacity by ${scu(exceedsBy)}`}
+      message={`${contractTitle(cause)} (${cargoLine(cause)}) does not fit in any order. Take a bigger ship, or edit the contract and split its load.`}
+      action={{ label: 'Leave it out', onPress: () => putOnRoute(cause.id, false) }}
+    />
+  );
+}
+
+function Totals({ plan, holdScu }: { plan: HaulPlan; holdScu?: number }) {
+  const toFly = plan.gm > 0 ? ` · about ${figure(Math.max(1, plan.gm))} Gm` : '';
+  return (
+    <FigureTiles>
+      <FigureTile
+        label="Peak load"
+        icon="cube-outline"
+        value={scu(plan.peakScu)}
+        note={holdScu === undefined ? undefined : `of ${scu(holdScu)}`}
+      />
+      <FigureTile
+        label="Stops left"
+        icon="flag-outline"
+        tone="info"
+        value={figure(plan.stopsLeft)}
+        note={plan.stopsLeft === 0 ? 'All done' : `${counted(plan.visitsLeft, 'visit')}${toFly}`}
+      />
+    </FigureTiles>
+  );
+}
+
+/** The chosen contracts' visits in order, for a ship picker's choice. */
+export function HaulRoute({ ship }: { ship: string | null }) {
+  const haul = useHaul();
+  const map = useHaulMap();
+  const hold = useHold(ship);
+  const holdScu = hold?.cargoScu ?? UNLIMITED_SCU;
+  const { loaded } = useFleet();
+  const plan = useMemo(
+    () => haul && planHaul({ contracts: haul.chosen, start: haul.start, holdScu }, map),
+    [haul, holdScu, map],
+  );
+
+  if (!haul || !plan || !loaded) return <Skeleton />;
+  if (haul.chosen.length === 0) {
+    return (
+      <Blank
+        icon="git-branch-outline"
+        title="No contract is on the route"
+        message="Tick the contracts to haul on the Hauling tab."
+      />
+    );
+  }
+  const { visits, shortfall } = plan;
+  return (
+    <Column>
+      {!hold && (
+        <Notice
+          tone="warn"
+          title="No ship yet, so capacity is not checked"
+          action={{ label: 'Add a ship', onPress: () => go('Fleet') }}
+        />
+      )}
+      {shortfall ? <Shortfall {...shortfall} /> : <Totals plan={plan} holdScu={hold?.cargoScu} />}
+      {visits.length > 0 && (
+        <Card>
+          <Column gap="none">
+            {visits.map((visit, index) => (
+              <VisitStep
+                key={visit.stops[0]!.stop.id}
+                visit={visit}
+                number={index + 1}
+                holdScu={hold?.cargoScu}
+                current={index === visits.length - plan.visitsLeft}
+                last={index === visits.length - 1}
+              />
+            ))}
+          </Column>
+        </Card>
+      )}
+      <Txt kind="small" tone="muted">
+        {routeNote(plan)}
+      </Txt>
+      {haul.reached && (
+        <Action look="tinted" label="Clear done stops" onPress={() => startFrom(haul.reached)} />
+      )}
+    </Column>
+  );
+}

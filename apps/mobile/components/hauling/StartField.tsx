@@ -1,0 +1,64 @@
+import type { NamedPlace } from '@companion/rules/hauling';
+import { useMemo, useState } from 'react';
+import { ItemRow } from '@/components/data/ItemRow';
+import { PickerSheet } from '@/components/forms/PickerSheet';
+import { SelectField } from '@/components/forms/SelectField';
+import { LocationPicker } from '@/components/market/LocationPicker';
+import { startFrom } from '@/lib/hauling/actions';
+import type { Haul } from '@/lib/hauling/useHaul';
+import { useAtlas } from '@/lib/market/hooks';
+
+const ANYWHERE = 'At the first stop';
+const nameOf = ({ locationName }: NamedPlace) => locationName;
+const textOf = (place: NamedPlace) => ({ name: nameOf(place) });
+
+/** With no market at hand, it offers the contracts' own places. */
+export function StartField({ haul: { open, start, reached } }: { haul: Haul }) {
+  const [picking, setPicking] = useState(false);
+  const atlas = useAtlas();
+  const ownPlaces = useMemo(
+    () => [
+      ...new Map(open.flatMap(({ stops }) => stops.map((stop) => [nameOf(stop), stop]))).values(),
+    ],
+    [open],
+  );
+  const here = reached ?? start;
+  const onClose = () => setPicking(false);
+  const clear = () => {
+    onClose();
+    return startFrom(null);
+  };
+  const sheet = {
+    title: 'Start',
+    onClose,
+    above: () => <ItemRow bare title={ANYWHERE} selected={!here} onPress={clear} />,
+  };
+  return (
+    <>
+      <SelectField
+        label="Start"
+        icon="location-outline"
+        value={here ? nameOf(here) : ANYWHERE}
+        onPress={() => setPicking(true)}
+      />
+      {picking && atlas && (
+        <LocationPicker
+          {...sheet}
+          kinds={['station', 'moon', 'planet']}
+          selectedId={here?.locationId}
+          onPick={({ id, name }) => startFrom({ locationId: id, locationName: name })}
+        />
+      )}
+      {picking && !atlas && (
+        <PickerSheet<NamedPlace>
+          {...sheet}
+          items={ownPlaces}
+          textOf={textOf}
+          keyOf={nameOf}
+          rowOf={(place) => ({ title: nameOf(place) })}
+          onPick={startFrom}
+        />
+      )}
+    </>
+  );
+}

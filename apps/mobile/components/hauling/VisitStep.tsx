@@ -1,0 +1,61 @@
+import { contractTitle, type PlannedVisit } from '@companion/rules/hauling';
+import { figure, scu } from '@companion/shared/format';
+import { Row } from '@/components/ui/Flex';
+import { Meter } from '@/components/ui/Meter';
+import { Step } from '@/components/ui/Step';
+import { Txt } from '@/components/ui/Txt';
+import { tick } from '@/lib/hauling/actions';
+import { stopLine, tripLine } from '@/lib/hauling/words';
+import { TickRow } from './TickRow';
+
+interface VisitStepProps {
+  visit: PlannedVisit;
+  number: number;
+  /** Undefined with no ship. */
+  holdScu?: number;
+  current: boolean;
+  last: boolean;
+}
+
+export function VisitStep({ visit, number, holdScu, current, last }: VisitStepProps) {
+  const { name, trip, onMap, stops } = visit;
+  const done = stops.every(({ stop }) => stop.done);
+  const leaving = stops[stops.length - 1]!.aboardScu;
+  return (
+    <Step state={done ? 'done' : current ? 'current' : 'ahead'} number={number} last={last}>
+      <Row wrap justify="space-between" gap="xs">
+        <Txt kind="heading" role="heading" aria-level={3} tone={done ? 'muted' : undefined}>
+          {name}
+        </Txt>
+        <Txt kind="small" tone="muted">
+          {trip ? tripLine(trip) : !onMap && 'distance unknown'}
+        </Txt>
+      </Row>
+      {stops.map(({ stop, contract, aboardScu }) => (
+        <TickRow
+          key={stop.id}
+          title={stopLine(stop)}
+          detail={contractTitle(contract)}
+          ticked={stop.done}
+          faded={stop.done}
+          onPress={() => tick(stop)}
+          aside={
+            <Txt kind="label" tone={aboardScu > (holdScu ?? Infinity) ? 'bad' : 'muted'}>
+              {holdScu === undefined
+                ? scu(aboardScu)
+                : `${figure(aboardScu, 2)} / ${figure(holdScu, 2)}`}
+            </Txt>
+          }
+        />
+      ))}
+      {holdScu !== undefined && (
+        <Meter
+          label={`Leaving ${name} with ${scu(leaving)}`}
+          value={leaving}
+          max={holdScu}
+          tone={leaving > holdScu ? 'bad' : 'good'}
+        />
+      )}
+    </Step>
+  );
+}

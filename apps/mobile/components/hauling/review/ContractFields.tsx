@@ -1,0 +1,55 @@
+import { blankLoad, standingDoubt } from '@companion/rules/hauling';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { FormText } from '@/components/forms/TextField';
+import { Action } from '@/components/ui/Action';
+import { Card } from '@/components/ui/Card';
+import type { ReviewForm } from '@/lib/hauling/reviewForm';
+import { LoadFields } from './LoadFields';
+
+function Heading({ form: { control } }: { form: ReviewForm }) {
+  const [title, titleDoubt, payout, payoutDoubt] = useWatch({
+    control,
+    name: ['title', 'titleDoubt', 'payout', 'payoutDoubt'],
+  });
+  return (
+    <Card>
+      <FormText
+        control={control}
+        name="title"
+        label="Title"
+        warning={standingDoubt(titleDoubt, title)}
+      />
+      <FormText
+        control={control}
+        name="payout"
+        label="Payout"
+        unit="aUEC"
+        inputMode="numeric"
+        warning={standingDoubt(payoutDoubt, payout)}
+      />
+    </Card>
+  );
+}
+
+export function ContractFields({ form }: { form: ReviewForm }) {
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'loads' });
+  return (
+    <>
+      <Heading form={form} />
+      {fields.map(({ id }, load) => (
+        <LoadFields
+          key={id}
+          form={form}
+          load={load}
+          onRemove={fields.length > 1 ? () => remove(load) : undefined}
+        />
+      ))}
+      <Action
+        look="tinted"
+        icon="add"
+        label="Add a load"
+        onPress={() => append(blankLoad(), { shouldFocus: false })}
+      />
+    </>
+  );
+}

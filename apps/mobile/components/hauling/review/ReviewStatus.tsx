@@ -1,0 +1,50 @@
+import { contractTitle, sameContractAmong, standingDoubts } from '@companion/rules/hauling';
+import { contractFormSchema, type ContractForm } from '@companion/shared/contracts';
+import { counted } from '@companion/shared/format';
+import { useWatch } from 'react-hook-form';
+import { Action } from '@/components/ui/Action';
+import { Column, Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { Txt } from '@/components/ui/Txt';
+import { useContracts } from '@/lib/hauling/hooks';
+import type { ReviewForm } from '@/lib/hauling/reviewForm';
+import { problemLine, STATUS_PILLS } from '@/lib/hauling/words';
+
+interface ReviewStatusProps {
+  form: ReviewForm;
+  /** The contract that is being edited, which is no duplicate of itself. */
+  contractId?: string;
+  onDiscard: () => unknown;
+  onConfirm: () => unknown;
+}
+
+/** The form's buttons, under whatever should be known before pressing Confirm. */
+export function ReviewStatus({ form, contractId, onDiscard, onConfirm }: ReviewStatusProps) {
+  const values = useWatch({ control: form.control }) as ContractForm;
+  const others = useContracts()?.filter(({ id }) => id !== contractId) ?? [];
+  const { data, error } = contractFormSchema.safeParse(values);
+  const same = data && sameContractAmong(data, others);
+  const doubts = standingDoubts(values);
+  return (
+    <Column grow gap="sm">
+      {same && (
+        <Notice
+          tone="warn"
+          title="This contract is already saved"
+          message={`${contractTitle(same)} (${STATUS_PILLS[same.status].label.toLowerCase()}) has the same payout and stops.`}
+        />
+      )}
+      {(error || doubts > 0) && (
+        <Txt kind="small" tone={error ? 'muted' : 'warn'}>
+          {error
+            ? problemLine(error.issues[0]!)
+            : `${counted(doubts, 'highlighted field')} to check.`}
+        </Txt>
+      )}
+      <Row gap="md" align="stretch">
+        <Action grow look="tinted" tone="neutral" label="Discard" onPress={onDiscard} />
+        <Action grow label="Confirm" disabled={!data} onPress={onConfirm} />
+      </Row>
+    </Column>
+  );
+}
