@@ -1,0 +1,174 @@
+import { appendFileSync, writeFileSync } from 'node:fs';
+import * as log from '@companion/bridge/journal/demo/lines';
+import { mergeTests } from '@playwright/test';
+import { button, expect, field, install, openTab, photograph, shown } from './support/app';
+import { pair, test as withBridge } from './support/pairing';
+import { addShip, startWithKey, test as withProvider } from './support/provider';
+
+const test = mergeTests(withBridge, withProvider);
+
+const play = (bridge, ...entries) =>
+  appendFileSync(bridge.logPath, entries.map((entry) => log.stamped(entry)).join(''));
+
+/** A line from later in the game, which ends the refusal window of the trades before it. */
+const moveOn = (bridge) => appendFileSync(bridge.logPath, log.stamped('idle', Date.now() + 4_000));
+
+const award = (amount) => log.notice(`Awarded ${amount} aUEC`);
+const tile = (page, label) => page.getByRole('group', { name: label, exact: true });
+const bar = (page) => page.getByRole('region', { name: 'From the game' });
+const tap = (page, name) => bar(page).getByRole('button', { name, exact: true }).click();
+
+test('logged trades take a planned leg to bought, then sold, and Chain offers the next', async ({
+  page,
+  bridge,
+  provider,
+}) => {
+  await startWithKey(page, provider, { ship: 'Constellation Andromeda' });
+  await pair(page, bridge);
+  await openTab(page, 'Trade');
+
+  play(bridge, log.gameStart(), log.arriveAt('RR_ARC_LEO'));
+  await expect(bar(page)).toContainText('You are at Baijini Point');
+  await tap(page, 'Start here');
+  await expect(bar(page)).toContainText('Trade starts at Baijini Point');
+  await page.getByTestId('route').first().getByText('96 SCU Laranite').click();
+  const leg = page.getByRole('group', { name: 'Leg 1: Laranite' });
+  await expect(leg.getByRole('radio', { name: 'Planned' })).toBeChecked();
+
+  play(bridge, log.buy('Laranite', 500, 3_500_000), log.refuse('Buying', 'InsufficentFunds'));
+  play(bridge, log.buy('Laranite', 64, 454_400));
+  await expect(bar(page)).toContainText('Mark leg 1 bought?');
+  await photograph(page, 'journal-suggestion');
+  await tap(page, 'Mark bought');
+  await expect(leg).toContainText('Bought 64 SCU at 7,100');
+
+  play(bridge, log.buy('Laranite', 16, 121_600));
+  moveOn(bridge);
+  await tap(page, 'Add to leg');
+  await expect(leg).toContainText('Bought 80 SCU at 7,200');
+
+  play(bridge, log.arriveAt('RR_HUR_LEO'), log.sell('Laranite', 80, 672_000));
+  moveOn(bridge);
+  await tap(page, 'Mark sold');
+  await expect(leg).toContainText('Sold 80 SCU at 8,400');
+  await expect(leg).toContainText('+96,000');
+  await photograph(page, 'journal-chain-offer');
+
+  await tap(page, 'Chain next leg');
+  await expect(shown(page, 'From Everus Harbor')).toBeVisible();
+  await expect(page.getByTestId('route').filter({ visible: true }).first()).toContainText(
+    '96 SCU Iron',
+  );
+});
+
+test('the journal totals, filters, holds still, and fills in what it missed', async ({
+  page,
+  bridge,
+}) => {
+  await install(page, 'Skip');
+  await openTab(page, 'Journal');
+  await expect(shown(page, 'Bridge not connected')).toBeVisible();
+  await photograph(page, 'journal-unpaired');
+
+  play(bridge, log.gameStart(), ...Array.from({ length: 600 }, () => award(10)));
+  play(bridge, log.arriveAt('RR_P2_L4'), log.board('Drake Cutlass Black'));
+  play(
+    bridge,
+    log.buy('Distilled Spirits', 128, 182_560),
+    log.acceptContract('<b>Small</b> Haul', 1),
+  );
+  moveOn(bridge);
+  await pair(page, bridge);
+  await openTab(page, 'Journal');
+  const bought = shown(page, 'Bought 128 SCU Distilled Spirits for 182,560 aUEC at Checkmate');
+  await expect(bought).toBeVisible();
+  await expect(shown(page, 'Contract accepted: <b>Small</b> Haul')).toBeVisible();
+  for (const label of [
+    'Where I am: Checkmate',
+    'My ship: Drake Cutlass Black',
+    'Earned: 6,000',
+    'Spent: 182,560',
+  ]) {
+    await expect(tile(page, label)).toBeVisible();
+  }
+  await photograph(page, 'journal');
+
+  await page.getByRole('radio', { name: 'Travel' }).click();
+  await expect(bought).toBeHidden();
+  await page.getByRole('radio', { name: 'All' }).click();
+  await field(page, 'Search the journal').fill('SPIRITS ');
+  await expect(shown(page, 'Awarded 10 aUEC')).toHaveCount(0);
+  await expect(bought).toBeVisible();
+  await button(page, 'Clear the search').click();
+
+  await bought.hover();
+  const unscrolled = (await bought.boundingBox()).y;
+  await page.mouse.wheel(0, 200);
+  await expect.poll(async () => (await bought.boundingBox()).y).toBe(unscrolled - 200);
+  play(bridge, award(1), award(2));
+  await expect(button(page, '2 new')).toBeVisible();
+  expect((await bought.boundingBox()).y).toBe(unscrolled - 200);
+  await photograph(page, 'journal-held');
+  await button(page, '2 new').click();
+  await expect(shown(page, 'Awarded 2 aUEC')).toBeVisible();
+
+  await bridge.kill();
+  await expect(shown(page, 'Bridge not connected')).toBeVisible();
+  await photograph(page, 'journal-offline');
+  play(bridge, award(3));
+  await bridge.restart();
+  await expect(shown(page, 'Awarded 3 aUEC')).toHaveCount(1);
+  await expect(shown(page, 'Awarded 2 aUEC')).toHaveCount(1);
+
+  writeFileSync(bridge.logPath, log.stamped(log.gameStart()));
+  await expect(tile(page, 'Earned: 0')).toBeVisible();
+});
+
+test('automatic following applies an event once, across restarts of both ends, with Undo', async ({
+  page,
+  bridge,
+}) => {
+  await install(page, 'Try with sample data');
+  await addShip(page, 'Cutlass Black');
+  await addShip(page, 'Hull A');
+  await pair(page, bridge);
+  await openTab(page, 'Profile');
+  await page.getByRole('switch', { name: 'Apply suggestions automatically' }).click();
+
+  play(bridge, log.gameStart(), log.board('MISC Hull A'));
+  await expect(bar(page)).toContainText('Hull A is the active ship');
+  await tap(page, 'Undo');
+  await expect(bar(page)).toBeHidden();
+  play(bridge, log.buy('Tin', 30, 90_000), log.sell('Tin', 10, 35_000));
+  moveOn(bridge);
+  await expect(bar(page)).toContainText('Took 10 SCU Tin off Cargo Notes');
+
+  await bridge.restart();
+  await page.goto('/cargo');
+  play(bridge, log.buy('Tin', 1, 3_000));
+  moveOn(bridge);
+  await expect(bar(page)).toContainText('Added 1 SCU Tin to Cargo Notes');
+  await expect(shown(page, /^21 SCU/).first()).toBeVisible();
+  await openTab(page, 'Trade');
+  await expect(button(page, /Ship.*Cutlass Black/)).toBeVisible();
+});
+
+test('a suggestion moves and covers no flight control', async ({ page, bridge }) => {
+  await install(page, 'Try with sample data');
+  await pair(page, bridge);
+  await button(page, 'Open Controls').click();
+  play(bridge, log.gameStart());
+  await expect(shown(page, 'Game started')).toBeVisible();
+  const tiles = page.getByTestId(/^tile-/).filter({ visible: true });
+  const boxes = () =>
+    tiles.evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
+  await expect(tiles.first()).toBeVisible();
+  const before = await boxes();
+
+  play(bridge, log.arriveAt('Stanton3b_ArcCorp_Area045'));
+  await expect(bar(page)).toContainText('You are at ArcCorp Mining Area 045');
+  expect(await boxes()).toEqual(before);
+  const { y, height } = await bar(page).boundingBox();
+  expect(before.filter(({ top, bottom }) => bottom > y && top < y + height)).toEqual([]);
+  await photograph(page, 'journal-controls');
+});
