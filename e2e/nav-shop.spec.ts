@@ -1,6 +1,5 @@
 import { lackingRecordings, RECORDED_AT } from '@companion/testing/needs';
 import { recordedFiles } from '@companion/testing/provider-recordings';
-import type { Page } from '@playwright/test';
 import {
   button,
   expect,
@@ -13,12 +12,7 @@ import {
   shown,
 } from './support/app';
 import { addShip, startWithKey, test } from './support/provider';
-
-async function choose(page: Page, label: string, place: string) {
-  await button(page, new RegExp(`^${label}:`)).click();
-  await page.getByRole('dialog').getByRole('textbox').fill(place);
-  await page.keyboard.press('Enter');
-}
+import { choose } from './support/trade';
 
 test('Nav and Shop ask for a key, and Shop never calls unloaded stock rare', async ({
   page,
@@ -83,8 +77,8 @@ test.describe('on the recorded market', () => {
     await planWith('Merchantman');
     await expect(shown(page, 'Unknown tank size and fuel rate')).toBeVisible();
     await button(page, 'Enter figures').click();
-    await field(page, /tank/i).fill('1');
-    await field(page, /fuel (rate|use)/i).fill('0,5');
+    await field(page, 'Quantum tank').fill('1');
+    await field(page, 'Fuel per Gm').fill('0,5');
     await button(page, 'Save').click();
     await expect(page.getByRole('alert').getByText('Not enough fuel')).toBeVisible();
   });

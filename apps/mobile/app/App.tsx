@@ -8,7 +8,7 @@ import { JournalFollower } from '@/components/journal/JournalFollower';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
 import { Overlays } from '@/components/layout/Overlays';
 import { MarketProvider } from '@/components/market/MarketProvider';
-import { usePreference } from '@/lib/db/preferences';
+import { useSavedPreference } from '@/lib/db/preferences';
 import { queries } from '@/lib/queries';
 import { onboardedPreference } from '@/lib/settings/general';
 import { Themed } from '@/lib/theme/Themed';
@@ -17,7 +17,7 @@ import { OnboardingScreen } from './onboarding/OnboardingScreen';
 import { Startup } from './Startup';
 
 function Screens() {
-  const [onboarded] = usePreference(onboardedPreference);
+  const onboarded = useSavedPreference(onboardedPreference);
   // A newcomer's next step is to add a ship.
   const [firstTab] = useState(onboarded ? ('Trade' as const) : ('Fleet' as const));
   if (!onboarded) return <OnboardingScreen />;

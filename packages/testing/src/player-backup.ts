@@ -82,6 +82,7 @@ export function largeBackup(sizes: Sizes, now: number): string {
     scuPerBox: 1,
     estimated: false,
     done: contract >= 10,
+    turn: null,
   });
 
   const records = {

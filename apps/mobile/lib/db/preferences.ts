@@ -71,6 +71,10 @@ export async function setPreference<Value>(
   return ok;
 }
 
+/** The value on disk, for a change that must not show before it is safe. */
+export const useSavedPreference = <Value>(preference: Preference<Value>): Value =>
+  preference.decode(useDatabases((state) => savedJson(state, preference)));
+
 export function usePreference<Value>(
   preference: Preference<Value>,
 ): [Value, (value: Value) => Promise<boolean>] {
