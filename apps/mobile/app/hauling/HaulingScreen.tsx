@@ -29,6 +29,13 @@ export function HaulingScreen() {
       <Card>
         <ShipField value={ship} onChange={chooseShip} allowWholeFleet />
         <StartField haul={haul} />
+        {!twoPanes && (
+          <Action
+            icon="git-branch-outline"
+            label={haul.reached ? 'Continue the route' : 'Optimize route'}
+            onPress={() => go('HaulRoute', ship ? { ship } : undefined)}
+          />
+        )}
       </Card>
       {haul.open.length > 0 && <ContractChoices haul={haul} />}
     </Scroller>
@@ -40,16 +47,8 @@ export function HaulingScreen() {
       </Section>
     </Scroller>
   );
-  const optimize = (
-    <Action
-      grow
-      icon="git-branch-outline"
-      label={haul.reached ? 'Continue the route' : 'Optimize route'}
-      onPress={() => go('HaulRoute', ship ? { ship } : undefined)}
-    />
-  );
   return (
-    <Page title="Hauling" fill footer={!twoPanes && optimize}>
+    <Page title="Hauling" fill>
       {twoPanes ? <Panes left={setUp} right={route} /> : setUp}
     </Page>
   );

@@ -1,4 +1,4 @@
-import { contractTitle, stopsDone } from '@companion/rules/hauling';
+import { contractTitle } from '@companion/rules/hauling';
 import { auec } from '@companion/shared/format';
 import { Section } from '@/components/layout/Section';
 import { IconAction } from '@/components/ui/Action';
@@ -12,8 +12,7 @@ import { go } from '@/lib/navigation/go';
 import { TickRow } from './TickRow';
 
 /** The open contracts, each on or off the route. */
-export function ContractChoices({ haul: { open, chosen } }: { haul: Haul }) {
-  const leftOut = open.filter((contract) => !chosen.includes(contract));
+export function ContractChoices({ haul: { open, leftOut } }: { haul: Haul }) {
   const count = (
     <Txt kind="small" tone="muted">
       {open.length - leftOut.length} of {open.length} on the route
@@ -40,11 +39,6 @@ export function ContractChoices({ haul: { open, chosen } }: { haul: Haul }) {
           </Row>
         ))}
       </Card>
-      {leftOut.some(({ stops }) => stopsDone(stops) > 0) && (
-        <Txt kind="small" tone="warn">
-          The route keeps no room for cargo already loaded for a contract that is left out.
-        </Txt>
-      )}
     </Section>
   );
 }

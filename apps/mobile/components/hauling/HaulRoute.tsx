@@ -5,7 +5,7 @@ import { Action } from '@/components/ui/Action';
 import { Blank } from '@/components/ui/Blank';
 import { Card } from '@/components/ui/Card';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Txt } from '@/components/ui/Txt';
@@ -20,13 +20,25 @@ import { VisitStep } from './VisitStep';
 const UNLIMITED_SCU = Infinity;
 
 function Shortfall({ exceedsBy, cause }: NonNullable<HaulPlan['shortfall']>) {
+  const message = `${contractTitle(cause)} (${cargoLine(cause)}) does not fit in any order. Take a bigger ship, or edit the contract and split its load.`;
   return (
-    <Notice
-      tone="bad"
-      title={`Exceeds capacity by ${scu(exceedsBy)}`}
-      message={`${contractTitle(cause)} (${cargoLine(cause)}) does not fit in any order. Take a bigger ship, or edit the contract and split its load.`}
-      action={{ label: 'Leave it out', onPress: () => putOnRoute(cause.id, false) }}
-    />
+    <Card role="alert">
+      <Blank
+        icon="alert-circle-outline"
+        tone="bad"
+        title={`Exceeds capacity by ${scu(exceedsBy)}`}
+        message={message}
+      >
+        <Row wrap justify="center">
+          <Action look="tinted" label="Leave it out" onPress={() => putOnRoute(cause.id, false)} />
+          <Action
+            look="tinted"
+            label="Open it"
+            onPress={() => go('Contract', { contractId: cause.id })}
+          />
+        </Row>
+      </Blank>
+    </Card>
   );
 }
 
@@ -59,7 +71,7 @@ export function HaulRoute({ ship }: { ship: string | null }) {
   const holdScu = hold?.cargoScu ?? UNLIMITED_SCU;
   const { loaded } = useFleet();
   const plan = useMemo(
-    () => haul && planHaul({ contracts: haul.chosen, start: haul.start, holdScu }, map),
+    () => haul && planHaul({ ...haul, contracts: haul.chosen, holdScu }, map),
     [haul, holdScu, map],
   );
 

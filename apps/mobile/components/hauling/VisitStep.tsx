@@ -1,11 +1,11 @@
-import { contractTitle, type PlannedVisit } from '@companion/rules/hauling';
+import { type PlannedVisit } from '@companion/rules/hauling';
 import { figure, scu } from '@companion/shared/format';
 import { Row } from '@/components/ui/Flex';
 import { Meter } from '@/components/ui/Meter';
 import { Step } from '@/components/ui/Step';
 import { Txt } from '@/components/ui/Txt';
 import { tick } from '@/lib/hauling/actions';
-import { stopLine, tripLine } from '@/lib/hauling/words';
+import { purposeLine, stopLine, tripLine } from '@/lib/hauling/words';
 import { TickRow } from './TickRow';
 
 interface VisitStepProps {
@@ -35,7 +35,7 @@ export function VisitStep({ visit, number, holdScu, current, last }: VisitStepPr
         <TickRow
           key={stop.id}
           title={stopLine(stop)}
-          detail={contractTitle(contract)}
+          detail={purposeLine(stop, contract)}
           ticked={stop.done}
           faded={stop.done}
           onPress={() => tick(stop)}

@@ -21,6 +21,7 @@ export interface Haul {
   open: ContractWithStops[];
   /** On the route: the open ones not left out, and those finished along it. */
   chosen: ContractWithStops[];
+  leftOut: ContractWithStops[];
   start: NamedPlace | null;
   /** Where the last stop was ticked. */
   reached: NamedPlace | null;
@@ -33,13 +34,17 @@ export function useHaul(): Haul | undefined {
     tables: CONTRACT_TABLES,
     read: listHaulContracts,
   });
-  const [leftOut] = usePreference(leftOutPreference);
+  const [leftOutIds] = usePreference(leftOutPreference);
   const [start] = usePreference(startPreference);
   return useMemo(() => {
     if (!data) return undefined;
-    const chosen = data.filter((contract) => isHauled(contract) && !leftOut.includes(contract.id));
-    return { open: data.filter(isOpenContract), chosen, start, reached: lastTicked(chosen) };
-  }, [data, leftOut, start]);
+    const chosen = data.filter(
+      (contract) => isHauled(contract) && !leftOutIds.includes(contract.id),
+    );
+    const open = data.filter(isOpenContract);
+    const leftOut = open.filter(({ id }) => leftOutIds.includes(id));
+    return { open, chosen, leftOut, start, reached: lastTicked(chosen) };
+  }, [data, leftOutIds, start]);
 }
 
 const mapOf = oncePer((locations: readonly Location[]) => {

@@ -1,4 +1,4 @@
-import { scuOf, stopsDone, totalScu, type HaulPlan } from '@companion/rules/hauling';
+import { contractTitle, scuOf, stopsDone, totalScu, type HaulPlan } from '@companion/rules/hauling';
 import type { Trip } from '@companion/rules/travel';
 import type { ContractStatus, ContractStop, ContractWithStops } from '@companion/shared/contracts';
 import { auec, counted, figure, scu } from '@companion/shared/format';
@@ -14,12 +14,25 @@ export const STATUS_PILLS: Record<ContractStatus, PillProps> = {
 export const progressLine = ({ stops }: ContractWithStops): string =>
   `${stopsDone(stops)} of ${counted(stops.length, 'stop')} done`;
 
+const dropsIn = (stops: readonly ContractStop[]) => stops.filter(({ kind }) => kind === 'drop');
+
+function destinations(drops: readonly ContractStop[]): string {
+  const [first = '', ...others] = new Set(drops.map(({ locationName }) => locationName));
+  return others.length > 0 ? `${first} and ${others.length} more` : first;
+}
+
 /** Titles repeat, so rows also say what goes where. */
 export function cargoLine({ stops }: ContractWithStops): string {
-  const drops = stops.filter(({ kind }) => kind === 'drop');
+  const drops = dropsIn(stops);
   if (drops.length === 0) return `${scu(totalScu(stops))} to collect`;
-  const [first, ...others] = new Set(drops.map(({ locationName }) => locationName));
-  return `${scu(totalScu(drops))} to ${first}${others.length > 0 ? ` and ${others.length} more` : ''}`;
+  return `${scu(totalScu(drops))} to ${destinations(drops)}`;
+}
+
+/** Boxes in the game do not show where they go, so a pickup says it. */
+export function purposeLine(stop: ContractStop, contract: ContractWithStops): string {
+  const drops = dropsIn(contract.stops).filter(({ load }) => load === stop.load);
+  const bound = stop.kind === 'pickup' && drops.length > 0 ? `For ${destinations(drops)} · ` : '';
+  return bound + contractTitle(contract);
 }
 
 export function stopLine(stop: ContractStop): string {
@@ -57,5 +70,5 @@ export function problemLine({ path, message }: { path: PropertyKey[]; message: s
   const field = FIELD_NAMES[String(path[path.length - 1])];
   if (!field) return message;
   const [load, stop] = path.filter((part) => typeof part === 'number').map((index) => index + 1);
-  return `To confirm, complete ${field}${load ? ` of load ${load}` : ''}${stop ? `, stop ${stop}` : ''}.`;
+  return `To confirm, check ${field}${load ? ` of load ${load}` : ''}${stop ? `, stop ${stop}` : ''}.`;
 }

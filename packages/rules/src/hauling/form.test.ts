@@ -110,6 +110,11 @@ describe('balance', () => {
     expect(withProposedShares([a, b, { ...drop, boxes: '' }]).slice(0, 2)).toEqual([a, b]);
   });
 
+  it('lets a saved lone pickup follow its corrected drop', () => {
+    const [pickup, drop] = formFromContract(saved('c', [draftLoad(70, ['A'], 'X')])).loads[0].stops;
+    expect(withProposedShares([pickup, { ...drop, boxes: '55' }])[0].boxes).toBe('55');
+  });
+
   it('gives the last pickup exactly what a typed one leaves', () => {
     const [a, b, drop] = stopsOf(10, ['A', 'B']);
     const stops = withProposedShares([{ ...a, boxes: '3', proposed: false }, b, drop]);

@@ -83,6 +83,15 @@ export function formFromDraft({ title, payout, loads }: ContractDraft): Contract
   };
 }
 
+/** Amounts can change once a contract is accepted, and one correction should then be enough. */
+const mirrorsItsDrop = (stop: ContractStop, load: readonly ContractStop[]) =>
+  !stop.done &&
+  load.length === 2 &&
+  load.some(
+    ({ kind, boxes, scuPerBox }) =>
+      kind === 'drop' && boxes === stop.boxes && scuPerBox === stop.scuPerBox,
+  );
+
 export function formFromContract({ title, payout, stops }: ContractWithStops): ContractForm {
   const loads = [...groupedBy(stops, (stop) => stop.load).values()].map((members) => ({
     commodityId: members[0]!.commodityId,
@@ -94,7 +103,7 @@ export function formFromContract({ title, payout, stops }: ContractWithStops): C
       stopId: stop.id,
       locationId: stop.locationId,
       locationName: stop.locationName,
-      proposed: stop.estimated,
+      proposed: stop.estimated || mirrorsItsDrop(stop, members),
     })),
   }));
   return { ...blankContract(), title, payout: amountText(payout), loads };

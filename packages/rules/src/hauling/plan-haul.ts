@@ -39,6 +39,8 @@ export interface HaulPlan {
 
 export interface HaulRequest {
   contracts: readonly ContractWithStops[];
+  /** Open contracts that are not on the route. What was loaded for them still takes room. */
+  leftOut?: readonly ContractWithStops[];
   holdScu: number;
   start: NamedPlace | null;
 }
@@ -52,6 +54,30 @@ interface Entry extends HaulStop {
 export const isHauled = (contract: ContractWithStops) =>
   isOpenContract(contract) ||
   (contract.status === 'done' && statusFromStops(contract.stops) === 'done');
+
+const entriesOf = (contract: ContractWithStops, map: HaulMap): Entry[] =>
+  contract.stops.map((record) => ({
+    record,
+    contract,
+    load: `${contract.id} ${record.load}`,
+    place: map.placeOf(record),
+    kind: record.kind,
+    scu: scuOf(record),
+    estimated: record.estimated,
+    done: record.done,
+  }));
+
+/** A contract's cargo aboard, as one pickup that is done and never delivered. */
+function asBallast(entries: Entry[]): Entry[] {
+  const scu = fromGrains(grainsAboard([...cargoesOf(entries).values()]));
+  return entries.slice(0, 1).map((entry) => ({
+    ...entry,
+    record: { ...entry.record, turn: null },
+    kind: 'pickup',
+    scu,
+    done: true,
+  }));
+}
 
 const isListedDone = ({ record }: Entry) => record.done && record.turn !== null;
 
@@ -93,20 +119,13 @@ function visitsOf(steps: Step<Entry>[], start: string | null, map: HaulMap): Pla
  * The visits that finish the given contracts, going on from the last ticked stop. Ticking them in
  * order leaves the plan as it was, so nothing moves on screen.
  */
-export function planHaul({ contracts, holdScu, start }: HaulRequest, map: HaulMap): HaulPlan {
+export function planHaul(request: HaulRequest, map: HaulMap): HaulPlan {
+  const { contracts, leftOut = [], holdScu, start } = request;
   const hauled = contracts.filter(isHauled);
-  const entries = hauled.flatMap((contract) =>
-    contract.stops.map((record): Entry => ({
-      record,
-      contract,
-      load: `${contract.id} ${record.load}`,
-      place: map.placeOf(record),
-      kind: record.kind,
-      scu: scuOf(record),
-      estimated: record.estimated,
-      done: record.done,
-    })),
-  );
+  const entries = [
+    ...hauled.flatMap((contract) => entriesOf(contract, map)),
+    ...leftOut.flatMap((contract) => asBallast(entriesOf(contract, map))),
+  ];
   const past = retrace(entries);
   const first = start && map.placeOf(start);
   const been = [...(first ? [first] : []), ...past.steps.map(({ stop }) => stop.place)].reverse();
