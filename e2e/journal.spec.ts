@@ -32,6 +32,7 @@ test('logged trades take a planned leg to bought, then sold, and Chain offers th
   await tap(page, 'Start here');
   await expect(bar(page)).toContainText('Trade starts at Baijini Point');
   await page.getByTestId('route').first().getByText('96 SCU Laranite').click();
+  await button(page, 'Dismiss').click();
   const leg = page.getByRole('group', { name: 'Leg 1: Laranite' });
   await expect(leg.getByRole('radio', { name: 'Planned' })).toBeChecked();
 
@@ -151,6 +152,33 @@ test('automatic following applies an event once, across restarts of both ends, w
   await expect(shown(page, /^21 SCU/).first()).toBeVisible();
   await openTab(page, 'Trade');
   await expect(button(page, /Ship.*Cutlass Black/)).toBeVisible();
+});
+
+test('an ended contract is marked done, after asking which of two it was', async ({
+  page,
+  bridge,
+}) => {
+  await install(page, 'Skip');
+  await pair(page, bridge);
+  await openTab(page, 'Hauling');
+  for (const drop of ['Port Tressler', 'Baijini Point']) {
+    await button(page, 'Enter a contract').click();
+    await field(page, 'Title').fill('Small Haul');
+    await field(page, 'Payout').fill(drop === 'Port Tressler' ? '40,000' : '52,000');
+    await field(page, 'Location').first().fill('Everus Harbor');
+    await field(page, 'Location').last().fill(drop);
+    await field(page, 'Boxes').last().fill('8');
+    await button(page, 'Confirm').click();
+  }
+  await openTab(page, 'Missions');
+  await expect(shown(page, '2 contracts')).toBeVisible();
+
+  play(bridge, log.gameStart(), log.acceptContract('Small Haul', 1), log.endContract(1));
+  await tap(page, 'Choose');
+  await photograph(page, 'journal-which');
+  await page.getByRole('dialog').getByText('Everus Harbor → Baijini Point').click();
+  await expect(page.getByRole('group', { name: /^Earned: 52,000/ })).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Pending: 40,000/ })).toBeVisible();
 });
 
 test('a suggestion moves and covers no flight control', async ({ page, bridge }) => {

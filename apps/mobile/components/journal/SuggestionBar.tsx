@@ -10,6 +10,7 @@ import {
   inFront,
   putAway,
   undo,
+  useBarHeight,
   useSuggestions,
   type Offer,
   type Outcome,
@@ -51,12 +52,14 @@ function Bar({ icon, title, detail, slim, children }: FrameProps) {
     const timer = setTimeout(() => setArmed(true), ARMING_MS);
     return () => clearTimeout(timer);
   }, []);
+  useEffect(() => () => useBarHeight.setState(0, true), []);
   const limits = slim && { numberOfLines: 2, maxFontSizeMultiplier: 1.2 };
   return (
     <Row
       role="region"
       aria-label="From the game"
       wrap={!slim}
+      onLayout={({ nativeEvent }) => useBarHeight.setState(nativeEvent.layout.height, true)}
       gap="xs"
       style={slim ? styles.slim : styles.bar}
     >

@@ -63,7 +63,7 @@ describe('a trade that matches a leg', () => {
     );
     expect(suggestion.eventIds).toHaveLength(2);
     expect(wordingOf(suggestion.change)).toMatchObject({
-      headline: 'Bought 80 SCU Gold at 110 aUEC each',
+      headline: 'Bought 80 SCU Gold at 110 each',
       question: 'Mark leg 1 bought?',
     });
   });
@@ -91,6 +91,11 @@ describe('a trade that matches a leg', () => {
     expect(changeOf(buy(5, 500), { runs: [other, own], activeShipId: 'ship' }).before.id).toBe(
       'first',
     );
+  });
+
+  test('is numbered as Run detail numbers it, where goods share a hop', () => {
+    const runs = [run([leg({ id: 'tin', commodityName: 'Tin' }), leg()])];
+    expect(wordingOf(changeOf(buy(5, 500), { runs })).question).toBe('Mark leg 2 bought?');
   });
 
   test('records another buyer than the planned one', () => {

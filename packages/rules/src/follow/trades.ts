@@ -52,7 +52,8 @@ class Placing {
   }
 
   onLeg(how: 'first' | 'further' | 'correction', before: Leg, after: Leg): Change {
-    return { kind: 'leg', side: this.trade.side, how, deal: this.deal, before, after };
+    const number = Math.max(...this.situation.runs.map(({ legs }) => legs.indexOf(before))) + 1;
+    return { kind: 'leg', side: this.trade.side, how, deal: this.deal, number, before, after };
   }
 
   onNote(changeScu: number): Change | null {

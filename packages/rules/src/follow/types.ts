@@ -30,6 +30,8 @@ export type Change =
       /** Whether it is the leg's first such deal, a further one, or replaces typed figures. */
       how: 'first' | 'further' | 'correction';
       deal: Deal;
+      /** The leg's place in its run, from 1. */
+      number: number;
       before: Leg;
       after: Leg;
     }

@@ -1,4 +1,4 @@
-import { auec, scu } from '@companion/shared/format';
+import { figure, scu } from '@companion/shared/format';
 import { contractTitle } from '../hauling';
 import type { Change } from './types';
 
@@ -12,12 +12,12 @@ export interface Wording {
   done: string;
 }
 
-function legWording({ side, how, deal, after }: Extract<Change, { kind: 'leg' }>): Wording {
+function legWording({ side, how, deal, number, after }: Extract<Change, { kind: 'leg' }>): Wording {
   const status = side === 'buy' ? 'bought' : 'sold';
-  const leg = `leg ${after.order}`;
+  const leg = `leg ${number}`;
   const total = scu(side === 'buy' ? after.scu : after.soldScu);
-  const headline = `${side === 'buy' ? 'Bought' : 'Sold'} ${scu(deal.scu)} ${after.commodityName} at ${auec(deal.price)} each`;
-  const done = `Leg ${after.order} ${status}: ${total} ${after.commodityName}`;
+  const headline = `${side === 'buy' ? 'Bought' : 'Sold'} ${scu(deal.scu)} ${after.commodityName} at ${figure(deal.price)} each`;
+  const done = `Leg ${number} ${status}: ${total} ${after.commodityName}`;
   const [question, verb] = {
     first: [`Mark ${leg} ${status}?`, `Mark ${status}`] as const,
     further: [`Add it to ${leg}, making ${total}?`, 'Add to leg'] as const,
