@@ -1,0 +1,42 @@
+import { draftContract, gazetteerOf } from '@companion/rules/contract-text';
+import { lackingRecordings, recording } from '@companion/testing/needs';
+import { describe, expect, it } from 'vitest';
+import { captureText, samples, scoreOf } from '../bench/hauling/scan-score';
+import { loadMarket } from './market';
+import { replay } from './scan';
+
+const scan = (...files) => replay(['--market', recording('market'), ...files]);
+const shot = (id) => recording('contracts', 'images', `shot-${id}.jpg`);
+
+describe.skipIf(lackingRecordings())('on real contracts', { timeout: 120_000 }, () => {
+  it('prints the stops of a screenshot, and doubts one that is cut off', async () => {
+    const [whole, cutOff] = await scan(shot('21'), shot('17'));
+    const stop = (kind, location, boxes) => ({ kind, location, commodity: 'Aluminum', boxes });
+    expect(whole).toEqual({
+      title: 'Junior Hauler Needed for Small Shipment',
+      payout: 172_250,
+      stops: [
+        stop('pickup', 'The Golden Riviera', 4),
+        stop('pickup', 'Fallow Field', 4),
+        stop('drop', 'Starlight Service Station', 8),
+      ],
+      doubts: [],
+    });
+    expect(cutOff.doubts[0]).toMatch(/cut off/);
+  });
+
+  it('gets each text capture right or highlights it', async () => {
+    const { locations, prices } = await loadMarket(recording('market'));
+    const names = gazetteerOf(locations, prices.commodities);
+    const scores = samples()
+      .filter(({ files }) => !files.image)
+      .map((sample) => scoreOf(draftContract(captureText(sample), names), sample));
+    expect(scores.filter(({ right }) => right).length).toBeGreaterThanOrEqual(10);
+    expect(scores.filter((score) => score.silentlyWrong || score.wrongNumberUnmarked)).toEqual([]);
+  });
+
+  it('names the file that it cannot read', async () => {
+    await expect(scan('missing.png')).rejects.toThrow('missing.png: No such file.');
+    await expect(scan(recording('contracts', 'SOURCES.md'))).rejects.toThrow(/not a picture/);
+  });
+});
