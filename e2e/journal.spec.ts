@@ -1,7 +1,7 @@
 import { appendFileSync, writeFileSync } from 'node:fs';
 import * as log from '@companion/bridge/journal/demo/lines';
 import { mergeTests } from '@playwright/test';
-import { button, expect, field, install, openTab, photograph, shown } from './support/app';
+import { button, expect, field, heading, install, openTab, photograph, shown } from './support/app';
 import { pair, test as withBridge } from './support/pairing';
 import { addShip, startWithKey, test as withProvider } from './support/provider';
 
@@ -169,6 +169,7 @@ test('an ended contract is marked done, after asking which of two it was', async
     await field(page, 'Location').last().fill(drop);
     await field(page, 'Boxes').last().fill('8');
     await button(page, 'Confirm').click();
+    await expect(heading(page, 'Hauling')).toBeVisible();
   }
   await openTab(page, 'Missions');
   await expect(shown(page, '2 contracts')).toBeVisible();
