@@ -130,6 +130,7 @@ test('a tilted photo from the camera is read', async ({ page, browser }) => {
   await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
   await photograph(page, 'scan-camera');
   await button(page, 'Take photo').click();
+  await expect(page.getByRole('progressbar', { name: 'Reading the contract' })).toBeVisible();
   await expect(field(page, 'Payout')).toHaveValue('68750', READING);
   expect(await valuesOf(page, 'Boxes')).toEqual(['96', '96', '118', '118']);
 });

@@ -40,6 +40,6 @@ export function ReaderPage({ client, handle }: ReaderPageProps) {
 }
 
 const styles = StyleSheet.create({
-  // It keeps a size, since iOS suspends a web view that has none.
+  // Transparent but laid out, so that the system has no reason to pause it.
   unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
 });
