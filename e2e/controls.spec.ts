@@ -16,6 +16,7 @@ import {
   OFFLINE_BANNER,
   openEditor,
   takeSeat,
+  tile,
   tilesOf,
   turnTo,
 } from './support/controls';
@@ -26,7 +27,7 @@ const expectKeys = (bridge, lines) => expect.poll(() => keyLog(bridge)).toEqual(
 /** How far the strongest colour in any tile is from grey, out of 255. */
 const colourfulness = (page) =>
   tilesOf(page).evaluateAll((tiles) => {
-    const parts = tiles.flatMap((tile) => [...tile.querySelectorAll('*')]);
+    const parts = tiles.flatMap((one) => [...one.querySelectorAll('*')]);
     const spreads = parts.flatMap((part) => {
       const { color, backgroundColor, fill, stroke } = getComputedStyle(part);
       return [color, backgroundColor, fill, stroke].map((paint) => {
@@ -48,7 +49,7 @@ test(
     await openTab(page, 'Controls');
     await expect(shown(page, 'The bridge is unreachable.').first()).toBeVisible();
 
-    for (const group of ['Systems', 'Defence', 'Targeting', 'Landing', 'Flight', 'Power']) {
+    for (const group of ['Systems', 'Defence', 'Targets', 'Landing', 'Flight', 'Power']) {
       await turnTo(page, group);
       await expect(shown(page, OFFLINE_BANNER)).toBeVisible();
       await expect(tilesOf(page)).toHaveCount(6);
@@ -58,9 +59,9 @@ test(
     await photograph(page, 'controls-offline');
 
     // Nothing is queued: only the press made after the app has found the bridge again arrives.
-    await button(page, 'Engines').click({ force: true });
+    await tile(page, 'Engines').click({ force: true });
     await bridge.restart();
-    await button(page, 'Shields').click();
+    await tile(page, 'Shields').click();
     await expectKeys(bridge, ['Pressed O (Shields)']);
   },
 );
@@ -79,15 +80,15 @@ test(
     await turnTo(page, 'My tiles');
 
     // Timed in the page, from the touch to the word on the tile, so the test's own lag is left out.
-    const tile = button(page, 'Open ramp');
-    await tile.evaluate((element) => {
+    const ramp = tile(page, 'Open ramp');
+    await ramp.evaluate((element) => {
       let touched;
       element.addEventListener('pointerdown', (event) => (touched = event.timeStamp));
       new MutationObserver(() => {
         if (element.textContent.includes('Sent')) window.ackMs ??= performance.now() - touched;
       }).observe(element, { subtree: true, childList: true, characterData: true });
     });
-    await tile.click();
+    await ramp.click();
     await expect(shown(page, 'Open ramp sent')).toBeVisible();
     expect(await page.evaluate(() => window.ackMs)).toBeLessThan(1000);
     await expectKeys(bridge, ['Pressed Right Ctrl + Num 5 (Open ramp)']);
@@ -104,7 +105,7 @@ test.describe('on a touch screen', () => {
     await takeSeat(page, bridge);
     await turnTo(page, 'Flight');
     const hand = await fingers(page);
-    const [brake, decouple] = [button(page, 'Space brake'), button(page, 'Decouple')];
+    const [brake, decouple] = [tile(page, 'Space brake'), tile(page, 'Decouple')];
     const [holding, released] = ['Holding X (Space brake)', 'Released X (Space brake)'];
     const log = [];
     const expectNext = (...lines) => (log.push(...lines), expectKeys(bridge, log));
@@ -114,15 +115,15 @@ test.describe('on a touch screen', () => {
     await hand.touch(1, decouple);
     await expectNext('Pressed C (Decouple)');
     await hand.lift(1);
-    await hand.slide(0, button(page, 'Cruise'));
+    await hand.slide(0, tile(page, 'Cruise'));
     await expect(brake).toContainText('Held');
     await hand.lift(0);
     await expectNext(released);
 
     await test.step('a modifier that is held refuses another tile, with the reason', async () => {
-      await hand.touch(0, button(page, 'Boost'));
+      await hand.touch(0, tile(page, 'Boost'));
       await expectNext('Holding Left Shift (Boost)');
-      await hand.touch(1, button(page, 'Cruise'));
+      await hand.touch(1, tile(page, 'Cruise'));
       await expect(shown(page, '“Boost” is still down')).toBeVisible();
       await hand.lift(1);
       await hand.lift(0);
@@ -165,11 +166,11 @@ test.describe('on a touch screen', () => {
 test('guards, the keyboard and a screen reader', async ({ page, bridge }) => {
   await takeSeat(page, bridge);
   await turnTo(page, 'Defence');
-  const eject = button(page, 'Eject');
+  const eject = tile(page, 'Eject');
 
   await eject.click();
   await expect(eject).toContainText('Touch again');
-  await button(page, 'Decoy').click();
+  await tile(page, 'Decoy').click();
   await expect(eject).toContainText('Right Alt + Y');
   await expectKeys(bridge, ['Pressed H (Decoy)']);
 
@@ -180,13 +181,13 @@ test('guards, the keyboard and a screen reader', async ({ page, bridge }) => {
   }).toPass();
 
   await turnTo(page, 'Flight');
-  const brake = button(page, 'Space brake');
+  const brake = tile(page, 'Space brake');
   await brake.focus();
   await page.keyboard.down('Space');
   await expect(brake).toContainText('Held');
   await page.keyboard.up('Space');
 
-  await button(page, 'Decouple').focus();
+  await tile(page, 'Decouple').focus();
   for (let repeat = 0; repeat < 3; repeat++) await page.keyboard.down('Enter');
   await page.keyboard.up('Enter');
 
@@ -223,10 +224,10 @@ test('the player’s bindings are shown first, then applied', async ({ page, bri
   await button(page, 'Update 2 tiles').click();
   await expect(shown(page, /^Connected to/)).toBeVisible();
 
-  await expect(button(page, 'Flight ready')).toContainText('Bind this in the game first');
-  await button(page, 'Flight ready').click();
+  await expect(tile(page, 'Flight ready')).toContainText('Bind this in the game first');
+  await tile(page, 'Flight ready').click();
   await expect(shown(page, 'Flight ready has no key')).toBeVisible();
-  await button(page, 'All power').click();
+  await tile(page, 'All power').click();
   await expectKeys(bridge, ['Pressed Left Ctrl + Num 1 (All power)']);
 
   await button(page, 'Edit layout').click();
@@ -261,7 +262,7 @@ test('an app that was never paired says how to start', async ({ page }) => {
   await install(page, 'Skip');
   await openTab(page, 'Controls');
   await expect(shown(page, OFFLINE_BANNER)).toBeVisible();
-  await expect(button(page, 'Flight ready')).toBeDisabled();
+  await expect(tile(page, 'Flight ready')).toBeDisabled();
   await button(page, 'Pair').click();
   await expect(page).toHaveURL(/\/pair$/);
   await photograph(page, 'controls-pairing');

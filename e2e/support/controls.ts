@@ -7,6 +7,15 @@ export const OFFLINE_BANNER = 'Controls disabled – bridge offline';
 
 export const tilesOf = (page: Page) => page.getByTestId(/^tile-/);
 
+const labelled = (page: Page, testId: RegExp, label: string) =>
+  page.getByTestId(testId).filter({ has: page.getByText(label, { exact: true }) });
+
+/** A tile on Controls. */
+export const tile = (page: Page, label: string) => labelled(page, /^tile-/, label);
+
+/** A tile's row in the Layout editor. */
+export const tileRow = (page: Page, label: string) => labelled(page, /^edit-/, label);
+
 export const turnTo = (page: Page, group: string) =>
   page.getByRole('radio', { name: group }).click();
 

@@ -7,16 +7,14 @@ import { corner, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 
 export const PAGE_TABS_HEIGHT = TOUCH_TARGET;
-const FULL_NAMES_FROM = 480;
 
 interface PageTabsProps {
   tabs: readonly PageTab[];
   page: number;
-  width: number;
   onTurn: (page: number) => void;
 }
 
-export function PageTabs({ tabs, page, width, onTurn }: PageTabsProps) {
+export function PageTabs({ tabs, page, onTurn }: PageTabsProps) {
   const styles = useStyles();
   const { colors } = useScheme();
   return (
@@ -25,15 +23,14 @@ export function PageTabs({ tabs, page, width, onTurn }: PageTabsProps) {
         const at = pages.indexOf(page);
         const ink = at >= 0 ? colors.onPrimary : colors.muted;
         const looks = groups.map((group) => GROUP_LOOKS[group]);
-        const names = looks.map(({ name }) => name).join(', ');
-        const shown = looks.map((look) => (width >= FULL_NAMES_FROM ? look.name : look.short));
-        const turning = at >= 0 && pages.length > 1;
+        const names = looks.map(({ name }) => name).join(' · ');
+        const place = at >= 0 && pages.length > 1 && `${at + 1}/${pages.length}`;
         return (
           <Tap
             key={groups[0]}
             role="radio"
             aria-checked={at >= 0}
-            aria-label={turning ? `${names}, page ${at + 1} of ${pages.length}` : names}
+            aria-label={place ? `${names} ${place}` : names}
             onPress={() => onTurn(pages[(at + 1) % pages.length]!)}
             style={[styles.tab, at >= 0 && styles.current]}
           >
@@ -43,7 +40,7 @@ export function PageTabs({ tabs, page, width, onTurn }: PageTabsProps) {
               ))}
             </Row>
             <Txt kind="tiny" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-              {turning ? `${at + 1}/${pages.length} ›` : shown.join(' · ')}
+              {place ? `${place} ›` : names}
             </Txt>
           </Tap>
         );

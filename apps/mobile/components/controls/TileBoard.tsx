@@ -38,9 +38,7 @@ function Pages({ tiles, deck, disabled, room }: TileBoardProps & { room: Size })
 
   return (
     <View style={styles.pages}>
-      {pages.length > 1 && (
-        <PageTabs tabs={pageTabs(paging)} page={page} width={room.width} onTurn={turnTo} />
-      )}
+      {pages.length > 1 && <PageTabs tabs={pageTabs(paging)} page={page} onTurn={turnTo} />}
       <View style={styles.page}>
         {pages[page]?.map((panel) => (
           <TilePanel

@@ -27,7 +27,12 @@ export function TileRow({ tile, position, last, onEdit }: TileRowProps) {
           <Icon name="reorder-two" size={24} />
         </View>
       </Sortable.Handle>
-      <Tap aria-label={`Edit ${label}`} onPress={() => onEdit(tile)} style={styles.words}>
+      <Tap
+        testID={`edit-${id}`}
+        accessibilityHint="Edits the tile"
+        onPress={() => onEdit(tile)}
+        style={styles.words}
+      >
         <Txt kind="strong" tone={hidden ? 'muted' : undefined}>
           {label}
         </Txt>

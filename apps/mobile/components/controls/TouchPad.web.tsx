@@ -12,10 +12,10 @@ const STYLE: CSSProperties = {
 
 /**
  * Pointer events tell fingers apart by themselves. Gesture Handler's web twin is not used, since it
- * takes a key's auto-repeat for new presses.
+ * takes a key's auto-repeat for new presses. The name is the tile's visible text, for voice control.
  */
 export function TouchPad(props: TouchPadProps) {
-  const { label, hint, disabled, testID, onDown, onUp, onActivate, children } = props;
+  const { hint, disabled, testID, onDown, onUp, onActivate, children } = props;
 
   const heldByKey = useRef(false);
 
@@ -37,7 +37,6 @@ export function TouchPad(props: TouchPadProps) {
       role="button"
       tabIndex={0}
       data-testid={testID}
-      aria-label={label}
       aria-description={hint}
       aria-disabled={disabled}
       style={STYLE}

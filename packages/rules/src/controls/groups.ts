@@ -10,16 +10,16 @@ export const TILE_GROUPS = [
 
 export type TileGroup = (typeof TILE_GROUPS)[number];
 
-/** `short` fits a tab on the narrowest phone. Icons are Ionicons names. */
+/** Names are short, since seven tabs share a phone's width. Icons are Ionicons names. */
 export const GROUP_LOOKS = {
-  power: { name: 'Power', short: 'Power', icon: 'power' },
-  flight: { name: 'Flight', short: 'Flight', icon: 'rocket' },
-  landing: { name: 'Landing', short: 'Land', icon: 'download' },
-  targeting: { name: 'Targeting', short: 'Target', icon: 'locate' },
-  defence: { name: 'Defence', short: 'Defend', icon: 'shield-half' },
-  systems: { name: 'Systems', short: 'System', icon: 'hardware-chip' },
-  custom: { name: 'My tiles', short: 'Own', icon: 'star' },
-} as const satisfies Record<TileGroup, { name: string; short: string; icon: string }>;
+  power: { name: 'Power', icon: 'power' },
+  flight: { name: 'Flight', icon: 'rocket' },
+  landing: { name: 'Landing', icon: 'download' },
+  targeting: { name: 'Targets', icon: 'locate' },
+  defence: { name: 'Defence', icon: 'shield-half' },
+  systems: { name: 'Systems', icon: 'hardware-chip' },
+  custom: { name: 'My tiles', icon: 'star' },
+} as const satisfies Record<TileGroup, { name: string; icon: string }>;
 
 export interface Placed {
   id: string;
