@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
 import { Sidebar } from '@/components/layout/Sidebar';
 import { TabBar } from '@/components/layout/TabBar';
+import { TabScene } from '@/components/layout/TabScene';
 import { Column, Row } from '@/components/ui/Flex';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { isTab, type TabName } from '@/lib/navigation/destinations';
@@ -27,6 +28,8 @@ const guarded = ({ children }: { children: ReactElement }) => (
   <FaultBoundary>{children}</FaultBoundary>
 );
 
+const guardedTab = (props: { children: ReactElement }) => <TabScene>{guarded(props)}</TabScene>;
+
 function noteWhereabouts(): void {
   const screen = navigator.getCurrentRoute()?.name as ScreenName | undefined;
   if (screen) useWhereabouts.setState(isTab(screen) ? { screen, tab: screen } : { screen });
@@ -38,7 +41,7 @@ function Tabs({ first }: { first: TabName }) {
     <Tab.Navigator
       initialRouteName={first}
       backBehavior="history"
-      screenLayout={guarded}
+      screenLayout={guardedTab}
       screenOptions={{ headerShown: false }}
       tabBar={() => (tablet ? null : <TabBar />)}
     >

@@ -5,6 +5,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { Icon } from '@/components/ui/Icon';
 import { dismissToast, type Toast } from '@/lib/feedback/toast';
+import { useBarHeight } from '@/lib/journal/suggestions';
 import { space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 
@@ -15,6 +16,7 @@ const LIFT = 72;
 
 export function ToastBar({ toast }: { toast: Toast }) {
   const { colors } = useScheme();
+  const suggestionHeight = useBarHeight();
   const { id, message, action, failure } = toast;
   const dismiss = () => dismissToast(id);
   return (
@@ -24,7 +26,7 @@ export function ToastBar({ toast }: { toast: Toast }) {
       role={failure ? 'alert' : 'status'}
       duration={action || failure ? LONG_MS : BRIEF_MS}
       onDismiss={dismiss}
-      wrapperStyle={styles.place}
+      wrapperStyle={[styles.place, { bottom: LIFT + suggestionHeight }]}
       style={styles.bar}
     >
       <Row gap="none" style={styles.content}>
@@ -53,7 +55,7 @@ export function ToastBar({ toast }: { toast: Toast }) {
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: LIFT, alignItems: 'center', paddingHorizontal: space.lg },
+  place: { alignItems: 'center', paddingHorizontal: space.lg },
   bar: { width: '94%', maxWidth: 520 },
   // The buttons take the room that Paper leaves around plain text.
   content: { marginVertical: -14, marginRight: -space.lg },

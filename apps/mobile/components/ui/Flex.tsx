@@ -1,4 +1,5 @@
 import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { keptStyle } from '@/lib/theme/keptStyle';
 import { space, type Space } from '@/lib/theme/tokens';
 
 interface FlexProps extends ViewProps {
@@ -10,19 +11,20 @@ interface FlexProps extends ViewProps {
   wrap?: boolean;
 }
 
-const flexing = (flexDirection: 'row' | 'column', defaults: Pick<FlexProps, 'gap' | 'align'>) =>
+const flexing = (flexDirection: 'row' | 'column', usualGap: Space, usualAlign?: 'center') =>
   function Flex(props: FlexProps) {
-    const { gap = 'none', align, justify, grow, wrap, style, ...rest } = { ...defaults, ...props };
-    const layout: FlexStyle = {
+    const { gap = usualGap, align = usualAlign, justify, grow, wrap, style, ...rest } = props;
+    const key = `${flexDirection} ${gap} ${align} ${justify} ${grow} ${wrap}`;
+    const layout = keptStyle(key, () => ({
       flexDirection,
       gap: gap === 'none' ? 0 : space[gap],
       alignItems: align,
       justifyContent: justify,
       flex: grow ? 1 : undefined,
       flexWrap: wrap ? 'wrap' : undefined,
-    };
-    return <View {...rest} style={[layout, style]} />;
+    }));
+    return <View {...rest} style={style ? [layout, style] : layout} />;
   };
 
-export const Row = flexing('row', { gap: 'sm', align: 'center' });
-export const Column = flexing('column', { gap: 'md' });
+export const Row = flexing('row', 'sm', 'center');
+export const Column = flexing('column', 'md');

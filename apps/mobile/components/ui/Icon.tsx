@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import { Text, View } from 'react-native';
+import { keptStyle } from '@/lib/theme/keptStyle';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
@@ -17,29 +18,34 @@ interface IconProps {
 export function Icon({ name, size = 20, tone, color }: IconProps) {
   const { colors, tones } = useScheme();
   const ink = color ?? (tone ? tones[tone].ink : colors.muted);
-  return <Ionicons name={name} size={size} color={ink} aria-hidden />;
+  const look = keptStyle(`icon ${size} ${ink}`, () => ({
+    fontFamily: Ionicons.getFontFamily(),
+    fontSize: size,
+    color: ink,
+    userSelect: 'none',
+  }));
+  // The font is loaded at start-up, so the library's component would only add two more layers.
+  return (
+    <Text aria-hidden allowFontScaling={false} style={look}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 /** An icon on a tinted square. */
 export function IconSquare({ name, size = 40, tone = 'good' }: Omit<IconProps, 'color'>) {
-  const { tones } = useScheme();
+  const { wash } = useScheme().tones[tone];
+  const square = keptStyle(`square ${size} ${wash}`, () => ({
+    width: size,
+    height: size,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: size < 40 ? corner.sm : corner.md,
+    backgroundColor: wash,
+  }));
   return (
-    <View
-      style={[
-        styles.square,
-        {
-          width: size,
-          height: size,
-          borderRadius: size < 40 ? corner.sm : corner.md,
-          backgroundColor: tones[tone].wash,
-        },
-      ]}
-    >
+    <View style={square}>
       <Icon name={name} size={Math.round(size * 0.55)} tone={tone} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  square: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { keptStyle } from '@/lib/theme/keptStyle';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
@@ -13,9 +14,9 @@ export interface PillProps {
 
 /** A badge that states something in a word or two. */
 export function Pill({ label, tone = 'neutral', icon }: PillProps) {
-  const { tones } = useScheme();
+  const { wash } = useScheme().tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: tones[tone].wash }]}>
+    <View style={[styles.pill, keptStyle(wash, () => ({ backgroundColor: wash }))]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <Txt kind="tiny" tone={tone}>
         {label}

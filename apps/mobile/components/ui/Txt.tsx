@@ -1,4 +1,5 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Text, type TextProps } from 'react-native';
+import { keptStyle } from '@/lib/theme/keptStyle';
 import type { Tone } from '@/lib/theme/schemes';
 import { textKinds, type TextKind } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
@@ -16,25 +17,12 @@ interface TxtProps extends TextProps {
 export function Txt({ kind = 'body', tone, color, center, grow, style, ...rest }: TxtProps) {
   const { colors, tones } = useScheme();
   const ink = color ?? (tone === 'muted' ? colors.muted : tone ? tones[tone].ink : colors.text);
-  return (
-    <Text
-      maxFontSizeMultiplier={2}
-      {...rest}
-      style={[
-        styles.base,
-        styles[kind],
-        { color: ink },
-        center && styles.center,
-        grow && styles.grow,
-        style,
-      ]}
-    />
-  );
+  const look = keptStyle(`text ${kind} ${ink} ${center} ${grow}`, () => ({
+    ...textKinds[kind],
+    ...(grow ? { flex: 1 } : { flexShrink: 1 }),
+    color: ink,
+    textAlign: center ? 'center' : undefined,
+    includeFontPadding: false,
+  }));
+  return <Text maxFontSizeMultiplier={2} {...rest} style={style ? [look, style] : look} />;
 }
-
-const styles = StyleSheet.create({
-  ...textKinds,
-  base: { flexShrink: 1, includeFontPadding: false },
-  center: { textAlign: 'center' },
-  grow: { flex: 1 },
-});
