@@ -1,4 +1,4 @@
-import type { RouteOptions } from './types';
+import type { RouteOptions, RouteQuery } from './types';
 
 export const MAX_LEGS = 8;
 export const LISTED_ROUTES = 25;
@@ -16,3 +16,8 @@ export const DEFAULT_ROUTE_OPTIONS: RouteOptions = {
   reportedDemandOnly: false,
   wholeBoxes: false,
 };
+
+export function optionsOf({ options = {} }: Pick<RouteQuery, 'options'>): RouteOptions {
+  const given = Object.entries(options).filter(([, value]) => value !== undefined);
+  return { ...DEFAULT_ROUTE_OPTIONS, ...Object.fromEntries(given) };
+}

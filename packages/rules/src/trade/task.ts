@@ -1,6 +1,23 @@
 /** Work that pauses every millisecond or so. Dropping it cancels it. */
 export type Task<Result> = Generator<void, Result, void>;
 
+/** A step is about one trade looked at. A phone's interpreter does this many in a millisecond. */
+const STEPS_PER_PAUSE = 8_000;
+
+/** Counts work instead of reading a clock, so that results never depend on the device's speed. */
+export class Pacer {
+  steps = 0;
+  pauseAt = STEPS_PER_PAUSE;
+
+  /** Adds the work just done. True means that the caller should yield now. */
+  due(steps: number): boolean {
+    this.steps += steps;
+    if (this.steps < this.pauseAt) return false;
+    this.pauseAt = this.steps + STEPS_PER_PAUSE;
+    return true;
+  }
+}
+
 export function runToEnd<Result>(task: Task<Result>): Result {
   for (;;) {
     const step = task.next();

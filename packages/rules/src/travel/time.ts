@@ -16,3 +16,5 @@ export const cruiseMinutes = (gm: number, jumps: number): number =>
 /** Buying and loading a cargo at one end, then unloading and selling it at the other. */
 export const cargoMinutes = (scu: number): number =>
   2 * (KIOSK_MINUTES + scu / HANDLED_SCU_PER_MINUTE);
+
+export const MINUTES_PER_SCU = 2 / HANDLED_SCU_PER_MINUTE;

@@ -1,0 +1,52 @@
+import type { TradeIndex } from './market-index';
+import { searchRoutes } from './search';
+import { searchSpaceOf } from './search-space';
+import type { Task } from './task';
+import type { NearbyStart, RouteQuery, TradeRoute, TradeShip } from './types';
+
+/** Each terminal tried costs a search, and with a loop most of them can come to nothing. */
+const TRIES_PER_START = 4;
+
+function* bestRoute(index: TradeIndex, query: RouteQuery): Task<TradeRoute | null> {
+  return (yield* searchRoutes(index, query, 1)).routes[0] ?? null;
+}
+
+/** The nearest other terminals that have a route, those of the same place first. */
+export function* findNearbyStarts(
+  index: TradeIndex,
+  query: RouteQuery,
+  count = 5,
+): Task<NearbyStart[]> {
+  const { startId } = query;
+  if (startId === null) return [];
+  const { moves, options } = yield* searchSpaceOf(index, { ...query, startId: null, maxLegs: 1 });
+  const sellers = index.terminals
+    .filter(
+      ({ lineage }, at) => moves.first[at + 1]! > moves.first[at]! && !lineage.includes(startId),
+    )
+    .map(({ id }) => id);
+  const starts: NearbyStart[] = [];
+  for (const { id, trip } of index.travel.nearest(startId, sellers, count * TRIES_PER_START)) {
+    if (starts.length === count) break;
+    if (options.sameSystem && trip.jumps > 0) continue;
+    const best = yield* bestRoute(index, { ...query, startId: id });
+    if (best) starts.push({ terminalId: id, samePlace: trip.minutes === 0, trip, best });
+  }
+  return starts;
+}
+
+/** Each ship's best route for one query, in the ships' order; null where it has none. */
+export function* bestRoutePerShip(
+  index: TradeIndex,
+  query: Omit<RouteQuery, 'ship'>,
+  ships: readonly TradeShip[],
+): Task<(TradeRoute | null)[]> {
+  const byHold = new Map<string, TradeRoute | null>();
+  const best: (TradeRoute | null)[] = [];
+  for (const ship of ships) {
+    const hold = `${ship.cargoScu} ${ship.maxBoxScu} ${ship.needsLoadingDock}`;
+    if (!byHold.has(hold)) byHold.set(hold, yield* bestRoute(index, { ...query, ship }));
+    best.push(byHold.get(hold) ?? null);
+  }
+  return best;
+}
