@@ -167,6 +167,7 @@ test('the form keeps each value with its field, and notices a saved contract', a
   await stop(page, 2, 2).getByRole('button', { name: 'Find the location' }).click();
   await field(page, /^Search by name/).fill('everus');
   await button(page, /^Everus Harbor/).click();
+  await expect(stop(page, 2, 2)).toContainText('Hurston');
   await location(page, 2, 3).fill('port tressler');
   await boxes(page, 2, 3).fill('12');
 

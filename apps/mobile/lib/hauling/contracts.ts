@@ -96,7 +96,7 @@ export async function tickStop(sql: Sql, { id, contractId }: ContractStop, done:
     await sql.update(contractStops).set(tick).where(eq(contractStops.id, stop.id));
   }
   const status = statusWith(before, stops);
-  await setContractStatus(sql, contractId, status);
+  if (status !== before.status) await setContractStatus(sql, contractId, status);
   return { contract: before, finished: status === 'done' && before.status !== 'done' };
 }
 
