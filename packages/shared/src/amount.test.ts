@@ -53,6 +53,15 @@ test.each([
   expect(parseAmount(typed, { whole }).message).toContain(cause);
 });
 
+test.each([
+  ['7,047', 7047],
+  ['7.047', 7047],
+  ['7,047.50', 7047.5],
+  ['7,05', 7.05],
+])('as a price, %j is %d', (typed, value) => {
+  expect(parseAmount(typed, { whole: false, cents: true })).toEqual({ ok: true, value });
+});
+
 test('a whole number reads the same in any locale’s grouping', () => {
   const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'pt-BR');
   fc.assert(

@@ -24,9 +24,9 @@ function asDecimal(text: string): string | null {
 
 /**
  * Reads a number as people type it: "1,250,000", "1.250.000", "1 250 000", "2m", "1,5k", "96 SCU".
- * "1.250" is 1250 where only whole numbers make sense; elsewhere it could be either, and is refused.
+ * "1.250" is 1250 where three decimals make no sense; elsewhere it could be either, and is refused.
  */
-export function parseAmount(typed: string, { whole }: { whole: boolean }): ParsedAmount {
+export function parseAmount(typed: string, { whole, cents }: AmountRule): ParsedAmount {
   if (typed.length > MAX_LENGTH) return refusal('That is too long to be a number.');
   const text = typed.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim().replace(UNIT, '');
   const [, sign, body, suffix] = SHAPE.exec(text) ?? [];
@@ -35,7 +35,7 @@ export function parseAmount(typed: string, { whole }: { whole: boolean }): Parse
   if (grouped === null && decimal === null) return refusal(`“${typed.trim()}” is not a number.`);
 
   const valueOf = (digits: string) => Number(`${digits}e${SCALES[suffix ?? ''] ?? 0}`);
-  if (grouped !== null && decimal !== null && (suffix || !whole)) {
+  if (grouped !== null && decimal !== null && (suffix || !(whole || cents))) {
     const [small, large] = [valueOf(decimal), valueOf(grouped)];
     return refusal(
       `“${typed.trim()}” could be ${large} or ${small}. Type ${large}, or add a 0 to the decimals.`,
@@ -55,15 +55,17 @@ export function amountText(value: number | null): string {
 
 interface AmountRule {
   whole: boolean;
+  /** Nobody gives this figure more than two decimals, as with a price. */
+  cents?: boolean;
   min?: number;
   max?: number;
 }
 
 /** A form field that holds a number, or null when left blank. */
-export const optionalAmount = ({ whole, min = 0, max = 1e12 }: AmountRule) =>
+export const optionalAmount = ({ min = 0, max = 1e12, ...rule }: AmountRule) =>
   z.string().transform((typed, context) => {
     if (typed.trim() === '') return null;
-    const parsed = parseAmount(typed, { whole });
+    const parsed = parseAmount(typed, rule);
     if (parsed.ok && parsed.value >= min && parsed.value <= max) return parsed.value;
     const range = `Enter a number from ${figure(min, 6)} to ${figure(max, 6)}.`;
     context.addIssue({ code: 'custom', message: parsed.ok ? range : parsed.message });

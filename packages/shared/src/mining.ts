@@ -36,7 +36,7 @@ export const MAX_CONSUMABLES = 12;
 export const loadoutFormSchema = z.object({
   name: z.string().trim().max(60, 'Keep the name to 60 characters.'),
   resistance: optionalAmount({ whole: false, min: -100, max: 1000 }),
-  instability: optionalAmount({ whole: false, max: 100_000 }),
+  instability: optionalAmount({ whole: false, cents: true, max: 100_000 }),
   consumableIds: z.array(z.string()).max(MAX_CONSUMABLES),
 });
 

@@ -82,12 +82,12 @@ export interface Deal {
 const MAX_SCU = 1_000_000;
 const MAX_PRICE = 1_000_000_000;
 
-const cargoAmount = requiredAmount({ whole: false, min: 0.01, max: MAX_SCU });
+const cargoAmount = requiredAmount({ whole: false, cents: true, min: 0.01, max: MAX_SCU });
 
 /** A price of 0 is allowed: it records cargo that was found, or lost on the way. */
 export const dealForm = z.object({
   scu: cargoAmount,
-  price: requiredAmount({ whole: false, max: MAX_PRICE }),
+  price: requiredAmount({ whole: false, cents: true, max: MAX_PRICE }),
 });
 
 export const cargoNoteForm = z.object({
