@@ -21,7 +21,7 @@ test('a phone has five tabs, and a tablet lists what More holds as well', async 
   await page.setViewportSize(DEVICES.tablet);
   await page.getByRole('tab', { name: 'Controls' }).click();
   await expect(page).toHaveURL(/\/controls$/);
-  await button(page, 'Fold the sidebar').click();
+  await button(page, /fold the sidebar/).click();
   await expect(shown(page, /^Second Screen$/)).toHaveCount(0);
   await expect(page.getByRole('tab')).toHaveCount(11);
 });

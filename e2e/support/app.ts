@@ -47,8 +47,11 @@ export const shown = (page: Page, text: string | RegExp) =>
 /** Opens a tab or one of More's screens by tapping, on a phone or a tablet. */
 export async function openTab(page: Page, name: string): Promise<void> {
   const tab = (label: string) => page.getByRole('tab', { name: label, exact: true });
-  await expect(tab('More').or(button(page, 'Back')).first()).toBeVisible();
-  while (!(await tab('More').isVisible())) await button(page, 'Back').click();
+  // A screen may be closing by itself, so a Back button can vanish before it is pressed.
+  await expect(async () => {
+    if (!(await tab('More').isVisible())) await button(page, 'Back').click({ timeout: 2000 });
+    expect(await tab('More').isVisible()).toBe(true);
+  }).toPass({ intervals: [100], timeout: 30_000 });
   if (await tab(name).isVisible()) return tab(name).click();
   await tab('More').click();
   await button(page, new RegExp(`^${name}`)).click();

@@ -46,7 +46,7 @@ export function largeBackup(sizes: Sizes, now: number): string {
     id: `leg${run}-${order}`,
     runId: `run${run}`,
     order,
-    fromTerminalId: 'terminal:33',
+    fromTerminalId: 'terminal:8',
     fromName: 'ArcCorp 056',
     toTerminalId: 'terminal:12',
     toName: 'TDD Area 18',

@@ -4,14 +4,14 @@ import { scu } from '@companion/shared/format';
 import { useState } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
 import type { FieldNotes } from '@/components/forms/Labelled';
-import { SelectField } from '@/components/forms/SelectField';
+import { SelectField, type SelectFieldProps } from '@/components/forms/SelectField';
 import { Sheet } from '@/components/layout/Sheet';
 import { Column } from '@/components/ui/Flex';
 import { useFleet, useHold } from '@/lib/fleet/hooks';
 import { hullPills, leftOutNote, shipSubtitle } from '@/lib/fleet/words';
 import { go } from '@/lib/navigation/go';
 
-interface ShipFieldProps extends Partial<FieldNotes> {
+interface ShipFieldProps extends Partial<FieldNotes>, Pick<SelectFieldProps, 'icon'> {
   /** A ship's id, `WHOLE_FLEET`, or null for the active ship. See `useShipChoice`. */
   value: string | null;
   onChange: (choice: string) => unknown;
@@ -32,7 +32,6 @@ export function ShipField({ value, onChange, allowWholeFleet, ...notes }: ShipFi
     <>
       <SelectField
         label="Ship"
-        icon="rocket-outline"
         placeholder="Add a ship"
         hint={hold ? leftOutNote(hold) : undefined}
         {...notes}

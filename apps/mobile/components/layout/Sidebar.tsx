@@ -50,7 +50,7 @@ export function Sidebar() {
       style={[styles.sidebar, { width, paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
     >
       <Tap
-        aria-label={folded ? 'Open the sidebar' : 'Fold the sidebar'}
+        aria-label={folded ? 'Open the sidebar' : 'Second Screen: fold the sidebar'}
         onPress={() => setPreference(sidebarFoldedPreference, !folded)}
         style={[styles.item, styles.brand]}
       >

@@ -77,7 +77,7 @@ export function RoutePlanner({ atlas, shipChoice: [choice, choose] }: RoutePlann
             onPress={() => Promise.all([setFromId(toId), setToId(fromId)])}
           />
         </Row>
-        <ShipField value={choice} onChange={choose} />
+        <ShipField icon="rocket-outline" value={choice} onChange={choose} />
       </Card>
       <MarketGate lists={[distances]} banners={false}>
         <Outcome atlas={atlas} ship={ship} fromId={fromId} toId={toId} />
