@@ -47,7 +47,9 @@ export function draftContract(scan: ScanText, gazetteer: Gazetteer): ContractDra
     throw new Error(`This has more than ${MAX_SENTENCES} objectives, too many for one contract.`);
   }
   if (!sentences.some(({ kind }) => kind === 'deliver')) {
-    const notices = notHauling('This is not a hauling contract: it has no cargo to deliver.');
+    const notices = notHauling(
+      'No deliveries were found. This is not a hauling contract, or it is too blurred to read.',
+    );
     return { ...heading, loads: [], notices };
   }
 
