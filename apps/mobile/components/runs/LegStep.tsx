@@ -127,7 +127,7 @@ export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegSte
             <PlannedPrice verb="Sell" price={leg.sellPrice} observedAt={leg.sellObservedAt} />
           )}
         </Column>
-        <Choices label="Status" options={STATUSES} value={status} onChange={choose} />
+        <Choices even label="Status" options={STATUSES} value={status} onChange={choose} />
         {leg.notedScu > 0 && (
           <Txt kind="small" tone="muted">{`${scu(leg.notedScu)} is in Cargo Notes.`}</Txt>
         )}

@@ -21,10 +21,14 @@ interface ActionProps extends Omit<TapProps, 'children'> {
 }
 
 function paintOf({ colors, tones }: Scheme, look: Look, tone: Tone) {
+  const { ink, wash, solid } = tones[tone];
   if (look === 'filled') {
-    return { ink: colors.onPrimary, ground: tone === 'good' ? colors.primary : tones[tone].ink };
+    const backgroundColor = tone === 'good' ? colors.primary : ink;
+    return { ink: colors.onPrimary, ground: { backgroundColor } };
   }
-  return { ink: tones[tone].ink, ground: look === 'tinted' ? tones[tone].wash : undefined };
+  // The faint edge sets a green wash apart from the top of the page, which is the same green.
+  const tinted = { backgroundColor: wash, borderWidth: 1, borderColor: `${solid}55` };
+  return { ink, ground: look === 'tinted' ? tinted : undefined };
 }
 
 /** Ignores presses until the last one's promise has settled, so a double tap saves once. */
@@ -53,7 +57,7 @@ export function Action(props: ActionProps) {
       aria-busy={busy}
       disabled={tap.disabled || busy}
       onPress={useSinglePress(tap.onPress)}
-      style={[styles.button, { backgroundColor: ground }, grow && styles.grow, style]}
+      style={[styles.button, ground, grow && styles.grow, style]}
     >
       {busy && <ActivityIndicator size={18} color={ink} aria-hidden />}
       {!busy && icon && <Icon name={icon} color={ink} />}
@@ -73,7 +77,7 @@ export function IconAction(props: Omit<ActionProps, 'busy' | 'grow'> & { icon: I
       {...tap}
       aria-label={label}
       onPress={useSinglePress(tap.onPress)}
-      style={[styles.icon, { backgroundColor: ground }, style]}
+      style={[styles.icon, ground, style]}
     >
       <Icon name={icon} size={24} color={ink} />
     </Tap>

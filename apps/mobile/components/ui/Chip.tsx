@@ -13,23 +13,25 @@ interface ChipProps extends Omit<TapProps, 'children'> {
   selected?: boolean;
   /** Shows a cross: pressing the chip takes it away. */
   removable?: boolean;
+  /** Shares its row evenly with its neighbours, and leaves out the tick to make room. */
+  even?: boolean;
 }
 
-export function Chip({ label, icon, selected, removable, ...tap }: ChipProps) {
+export function Chip({ label, icon, selected, removable, even, ...tap }: ChipProps) {
   const styles = useStyles();
   const { colors } = useScheme();
   const filled = selected || removable;
   const ink = filled ? colors.onPrimary : colors.text;
-  const leading = selected ? 'checkmark' : icon;
+  const leading = selected && !even ? 'checkmark' : icon;
   return (
     <Tap
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       aria-label={removable ? `Remove ${label}` : undefined}
       {...tap}
-      style={[styles.target, tap.style]}
+      style={[styles.target, even && styles.even, tap.style]}
     >
-      <View style={[styles.chip, filled && styles.filled]}>
+      <View style={[styles.chip, even && styles.narrow, filled && styles.filled]}>
         {leading && <Icon name={leading} size={16} color={ink} />}
         <Txt kind="label" color={ink}>
           {label}
@@ -72,10 +74,18 @@ interface ChoicesProps<Value> {
   value: Value;
   onChange: (value: Value) => unknown;
   scroll?: boolean;
+  even?: boolean;
 }
 
 /** One choice out of a few, as chips. The label is for screen readers. */
-export function Choices<Value>({ label, options, value, onChange, scroll }: ChoicesProps<Value>) {
+export function Choices<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  scroll,
+  even,
+}: ChoicesProps<Value>) {
   return (
     <Chips radioLabel={label} scroll={scroll}>
       {options.map((option) => (
@@ -84,6 +94,7 @@ export function Choices<Value>({ label, options, value, onChange, scroll }: Choi
           role="radio"
           label={option.label}
           icon={option.icon}
+          even={even}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -106,6 +117,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  even: { flexGrow: 1 },
+  narrow: { paddingHorizontal: space.xs },
   filled: { backgroundColor: colors.primary, borderColor: colors.primary },
   chips: { flexDirection: 'row', columnGap: space.sm },
   wrapping: { flexWrap: 'wrap' },
