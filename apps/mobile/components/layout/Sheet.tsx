@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Flex';
 import { Txt } from '@/components/ui/Txt';
 import { askToDiscard } from '@/lib/feedback/question';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { useUnloadGuard } from '@/lib/hooks/useUnloadGuard';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 import { Backdrop } from './Backdrop';
@@ -30,6 +31,7 @@ export function Sheet({ title, onClose, unsaved, fill, footer, children }: Sheet
   const styles = useStyles();
   const { tablet } = useFormFactor();
   const insets = useSafeAreaInsets();
+  useUnloadGuard(!!unsaved);
   const close = async () => {
     if (!unsaved || (await askToDiscard())) onClose();
   };

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { askToDiscard } from '@/lib/feedback/question';
+import { useUnloadGuard } from './useUnloadGuard';
 
 /**
  * Asks before a screen with unsaved input is left. Call the function that it returns just before
@@ -9,6 +10,7 @@ import { askToDiscard } from '@/lib/feedback/question';
 export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
+  useUnloadGuard(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
     if (allowed.current || (await askToDiscard())) navigation.dispatch(data.action);
   });

@@ -1,0 +1,99 @@
+import Sqlite from 'better-sqlite3';
+import { getTableConfig } from 'drizzle-orm/sqlite-core';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { BACKUP_FORMAT, parseBackup } from '@/lib/backup/format';
+import { checkRecords, readRecords, restoreRecords } from '@/lib/backup/records';
+import { backedUp } from '@/lib/backup/tables';
+import { files, pathOf } from '@/test/sqlite';
+import { openRecords } from './databases';
+import { MIGRATIONS } from './migrations';
+
+// Each released format, as the app of that time wrote it for the same records. Never edit one.
+const released = (name) => readFileSync(join(__dirname, '../../test/formats', name));
+const upTo = (last) => Array.from({ length: last }, (_, index) => index + 1);
+
+function expectTheSampleRecords(records) {
+  expect(records).toMatchObject({
+    ships: [
+      { hull: { name: 'Constellation Andromeda', cargoScu: 96 } },
+      { nickname: 'Night Owl', corrections: { cargoScu: 40 } },
+    ],
+    runs: [{ shipName: 'Night Owl', budget: 500_000 }],
+    legs: [
+      { status: 'sold', scu: 38, buyPrice: 7010, sellPrice: 8490.5 },
+      { status: 'deferred', notedScu: 40 },
+    ],
+    cargoNotes: [{ commodityName: 'Iron', scu: 40 }],
+    contracts: [{ title: 'Small Haul', payout: 50_250, status: 'inProgress' }],
+    contractStops: [{ done: true }, { locationName: 'A depot of my own', boxes: 12 }],
+    loadouts: [{ resistance: 42.5, consumableIds: ['sabir'] }],
+    tiles: [{ label: 'Doors', builtIn: false }],
+  });
+  expect(records.settings).toContainEqual({ key: 'staleHours', value: '12' });
+}
+
+test.each(upTo(MIGRATIONS.length))('a database of format %d opens whole', async (format) => {
+  files.set(pathOf('player'), new Sqlite(released(`database-${format}.db`)));
+  await openRecords();
+  expectTheSampleRecords(await readRecords());
+
+  const schemaOf = (file) => file.prepare('select name, sql from sqlite_schema order by 1').all();
+  const fresh = new Sqlite(':memory:').exec(MIGRATIONS.join('\n'));
+  expect(schemaOf(files.get(pathOf('player')))).toEqual(schemaOf(fresh));
+});
+
+test.each(upTo(BACKUP_FORMAT))('a backup of format %d restores whole', async (format) => {
+  await openRecords();
+  const { records } = parseBackup(released(`backup-${format}.json`).toString());
+  await checkRecords(records);
+  expect((await readRecords()).ships).toEqual([]);
+  await restoreRecords(records);
+  expect(await readRecords()).toEqual(records);
+  expectTheSampleRecords(records);
+});
+
+test('the drizzle tables match the database, and a backup covers all but the journal’s', () => {
+  const fresh = new Sqlite(':memory:').exec(MIGRATIONS.join('\n'));
+  const configs = readdirSync(join(__dirname, 'tables'))
+    .flatMap((file) => Object.values(require(`./tables/${file}`)))
+    .map(getTableConfig);
+  const namesOf = (things) => things.map(({ name }) => name).sort();
+  const tables = fresh.prepare("select name from sqlite_schema where type = 'table'").all();
+  expect(namesOf(configs)).toEqual(namesOf(tables));
+  for (const { name, columns } of configs) {
+    expect(namesOf(columns)).toEqual(namesOf(fresh.pragma(`table_info(${name})`)));
+  }
+  const inBackup = backedUp.map(([, { table }]) => getTableConfig(table));
+  expect(namesOf([...inBackup, { name: 'answered_events' }])).toEqual(namesOf(tables));
+});
+
+describe('a bad backup is refused with its cause', () => {
+  const changed = (change) => {
+    const backup = JSON.parse(released('backup-1.json'));
+    change(backup, backup.records);
+    return JSON.stringify(backup);
+  };
+
+  test.each([
+    ['cut short', () => changed(() => {}).slice(0, 900), /cut short/],
+    ['empty', () => '', /not a backup/],
+    ['another app’s', () => '{"ships": []}', /not a backup of this app/],
+    ['newer', () => changed((backup) => (backup.format = BACKUP_FORMAT + 1)), /newer version/],
+    ['a list missing', () => changed((_, all) => delete all.runs), /records\.runs/],
+    ['a wrong type', () => changed((_, all) => (all.legs[1].scu = '40')), /legs\[1\]\.scu/],
+    ['a broken hull', () => changed((_, all) => (all.ships[0].hull = {})), /ships\[0\]\.hull/],
+    [
+      'an unknown key',
+      () => changed((_, all) => (all.tiles[0].keys = ['format c:'])),
+      /tiles\[0\]/,
+    ],
+    ['a pairing', () => changed((_, all) => (all.settings[0].key = 'bridgePairing')), /settings/],
+    ['out of range', () => changed((_, all) => (all.contractStops[0].boxes = 0)), /CHECK/],
+    ['an id twice', () => changed((_, all) => all.ships.push(all.ships[0])), /UNIQUE/],
+    ['an orphan', () => changed((_, all) => (all.runs = [])), /FOREIGN KEY/],
+  ])('%s', async (_name, text, cause) => {
+    await openRecords();
+    await expect(async () => checkRecords(parseBackup(text()).records)).rejects.toThrow(cause);
+  });
+});
