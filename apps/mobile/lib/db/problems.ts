@@ -25,8 +25,9 @@ const SIGNS: [RegExp, StorageProblem['kind']][] = [
 /** A failure in words for the player. Drizzle's own message quotes the query, so use its cause. */
 export function explainFailure(error: unknown): string {
   if (error instanceof StorageProblem) return error.message;
-  if (!(error instanceof Error)) return String(error);
-  if (error.message.startsWith('Failed query') && error.cause) return explainFailure(error.cause);
-  const kind = SIGNS.find(([sign]) => sign.test(`${error.name} ${error.message}`))?.[1];
-  return kind ? MESSAGES[kind] : error.message;
+  // Errors from native code are not always instances of this realm's Error.
+  const { message = String(error), cause }: Partial<Error> = Object(error);
+  if (message.startsWith('Failed query') && cause) return explainFailure(cause);
+  const kind = SIGNS.find(([sign]) => sign.test(String(error)))?.[1];
+  return kind ? MESSAGES[kind] : message;
 }
