@@ -19,7 +19,7 @@ export function RunScreen({ route }: ScreenProps<{ runId: string }>) {
   return (
     <Page
       title="Run"
-      subtitle={`${run.shipName} · ${scu(run.cargoScu)}`}
+      subtitle={`${scu(run.cargoScu)} · ${run.shipName}`}
       fill
       actions={
         <>

@@ -12,6 +12,7 @@ interface BuyerRowProps {
   /** The cargo on offer, which the buyer may not take all of. */
   scu: number;
   atlas: Atlas | undefined;
+  /** Given where the row is a button that changes a leg's buyer. */
   trip?: Trip;
 }
 
@@ -23,7 +24,7 @@ export function BuyerRow({
 }: BuyerRowProps) {
   const system = atlas?.path(quote.terminalId)[0]?.name;
   return (
-    <Column gap="none" role="listitem">
+    <Column gap="none" role={trip ? undefined : 'listitem'}>
       <Row>
         <Txt kind="label" grow>
           {atlas?.name(quote.terminalId)}

@@ -44,7 +44,7 @@ export const CargoCard = memo(function CargoCard(props: CargoCardProps) {
           onPress={() => deleteCargoNote(note)}
         />
       </Row>
-      <Column gap="sm" role="list">
+      <Column role="list">
         {topBuyers(quotes, note.scu).map((buyer, rank) => (
           <BuyerRow key={rank} buyer={buyer} scu={note.scu} atlas={atlas} />
         ))}

@@ -4,7 +4,8 @@ import type { Leg } from '@companion/shared/runs';
 import { BuyerRow } from '@/components/cargo/BuyerRow';
 import { Sheet } from '@/components/layout/Sheet';
 import { MarketGate } from '@/components/market/MarketGate';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { useQuotesOf } from '@/lib/cargo/hooks';
@@ -40,17 +41,22 @@ export function BuyersSheet({ leg, needsLoadingDock, onClose }: BuyersSheetProps
         <Txt tone="muted">
           {buyers.length === 0
             ? `Nobody pays more for this load than ${leg.toName}.`
-            : `These pay more than ${leg.toName}. Distances are from ${leg.fromName}.`}
+            : `Pick one that pays more than ${leg.toName}. Distances are from ${leg.fromName}.`}
         </Txt>
         <Column>
           {buyers.map((buyer) => (
             <Tap key={buyer.quote.terminalId} onPress={() => choose(buyer)}>
-              <BuyerRow
-                buyer={buyer}
-                scu={leg.scu}
-                atlas={atlas}
-                trip={travel?.between(leg.fromTerminalId, buyer.quote.terminalId)}
-              />
+              <Row>
+                <Column grow>
+                  <BuyerRow
+                    buyer={buyer}
+                    scu={leg.scu}
+                    atlas={atlas}
+                    trip={travel?.between(leg.fromTerminalId, buyer.quote.terminalId)}
+                  />
+                </Column>
+                <Icon name="chevron-forward" size={18} />
+              </Row>
             </Tap>
           ))}
         </Column>

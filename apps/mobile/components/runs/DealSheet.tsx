@@ -34,7 +34,7 @@ export interface DealRequest {
   leg: Leg;
 }
 
-export const recordDeal = ({ kind, leg }: DealRequest, deal: Deal = KINDS[kind].start(leg)) =>
+export const recordDeal = ({ kind, leg }: DealRequest, deal: Deal) =>
   changeLeg(leg, `${KINDS[kind].verb} ${scu(deal.scu)} ${leg.commodityName}`, (stored, now) =>
     KINDS[kind].record(stored, deal, now),
   );

@@ -14,7 +14,7 @@ export function DriftNotices(props: { legs: readonly Leg[]; onBuyers: (leg: Leg)
       <Notice
         key={leg.id}
         tone="warn"
-        title={`${leg.commodityName} has got worse`}
+        title={`${leg.commodityName} now earns less`}
         message={driftLabel(leg, drift)}
         action={{ label: 'Better buyers', onPress: () => props.onBuyers(leg) }}
       />

@@ -1,5 +1,6 @@
 import {
   aboardScu,
+  expectedProfit,
   plannedProfit,
   realProfit,
   resumed,
@@ -71,7 +72,7 @@ interface LegStepProps {
 export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegStepProps) {
   const { status, commodityName } = leg;
   const [sold, deferred] = [status === 'sold', status === 'deferred'];
-  const profit = sold ? realProfit(leg) : plannedProfit(leg);
+  const profit = sold ? realProfit(leg) : expectedProfit(leg);
   const leftOver = sold || deferred ? aboardScu(leg) : 0;
   const planOf = (price: number) => `Plan: ${scu(leg.plannedScu)} at ${priceLabel(price)}`;
 
@@ -99,7 +100,10 @@ export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegSte
           </Txt>
           {leg.illegal && <Pill {...ILLEGAL_PILL} />}
           {!deferred && (
-            <Txt kind={sold ? 'strong' : 'body'} tone={sold ? gainTone(profit) : 'muted'}>
+            <Txt
+              kind={sold ? 'strong' : 'body'}
+              tone={sold || profit < 0 ? gainTone(profit) : 'muted'}
+            >
               {signed(profit)}
             </Txt>
           )}

@@ -1,4 +1,4 @@
-import { nextAction, runFigures } from '@companion/rules/runs';
+import { latestPrice, nextAction, runFigures } from '@companion/rules/runs';
 import { planBoxes } from '@companion/rules/trade';
 import { auec, signed } from '@companion/shared/format';
 import type { Leg, RunWithLegs } from '@companion/shared/runs';
@@ -42,10 +42,11 @@ interface NextStepCardProps {
 
 export function NextStepCard({ run, onDeal }: NextStepCardProps) {
   const atlas = useAtlas();
+  const quotesOf = useQuotesOf();
+  const { real, cash } = runFigures(run);
   const [settling, setSettling] = useState(false);
   const next = nextAction(run.legs);
   if (!next) {
-    const { real } = runFigures(run);
     return (
       <Card>
         <Column gap="none">
@@ -60,11 +61,14 @@ export function NextStepCard({ run, onDeal }: NextStepCardProps) {
 
   const { kind, leg } = next;
   const buying = kind === 'buy';
-  const price = buying ? leg.buyPrice : leg.sellPrice;
+  const { price, observedAt } = latestPrice(next, quotesOf(leg.commodityId));
+  const terms =
+    price === (buying ? leg.buyPrice : leg.sellPrice) ? 'as planned' : `at ${priceLabel(price)}`;
+  const shortBy = buying && cash !== null ? Math.round(price * leg.scu - cash) : 0;
   const where = atlas?.where(buying ? leg.fromTerminalId : leg.toTerminalId);
-  const asPlanned = async () => {
+  const asShown = async () => {
     setSettling(true);
-    await recordDeal(next);
+    await recordDeal(next, { scu: leg.scu, price });
     setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
   };
   return (
@@ -79,16 +83,22 @@ export function NextStepCard({ run, onDeal }: NextStepCardProps) {
         {!!where && <Txt tone="muted">{where}</Txt>}
         <Row wrap>
           <Txt>{`${priceLabel(price)} each, ${auec(price * leg.scu)}`}</Txt>
-          <PriceAge observedAt={buying ? leg.buyObservedAt : leg.sellObservedAt} />
+          <PriceAge observedAt={observedAt} />
         </Row>
+        {shortBy > 0 && (
+          <Txt
+            kind="small"
+            tone="warn"
+          >{`That is ${auec(shortBy)} more than this run’s cash.`}</Txt>
+        )}
         {buying && <Boxes leg={leg} maxBoxScu={run.maxBoxScu} />}
       </Column>
       <Row align="stretch">
         <Action
           grow
-          label={buying ? 'Bought as planned' : 'Sold as planned'}
+          label={`${buying ? 'Bought' : 'Sold'} ${terms}`}
           disabled={settling}
-          onPress={asPlanned}
+          onPress={asShown}
         />
         <Action look="tinted" icon="create-outline" label="Adjust" onPress={() => onDeal(next)} />
       </Row>

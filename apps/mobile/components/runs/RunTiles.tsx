@@ -21,7 +21,7 @@ export function RunTiles({ run }: { run: RunWithLegs }) {
         value={signed(planned)}
         icon="flag-outline"
         tone="info"
-        note="Less deferred legs"
+        note="Without deferred legs"
       />
       <FigureTile
         label="Cash"

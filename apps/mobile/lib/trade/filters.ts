@@ -7,7 +7,7 @@ export const SWITCHES = {
   loop: { label: 'End where I started', hint: 'A loop of two legs or more' },
   wholeBoxes: {
     label: 'Whole boxes',
-    hint: 'Only loads in boxes that the ship and terminals take',
+    hint: 'Sizes that the ship and terminals take',
   },
   legalOnly: { label: 'Legal only', hint: 'No contraband' },
   sameSystem: { label: 'Same system', hint: 'No jumps' },

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { driftOf } from './drift';
+import { driftOf, latestPrice } from './drift';
 import { withPurchase, withStatus } from './leg';
 import { leg, quote } from './test/records';
 
@@ -30,6 +30,13 @@ describe('newer prices', () => {
     ['a market that is not loaded', leg(), []],
   ])('say nothing of %s', (_, given, quotes) => {
     expect(driftOf(given, quotes)).toBeNull();
+  });
+
+  it('replace the planned price of the next action', () => {
+    const quotes = market({ buy: 110, observedAt: 1000 }, { sell: 90 });
+    const [buy, sell] = ['buy', 'sell'].map((kind) => latestPrice({ kind, leg: leg() }, quotes));
+    expect(buy).toEqual({ price: 100, observedAt: 1000 });
+    expect(sell).toEqual({ price: 90, observedAt: 2000 });
   });
 
   it('warn when cargo bought at a loss can no longer be sold', () => {

@@ -1,6 +1,7 @@
 import type { PriceQuote } from '@companion/shared/market';
 import type { Leg } from '@companion/shared/runs';
-import { isOpen } from './leg';
+import type { NextAction } from './figures';
+import { expectedProfit, isOpen } from './leg';
 
 /** Prices wander by a few per cent between reports; a tenth of the profit is worth a warning. */
 const CLEARLY_WORSE = 0.1;
@@ -48,10 +49,25 @@ export function driftOf(leg: Leg, quotes: readonly PriceQuote[]): Drift | null {
     scu = Math.min(scu, bid.demandScu ?? scu);
   }
 
-  const was = leg.scu * (leg.sellPrice - leg.buyPrice);
+  const was = expectedProfit(leg);
   const now = scu === 0 ? 0 : scu * (sellPrice - buyPrice);
   // Cargo aboard that cannot be sold is bad news even on a leg that was already losing money.
   const stranded = leg.status === 'bought' && scu <= leg.scu * (1 - CLEARLY_WORSE);
   const worse = stranded || (now < was && was - now >= Math.abs(was) * CLEARLY_WORSE);
   return worse && causes.length > 0 ? { was, now, causes } : null;
+}
+
+/** The price that an action will meet: the plan's, unless the terminal has reported since. */
+export function latestPrice(
+  { kind, leg }: NextAction,
+  quotes: readonly PriceQuote[],
+): { price: number; observedAt: number } {
+  const [terminalId, price, observedAt] =
+    kind === 'buy'
+      ? [leg.fromTerminalId, leg.buyPrice, leg.buyObservedAt]
+      : [leg.toTerminalId, leg.sellPrice, leg.sellObservedAt];
+  const newer = quotes.find(
+    (quote) => quote.terminalId === terminalId && quote[kind] && quote.observedAt > observedAt,
+  );
+  return newer ? { price: newer[kind]!, observedAt: newer.observedAt } : { price, observedAt };
 }

@@ -11,6 +11,9 @@ export const aboardScu = (leg: Leg): number =>
 export const plannedProfit = (leg: Leg): number =>
   leg.plannedScu * (leg.plannedSellPrice - leg.plannedBuyPrice);
 
+/** What the leg earns if all of it sells at its present sell price. */
+export const expectedProfit = (leg: Leg): number => leg.scu * (leg.sellPrice - leg.buyPrice);
+
 /** Only what was sold counts. Cargo that is left over is still worth what it cost. */
 export const realProfit = (leg: Leg): number => leg.soldScu * (leg.sellPrice - leg.buyPrice);
 
