@@ -197,6 +197,7 @@ test('a run warns when prices turn, and outlives its ship', async ({ page, provi
   provider.serve(marketWith({ sell: 7100, ageHours: 0 }));
   await button(page, 'Refresh prices').click();
   await expect(shown(page, 'Profit was +144,000, now +9,600.')).toBeVisible();
+  await expect(button(page, 'Sold at 7,100')).toBeVisible();
   await button(page, 'Better buyers').click();
   await photograph(page, 'buyers');
   await button(page, /^Port Tressler/).click();
@@ -212,6 +213,7 @@ test('a run warns when prices turn, and outlives its ship', async ({ page, provi
     .getByRole('dialog')
     .getByRole('button', { name: /^Delete/ })
     .click();
+  await expect(heading(page, 'Fleet')).toBeVisible();
   await openTab(page, 'Trade');
   await button(page, 'Runs').click();
   await expect(page.getByRole('radio', { name: 'Active (1)' })).toBeVisible();
