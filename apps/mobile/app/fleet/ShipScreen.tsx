@@ -8,16 +8,12 @@ import { useFleet } from '@/lib/fleet/hooks';
 import { useShipForm } from '@/lib/fleet/useShipForm';
 import { shipSubtitle } from '@/lib/fleet/words';
 import { useLeaveGuard } from '@/lib/hooks/useLeaveGuard';
-import { go, goBack } from '@/lib/navigation/go';
+import { go } from '@/lib/navigation/go';
 import type { ScreenProps } from '@/lib/navigation/screen';
 
 function ShipPage({ ship, active }: { ship: OwnedShip; active: boolean }) {
-  const form = useShipForm(ship, leave);
-  const allowLeaving = useLeaveGuard(form.unsaved);
-  function leave() {
-    allowLeaving();
-    goBack();
-  }
+  const form = useShipForm(ship, () => leave());
+  const leave: () => void = useLeaveGuard(form.unsaved);
   return (
     <Page
       title={ship.name}

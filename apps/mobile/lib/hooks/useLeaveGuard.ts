@@ -4,8 +4,8 @@ import { askToDiscard } from '@/lib/feedback/question';
 import { useUnloadGuard } from './useUnloadGuard';
 
 /**
- * Asks before a screen with unsaved input is left. Call the function that it returns just before
- * leaving on purpose, after a save or a Discard.
+ * Asks before a screen with unsaved input is left. The function that it returns leaves without
+ * asking, after a save or a Discard, unless the player has already gone elsewhere.
  */
 export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
@@ -16,5 +16,6 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   });
   return useCallback(() => {
     allowed.current = true;
-  }, []);
+    if (navigation.isFocused()) navigation.goBack();
+  }, [navigation]);
 }

@@ -15,7 +15,6 @@ import { Notice } from '@/components/ui/Notice';
 import { askToDiscard } from '@/lib/feedback/question';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { useLeaveGuard } from '@/lib/hooks/useLeaveGuard';
-import { goBack } from '@/lib/navigation/go';
 import { ContractFields } from './ContractFields';
 import { PictureViewer } from './PictureViewer';
 import { ReviewStatus } from './ReviewStatus';
@@ -39,12 +38,7 @@ export function ReviewPage({ title, initial, scan, contractId, onConfirm }: Revi
     mode: 'all',
   });
   const { isDirty } = form.formState;
-  const allowLeaving = useLeaveGuard(isDirty || !!scan);
-
-  function leave() {
-    allowLeaving();
-    goBack();
-  }
+  const leave = useLeaveGuard(isDirty || !!scan);
   const discard = async () => (!isDirty || (await askToDiscard())) && leave();
   const confirm = form.handleSubmit(async (entry) => (await onConfirm(entry)) && leave());
 
