@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { explainNoRoutes, planBoxes, runToEnd, searchRoutes } from '.';
+import { availableScu, bruteForce, mostInBoxes } from './test/brute-force';
+import { anyQuery, anyQuotes, indexOf } from './test/markets';
+
+const RUNS = { seed: 1, numRuns: 600 };
+const SLOW = { timeout: 60_000 };
+const scoreOf = (route, { options }) => route?.[options.rankBy] ?? 0;
+
+test('finds what trying every route finds, fresh before stale', SLOW, () => {
+  fc.assert(
+    fc.property(anyQuotes, anyQuery, fc.constantFrom(3, 25), (quotes, query, count) => {
+      const { routes, exact } = runToEnd(searchRoutes(indexOf(quotes), query, count));
+      expect(exact).toBe(true);
+      expect(routes.map((route) => [scoreOf(route, query), route.stale])).toEqual(
+        bruteForce(quotes, query)
+          .slice(0, count)
+          .map(({ score, stale }) => [expect.closeTo(score, 5), stale]),
+      );
+    }),
+    RUNS,
+  );
+});
+
+test('a filled route can be flown, and the best is never worse than without fill', SLOW, () => {
+  fc.assert(
+    fc.property(anyQuotes, anyQuery, (quotes, query) => {
+      const index = indexOf(quotes);
+      const filled = { ...query, options: { ...query.options, fill: true } };
+      const { routes } = runToEnd(searchRoutes(index, filled));
+      const [plain] = runToEnd(searchRoutes(index, query)).routes;
+      expect(scoreOf(routes[0], query)).toBeGreaterThan(scoreOf(plain, query) - 1e-6);
+
+      for (const route of routes.slice(0, 5)) {
+        const left = new Map(quotes.map((quote) => [quote, availableScu(quote, query)]));
+        let [at, profit] = [route.hops[0].fromTerminalId, 0];
+        expect(route.investment).toBeLessThanOrEqual(query.budget ?? Infinity);
+        expect(route.hops.length).toBeLessThanOrEqual(query.maxLegs);
+        for (const hop of route.hops) {
+          let [room, cash] = [query.ship.cargoScu, route.investment + profit];
+          for (const { buyQuote, sellQuote, scu } of hop.legs) {
+            expect([buyQuote.terminalId, sellQuote.terminalId]).toEqual([at, hop.toTerminalId]);
+            for (const quote of [buyQuote, sellQuote]) left.set(quote, left.get(quote) - scu);
+            room -= scu;
+            cash -= scu * buyQuote.buy;
+            profit += scu * (sellQuote.sell - buyQuote.buy);
+            const least = Math.min(room, cash, left.get(buyQuote), left.get(sellQuote));
+            expect(least).toBeGreaterThan(-1e-6);
+          }
+          at = hop.toTerminalId;
+        }
+        expect(route.profit).toBeCloseTo(profit);
+        if (query.options.loop) expect(at).toBe(route.hops[0].fromTerminalId);
+      }
+    }),
+    { ...RUNS, numRuns: 300 },
+  );
+});
+
+test('lifting the filters named for an empty result gives routes', SLOW, () => {
+  fc.assert(
+    fc.property(anyQuotes, anyQuery, (quotes, query) => {
+      const index = indexOf(quotes);
+      if (runToEnd(searchRoutes(index, query)).routes.length > 0) return;
+      const reason = runToEnd(explainNoRoutes(index, query));
+      if (reason.kind === 'budget') expect(reason.needed).toBeGreaterThan(query.budget ?? Infinity);
+      if (reason.kind !== 'filters') return;
+      const off = Object.fromEntries(reason.filters.map((name) => [name, undefined]));
+      const lifted = { ...query, options: { ...query.options, ...off } };
+      expect(runToEnd(searchRoutes(index, lifted)).routes).not.toEqual([]);
+    }),
+    { ...RUNS, numRuns: 300 },
+  );
+});
+
+test('boxes make as much of a load as the sizes allow', SLOW, () => {
+  const sizes = fc.subarray([1, 2, 4, 8, 16, 24, 32], { minLength: 1 });
+  fc.assert(
+    fc.property(fc.nat(700), sizes, (scu, listed) => {
+      const { boxes, looseScu } = planBoxes(scu, listed, [], null);
+      const boxed = boxes.reduce((sum, { sizeScu, count }) => sum + sizeScu * count, 0);
+      expect([boxed, looseScu]).toEqual([mostInBoxes(scu, listed), scu - boxed]);
+    }),
+    { ...RUNS, numRuns: 300 },
+  );
+});

@@ -1,0 +1,147 @@
+import type { Location, PriceQuote } from '@companion/shared/market';
+import fc from 'fast-check';
+import { createTravelModel } from '../../travel';
+import { indexMarket, runToEnd, type RouteQuery } from '..';
+
+export const HOUR = 3_600_000;
+export const NOW = 1000 * HOUR;
+export const TERMINALS = ['A', 'B', 'C', 'D', 'E'];
+
+const location = (id, kind, parentId, systemId, orbitId, more = {}): Location => ({
+  id,
+  kind,
+  name: id,
+  parentId,
+  systemId,
+  orbitId,
+  ...more,
+});
+
+const terminal = (id, placeId, systemId, orbitId, hasLoadingDock) =>
+  location(id, 'terminal', placeId, systemId, orbitId, {
+    terminal: { shortName: id, service: 'commodity', maxBoxScu: null, hasLoadingDock },
+  });
+
+/** A and B share a station, C is on the ground, and D and E are in another system. */
+export const LOCATIONS = [
+  location('home', 'system', null, 'home', null),
+  location('far', 'system', null, 'far', null),
+  location('port', 'station', 'home', 'home', 'o1', { site: 'space' }),
+  location('mine', 'station', 'home', 'home', 'o2', { site: 'outpost' }),
+  location('gate', 'station', 'far', 'far', 'o3', { site: 'space' }),
+  location('city', 'station', 'far', 'far', 'o4', { site: 'city' }),
+  terminal('A', 'port', 'home', 'o1', true),
+  terminal('B', 'port', 'home', 'o1', true),
+  terminal('C', 'mine', 'home', 'o2', false),
+  terminal('D', 'gate', 'far', 'o3', true),
+  terminal('E', 'city', 'far', 'o4', true),
+];
+
+export const travel = createTravelModel(LOCATIONS, {
+  distances: [
+    { fromOrbitId: 'o1', toOrbitId: 'o2', gm: 30 },
+    { fromOrbitId: 'o3', toOrbitId: 'o4', gm: 90 },
+  ],
+  gateways: [{ fromOrbitId: 'o1', toOrbitId: 'o3' }],
+  refuelTerminalIds: [],
+});
+
+const GOODS = ['ore', 'gold', 'tea', 'drug'];
+const commodities = GOODS.map((id) => ({ id, name: id, illegal: id === 'drug' }));
+
+export const indexOf = (quotes) =>
+  runToEnd(indexMarket({ locations: LOCATIONS, prices: { commodities, quotes }, travel }));
+
+const BLANK = { buy: null, sell: null, stockScu: null, demandScu: null, demandEstimated: false };
+
+const quote = (terminalId, commodityId, more): PriceQuote => ({
+  ...BLANK,
+  terminalId,
+  commodityId,
+  boxSizes: [],
+  observedAt: NOW,
+  ...more,
+});
+
+export const offer = (at, good, buy, stockScu = 1000, more = {}) =>
+  quote(at, good, { buy, stockScu, ...more });
+
+export const bid = (at, good, sell, demandScu = null, more = {}) =>
+  quote(at, good, { sell, demandScu, ...more });
+
+export const ship = (cargoScu, more = {}) => ({
+  cargoScu,
+  maxBoxScu: null,
+  needsLoadingDock: false,
+  ...more,
+});
+
+export const queryOf = (more = {}): RouteQuery => ({
+  startId: 'A',
+  ship: ship(96),
+  budget: null,
+  maxLegs: 3,
+  now: NOW,
+  staleHours: 6,
+  ...more,
+});
+
+const oneOf = fc.constantFrom;
+const seldom = oneOf(false, false, false, false, false, true);
+const seldomOne = (...values) =>
+  fc.tuple(seldom, oneOf(...values)).map(([on, id]) => (on ? [id] : []));
+
+/** Few distinct prices and amounts, so that ties and exhausted quotes are common. */
+export const anyQuotes = fc.tuple(
+  ...TERMINALS.flatMap((at) =>
+    GOODS.map((good) =>
+      fc
+        .record({
+          sells: fc.boolean(),
+          price: oneOf(10, 20, 30, 45, 100, 102.5),
+          scu: oneOf(null, 0, 3, 10, 10, 25, 200),
+          demandEstimated: seldom,
+          boxSizes: oneOf([], [], [1, 2, 4, 8], [8, 16], [2]),
+          observedAt: oneOf(NOW, NOW, NOW - 6 * HOUR, NOW - 7 * HOUR, NOW - 99 * HOUR),
+        })
+        .map(({ sells, price, scu, ...more }) =>
+          sells ? offer(at, good, price, scu, more) : bid(at, good, price * 2, scu, more),
+        ),
+    ),
+  ),
+);
+
+export const anyQuery = fc
+  .record({
+    startId: oneOf('A', 'B', 'C', 'D', 'port', 'home', null, null),
+    ship: fc.record({
+      cargoScu: oneOf(0.75, 4, 10, 12.5, 46, 300),
+      maxBoxScu: oneOf(null, 4, 32),
+      needsLoadingDock: seldom,
+    }),
+    budget: oneOf(null, 0, 25, 60, 200, 1000, 20_000),
+    maxLegs: oneOf(1, 2, 3, 4, 5),
+    options: fc.record({
+      legalOnly: seldom,
+      sameSystem: seldom,
+      loop: oneOf(false, false, true),
+      rankBy: oneOf('profit', 'profitPerHour'),
+      maxPriceAgeHours: oneOf(null, null, null, 7),
+      avoidLocationIds: seldomOne('far', 'mine', 'B'),
+      avoidCommodityIds: seldomOne(...GOODS),
+      stationsOnly: seldom,
+      reportedDemandOnly: seldom,
+      wholeBoxes: seldom,
+    }),
+    ledger: fc.array(
+      fc.record({
+        terminalId: oneOf(...TERMINALS),
+        commodityId: oneOf(...GOODS),
+        side: oneOf('buy', 'sell'),
+        scu: oneOf(2, 10, 500),
+        takenAt: oneOf(NOW, NOW - HOUR),
+      }),
+      { maxLength: 3 },
+    ),
+  })
+  .map(queryOf);
