@@ -6,7 +6,7 @@ import { readQueries } from './queries';
 
 const querySchema = z.object({
   from: z.int().positive(),
-  scu: z.number().nonnegative(),
+  scu: z.number().nonnegative().max(1e9),
   budget: z.number().nonnegative().nullable().default(null),
   maxLegs: z.int().min(1).max(MAX_LEGS),
   fill: z.boolean().optional(),

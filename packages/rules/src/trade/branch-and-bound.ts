@@ -122,11 +122,13 @@ class Walk {
   private candidates(from: number, legs: number, now: Progress, bounds: Bounds): Candidate[] {
     const { space, shortlist, trial } = this;
     const { moves, loader } = space;
-    const { to, cost } = moves;
+    const { to, cost, margin } = moves;
     const { worth } = bounds;
     const { rate, perHour } = shortlist;
     const next = bounds.rich[legs - 1]!;
-    const bar = shortlist.barFor(now.profit, now.minutes, now.fresh);
+    let bar = shortlist.barFor(now.profit, now.minutes, now.fresh);
+    // Of a route's possible last legs only the best matters, and any that tie with it.
+    const onlyBest = legs === 1 && now !== SETTING_OUT && !perHour;
     const cash = space.budget + now.profit;
     const found: Candidate[] = [];
     let work = moves.first[from + 1]! - moves.first[from]!;
@@ -137,16 +139,20 @@ class Walk {
       if (cash < cost[move]!) {
         const most = gainOnShortCash(space, move, cash);
         if (most === 0 || most + richRest <= bar) continue;
-        if (most + bounds.peek(to[move]!, legs - 1, cash + most) <= bar) continue;
+        if (legs > 1 && most + bounds.peek(to[move]!, legs - 1, cash + most) <= bar) continue;
       }
       work += 10;
-      loader.load(trial, moves.trade[move]!, moves.endTrade[move]!, cash);
-      if (trial.count === 0) continue;
-      const { gain } = trial;
-      const minutes = perHour ? moves.minutes[move]! + trial.scu * MINUTES_PER_SCU : 0;
-      const rest = bounds.peek(to[move]!, legs - 1, cash + gain);
+      const mixed = margin[move] === 0;
+      if (mixed) loader.load(trial, moves.trade[move]!, moves.endTrade[move]!, cash);
+      const scu = mixed ? trial.scu : loader.unitsOf(moves.trade[move]!, loader.hold, cash);
+      const gain = mixed ? trial.gain : scu * margin[move]!;
+      if (scu === 0 || gain + richRest <= bar) continue;
+      const minutes = perHour ? moves.minutes[move]! + scu * MINUTES_PER_SCU : 0;
+      const rest = legs === 1 ? richRest : bounds.peek(to[move]!, legs - 1, cash + gain);
       const hope = gain - rate * minutes + rest;
-      if (hope > bar) found.push({ move, gain, minutes, rest, hope });
+      if (hope <= bar) continue;
+      found.push({ move, gain, minutes, rest, hope });
+      if (onlyBest && hope - 1 > bar) bar = hope - 1;
     }
     this.pacer.steps += work;
     return found.sort(byHope);

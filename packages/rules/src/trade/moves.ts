@@ -18,6 +18,9 @@ export interface Moves {
   /** The profit when cash is no limit, and the cash that makes it so. */
   gain: Float64Array;
   cost: Float64Array;
+  /** Per SCU, for a move of one trade. Both are 0 for a move of several. */
+  price: Float64Array;
+  margin: Float64Array;
   /** Minutes before any cargo is handled. Empty unless the ranking is per hour. */
   minutes: Float64Array;
 }
@@ -44,6 +47,8 @@ export function* listMoves(
     endTrade: new Int32Array(room),
     gain: new Float64Array(room),
     cost: new Float64Array(room),
+    price: new Float64Array(room),
+    margin: new Float64Array(room),
     minutes: tripMinutes ? new Float64Array(room) : NO_MINUTES,
   };
 
@@ -72,23 +77,25 @@ type Lister = (
 ) => number;
 
 const listSingle: Lister = (moves, { terminals, trades, prices }, loader, from, onlySystemId) => {
+  const { hold } = loader;
   let move = moves.first[from]!;
   for (let trade = trades.first[from]!, end = trades.first[from + 1]!; trade < end; trade++) {
     const to = trades.to[trade]!;
     if (onlySystemId !== null && terminals[to]!.systemId !== onlySystemId) continue;
-    const units = loader.unitsOf(trade, loader.hold, Infinity);
+    const units = loader.unitsOf(trade, hold, Infinity);
     if (units === 0) continue;
-    const price = prices[trades.offer[trade]!]!;
+    const price = (moves.price[move] = prices[trades.offer[trade]!]!);
+    const margin = (moves.margin[move] = prices[trades.bid[trade]!]! - price);
     moves.to[move] = to;
     moves.trade[move] = trade;
     moves.endTrade[move] = trade + 1;
-    moves.gain[move] = units * (prices[trades.bid[trade]!]! - price);
+    moves.gain[move] = units * margin;
     moves.cost[move++] = units * price;
   }
   return move;
 };
 
-const listFilled: Lister = (moves, { terminals, trades }, loader, from, onlySystemId) => {
+const listFilled: Lister = (moves, { terminals, trades, prices }, loader, from, onlySystemId) => {
   const cargo = new Cargo();
   const last = trades.first[from + 1]!;
   let move = moves.first[from]!;
@@ -101,6 +108,10 @@ const listFilled: Lister = (moves, { terminals, trades }, loader, from, onlySyst
     moves.to[move] = to;
     moves.trade[move] = trade;
     moves.endTrade[move] = end;
+    if (end === trade + 1) {
+      moves.price[move] = prices[trades.offer[trade]!]!;
+      moves.margin[move] = loader.marginOf(trade);
+    }
     moves.gain[move] = cargo.gain;
     moves.cost[move++] = cargo.cost;
   }

@@ -5,15 +5,16 @@ export const UNREACHED = -1;
 
 /** The most that a move can earn with less cash than its full load costs. */
 export function gainOnShortCash(space: SearchSpace, move: number, cash: number): number {
-  const { moves, index } = space;
+  const { price, margin } = space.moves;
+  // The units are fewer than a hold, so `| 0` floors them, without a call in the hottest loop.
+  const each = price[move]!;
+  return each > 0 ? ((cash / each) | 0) * margin[move]! : mixedGain(space, move, cash);
+}
+
+function mixedGain({ moves, index, supply, loader }: SearchSpace, move: number, cash: number) {
   const { trades, prices } = index;
   const first = moves.trade[move]!;
   const end = moves.endTrade[move]!;
-  if (end === first + 1) {
-    const price = prices[trades.offer[first]!]!;
-    return Math.floor(cash / price) * (prices[trades.bid[first]!]! - price);
-  }
-  const { supply, loader } = space;
   let gain = 0;
   for (let at = first, left = cash; at < end && left > 0; at++) {
     const offer = trades.offer[trades.byReturn[at]!]!;
