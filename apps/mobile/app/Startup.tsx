@@ -10,6 +10,13 @@ void preventAutoHideAsync();
 
 type Outcome = { kind: 'ready' } | { kind: 'failed'; message: string };
 
+let early: Promise<Outcome> | undefined;
+
+/** Lets the database and the fonts load while the first screen's code does. */
+export function startEarly(): void {
+  early = start();
+}
+
 async function start(): Promise<Outcome> {
   // Without its fonts the app is only plainer, so that failure stops nothing.
   const [records] = await Promise.allSettled([openRecords(), loadFonts()]);
@@ -22,7 +29,7 @@ async function start(): Promise<Outcome> {
 export function Startup({ children }: { children: ReactNode }) {
   const [outcome, setOutcome] = useState<Outcome>();
   useEffect(() => {
-    void start().then(setOutcome).then(hide);
+    void (early ?? start()).then(setOutcome).then(hide);
   }, []);
 
   if (outcome?.kind !== 'failed') return outcome && children;
