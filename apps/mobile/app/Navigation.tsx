@@ -4,9 +4,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
+import { Scene, STACKED_PRESENTATION } from '@/components/layout/Scene';
 import { Sidebar } from '@/components/layout/Sidebar';
 import { TabBar } from '@/components/layout/TabBar';
-import { TabScene } from '@/components/layout/TabScene';
 import { Column, Row } from '@/components/ui/Flex';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { isTab, type TabName } from '@/lib/navigation/destinations';
@@ -25,10 +25,10 @@ const propsOf = (name: ScreenName) => ({
 });
 
 const guarded = ({ children }: { children: ReactElement }) => (
-  <FaultBoundary>{children}</FaultBoundary>
+  <Scene>
+    <FaultBoundary>{children}</FaultBoundary>
+  </Scene>
 );
-
-const guardedTab = (props: { children: ReactElement }) => <TabScene>{guarded(props)}</TabScene>;
 
 function noteWhereabouts(): void {
   const screen = navigator.getCurrentRoute()?.name as ScreenName | undefined;
@@ -41,7 +41,7 @@ function Tabs({ first }: { first: TabName }) {
     <Tab.Navigator
       initialRouteName={first}
       backBehavior="history"
-      screenLayout={guardedTab}
+      screenLayout={guarded}
       screenOptions={{ headerShown: false }}
       tabBar={() => (tablet ? null : <TabBar />)}
     >
@@ -75,7 +75,11 @@ export function Navigation({ firstTab }: { firstTab: TabName }) {
         <Column grow gap="none">
           <Stack.Navigator
             screenLayout={guarded}
-            screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+            screenOptions={{
+              headerShown: false,
+              presentation: STACKED_PRESENTATION,
+              animation: still ? 'none' : 'default',
+            }}
           >
             <Stack.Screen name="Tabs">{() => <Tabs first={firstTab} />}</Stack.Screen>
             {STACKED_SCREENS.map((name) => (
