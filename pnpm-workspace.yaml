@@ -8,6 +8,7 @@ onlyBuiltDependencies:
 ignoredBuiltDependencies:
   - esbuild
   - koffi
+  - protobufjs
   - tesseract.js
   - unrs-resolver
 updateNotifier: false
