@@ -3,7 +3,7 @@ import type { PriceList, PriceQuote } from '@companion/shared/market';
 import { useCallback } from 'react';
 import { useRecords } from '@/lib/db/records';
 import { cargoNotes } from '@/lib/db/tables/runs';
-import { usePrices } from '@/lib/market/hooks';
+import { oncePer, usePrices } from '@/lib/market/hooks';
 import { readCargoNotes } from './store';
 
 export const useCargoNotes = () =>
@@ -11,18 +11,14 @@ export const useCargoNotes = () =>
 
 export type QuotesOf = (commodityId: string) => readonly PriceQuote[];
 
-const grouped = new WeakMap<PriceList, Map<string, PriceQuote[]>>();
+const groupedOf = oncePer(({ quotes }: PriceList) => quotesByCommodity(quotes));
 const NONE: readonly PriceQuote[] = [];
 
 /** A commodity's quotes, highest sell price first. There are none until prices have loaded. */
 export function useQuotesOf(): QuotesOf {
   const prices = usePrices().data;
   return useCallback(
-    (commodityId) => {
-      if (!prices) return NONE;
-      if (!grouped.has(prices)) grouped.set(prices, quotesByCommodity(prices.quotes));
-      return grouped.get(prices)!.get(commodityId) ?? NONE;
-    },
+    (commodityId) => (prices && groupedOf(prices).get(commodityId)) ?? NONE,
     [prices],
   );
 }
