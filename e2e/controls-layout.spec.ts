@@ -1,4 +1,4 @@
-import { button, expect, field, install, photograph, shown, test } from './support/app';
+import { button, expect, field, install, photograph, restart, shown, test } from './support/app';
 import {
   centreOf,
   draftTile,
@@ -38,7 +38,7 @@ test('tiles are hidden, moved and dragged, which lasts until a reset', async ({ 
   await page.mouse.up();
   await expect(button(page, 'Move Weapons up')).toBeDisabled();
 
-  await page.goto('/controls');
+  await restart(page, '/controls');
   await expect(tilesOf(page)).toHaveText(
     inOrder('Weapons', 'All power', 'Flight ready', 'Engines', 'Shields'),
   );

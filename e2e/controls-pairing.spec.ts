@@ -1,4 +1,14 @@
-import { button, DEVICES, expect, field, install, openTab, photograph, shown } from './support/app';
+import {
+  button,
+  DEVICES,
+  expect,
+  field,
+  install,
+  openTab,
+  photograph,
+  restart,
+  shown,
+} from './support/app';
 import { pair, test } from './support/pairing';
 
 test('a pairing link fills the form, and the pairing lasts until it is forgotten', async ({
@@ -16,12 +26,12 @@ test('a pairing link fills the form, and the pairing lasts until it is forgotten
   await expect(page).toHaveURL(/\/pair$/);
   await photograph(page, 'controls-paired');
 
-  await page.reload();
+  await restart(page);
   await expect(button(page, 'Bridge: Connected')).toBeVisible();
   await button(page, 'Forget this PC').click();
   await button(page, 'Forget').click();
   await bridge.waitFor('as it asked');
-  await page.reload();
+  await restart(page);
   await expect(button(page, 'Bridge: Not paired')).toBeVisible();
 });
 

@@ -1,7 +1,16 @@
 import { largeBackup } from '@companion/testing/player-backup';
 import { VALID_KEY } from '@companion/testing/provider-server';
 import type { Page } from '@playwright/test';
-import { button, expect, install, openTab, photograph, shown } from './support/app';
+import {
+  button,
+  expect,
+  install,
+  mayClose,
+  openTab,
+  photograph,
+  restart,
+  shown,
+} from './support/app';
 import { backUp, pickBackup, restore } from './support/backup';
 import { startWithKey, test } from './support/provider';
 
@@ -36,7 +45,7 @@ test('a backup has no secret, erasing leaves nothing, and a restore brings it al
   expect(await storedText(page)).toContain('Andromeda');
   expect(await storedText(page)).not.toContain(VALID_KEY);
 
-  await page.goto('/profile');
+  await restart(page, '/profile');
   await button(page, 'Erase everything').click();
   const restarted = page.waitForEvent('load');
   await button(page, 'Erase').click();
@@ -91,6 +100,7 @@ test('an app killed in the middle of a write keeps the old records or the new, n
   );
   await button(page, 'Replace records').click();
   await stalled;
+  expect(await mayClose(page)).toBe(false);
   await page.close();
 
   const reopened = await context.newPage();
@@ -113,6 +123,6 @@ test('full storage is said to be so, and loses nothing', async ({ page, context,
   await expect(shown(page, 'storage is full')).toBeVisible();
 
   await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL! });
-  await page.reload();
+  await restart(page);
   expect(await recordsIn(page)).toEqual(before);
 });

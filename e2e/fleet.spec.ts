@@ -1,6 +1,6 @@
 import { lackingRecordings } from '@companion/testing/needs';
 import { recordedFiles } from '@companion/testing/provider-recordings';
-import { button, DEVICES, expect, field, heading, photograph, shown } from './support/app';
+import { button, DEVICES, expect, field, heading, photograph, restart, shown } from './support/app';
 import { addShip, startWithKey, test } from './support/provider';
 
 const row = (page, name) => button(page, new RegExp(`^${name}.* SCU`));
@@ -46,7 +46,7 @@ test('ships are added, named, corrected, swiped away and brought back', async ({
   await button(page, 'Undo').click();
   await expect(tile(page, 'Ships: 3')).toBeVisible();
 
-  await page.reload();
+  await restart(page);
   await expect(row(page, 'Night Owl')).toContainText(/40 SCU.*Active/);
   await row(page, 'Merchantman').click();
   await button(page, 'Delete ship').click();

@@ -8,6 +8,7 @@ import {
   install,
   openTab,
   photograph,
+  restart,
   setAirplaneMode,
   shown,
 } from './support/app';
@@ -90,7 +91,7 @@ test('check 8: 150 SCU are ordered within a hold of 96', ACCEPTANCE, async ({ pa
 
   await tick(page, 'Unload 80').click();
   await expect(tile(page, 'Stops left: 2')).toBeVisible();
-  await page.reload();
+  await restart(page);
   await expect(tick(page, /^Load 80/)).toBeChecked();
   await expect(visits(page)).toHaveText(order);
   await photograph(page, 'hauling-route');

@@ -1,7 +1,17 @@
 import { appendFileSync, writeFileSync } from 'node:fs';
 import * as log from '@companion/bridge/journal/demo/lines';
 import { mergeTests } from '@playwright/test';
-import { button, expect, field, heading, install, openTab, photograph, shown } from './support/app';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  install,
+  openTab,
+  photograph,
+  restart,
+  shown,
+} from './support/app';
 import { pair, test as withBridge } from './support/pairing';
 import { addShip, startWithKey, test as withProvider } from './support/provider';
 
@@ -145,7 +155,7 @@ test('automatic following applies an event once, across restarts of both ends, w
   await expect(bar(page)).toContainText('Took 10 SCU Tin off Cargo Notes');
 
   await bridge.restart();
-  await page.goto('/cargo');
+  await restart(page, '/cargo');
   play(bridge, log.buy('Tin', 1, 3_000));
   moveOn(bridge);
   await expect(bar(page)).toContainText('Added 1 SCU Tin to Cargo Notes');

@@ -9,6 +9,7 @@ import {
   install,
   openTab,
   photograph,
+  restart,
   setAirplaneMode,
   shown,
 } from './support/app';
@@ -20,7 +21,7 @@ const storedHulls = (page) => page.evaluate(() => localStorage.getItem('market.h
 async function restartLater(page, days) {
   await expect.poll(() => storedHulls(page)).not.toBeNull();
   await page.clock.setSystemTime(Date.now() + days * DAY + 60_000);
-  await page.reload();
+  await restart(page);
 }
 
 test(
@@ -73,7 +74,7 @@ test('only a key that passes its test is kept, and it goes nowhere else', async 
   await enterKey(page, 'not-my-key');
   await expect(shown(page, 'UEX rejected this key.')).toBeVisible();
   await photograph(page, 'profile-key');
-  await page.reload();
+  await restart(page);
   await button(page, 'Test again').click();
   await expect(shown(page, 'UEX accepts your key')).toBeVisible();
 
@@ -111,7 +112,7 @@ test('each bad reply is named, and leaves the cache and the fleet as they were',
   await expect(page.getByLabel('Total cargo: 4,654 SCU')).toBeVisible();
 
   provider.recover();
-  await page.reload();
+  await restart(page);
   await expect.poll(() => storedHulls(page)).not.toBe(before);
   await expect(shown(page, 'Flying Cutlass Black')).toBeVisible();
   await expect(shown(page, 'Key needed')).toHaveCount(0);

@@ -7,6 +7,7 @@ import {
   install,
   openTab,
   photograph,
+  restart,
   setAirplaneMode,
   shown,
   test,
@@ -54,7 +55,7 @@ test('a loadout is worked out, saved, reopened and deleted with no key or networ
   await expect(button(page, 'Delete Hard rocks')).toBeVisible();
   await photograph(page, 'mining');
 
-  await page.reload();
+  await restart(page);
   await button(page, 'Clear').click();
   await expect(result(page, 'resistance')).toHaveCount(0);
   await button(page, /^Hard rocks/).click();

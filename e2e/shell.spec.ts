@@ -7,9 +7,11 @@ import {
   install,
   openTab,
   photograph,
+  restart,
   setAirplaneMode,
   shown,
   test,
+  untilSaved,
 } from './support/app';
 
 test('a phone has five tabs, and a tablet lists what More holds as well', async ({ page }) => {
@@ -35,10 +37,8 @@ test('settings and the screen survive a restart in airplane mode', async ({ page
   await photograph(page, 'profile');
 
   await setAirplaneMode(context, true);
-  await expect(async () => {
-    await page.reload();
-    await expect(field(page, 'Prices are stale after')).toHaveValue('1.5');
-  }).toPass();
+  await restart(page);
+  await expect(field(page, 'Prices are stale after')).toHaveValue('1.5');
   await expect(heading(page, 'Profile')).toBeVisible();
 });
 
@@ -55,6 +55,7 @@ test('a second tab says why it cannot open, and works once the first is closed',
 
   await field(page, 'Prices are stale after').fill('12');
   await openTab(page, 'More');
+  await untilSaved(page);
   await page.close();
   await button(second, 'Try again').click();
   await expect(field(second, 'Prices are stale after')).toHaveValue('12');

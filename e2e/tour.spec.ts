@@ -6,7 +6,7 @@ import { projectRoot } from '@companion/testing/needs';
 import { largeBackup } from '@companion/testing/player-backup';
 import { VALID_KEY } from '@companion/testing/provider-server';
 import { mergeTests, type Page } from '@playwright/test';
-import { button, DEVICES, expect, photograph } from './support/app';
+import { button, DEVICES, expect, photograph, restart } from './support/app';
 import { restore } from './support/backup';
 import { pair, test as bridgeTest } from './support/pairing';
 import { enterKey, test as providerTest } from './support/provider';
@@ -73,7 +73,7 @@ for (const [device, colorScheme] of [
     const screens = everyScreen();
     expect(screens.length).toBeGreaterThan(20);
     for (const path of screens) {
-      await page.goto(`/${path}`);
+      await restart(page, `/${path}`);
       await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
       await expect(page.getByRole('progressbar', { name: /^(Loading|Searching)/ })).toHaveCount(0);
       findings.push(...(await seriousFindings(page, path)));

@@ -1,7 +1,7 @@
 import { execSync } from 'node:child_process';
 import { lackingRecordings, projectRoot, RECORDED_AT, recording } from '@companion/testing/needs';
 import { recordedFiles } from '@companion/testing/provider-recordings';
-import { button, expect, field, photograph, shown } from './support/app';
+import { button, expect, field, photograph, restart, shown } from './support/app';
 import { startWithKey, test } from './support/provider';
 import { legAt, mark, routes, searchFrom, takeTopRoute, tile } from './support/trade';
 
@@ -57,7 +57,7 @@ test('an evening on the recorded market, from the route that replay finds', asyn
   await takeTopRoute(page);
   await expect(legAt(page, 5)).toBeVisible();
 
-  await page.reload();
+  await restart(page);
   await expect(tile(page, 'Real profit', '+365,000')).toBeVisible();
   await expect(tile(page, 'Cash', '2,355,000')).toBeVisible();
   await expect(page.getByRole('radio', { checked: true })).toHaveText([

@@ -7,6 +7,7 @@ import {
   heading,
   openTab,
   photograph,
+  restart,
   setAirplaneMode,
   shown,
 } from './support/app';
@@ -115,7 +116,7 @@ test(
     });
     await test.step('after a restart three days later', async () => {
       await page.clock.setSystemTime(Date.now() + 3 * DAY);
-      await page.reload();
+      await restart(page);
       await expect(shown(page, /^Offline$/)).toBeVisible();
       await expectRoute('3 d');
       await photograph(page, 'trade-offline');
@@ -149,7 +150,7 @@ test('the budget is read as people type it, and an empty list names its cause', 
   await button(page, 'Filters').click();
   await page.getByRole('switch', { name: 'Legal only' }).click();
   await button(page, 'Show 0 routes').click();
-  await page.reload();
+  await restart(page);
   await expect(button(page, 'Remove Legal only')).toBeVisible();
   await expect(shown(page, '“Legal only” hides every route')).toBeVisible();
   await button(page, 'Switch off').click();

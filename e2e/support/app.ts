@@ -64,6 +64,20 @@ export async function install(page: Page, way: 'Skip' | 'Try with sample data'):
   await expect(heading(page, 'Fleet')).toBeVisible();
 }
 
+/** Whether a reload would go ahead without the browser asking first. */
+export const mayClose = (page: Page): Promise<boolean> =>
+  page.evaluate("dispatchEvent(new Event('beforeunload', { cancelable: true }))");
+
+/** Waits for the app to finish writing, as a player who heeds the browser's question would. */
+export const untilSaved = (page: Page): Promise<void> =>
+  expect.poll(() => mayClose(page)).toBe(true);
+
+/** Starts the app again, on the same screen or at a path. */
+export async function restart(page: Page, path?: string): Promise<void> {
+  await untilSaved(page);
+  await (path ? page.goto(path) : page.reload());
+}
+
 /** Airplane mode. The app's own files stay at hand, as they would on a phone. */
 export async function setAirplaneMode(context: BrowserContext, on: boolean): Promise<void> {
   const ownFiles = /^http:\/\/127\.0\.0\.1:\d+\//;

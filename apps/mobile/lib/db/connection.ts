@@ -1,5 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+import { holdUnload } from '@/lib/storage/holdUnload';
 import { migrate } from './migrate';
 
 /** What a read or a write runs its queries on. */
@@ -81,7 +82,9 @@ export async function openDatabase(
       const writer = sqlThat((source) => {
         if (!source.startsWith('select')) targets.add(WRITE_TARGET.exec(source)?.[1] ?? '*');
       });
-      const result = await inTurn(() => transaction(() => work(writer)));
+      // A setting shows before it is on disk.
+      const release = holdUnload();
+      const result = await inTurn(() => transaction(() => work(writer))).finally(release);
       await afterWrite(database, (table) => targets.has(table) || targets.has('*'));
       return result;
     },

@@ -1,0 +1,2 @@
+/** Only a browser can ask before the app is closed. */
+export const holdUnload = (): (() => void) => () => {};
