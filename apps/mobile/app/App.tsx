@@ -1,10 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BridgeProvider } from '@/components/bridge/BridgeProvider';
 import { JournalFollower } from '@/components/journal/JournalFollower';
+import { GestureHandlerRootView, KeyboardProvider } from '@/components/layout/Device';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
 import { Overlays } from '@/components/layout/Overlays';
 import { MarketProvider } from '@/components/market/MarketProvider';

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/components/layout/Device';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
 import { Scene, STACKED_PRESENTATION } from '@/components/layout/Scene';
 import { Sidebar } from '@/components/layout/Sidebar';

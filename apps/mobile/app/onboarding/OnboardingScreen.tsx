@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from '@/components/layout/Device';
 import { Frame } from '@/components/layout/Frame';
 import { KeyForm } from '@/components/market/KeyForm';
 import { KeySteps } from '@/components/market/KeySteps';

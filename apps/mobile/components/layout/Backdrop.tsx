@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useScheme } from '@/lib/theme/useScheme';
+import { GestureHandlerRootView, KeyboardAvoidingView } from './Device';
 
 interface BackdropProps {
   label: string;

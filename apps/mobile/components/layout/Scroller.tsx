@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Column } from '@/components/ui/Flex';
 import { space } from '@/lib/theme/tokens';
+import { KeyboardAwareScrollView } from './Device';
 
 /** Scrolling content with the page's margins, which keeps the focused field above the keyboard. */
 export function Scroller({ children, wide }: { children?: ReactNode; wide?: boolean }) {

@@ -1,11 +1,11 @@
 import { inGroups, withGuards, type Tile, type TileGroup } from '@companion/rules/controls';
 import { MAX_TILES } from '@companion/shared/controls';
-import { useMemo, useState } from 'react';
+import { Suspense, useMemo, useState } from 'react';
 import { BindingsStatus } from '@/components/controls/BindingsStatus';
 import { GroupPreview } from '@/components/controls/GroupPreview';
 import { GROUP_CHOICES } from '@/components/controls/TileFields';
 import { TileSheet } from '@/components/controls/TileSheet';
-import { TileSorter } from '@/components/controls/TileSorter';
+import { TileSorter } from '@/components/lazyGestures';
 import { Inset } from '@/components/layout/Inset';
 import { Page } from '@/components/layout/Page';
 import { Panes } from '@/components/layout/Panes';
@@ -46,16 +46,18 @@ function Editor({ tiles }: { tiles: Tile[] }) {
     tiles.length < MAX_TILES ? setEditing({}) : announce(NO_ROOM_TEXT, { failure: true });
 
   const list = (
-    <TileSorter tiles={listed} onEdit={(tile) => setEditing({ tile })}>
-      {listed.length === 0 && (
-        <Blank
-          icon="grid-outline"
-          title="No tiles here yet"
-          message="Add a tile for any key that you use in the game."
-        />
-      )}
-      <BindingsStatus tiles={tiles} />
-    </TileSorter>
+    <Suspense>
+      <TileSorter tiles={listed} onEdit={(tile) => setEditing({ tile })}>
+        {listed.length === 0 && (
+          <Blank
+            icon="grid-outline"
+            title="No tiles here yet"
+            message="Add a tile for any key that you use in the game."
+          />
+        )}
+        <BindingsStatus tiles={tiles} />
+      </TileSorter>
+    </Suspense>
   );
 
   return (

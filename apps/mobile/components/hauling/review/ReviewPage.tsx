@@ -5,9 +5,10 @@ import {
 } from '@companion/shared/contracts';
 import type { ScanResult } from '@companion/shared/scan';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { PictureViewer } from '@/components/lazyGestures';
 import { Page } from '@/components/layout/Page';
 import { Scroller } from '@/components/layout/Scroller';
 import { IconAction } from '@/components/ui/Action';
@@ -16,7 +17,6 @@ import { askToDiscard } from '@/lib/feedback/question';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { useLeaveGuard } from '@/lib/hooks/useLeaveGuard';
 import { ContractFields } from './ContractFields';
-import { PictureViewer } from './PictureViewer';
 import { ReviewStatus } from './ReviewStatus';
 
 interface ReviewPageProps {
@@ -65,7 +65,9 @@ export function ReviewPage({ title, initial, scan, contractId, onConfirm }: Revi
       <View style={[styles.fill, (twoPanes || short) && styles.sideBySide]}>
         {scan && pictured && (
           <View style={twoPanes || short ? styles.fill : styles.above}>
-            <PictureViewer picture={scan.picture} />
+            <Suspense>
+              <PictureViewer picture={scan.picture} />
+            </Suspense>
           </View>
         )}
         <View style={styles.fill}>

@@ -1,0 +1,8 @@
+/** What the shell takes from native libraries. The web build needs none of them to start. */
+export { GestureHandlerRootView } from 'react-native-gesture-handler';
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';
+export { useReducedMotion } from 'react-native-reanimated';

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+// A browser shrinks the page for its keyboard, as `public/index.html` asks, and scrolls to the field.
+export { ScrollView as KeyboardAwareScrollView, View as KeyboardAvoidingView } from 'react-native';
+
+export const KeyboardProvider = ({ children }: { children: ReactNode }) => children;
+
+export function GestureHandlerRootView({ style, children }: ViewProps) {
+  return <View style={style ?? styles.fill}>{children}</View>;
+}
+
+export const useReducedMotion = (): boolean =>
+  matchMedia('(prefers-reduced-motion: reduce)').matches;
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
