@@ -4,6 +4,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { FullScreenFault } from '@/components/layout/FaultBoundary';
 import { openRecords } from '@/lib/db/databases';
 import { explainFailure } from '@/lib/db/problems';
+import { preloadFleet } from '@/lib/fleet/hooks';
+import { restoration } from '@/lib/market/cache';
+import { loadKey } from '@/lib/market/key';
+import { queries } from '@/lib/queries';
 import { loadFonts } from '@/lib/theme/fonts';
 
 void preventAutoHideAsync();
@@ -17,9 +21,22 @@ export function startEarly(): void {
   early = start();
 }
 
+async function openAndRead(): Promise<void> {
+  await openRecords();
+  void loadKey();
+  await preloadFleet();
+}
+
+/** Uses the wait for the database, after letting its first request leave. */
+async function restoreTradeLists(): Promise<void> {
+  await new Promise((resume) => setTimeout(resume));
+  const lists = ['prices', 'locations', 'travel'] as const;
+  await Promise.all(lists.map((name) => queries.prefetchQuery(restoration(name))));
+}
+
 async function start(): Promise<Outcome> {
   // Without its fonts the app is only plainer, so that failure stops nothing.
-  const [records] = await Promise.allSettled([openRecords(), loadFonts()]);
+  const [records] = await Promise.allSettled([openAndRead(), loadFonts(), restoreTradeLists()]);
   return records.status === 'fulfilled'
     ? { kind: 'ready' }
     : { kind: 'failed', message: explainFailure(records.reason) };

@@ -2,13 +2,13 @@ import { Section } from '@/components/layout/Section';
 import { Action } from '@/components/ui/Action';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { useBridgeStatus } from '@/lib/bridge/status';
+import { usePaired } from '@/lib/bridge/status';
 import { go } from '@/lib/navigation/go';
 import { ConnectionSummary } from './ConnectionSummary';
 import { ForgetAction } from './ForgetAction';
 
 export function BridgeSettings() {
-  const paired = useBridgeStatus() !== 'unpaired';
+  const paired = usePaired();
   return (
     <Section title="Bridge">
       <Card>

@@ -8,11 +8,12 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import type { NextStep } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
-import { millisecondsText, useBridgeStatus, useLinkState } from '@/lib/bridge/status';
+import { millisecondsText, useLinkState, usePaired } from '@/lib/bridge/status';
 import type { Deck } from '@/lib/controls/deck';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { go } from '@/lib/navigation/go';
 import type { Tone } from '@/lib/theme/schemes';
+import { useTextScale } from '@/lib/theme/textScale';
 import { corner, space, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 
@@ -67,10 +68,11 @@ interface DeckStripProps {
 /** The connection, or the outcome of the last touch. Its height is fixed, so tiles never move. */
 export function DeckStrip({ deck, onReview }: DeckStripProps) {
   const { colors, tones, shadow } = useScheme();
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   const { short } = useFormFactor();
   const link = useLinkState((state) => state);
-  const paired = useBridgeStatus() !== 'unpaired';
+  const paired = usePaired();
   const notice = useStore(deck.store, (state) => state.notice);
 
   useEffect(() => {

@@ -7,8 +7,9 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/Flex';
+import { Box } from '@/components/ui/Host';
 import { space } from '@/lib/theme/tokens';
 
 interface ItemListProps<Item> extends Omit<
@@ -29,7 +30,10 @@ interface ItemListProps<Item> extends Omit<
   ref?: Ref<FlashListRef<Item>>;
 }
 
-const Gap = () => <View style={styles.gap} />;
+/** Points drawn beyond each edge. Every row out of sight delays those in sight. */
+const DRAW_AHEAD = 75;
+
+const Gap = () => <Box style={styles.gap} />;
 
 /** A virtual list that fills its parent. Rows are recycled, so keep no state inside them. */
 export function ItemList<Item>(props: ItemListProps<Item>) {
@@ -53,6 +57,7 @@ export function ItemList<Item>(props: ItemListProps<Item>) {
       // Otherwise a re-ranked list would scroll to follow the row that used to be first.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      drawDistance={DRAW_AHEAD}
       {...rest}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Column, Row } from '@/components/ui/Flex';
+import { Box } from '@/components/ui/Host';
 import { Icon, IconSquare, type IconName } from '@/components/ui/Icon';
 import { Pill, type PillProps } from '@/components/ui/Pill';
 import { Tap } from '@/components/ui/Tap';
@@ -79,7 +79,7 @@ export function ItemRow(props: ItemRowProps) {
           {content}
         </Tap>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <Box style={styles.main}>{content}</Box>
       )}
       {props.trailing}
     </Row>

@@ -22,9 +22,8 @@ interface PickerSheetProps<Item> {
   onClose: () => void;
 }
 
-/** A searchable list in a sheet. Render it only while it is open. */
-export function PickerSheet<Item>(props: PickerSheetProps<Item>) {
-  const { title, searchLabel = 'Search', items, textOf, keyOf, rowOf, onPick, onClose } = props;
+function Picker<Item>(props: PickerSheetProps<Item>) {
+  const { searchLabel = 'Search', items, textOf, keyOf, rowOf, onPick, onClose } = props;
   const [typed, setTyped] = useState('');
   const search = useMemo(() => searchOver(items, textOf), [items, textOf]);
   const found = useMemo(() => search(typed), [search, typed]);
@@ -35,7 +34,7 @@ export function PickerSheet<Item>(props: PickerSheetProps<Item>) {
   }
 
   return (
-    <Sheet title={title} onClose={onClose} fill>
+    <>
       <Inset>
         <SearchField
           label={searchLabel}
@@ -54,6 +53,15 @@ export function PickerSheet<Item>(props: PickerSheetProps<Item>) {
         render={(item) => <ItemRow bare {...rowOf(item)} onPress={() => pick(item)} />}
         empty={<NoMatches />}
       />
+    </>
+  );
+}
+
+/** A searchable list in a sheet. Render it only while it is open. */
+export function PickerSheet<Item>(props: PickerSheetProps<Item>) {
+  return (
+    <Sheet title={props.title} onClose={props.onClose} fill>
+      <Picker {...props} />
     </Sheet>
   );
 }

@@ -1,9 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Box } from '@/components/ui/Host';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
-import { space, TOUCH_TARGET, typeface } from '@/lib/theme/tokens';
+import { scaled } from '@/lib/theme/textScale';
+import { MAX_TEXT_SCALE, space, TOUCH_TARGET, typeface } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 import { Labelled, useFieldBox, type FieldNotes } from './Labelled';
 
@@ -24,14 +26,14 @@ export function TextField(props: TextFieldProps) {
   const { colors } = useScheme();
   return (
     <Labelled {...notes}>
-      <View style={[useFieldBox(notes, focused), !!trailing && styles.withButton]}>
+      <Box style={[useFieldBox(notes, focused), !!trailing && styles.withButton]}>
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
           autoCorrect={false}
           maxLength={200}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           placeholderTextColor={colors.muted}
           {...input}
           onFocus={(event) => {
@@ -50,7 +52,7 @@ export function TextField(props: TextFieldProps) {
           </Txt>
         )}
         {trailing}
-      </View>
+      </Box>
     </Labelled>
   );
 }
@@ -93,7 +95,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: 0,
     paddingVertical: space.sm,
     fontFamily: typeface.regular,
-    fontSize: 15,
+    ...scaled({ fontSize: 15 }, MAX_TEXT_SCALE),
     color: colors.text,
     // The box around it shows the focus.
     outlineStyle: 'solid',

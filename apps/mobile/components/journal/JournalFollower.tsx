@@ -2,7 +2,7 @@ import { actionable } from '@companion/rules/follow';
 import type { JournalEvent } from '@companion/shared/journal';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useBridgeStatus } from '@/lib/bridge/status';
+import { usePaired } from '@/lib/bridge/status';
 import { followBridge, useJournal } from '@/lib/journal/feed';
 import { NO_SUGGESTIONS, useSuggestions } from '@/lib/journal/suggestions';
 import { useFollowing } from '@/lib/journal/useFollowing';
@@ -15,7 +15,7 @@ function Following({ events }: { events: readonly JournalEvent[] }) {
 
 /** Receives the journal and works out its suggestions, whichever screen is in front. */
 export function JournalFollower() {
-  const paired = useBridgeStatus() !== 'unpaired';
+  const paired = usePaired();
   const sample = useSampleMode();
   const events = useJournal(useShallow((journal) => actionable(journal.events, journal.totals)));
 

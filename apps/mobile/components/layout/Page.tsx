@@ -1,5 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { SuggestionBar } from '@/components/journal/SuggestionBar';
 import { SampleLabel } from '@/components/market/SampleLabel';
 import { IconAction } from '@/components/ui/Action';
@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Txt } from '@/components/ui/Txt';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { isTab, MORE_TABS } from '@/lib/navigation/destinations';
-import { go, goBack } from '@/lib/navigation/go';
+import { go, goBack, navigator } from '@/lib/navigation/go';
 import { space, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 import { Frame } from './Frame';
@@ -38,6 +38,8 @@ export function Page(props: PageProps) {
   const { tablet, short } = useFormFactor();
   const stacked = !isTab(name);
   const onBack = stacked ? goBack : !tablet && name in MORE_TABS ? () => go('More') : undefined;
+  // A tap is answered with the header, and the rest follows in a draw that can be interrupted.
+  const drawn = useDeferredValue(true, !navigator.isReady());
   return (
     <Frame except={{ left: tablet, bottom: !tablet && !stacked }}>
       <Row gap="xs" style={[styles.header, onBack && styles.withBack, !short && styles.roomy]}>
@@ -62,9 +64,9 @@ export function Page(props: PageProps) {
       </Row>
       <SampleLabel />
       <Column grow gap="none">
-        {fill ? children : <Scroller>{children}</Scroller>}
+        {drawn && (fill ? children : <Scroller>{children}</Scroller>)}
       </Column>
-      {!ownSuggestions && <Suggestions />}
+      {drawn && !ownSuggestions && <Suggestions />}
       {!!footer && (
         <Row gap="md" style={styles.footer}>
           {footer}

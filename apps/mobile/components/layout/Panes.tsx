@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Row } from '@/components/ui/Flex';
+import { Box } from '@/components/ui/Host';
 
 interface PanesProps {
   left: ReactNode;
@@ -14,8 +14,8 @@ interface PanesProps {
 export function Panes({ left, right, share = 0.45 }: PanesProps) {
   return (
     <Row grow align="stretch" gap="none">
-      <View style={{ flex: share * 100 }}>{left}</View>
-      {!!right && <View style={{ flex: (1 - share) * 100 }}>{right}</View>}
+      <Box style={{ flex: share * 100 }}>{left}</Box>
+      {!!right && <Box style={{ flex: (1 - share) * 100 }}>{right}</Box>}
     </Row>
   );
 }

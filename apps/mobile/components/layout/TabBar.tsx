@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/components/ui/Host';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
@@ -9,13 +10,13 @@ import { go, useWhereabouts } from '@/lib/navigation/go';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 
-export function TabBar() {
+export const TabBar = memo(function TabBar() {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const { short } = useFormFactor();
   const current = useWhereabouts(({ tab }) => (tab in MAIN_TABS ? tab : 'More'));
   return (
-    <View
+    <Box
       role="tablist"
       style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
     >
@@ -30,18 +31,18 @@ export function TabBar() {
             onPress={() => go(name)}
             style={[styles.tab, short ? styles.inline : styles.stacked]}
           >
-            <View style={[styles.icon, selected && styles.selected]}>
+            <Box style={[styles.icon, selected && styles.selected]}>
               <Icon name={icon} size={22} tone={selected ? 'good' : undefined} />
-            </View>
+            </Box>
             <Txt kind="tiny" tone={selected ? 'good' : 'muted'} maxFontSizeMultiplier={1.3}>
               {label}
             </Txt>
           </Tap>
         );
       })}
-    </View>
+    </Box>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, tones }) => ({
   bar: {

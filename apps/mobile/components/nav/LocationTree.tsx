@@ -3,7 +3,6 @@ import type { TreeRow } from '@companion/rules/nav';
 import { counted } from '@companion/shared/format';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
-import { View } from 'react-native';
 import { ItemList } from '@/components/data/ItemList';
 import { ItemRow } from '@/components/data/ItemRow';
 import { SearchField } from '@/components/forms/SearchField';
@@ -12,6 +11,7 @@ import { LOCATION_ICONS } from '@/components/market/LocationPicker';
 import { UexCredit } from '@/components/market/UexCredit';
 import { IconAction } from '@/components/ui/Action';
 import { NoMatches } from '@/components/ui/Blank';
+import { Box } from '@/components/ui/Host';
 import { flyTo } from '@/lib/nav/flyTo';
 import type { TreeState } from '@/lib/nav/useLocationTree';
 import { kindLabel } from '@/lib/nav/words';
@@ -39,7 +39,7 @@ export function LocationTree({ atlas, tree }: { atlas: Atlas; tree: TreeState })
       else tree.toggle(id);
     };
     return (
-      <View style={{ paddingLeft: depth * space.md }}>
+      <Box style={{ paddingLeft: depth * space.md }}>
         <ItemRow
           title={name}
           detail={[kindLabel(location), about].filter(Boolean).join(' · ')}
@@ -60,7 +60,7 @@ export function LocationTree({ atlas, tree }: { atlas: Atlas; tree: TreeState })
             )
           }
         />
-      </View>
+      </Box>
     );
   }
 

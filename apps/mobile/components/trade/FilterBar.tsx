@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Chip, Chips } from '@/components/ui/Chip';
 import { usePreference } from '@/lib/db/preferences';
 import { useAtlas, useCommodities } from '@/lib/market/hooks';
@@ -7,7 +7,11 @@ import { routeOptionsPreference } from '@/lib/trade/preferences';
 import { FilterSheet } from './FilterSheet';
 
 /** The way into the filter sheet, and every option that is set, each removed by one tap. */
-export function FilterBar({ routeCount }: { routeCount: number | undefined }) {
+export const FilterBar = memo(function FilterBar({
+  routeCount,
+}: {
+  routeCount: number | undefined;
+}) {
   const [open, setOpen] = useState(false);
   const [options] = usePreference(routeOptionsPreference);
   const atlas = useAtlas();
@@ -36,4 +40,4 @@ export function FilterBar({ routeCount }: { routeCount: number | undefined }) {
       )}
     </>
   );
-}
+});

@@ -1,7 +1,8 @@
 import { MAX_LEGS } from '@companion/rules/trade';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Labelled, useFieldBox } from '@/components/forms/Labelled';
 import { IconAction } from '@/components/ui/Action';
+import { Box } from '@/components/ui/Host';
 import { Txt } from '@/components/ui/Txt';
 import { usePreference, type Preference } from '@/lib/db/preferences';
 
@@ -12,7 +13,7 @@ export function LegsField({ preference }: { preference: Preference<number> }) {
   const step = (by: number) => () => void setLegs(legs + by);
   return (
     <Labelled {...notes}>
-      <View style={[useFieldBox(notes), styles.box]}>
+      <Box style={[useFieldBox(notes), styles.box]}>
         <IconAction
           icon="remove"
           label="Fewer legs"
@@ -30,7 +31,7 @@ export function LegsField({ preference }: { preference: Preference<number> }) {
           onPress={step(1)}
           style={styles.button}
         />
-      </View>
+      </Box>
     </Labelled>
   );
 }

@@ -1,11 +1,11 @@
 import type { RouteLeg, TradeRoute } from '@companion/rules/trade';
 import { compact, figure, scu, signed } from '@companion/shared/format';
 import { Fragment, memo } from 'react';
-import { View } from 'react-native';
 import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
 import { PriceAge } from '@/components/market/PriceAge';
 import { Action, useSinglePress } from '@/components/ui/Action';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/Host';
 import { Pill } from '@/components/ui/Pill';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
@@ -27,13 +27,13 @@ import {
 function Stop({ id, market: { atlas } }: { id: string; market: NamedMarket }) {
   const styles = useStyles();
   return (
-    <View style={styles.stop}>
-      <View style={styles.dot} />
+    <Box style={styles.stop}>
+      <Box style={styles.dot} />
       <Txt kind="strong">
         {atlas.name(id)}
         <Txt kind="small" tone="muted">{`  ${atlas.where(id)}`}</Txt>
       </Txt>
-    </View>
+    </Box>
   );
 }
 
@@ -41,24 +41,24 @@ function Load({ leg, market }: { leg: RouteLeg; market: NamedMarket }) {
   const styles = useStyles();
   const warning = boxWarning(leg.boxPlan);
   return (
-    <View style={styles.load}>
-      <View style={styles.line}>
+    <Box style={styles.load}>
+      <Box style={styles.line}>
         <Txt kind="label" grow>{`${scu(leg.scu)} ${market.commodityName(leg.commodityId)}`}</Txt>
         {leg.illegal && <Pill {...ILLEGAL_PILL} />}
         <Txt kind="label" tone="good">
           {signed(leg.profit)}
         </Txt>
-      </View>
-      <View style={styles.prices}>
-        <View style={styles.line}>
+      </Box>
+      <Box style={styles.prices}>
+        <Box style={styles.line}>
           <Txt kind="small">{`Buy ${priceLabel(leg.buyPrice)}`}</Txt>
           <PriceAge observedAt={leg.buyQuote.observedAt} />
-        </View>
-        <View style={styles.line}>
+        </Box>
+        <Box style={styles.line}>
           <Txt kind="small">{`Sell ${priceLabel(leg.sellPrice)}`}</Txt>
           <PriceAge observedAt={leg.sellQuote.observedAt} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <Txt kind="tiny" tone="muted">
         {dotted(LIMIT_LABELS[leg.limitedBy], demandLabel(leg.sellQuote), boxesLabel(leg.boxPlan))}
       </Txt>
@@ -67,7 +67,7 @@ function Load({ leg, market }: { leg: RouteLeg; market: NamedMarket }) {
           {warning}
         </Txt>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -87,12 +87,12 @@ export const RouteCard = memo(function RouteCard(props: RouteCardProps) {
   return (
     <Card flush testID="route">
       <Tap onPress={useSinglePress(() => onPick(route))} style={styles.body}>
-        <View style={styles.top}>
+        <Box style={styles.top}>
           <Txt kind="figure" tone="good">{`${signed(route.profit)} aUEC`}</Txt>
           <Txt kind={perHour ? 'strong' : 'label'} tone={perHour ? 'good' : 'muted'}>
             {hourly}
           </Txt>
-        </View>
+        </Box>
         <Txt kind="small" tone="muted" style={styles.summary}>
           {`${figure(route.profitPerScu)} per SCU · invest ${figure(route.investment)}\n`}
           {`About ${minutesLabel(route.minutes)} · ${distanceLabel(route.gm, route.jumps, route.distanceGuessed)}`}

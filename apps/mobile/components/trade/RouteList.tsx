@@ -1,6 +1,5 @@
 import type { TradeRoute } from '@companion/rules/trade';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ItemList } from '@/components/data/ItemList';
 import { Panes } from '@/components/layout/Panes';
 import { Scroller } from '@/components/layout/Scroller';
@@ -40,17 +39,12 @@ interface RouteListProps {
 export function RouteList({ found, controls, onPick, onStart }: RouteListProps) {
   const { twoPanes } = useFormFactor();
   const prices = usePrices();
-  const list = useRef<FlashListRef<TradeRoute>>(null);
   const { startId, budget, maxLegs, options, ship } = found?.query ?? {};
-  const asked = JSON.stringify([startId, budget, maxLegs, options, ship]);
-  // A new question starts at its best answer. Fresh prices leave the list where it is.
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [asked]);
 
   const routes = (
     <ItemList
-      ref={list}
+      // A new question starts at its best answer. Fresh prices leave the list where it is.
+      topOn={JSON.stringify([startId, budget, maxLegs, options, ship])}
       items={found?.routes ?? NONE}
       // By rank, so that new routes are drawn into the cards that are already there.
       keyOf={(route) => String(found?.routes.indexOf(route))}
@@ -62,7 +56,6 @@ export function RouteList({ found, controls, onPick, onStart }: RouteListProps) 
           onPick={onPick}
         />
       )}
-      drawDistance={100}
       header={!twoPanes && controls}
       footer={<Footnote found={found} />}
       empty={found ? <NoRoutes found={found} onStart={onStart} /> : <Skeleton label="Searching" />}

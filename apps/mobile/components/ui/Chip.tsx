@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
+import { Box } from './Host';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Txt } from './Txt';
@@ -31,13 +32,13 @@ export function Chip({ label, icon, selected, removable, even, ...tap }: ChipPro
       {...tap}
       style={[styles.target, even && styles.even, tap.style]}
     >
-      <View style={[styles.chip, even && styles.narrow, filled && styles.filled]}>
+      <Box style={[styles.chip, even && styles.narrow, filled && styles.filled]}>
         {leading && <Icon name={leading} size={16} color={ink} />}
         <Txt kind="label" color={ink}>
           {label}
         </Txt>
         {removable && <Icon name="close" size={16} color={ink} />}
-      </View>
+      </Box>
     </Tap>
   );
 }
@@ -47,13 +48,13 @@ export function Chips(props: { children: ReactNode; scroll?: boolean; radioLabel
   const { children, scroll, radioLabel } = props;
   const styles = useStyles();
   const chips = (
-    <View
+    <Box
       role={radioLabel ? 'radiogroup' : undefined}
       aria-label={radioLabel}
       style={[styles.chips, !scroll && styles.wrapping]}
     >
       {children}
-    </View>
+    </Box>
   );
   if (!scroll) return chips;
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/lib/theme/schemes';
+import { useTextScale } from '@/lib/theme/textScale';
 import { space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { Card } from './Card';
@@ -19,7 +20,7 @@ interface FigureTileProps {
 /** A total. Screen readers and tests find it as "label: value". */
 export function FigureTile({ label, value, icon, tone = 'good', note }: FigureTileProps) {
   const { tones } = useScheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   return (
     <Card
       flush

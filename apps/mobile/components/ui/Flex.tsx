@@ -1,6 +1,7 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import type { FlexStyle, ViewProps } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import { space, type Space } from '@/lib/theme/tokens';
+import { Box } from './Host';
 
 interface FlexProps extends ViewProps {
   gap?: Space | 'none';
@@ -23,7 +24,7 @@ const flexing = (flexDirection: 'row' | 'column', usualGap: Space, usualAlign?: 
       flex: grow ? 1 : undefined,
       flexWrap: wrap ? 'wrap' : undefined,
     }));
-    return <View {...rest} style={style ? [layout, style] : layout} />;
+    return <Box {...rest} style={style ? [layout, style] : layout} />;
   };
 
 export const Row = flexing('row', 'sm', 'center');

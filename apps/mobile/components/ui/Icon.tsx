@@ -1,9 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Text, View } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
+import { Box, HostText } from './Host';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -26,9 +26,9 @@ export function Icon({ name, size = 20, tone, color }: IconProps) {
   }));
   // The font is loaded at start-up, so the library's component would only add two more layers.
   return (
-    <Text aria-hidden allowFontScaling={false} style={look}>
+    <HostText aria-hidden allowFontScaling={false} style={look}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </HostText>
   );
 }
 
@@ -44,8 +44,8 @@ export function IconSquare({ name, size = 40, tone = 'good' }: Omit<IconProps, '
     backgroundColor: wash,
   }));
   return (
-    <View style={square}>
+    <Box style={square}>
       <Icon name={name} size={Math.round(size * 0.55)} tone={tone} />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
+import { Box } from './Host';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -16,12 +17,12 @@ export interface PillProps {
 export function Pill({ label, tone = 'neutral', icon }: PillProps) {
   const { wash } = useScheme().tones[tone];
   return (
-    <View style={[styles.pill, keptStyle(wash, () => ({ backgroundColor: wash }))]}>
+    <Box style={[styles.pill, keptStyle(wash, () => ({ backgroundColor: wash }))]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <Txt kind="tiny" tone={tone}>
         {label}
       </Txt>
-    </View>
+    </Box>
   );
 }
 

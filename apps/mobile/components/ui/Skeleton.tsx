@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { corner } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 import { Card } from './Card';
 import { Column } from './Flex';
+import { Box } from './Host';
 
 /** The outline of rows that are still loading. */
 export function Skeleton({ rows = 3, label = 'Loading' }: { rows?: number; label?: string }) {
@@ -11,8 +11,8 @@ export function Skeleton({ rows = 3, label = 'Loading' }: { rows?: number; label
     <Column accessible role="progressbar" aria-label={label}>
       {Array.from({ length: rows }, (_, row) => (
         <Card key={row}>
-          <View style={[styles.line, styles.short]} />
-          <View style={styles.line} />
+          <Box style={[styles.line, styles.short]} />
+          <Box style={styles.line} />
         </Card>
       ))}
     </Column>

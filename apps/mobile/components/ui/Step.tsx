@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { space } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 import { Column, Row } from './Flex';
+import { Box } from './Host';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -24,7 +24,7 @@ export function Step({ state, number, icon, last, children }: StepProps) {
   return (
     <Row align="stretch" gap="md">
       <Column gap="none" align="center" aria-hidden>
-        <View style={[styles.dot, styles[state]]}>
+        <Box style={[styles.dot, styles[state]]}>
           {mark ? (
             <Icon name={mark} size={16} color={ink} />
           ) : (
@@ -32,8 +32,8 @@ export function Step({ state, number, icon, last, children }: StepProps) {
               {number}
             </Txt>
           )}
-        </View>
-        {!last && <View style={[styles.rail, state === 'done' && styles.done]} />}
+        </Box>
+        {!last && <Box style={[styles.rail, state === 'done' && styles.done]} />}
       </Column>
       <Column grow gap="xs" style={[styles.body, !last && styles.spaced]}>
         {children}

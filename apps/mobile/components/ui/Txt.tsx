@@ -1,8 +1,10 @@
-import { Text, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import type { Tone } from '@/lib/theme/schemes';
-import { textKinds, type TextKind } from '@/lib/theme/tokens';
+import { scaled } from '@/lib/theme/textScale';
+import { MAX_TEXT_SCALE, textKinds, type TextKind } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
+import { HostText } from './Host';
 
 interface TxtProps extends TextProps {
   kind?: TextKind;
@@ -17,12 +19,14 @@ interface TxtProps extends TextProps {
 export function Txt({ kind = 'body', tone, color, center, grow, style, ...rest }: TxtProps) {
   const { colors, tones } = useScheme();
   const ink = color ?? (tone === 'muted' ? colors.muted : tone ? tones[tone].ink : colors.text);
-  const look = keptStyle(`text ${kind} ${ink} ${center} ${grow}`, () => ({
+  const limit = rest.maxFontSizeMultiplier ?? MAX_TEXT_SCALE;
+  const look = keptStyle(`text ${kind} ${limit} ${ink} ${center} ${grow}`, () => ({
     ...textKinds[kind],
+    ...scaled(textKinds[kind], limit),
     ...(grow ? { flex: 1 } : { flexShrink: 1 }),
     color: ink,
     textAlign: center ? 'center' : undefined,
     includeFontPadding: false,
   }));
-  return <Text maxFontSizeMultiplier={2} {...rest} style={style ? [look, style] : look} />;
+  return <HostText {...rest} maxFontSizeMultiplier={limit} style={style ? [look, style] : look} />;
 }

@@ -10,10 +10,12 @@ export type BridgeStatus = 'unpaired' | 'connecting' | 'offline' | 'connected';
 export const useLinkState = <Part>(pick: (state: LinkState) => Part): Part =>
   useSyncExternalStore(bridgeClient.subscribe, () => pick(bridgeClient.getState()));
 
+export const usePaired = (): boolean => usePreference(pairingPreference)[0] !== null;
+
 export function useBridgeStatus(): BridgeStatus {
-  const [pc] = usePreference(pairingPreference);
+  const paired = usePaired();
   const status = useLinkState((state) => state.status);
-  if (!pc) return 'unpaired';
+  if (!paired) return 'unpaired';
   return status === 'idle' ? 'offline' : status;
 }
 

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import type { z } from 'zod';
 import { create } from 'zustand';
 import type { Sql } from './connection';
@@ -75,11 +75,17 @@ export async function setPreference<Value>(
 export const useSavedPreference = <Value>(preference: Preference<Value>): Value =>
   preference.decode(useDatabases((state) => savedJson(state, preference)));
 
+function onAnyPreference(listener: () => void): () => void {
+  const undos = [useUnsaved.subscribe(listener), useDatabases.subscribe(listener)];
+  return () => undos.forEach((undo) => undo());
+}
+
 export function usePreference<Value>(
   preference: Preference<Value>,
 ): [Value, (value: Value) => Promise<boolean>] {
-  const unsaved = useUnsaved((state) => state[preference.key]);
-  const saved = useDatabases((state) => savedJson(state, preference));
-  const set = useCallback((value: Value) => setPreference(preference, value), [preference]);
-  return [preference.decode(unsaved ?? saved), set];
+  const [get, set] = useMemo(
+    () => [() => preferenceValue(preference), (value: Value) => setPreference(preference, value)],
+    [preference],
+  );
+  return [useSyncExternalStore(onAnyPreference, get), set];
 }

@@ -1,8 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
 import uuid from 'react-native-uuid';
 import { reportFailure } from '@/lib/feedback/toast';
-import type { Sql } from './connection';
+import { queries } from '@/lib/queries';
+import type { Database, Sql } from './connection';
 import { databaseOf, openedIn, useDatabases, type Scope } from './databases';
 
 export const newId = (): string => uuid.v4();
@@ -17,15 +18,11 @@ interface RecordsQuery<Result> {
   enabled?: boolean;
 }
 
-export function useRecords<Result>({
-  key,
-  tables,
-  read,
-  scope = 'market',
-  enabled,
-}: RecordsQuery<Result>): UseQueryResult<Result> {
-  const database = useDatabases((state) => openedIn(state, scope)!.database);
-  return useQuery({
+const optionsOf = <Result>(
+  database: Database,
+  { key, tables, read, enabled }: RecordsQuery<Result>,
+) =>
+  queryOptions({
     queryKey: ['records', database.name, ...key],
     queryFn: () => database.read(read),
     meta: { tables: tables.map(getTableName) },
@@ -36,7 +33,15 @@ export function useRecords<Result>({
     // An empty list in place of an unreadable one would look like lost records.
     throwOnError: true,
   });
+
+export function useRecords<Result>(query: RecordsQuery<Result>): UseQueryResult<Result> {
+  const database = useDatabases((state) => openedIn(state, query.scope ?? 'market')!.database);
+  return useQuery(optionsOf(database, query));
 }
+
+/** Reads ahead of a screen, which then draws once. A failure is left for that screen to show. */
+export const preloadRecords = <Result>(query: RecordsQuery<Result>): Promise<void> =>
+  queries.prefetchQuery(optionsOf(databaseOf(query.scope), query));
 
 export type Saved<Result> = { ok: true; value: Result } | { ok: false };
 

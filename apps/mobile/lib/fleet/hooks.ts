@@ -6,9 +6,9 @@ import {
   type FleetTotals,
 } from '@companion/rules/fleet';
 import { WHOLE_FLEET, type Hold, type OwnedShip } from '@companion/shared/fleet';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { usePreference } from '@/lib/db/preferences';
-import { useRecords } from '@/lib/db/records';
+import { preloadRecords, useRecords } from '@/lib/db/records';
 import { ships as shipsTable } from '@/lib/db/tables/fleet';
 import { activeShipPreference, readShips } from './store';
 
@@ -21,8 +21,12 @@ export interface Fleet {
   totals: FleetTotals;
 }
 
+const SHIPS = { key: ['ships'], tables: [shipsTable], read: readShips };
+
+export const preloadFleet = (): Promise<void> => preloadRecords(SHIPS);
+
 export function useFleet(): Fleet {
-  const { data } = useRecords({ key: ['ships'], tables: [shipsTable], read: readShips });
+  const { data } = useRecords(SHIPS);
   const [activeId] = usePreference(activeShipPreference);
   return useMemo(() => {
     const ships = data ?? [];
@@ -53,5 +57,9 @@ export function useShipChoice(): [choice: string | null, choose: (choice: string
   const activeId = useFleet().active?.id;
   const [picked, setPicked] = useState<{ choice: string; whileActive?: string }>();
   if (picked && picked.whileActive !== activeId) setPicked(undefined);
-  return [picked?.choice ?? null, (choice) => setPicked({ choice, whileActive: activeId })];
+  const choose = useCallback(
+    (choice: string) => setPicked({ choice, whileActive: activeId }),
+    [activeId],
+  );
+  return [picked?.choice ?? null, choose];
 }

@@ -17,7 +17,9 @@ type Target<Name extends ScreenName> = undefined extends ScreenParams[Name]
 
 /** Shows any screen from anywhere. A tab closes what is over it; other screens open on top. */
 export function go<Name extends ScreenName>(...[name, params]: Target<Name>): void {
-  if (isTab(name)) navigator.navigate('Tabs', { screen: name, params }, { pop: true });
+  const covered = !isTab(navigator.getCurrentRoute()?.name ?? '');
+  // Going by way of the stack draws both navigators twice, so it is kept for when it is needed.
+  if (isTab(name) && covered) navigator.navigate('Tabs', { screen: name, params }, { pop: true });
   else navigator.navigate(name as string, params);
 }
 

@@ -13,6 +13,14 @@ export const typeface = {
   bold: 'Poppins_700Bold',
 } as const;
 
+export interface TextSize {
+  fontSize: number;
+  lineHeight?: number;
+}
+
+/** Text grows with the player's setting up to this, unless its place has less room. */
+export const MAX_TEXT_SCALE = 2;
+
 export const textKinds = {
   display: { fontFamily: typeface.bold, fontSize: 30, lineHeight: 40 },
   title: { fontFamily: typeface.bold, fontSize: 24, lineHeight: 32 },

@@ -1,6 +1,6 @@
 import { runInSlices, type Task } from '@companion/rules/trade';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { reportFailure } from '@/lib/feedback/toast';
 
 const slicing = {
@@ -14,12 +14,11 @@ const slicing = {
  * The last result stays until the next is ready, so that a list never blinks.
  */
 export function useTask<Result>(start: (() => Task<Result>) | null) {
-  const focused = useIsFocused();
   const [last, setLast] = useState<{ start: () => Task<Result>; result: Result }>();
   const working = start !== null && start !== last?.start;
 
-  useEffect(() => {
-    if (!start || !working || !focused) return;
+  const run = useCallback(() => {
+    if (!start || !working) return;
     const signal = { aborted: false };
     runInSlices(start(), { ...slicing, signal }).then(
       (result) => signal.aborted || setLast({ start, result }),
@@ -28,7 +27,8 @@ export function useTask<Result>(start: (() => Task<Result>) | null) {
     return () => {
       signal.aborted = true;
     };
-  }, [start, working, focused]);
+  }, [start, working]);
+  useFocusEffect(run);
 
   return { result: last?.result, working };
 }

@@ -5,7 +5,7 @@ import { JournalStrip } from '@/components/journal/JournalStrip';
 import { Page } from '@/components/layout/Page';
 import { IconAction } from '@/components/ui/Action';
 import { Row } from '@/components/ui/Flex';
-import { useBridgeStatus } from '@/lib/bridge/status';
+import { usePaired } from '@/lib/bridge/status';
 import { journalBesidePreference } from '@/lib/controls/settings';
 import { useTiles } from '@/lib/controls/tiles';
 import { usePreference } from '@/lib/db/preferences';
@@ -17,7 +17,7 @@ export function ControlsScreen() {
   const tiles = useTiles();
   const { twoPanes, short } = useFormFactor();
   const [journal, setJournal] = usePreference(journalBesidePreference);
-  const paired = useBridgeStatus() !== 'unpaired';
+  const paired = usePaired();
   const beside = twoPanes && journal && paired;
   const actions = (
     <>

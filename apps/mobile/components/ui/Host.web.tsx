@@ -1,0 +1,51 @@
+// react-native-web gives each view a dozen hooks and sifts some 200 props for it. Most views and
+// texts have only a style, and are drawn here as bare elements in a fraction of the time.
+import type { CSSProperties } from 'react';
+import { StyleSheet, Text, View, type TextProps, type ViewProps } from 'react-native';
+
+/** On web, `StyleSheet` is also the function that turns styles into an element's attributes. */
+const resolve = StyleSheet as unknown as (styles: unknown) => [string, CSSProperties | null];
+
+const classNames = new WeakMap<object, string>();
+
+function attributesOf(base: object, style: ViewProps['style'] | TextProps['style']) {
+  const known = classNames.get(style || base);
+  if (known) return { className: known };
+  const [className, inline] = resolve([base, style]);
+  if (inline) return { className, style: inline };
+  if (!Array.isArray(style)) classNames.set(style || base, className);
+  return { className };
+}
+
+/** Not a frame for an absolute child, and with no ref: use `View` for those. */
+export function Box({ style, children, ...rest }: ViewProps) {
+  if (Object.keys(rest).length > 0) return <View {...rest} style={style} children={children} />;
+  return <div {...attributesOf(styles.box$raw, style)}>{children}</div>;
+}
+
+export function HostText(props: TextProps) {
+  const { style, children, maxFontSizeMultiplier, allowFontScaling, ...rest } = props;
+  const { 'aria-hidden': hidden, ...others } = rest;
+  if (Object.keys(others).length > 0) return <Text {...props} />;
+  return (
+    <span {...attributesOf(styles.text$raw, style)} aria-hidden={hidden}>
+      {children}
+    </span>
+  );
+}
+
+// "$raw" makes each one class that any other style overrides.
+const styles = StyleSheet.create({
+  box$raw: {
+    display: 'flex',
+    flexDirection: 'column',
+    flexShrink: 0,
+    alignContent: 'flex-start',
+    boxSizing: 'border-box',
+    minWidth: 0,
+    minHeight: 0,
+    borderWidth: 0,
+    borderStyle: 'solid',
+  },
+  text$raw: { boxSizing: 'border-box', whiteSpace: 'pre-wrap', wordWrap: 'break-word' } as object,
+});
