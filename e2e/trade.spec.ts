@@ -199,12 +199,27 @@ test('a run warns when prices turn, and outlives its ship', async ({ page, provi
   await button(page, 'Refresh prices').click();
   await expect(shown(page, 'Profit was +144,000, now +9,600.')).toBeVisible();
   await expect(button(page, 'Sold at 7,100')).toBeVisible();
+  await button(page, 'Adjust').click();
+  await expect(field(page, 'Price per SCU')).toHaveValue('7100');
+  await button(page, 'Close').click();
   await button(page, 'Better buyers').click();
   await photograph(page, 'buyers');
   await button(page, /^Port Tressler/).click();
   await expect(heading(page, 'Sell 96 SCU Laranite at Port Tressler')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(heading(page, 'Sell 96 SCU Laranite at Everus Harbor')).toBeVisible();
+
+  await openTab(page, 'Trade');
+  await button(page, 'Filters').click();
+  await button(page, 'Place or system').click();
+  await button(page, /^Port Tressler/)
+    .first()
+    .click();
+  await button(page, /^Show \d/).click();
+  await button(page, /^Active run/).click();
+  await button(page, 'Better buyers').click();
+  await expect(shown(page, 'outside the places that you avoid')).toBeVisible();
+  await button(page, 'Close').click();
 
   await openTab(page, 'Fleet');
   await button(page, new RegExp(`^${ship}`)).click();

@@ -3,7 +3,8 @@ import type { Buyer } from '@companion/rules/cargo';
 import type { Trip } from '@companion/rules/travel';
 import { figure } from '@companion/shared/format';
 import { PriceAge } from '@/components/market/PriceAge';
-import { Column, Row } from '@/components/ui/Flex';
+import { Column } from '@/components/ui/Flex';
+import { Line } from '@/components/ui/Line';
 import { Txt } from '@/components/ui/Txt';
 import { demandLabel, distanceLabel, dotted, priceLabel } from '@/lib/trade/wording';
 
@@ -22,26 +23,26 @@ export function BuyerRow({
   atlas,
   trip,
 }: BuyerRowProps) {
-  const system = atlas?.path(quote.terminalId)[0]?.name;
+  const about = dotted(
+    atlas?.path(quote.terminalId)[0]?.name,
+    trip && distanceLabel(trip.gm, trip.jumps, trip.guessed),
+    demandLabel(quote),
+  );
   return (
     <Column gap="none" role={trip ? undefined : 'listitem'}>
-      <Row>
-        <Txt kind="label" grow>
-          {atlas?.name(quote.terminalId)}
-        </Txt>
+      <Line words={<Txt kind="label">{atlas?.name(quote.terminalId)}</Txt>}>
         <Txt kind="label">{`${priceLabel(price)} each`}</Txt>
         <PriceAge observedAt={quote.observedAt} />
-      </Row>
-      <Row align="flex-start">
-        <Txt kind="small" grow tone={takesScu < scu ? 'warn' : 'muted'}>
-          {dotted(
-            system,
-            trip && distanceLabel(trip.gm, trip.jumps, trip.guessed),
-            demandLabel(quote),
-          )}
-        </Txt>
+      </Line>
+      <Line
+        words={
+          <Txt kind="small" tone={takesScu < scu ? 'warn' : 'muted'}>
+            {about}
+          </Txt>
+        }
+      >
         <Txt kind="small" tone="muted">{`pays ${figure(value)}`}</Txt>
-      </Row>
+      </Line>
     </Column>
   );
 }

@@ -8,6 +8,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from '@/components/layout/Device';
 import { Column } from '@/components/ui/Flex';
 import { Box } from '@/components/ui/Host';
 import { space } from '@/lib/theme/tokens';
@@ -23,6 +24,8 @@ interface ItemListProps<Item> extends Omit<
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactElement | null;
+  /** The header has a text field, which must stay above the keyboard. */
+  typing?: boolean;
   /** No gaps or margins, for bare rows. */
   dense?: boolean;
   /** Scrolls back to the top when this changes, as a search's text does. */
@@ -37,7 +40,7 @@ const Gap = () => <Box style={styles.gap} />;
 
 /** A virtual list that fills its parent. Rows are recycled, so keep no state inside them. */
 export function ItemList<Item>(props: ItemListProps<Item>) {
-  const { items, keyOf, render, header, footer, empty, dense, topOn, ref, ...rest } = props;
+  const { items, keyOf, render, header, footer, empty, typing, dense, topOn, ref, ...rest } = props;
   const list = useRef<FlashListRef<Item>>(null);
   useImperativeHandle(ref, () => list.current!);
   useEffect(() => {
@@ -57,6 +60,7 @@ export function ItemList<Item>(props: ItemListProps<Item>) {
       // Otherwise a re-ranked list would scroll to follow the row that used to be first.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      renderScrollComponent={typing ? KeyboardAwareScrollView : undefined}
       drawDistance={DRAW_AHEAD}
       {...rest}
     />

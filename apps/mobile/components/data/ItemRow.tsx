@@ -6,7 +6,8 @@ import { Pill, type PillProps } from '@/components/ui/Pill';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import type { Tone } from '@/lib/theme/schemes';
-import { corner, space } from '@/lib/theme/tokens';
+import { useTextScale } from '@/lib/theme/textScale';
+import { corner, LARGE_TEXT_SCALE, space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 
 export interface ItemRowProps {
@@ -36,6 +37,19 @@ export interface ItemRowProps {
 export function ItemRow(props: ItemRowProps) {
   const { title, subtitle, detail, icon, figure, pills = [], selected, expanded, onPress } = props;
   const styles = useStyles();
+  const large = useTextScale() >= LARGE_TEXT_SCALE;
+  const aside = (!!figure || pills.length > 0) && (
+    <>
+      {!!figure && (
+        <Txt kind="strong" tone={props.figureTone}>
+          {figure}
+        </Txt>
+      )}
+      {pills.map((pill) => (
+        <Pill key={pill.label} {...pill} />
+      ))}
+    </>
+  );
   const content = (
     <>
       {icon && <IconSquare name={icon} tone={props.iconTone} />}
@@ -48,17 +62,11 @@ export function ItemRow(props: ItemRowProps) {
           </Txt>
         )}
         {props.children}
+        {aside && large && <Row wrap>{aside}</Row>}
       </Column>
-      {(!!figure || pills.length > 0) && (
+      {aside && !large && (
         <Column gap="xs" align="flex-end" style={styles.aside}>
-          {!!figure && (
-            <Txt kind="strong" tone={props.figureTone}>
-              {figure}
-            </Txt>
-          )}
-          {pills.map((pill) => (
-            <Pill key={pill.label} {...pill} />
-          ))}
+          {aside}
         </Column>
       )}
       {selected && props.bare && <Icon name="checkmark" tone="good" />}

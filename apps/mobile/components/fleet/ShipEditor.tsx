@@ -1,11 +1,11 @@
 import { hullFigures } from '@companion/rules/fleet';
 import type { OwnedShip, ShipFigures } from '@companion/shared/fleet';
 import { figure, orUnknown } from '@companion/shared/format';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormText } from '@/components/forms/TextField';
 import { Section } from '@/components/layout/Section';
 import { Action } from '@/components/ui/Action';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
 import { Txt } from '@/components/ui/Txt';
 import type { ShipForm } from '@/lib/fleet/useShipForm';
 import { ShipFacts } from './ShipFacts';
@@ -48,18 +48,17 @@ export function ShipEditor({ ship, form }: { ship: OwnedShip; form: ShipForm }) 
             field follows the hull.
           </Txt>
           {FIELD_ROWS.map((fields) => (
-            <Row key={fields[0]!.name} align="flex-start" gap="md">
+            <FieldRow key={fields[0]!.name}>
               {fields.map(({ decimal, ...field }) => (
                 <FormText
                   key={field.name}
                   {...shared}
                   {...field}
-                  grow
                   inputMode={decimal ? 'decimal' : 'numeric'}
                   placeholder={orUnknown(stock[field.name], (value) => `Hull: ${figure(value, 6)}`)}
                 />
               ))}
-            </Row>
+            </FieldRow>
           ))}
         </Card>
       </Section>

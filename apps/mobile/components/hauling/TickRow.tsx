@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSinglePress } from '@/components/ui/Action';
 import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
+import { Line } from '@/components/ui/Line';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { space } from '@/lib/theme/tokens';
@@ -27,14 +28,21 @@ export function TickRow({ title, detail, ticked, faded, aside, onPress }: TickRo
         tone={ticked ? 'good' : undefined}
       />
       <Column grow gap="none">
-        <Txt kind="strong" tone={faded ? 'muted' : undefined}>
-          {title}
-        </Txt>
-        <Txt kind="small" tone="muted" numberOfLines={2}>
-          {detail}
-        </Txt>
+        <Line
+          words={
+            <>
+              <Txt kind="strong" tone={faded ? 'muted' : undefined}>
+                {title}
+              </Txt>
+              <Txt kind="small" tone="muted" numberOfLines={2}>
+                {detail}
+              </Txt>
+            </>
+          }
+        >
+          {aside}
+        </Line>
       </Column>
-      {aside}
     </Tap>
   );
 }

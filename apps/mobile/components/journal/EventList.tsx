@@ -53,6 +53,7 @@ export function EventList({ topic = null, query = '', wide, header }: EventListP
         items={shown}
         keyOf={eventId}
         render={(event) => <EventRow event={event} wide={wide} />}
+        typing={!!header}
         header={any && (trouble || header) ? top : null}
         empty={any ? <NoMatches /> : <Blank {...nothing} />}
       />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-// A browser shrinks the page for its keyboard, as `public/index.html` asks, and scrolls to the field.
+// A browser keeps the focused field above its keyboard by itself.
 export { ScrollView as KeyboardAwareScrollView, View as KeyboardAvoidingView } from 'react-native';
 
 export const KeyboardProvider = ({ children }: { children: ReactNode }) => children;

@@ -8,12 +8,12 @@ import {
 import { figure } from '@companion/shared/format';
 import { loadoutFormSchema, type Consumable } from '@companion/shared/mining';
 import { useWatch } from 'react-hook-form';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormText } from '@/components/forms/TextField';
 import { Section } from '@/components/layout/Section';
 import { Action } from '@/components/ui/Action';
 import { Card } from '@/components/ui/Card';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
-import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { saveLoadout, useLoadouts } from '@/lib/mining/loadouts';
@@ -59,7 +59,7 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
   return (
     <Section title="Calculator" aside={clear}>
       <Card>
-        <Row gap="md" align="flex-start">
+        <FieldRow>
           {FIGURES.map(({ name }) => (
             <FormText
               key={name}
@@ -68,10 +68,9 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
               label={`Base ${name}`}
               unit="%"
               inputMode="decimal"
-              grow
             />
           ))}
-        </Row>
+        </FieldRow>
         <ConsumableChooser
           ids={values.consumableIds}
           onChange={(ids) => form.setValue('consumableIds', ids)}

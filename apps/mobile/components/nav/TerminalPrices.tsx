@@ -1,23 +1,22 @@
 import { quotesAt } from '@companion/rules/nav';
-import { figure, scu } from '@companion/shared/format';
+import { scu } from '@companion/shared/format';
 import type { PriceList, PriceQuote } from '@companion/shared/market';
 import { useMemo } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
 import { Section } from '@/components/layout/Section';
+import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
 import { PriceAge } from '@/components/market/PriceAge';
 import { Blank } from '@/components/ui/Blank';
 import { commoditiesOf } from '@/lib/market/hooks';
+import { demandLabel, priceLabel } from '@/lib/trade/wording';
 
 const SIDES = [
   { side: 'buy', title: 'You can buy' },
   { side: 'sell', title: 'You can sell' },
 ] as const;
 
-function quantityOf(side: 'buy' | 'sell', { stockScu, demandScu, demandEstimated }: PriceQuote) {
-  if (side === 'buy') return stockScu === null ? 'stock not reported' : `${scu(stockScu)} in stock`;
-  if (demandScu === null) return 'demand not reported';
-  return `demand ${demandEstimated ? 'about ' : ''}${scu(demandScu)}`;
-}
+const stockLabel = ({ stockScu }: PriceQuote) =>
+  stockScu === null ? 'stock not reported' : `${scu(stockScu)} in stock`;
 
 export function TerminalPrices({ prices, terminalId }: { prices: PriceList; terminalId: string }) {
   const quotes = useMemo(() => quotesAt(prices.quotes, terminalId), [prices, terminalId]);
@@ -32,9 +31,9 @@ export function TerminalPrices({ prices, terminalId }: { prices: PriceList; term
         <ItemRow
           key={quote.commodityId}
           title={goods.name(quote.commodityId)}
-          detail={quantityOf(side, quote)}
-          figure={`${figure(quote[side]!, 2)} / SCU`}
-          pills={goods.byId(quote.commodityId)?.illegal ? [{ label: 'Illegal', tone: 'bad' }] : []}
+          detail={side === 'buy' ? stockLabel(quote) : demandLabel(quote)}
+          figure={`${priceLabel(quote[side]!)} / SCU`}
+          pills={goods.byId(quote.commodityId)?.illegal ? [ILLEGAL_PILL] : []}
         >
           <PriceAge observedAt={quote.observedAt} />
         </ItemRow>

@@ -9,9 +9,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { useQuotesOf } from '@/lib/cargo/hooks';
+import { usePreference } from '@/lib/db/preferences';
 import { useAtlas, useLocations, usePrices, useTravelModel } from '@/lib/market/hooks';
 import { changeLeg } from '@/lib/runs/actions';
 import { loadLabel } from '@/lib/runs/wording';
+import { routeOptionsPreference } from '@/lib/trade/preferences';
 
 interface BuyersSheetProps {
   leg: Leg;
@@ -19,13 +21,18 @@ interface BuyersSheetProps {
   onClose: () => void;
 }
 
-/** Terminals that pay more for a leg's cargo than its own buyer does now. */
+/** Terminals that pay more for a leg's cargo than its own buyer does now, outside avoided places. */
 export function BuyersSheet({ leg, needsLoadingDock, onClose }: BuyersSheetProps) {
   const lists = [usePrices(), useLocations()];
   const atlas = useAtlas();
   const travel = useTravelModel();
+  const [{ avoidLocationIds }] = usePreference(routeOptionsPreference);
+  const avoided = (id: string) =>
+    atlas?.path(id).some((each) => avoidLocationIds.includes(each.id));
   const reachable = useQuotesOf()(leg.commodityId).filter(
-    ({ terminalId }) => !needsLoadingDock || atlas?.byId(terminalId)?.terminal?.hasLoadingDock,
+    ({ terminalId: id }) =>
+      (!needsLoadingDock || atlas?.byId(id)?.terminal?.hasLoadingDock) &&
+      (id === leg.toTerminalId || !avoided(id)),
   );
   const buyers = betterBuyers(reachable, leg.scu, leg.toTerminalId);
 
@@ -40,7 +47,7 @@ export function BuyersSheet({ leg, needsLoadingDock, onClose }: BuyersSheetProps
       <MarketGate lists={lists}>
         <Txt tone="muted">
           {buyers.length === 0
-            ? `Nobody pays more for this load than ${leg.toName}.`
+            ? `Nobody pays more for this load than ${leg.toName}${avoidLocationIds.length > 0 ? ', outside the places that you avoid' : ''}.`
             : `Pick one that pays more than ${leg.toName}. Distances are from ${leg.fromName}.`}
         </Txt>
         <Column>

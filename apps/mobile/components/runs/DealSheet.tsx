@@ -11,10 +11,10 @@ import { dealForm, type Deal, type Leg } from '@companion/shared/runs';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { Fact } from '@/components/data/Fact';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormText } from '@/components/forms/TextField';
 import { Sheet } from '@/components/layout/Sheet';
 import { Action } from '@/components/ui/Action';
-import { Row } from '@/components/ui/Flex';
 import { Txt } from '@/components/ui/Txt';
 import { changeLeg } from '@/lib/runs/actions';
 
@@ -32,6 +32,8 @@ const KINDS = {
 export interface DealRequest {
   kind: keyof typeof KINDS;
   leg: Leg;
+  /** To start from, in place of the leg's own. */
+  price?: number;
 }
 
 export const recordDeal = ({ kind, leg }: DealRequest, deal: Deal) =>
@@ -43,15 +45,16 @@ export const recordDeal = ({ kind, leg }: DealRequest, deal: Deal) =>
 export function DealSheet({ onClose, ...request }: DealRequest & { onClose: () => void }) {
   const { kind, leg } = request;
   const { start, verb, button } = KINDS[kind];
+  const { price = start(leg).price } = request;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(dealForm),
     mode: 'onChange',
-    defaultValues: { scu: amountText(start(leg).scu), price: amountText(start(leg).price) },
+    defaultValues: { scu: amountText(start(leg).scu), price: amountText(price) },
   });
   const typed = dealForm.safeParse(useWatch({ control })).data;
   const save = handleSubmit(async (deal) => (await recordDeal(request, deal)) && onClose());
   const selling = kind === 'sell';
-  const input = { control, grow: true, inputMode: 'decimal', selectTextOnFocus: true } as const;
+  const input = { control, inputMode: 'decimal', selectTextOnFocus: true } as const;
   const moreThanBought = selling && leg.boughtAt !== null && !!typed && typed.scu > leg.scu;
 
   return (
@@ -62,7 +65,7 @@ export function DealSheet({ onClose, ...request }: DealRequest & { onClose: () =
       footer={<Action grow label={button} onPress={save} />}
     >
       <Txt tone="muted">{`At ${selling ? leg.toName : leg.fromName}`}</Txt>
-      <Row align="flex-start" gap="md">
+      <FieldRow>
         <FormText
           {...input}
           name="scu"
@@ -77,7 +80,7 @@ export function DealSheet({ onClose, ...request }: DealRequest & { onClose: () =
           unit="aUEC"
           onSubmitEditing={() => save()}
         />
-      </Row>
+      </FieldRow>
       <Fact label="Total" value={typed ? auec(typed.scu * typed.price) : '–'} />
     </Sheet>
   );

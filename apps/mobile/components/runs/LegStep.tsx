@@ -16,6 +16,7 @@ import { Action } from '@/components/ui/Action';
 import { Choices } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
+import { Line } from '@/components/ui/Line';
 import { Pill } from '@/components/ui/Pill';
 import { Step } from '@/components/ui/Step';
 import { Tap } from '@/components/ui/Tap';
@@ -94,10 +95,7 @@ export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegSte
       last={last}
     >
       <Column gap="xs" role="group" aria-label={`Leg ${number}: ${commodityName}`}>
-        <Row align="flex-start">
-          <Txt kind="strong" grow>
-            {loadLabel(leg)}
-          </Txt>
+        <Line words={<Txt kind="strong">{loadLabel(leg)}</Txt>}>
           {leg.illegal && <Pill {...ILLEGAL_PILL} />}
           {!deferred && (
             <Txt
@@ -107,7 +105,7 @@ export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegSte
               {signed(profit)}
             </Txt>
           )}
-        </Row>
+        </Line>
         <Txt kind="label" tone="muted">
           {courseLabel([leg])}
         </Txt>

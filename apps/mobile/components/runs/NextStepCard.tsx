@@ -100,7 +100,12 @@ export function NextStepCard({ run, onDeal }: NextStepCardProps) {
           disabled={settling}
           onPress={asShown}
         />
-        <Action look="tinted" icon="create-outline" label="Adjust" onPress={() => onDeal(next)} />
+        <Action
+          look="tinted"
+          icon="create-outline"
+          label="Adjust"
+          onPress={() => onDeal({ ...next, price })}
+        />
       </Row>
     </Card>
   );

@@ -5,6 +5,7 @@ import type { Leg, RunWithLegs } from '@companion/shared/runs';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Fact } from '@/components/data/Fact';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { Toggle } from '@/components/forms/Toggle';
 import { LocationField } from '@/components/market/LocationField';
 import { Card } from '@/components/ui/Card';
@@ -15,7 +16,6 @@ import { chainRoute } from '@/lib/runs/actions';
 import { chainLegsPreference } from '@/lib/trade/preferences';
 import { useRouteSearch } from '@/lib/trade/search';
 import { useTradingLocations } from '@/lib/trade/useTradingLocations';
-import { FieldPair } from './FieldPair';
 import { FilterBar } from './FilterBar';
 import { LegsField } from './LegsField';
 import { RouteList } from './RouteList';
@@ -60,10 +60,10 @@ export function ChainFinder({ run, sold }: { run: RunWithLegs; sold: Leg }) {
           )}
         </Column>
       </Card>
-      <FieldPair
-        wide={<LocationField label="Start" value={startId} accept={accept} onChange={setStartId} />}
-        narrow={<LegsField preference={chainLegsPreference} />}
-      />
+      <FieldRow lead>
+        <LocationField label="Start" value={startId} accept={accept} onChange={setStartId} />
+        <LegsField preference={chainLegsPreference} />
+      </FieldRow>
       <FilterBar routeCount={found?.routes.length} />
     </Column>
   );

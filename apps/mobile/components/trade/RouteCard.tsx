@@ -6,6 +6,7 @@ import { PriceAge } from '@/components/market/PriceAge';
 import { Action, useSinglePress } from '@/components/ui/Action';
 import { Card } from '@/components/ui/Card';
 import { Box } from '@/components/ui/Host';
+import { Line } from '@/components/ui/Line';
 import { Pill } from '@/components/ui/Pill';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
@@ -42,13 +43,14 @@ function Load({ leg, market }: { leg: RouteLeg; market: NamedMarket }) {
   const warning = boxWarning(leg.boxPlan);
   return (
     <Box style={styles.load}>
-      <Box style={styles.line}>
-        <Txt kind="label" grow>{`${scu(leg.scu)} ${market.commodityName(leg.commodityId)}`}</Txt>
+      <Line
+        words={<Txt kind="label">{`${scu(leg.scu)} ${market.commodityName(leg.commodityId)}`}</Txt>}
+      >
         {leg.illegal && <Pill {...ILLEGAL_PILL} />}
         <Txt kind="label" tone="good">
           {signed(leg.profit)}
         </Txt>
-      </Box>
+      </Line>
       <Box style={styles.prices}>
         <Box style={styles.line}>
           <Txt kind="small">{`Buy ${priceLabel(leg.buyPrice)}`}</Txt>
@@ -142,7 +144,13 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderLeftWidth: 2,
     borderLeftColor: colors.line,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   prices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
   offer: { borderRadius: 0, borderTopWidth: 1, borderTopColor: colors.line },
 }));

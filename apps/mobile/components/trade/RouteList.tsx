@@ -56,6 +56,7 @@ export function RouteList({ found, controls, onPick, onStart }: RouteListProps) 
           onPick={onPick}
         />
       )}
+      typing
       header={!twoPanes && controls}
       footer={<Footnote found={found} />}
       empty={found ? <NoRoutes found={found} onStart={onStart} /> : <Skeleton label="Searching" />}

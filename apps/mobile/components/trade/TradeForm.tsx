@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { ShipField } from '@/components/fleet/ShipField';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { Column } from '@/components/ui/Flex';
 import { maxLegsPreference } from '@/lib/trade/preferences';
 import { BudgetField } from './BudgetField';
-import { FieldPair } from './FieldPair';
 import { LegsField } from './LegsField';
 import { StartField } from './StartField';
 
@@ -15,11 +15,14 @@ interface TradeFormProps {
 export const TradeForm = memo(function TradeForm({ shipChoice, onShip }: TradeFormProps) {
   return (
     <Column gap="sm">
-      <FieldPair
-        wide={<ShipField value={shipChoice} onChange={onShip} allowWholeFleet />}
-        narrow={<BudgetField />}
-      />
-      <FieldPair wide={<StartField />} narrow={<LegsField preference={maxLegsPreference} />} />
+      <FieldRow lead>
+        <ShipField value={shipChoice} onChange={onShip} allowWholeFleet />
+        <BudgetField />
+      </FieldRow>
+      <FieldRow lead>
+        <StartField />
+        <LegsField preference={maxLegsPreference} />
+      </FieldRow>
     </Column>
   );
 });

@@ -47,5 +47,10 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     borderStyle: 'solid',
   },
-  text$raw: { boxSizing: 'border-box', whiteSpace: 'pre-wrap', wordWrap: 'break-word' } as object,
+  text$raw: {
+    boxSizing: 'border-box',
+    textAlign: 'start',
+    whiteSpace: 'pre-wrap',
+    wordWrap: 'break-word',
+  } as object,
 });

@@ -1,18 +1,20 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, PaperProvider } from 'react-native-paper';
+import { configureFonts, ThemeProvider } from 'react-native-paper';
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
+import { useReducedMotion } from '@/components/layout/Device';
 import { usePreference } from '@/lib/db/preferences';
 import { appearancePreference } from '@/lib/settings/general';
 import { darkScheme, lightScheme, type Scheme } from './schemes';
 import { typeface } from './tokens';
 import { SchemeContext } from './useScheme';
 
-function paperThemeOf({ dark, colors, tones }: Scheme) {
+function paperThemeOf({ dark, colors, tones }: Scheme, still: boolean) {
   const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...base,
+    animation: { scale: still ? 0 : 1 },
     roundness: 12,
     fonts: configureFonts({ config: { fontFamily: typeface.regular } }),
     colors: {
@@ -39,13 +41,15 @@ export function Themed({ children }: { children: ReactNode }) {
   const [appearance] = usePreference(appearancePreference);
   const dark = (appearance === 'system' ? system : appearance) === 'dark';
   const scheme = dark ? darkScheme : lightScheme;
-  const paperTheme = useMemo(() => paperThemeOf(scheme), [scheme]);
+  const still = useReducedMotion();
+  const paperTheme = useMemo(() => paperThemeOf(scheme, still), [scheme, still]);
   return (
     <SchemeContext value={scheme}>
-      <PaperProvider theme={paperTheme}>
+      {/* Not PaperProvider, which ignores reduced motion once it is given a theme. */}
+      <ThemeProvider theme={paperTheme}>
         <StatusBar style={dark ? 'light' : 'dark'} />
         {children}
-      </PaperProvider>
+      </ThemeProvider>
     </SchemeContext>
   );
 }

@@ -21,6 +21,9 @@ export interface TextSize {
 /** Text grows with the player's setting up to this, unless its place has less room. */
 export const MAX_TEXT_SCALE = 2;
 
+/** From this scale on, what shares a line with words goes under them. */
+export const LARGE_TEXT_SCALE = 1.4;
+
 export const textKinds = {
   display: { fontFamily: typeface.bold, fontSize: 30, lineHeight: 40 },
   title: { fontFamily: typeface.bold, fontSize: 24, lineHeight: 32 },

@@ -2,6 +2,7 @@ import { standingDoubt } from '@companion/rules/hauling';
 import type { StopKind } from '@companion/shared/contracts';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormText } from '@/components/forms/TextField';
 import { LocationPicker } from '@/components/market/LocationPicker';
 import { IconAction } from '@/components/ui/Action';
@@ -70,9 +71,8 @@ export function StopFields({ form, load, index, estimated, onRemove }: StopField
           )
         }
       />
-      <Row align="flex-start" gap="md">
+      <FieldRow>
         <FormText
-          grow
           control={control}
           name={`${at}.boxes`}
           label="Boxes"
@@ -83,7 +83,6 @@ export function StopFields({ form, load, index, estimated, onRemove }: StopField
           onChangeText={amountTyped}
         />
         <FormText
-          grow
           control={control}
           name={`${at}.scuPerBox`}
           label="SCU per box"
@@ -91,7 +90,7 @@ export function StopFields({ form, load, index, estimated, onRemove }: StopField
           selectTextOnFocus
           onChangeText={amountTyped}
         />
-      </Row>
+      </FieldRow>
       {picking && (
         <LocationPicker
           title="Location"

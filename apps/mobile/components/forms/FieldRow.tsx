@@ -1,0 +1,25 @@
+import { Children, type ReactNode } from 'react';
+import { Row } from '@/components/ui/Flex';
+import { Box } from '@/components/ui/Host';
+import { useTextScale } from '@/lib/theme/textScale';
+
+/** Points that a field needs at the usual text size. */
+const LEAST_WIDTH = 120;
+
+interface FieldRowProps {
+  /** The first field takes nearly all the room that is left. */
+  lead?: boolean;
+  children: ReactNode;
+}
+
+/** Fields side by side, which large text puts one under another. */
+export function FieldRow({ lead, children }: FieldRowProps) {
+  const flexBasis = LEAST_WIDTH * useTextScale();
+  return (
+    <Row wrap align="flex-start">
+      {Children.map(children, (field, at) => (
+        <Box style={{ flexBasis, flexGrow: lead && at === 0 ? 12 : 1 }}>{field}</Box>
+      ))}
+    </Row>
+  );
+}
