@@ -1,7 +1,7 @@
 import type { TradeIndex } from './market-index';
 import { searchRoutes } from './search';
 import { searchSpaceOf } from './search-space';
-import type { Task } from './task';
+import { Pacer, type Task } from './task';
 import type { NearbyStart, RouteQuery, TradeRoute, TradeShip } from './types';
 
 /** Each terminal tried costs a search, and with a loop most of them can come to nothing. */
@@ -19,14 +19,13 @@ export function* findNearbyStarts(
 ): Task<NearbyStart[]> {
   const { startId } = query;
   if (startId === null) return [];
-  const { moves, options } = yield* searchSpaceOf(index, { ...query, startId: null, maxLegs: 1 });
+  const { moves, options, passage } = yield* searchSpaceOf(index, query);
+  yield* moves.listAll([...index.terminals.keys()], new Pacer());
   const sellers = index.terminals
-    .filter(
-      ({ lineage }, at) => moves.first[at + 1]! > moves.first[at]! && !lineage.includes(startId),
-    )
+    .filter(({ lineage }, at) => moves.end[at]! > moves.first[at]! && !lineage.includes(startId))
     .map(({ id }) => id);
   const starts: NearbyStart[] = [];
-  for (const { id, trip } of index.travel.nearest(startId, sellers, count * TRIES_PER_START)) {
+  for (const { id, trip } of passage.travel.nearest(startId, sellers, count * TRIES_PER_START)) {
     if (starts.length === count) break;
     if (options.sameSystem && trip.jumps > 0) continue;
     const best = yield* bestRoute(index, { ...query, startId: id });

@@ -85,7 +85,7 @@ function describeHop(space: SearchSpace, cargo: Cargo, order: number, cash: numb
     cash -= scu * offer.price;
   }
   const { fromTerminalId, toTerminalId } = legs[0]!;
-  const trip = index.travel.between(fromTerminalId, toTerminalId);
+  const trip = space.passage.travel.between(fromTerminalId, toTerminalId);
   const minutes = trip.minutes + cargoMinutes(cargo.scu);
   return { fromTerminalId, toTerminalId, legs, scu: cargo.scu, spareScu: room, trip, minutes };
 }
@@ -114,7 +114,7 @@ function filledProfit(
   const from = sides[trades.offer[first]!]!.terminal;
   const to = trades.to[first];
   while (first > trades.first[from]! && trades.to[first - 1] === to) first--;
-  while (end < trades.first[from + 1]! && trades.to[end] === to) end++;
+  while (end < trades.endOf(from) && trades.to[end] === to) end++;
   const cargo = new Cargo();
   space.loader.load(cargo, first, end, space.budget + profit);
   space.loader.take(cargo);

@@ -59,6 +59,16 @@ export class Loader {
     return boxes[trades.offer[trade]!]! & boxes[trades.bid[trade]!]! & this.shipBoxes;
   }
 
+  /** The most that any one load can take from an offer, or bring to a bid. */
+  mostOf(side: number): number {
+    const left = this.left[side]!;
+    const units = left < this.hold ? left : this.hold;
+    if (units < CRUMB_SCU) return 0;
+    return this.wholeBoxes
+      ? boxedScu(units + CRUMB_SCU, this.boxes[side]! & this.shipBoxes)
+      : units;
+  }
+
   /** The profit formula's units: the least of hold, stock, demand and what the cash buys. */
   unitsOf(trade: number, room: number, cash: number): number {
     const offer = this.trades.offer[trade]!;

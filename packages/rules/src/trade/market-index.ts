@@ -1,6 +1,7 @@
 import type { Location, PriceQuote } from '@companion/shared/market';
 import type { TravelModel } from '../travel';
 import { boxMask } from './boxes';
+import { groupGoods, type Good } from './goods';
 import { pairTrades, type Trades } from './pairing';
 import { Pacer, type Task } from './task';
 import type { TradeMarket } from './types';
@@ -30,14 +31,19 @@ export interface Side {
 /** A market prepared for searching. Terminals, sides and trades are known by their positions. */
 export interface TradeIndex {
   terminals: IndexedTerminal[];
+  systemIds: string[];
+  /** Each terminal's position in `systemIds`. */
+  systemOf: Int32Array;
   sides: Side[];
-  /** Copies of two fields of `sides`, which the hot loops read faster in this form. */
+  /** Copies of three fields of `sides`, which the hot loops read faster in this form. */
   prices: Float64Array;
   boxes: Uint8Array;
+  terminalOf: Int32Array;
+  goods: Good[];
   trades: Trades;
   travel: TravelModel;
   /** Each trade's flying time. The first search by profit per hour works these out. */
-  tripMinutes?: Float64Array;
+  tripTimes?: { travel: TravelModel; minutes: Float64Array };
 }
 
 /** Depends on no ship, budget, option or clock, so one index serves until the prices change. */
@@ -72,14 +78,26 @@ export function* indexMarket({ locations, prices, travel }: TradeMarket): Task<T
     if (pacer.due(15)) yield;
   }
 
-  return {
-    terminals,
-    sides,
-    prices: new Float64Array(sides.map(({ price }) => price)),
-    boxes: new Uint8Array(sides.map(({ boxes }) => boxes)),
-    trades: yield* pairTrades(sides, terminals.length),
-    travel,
-  };
+  const columns = columnsOf(sides);
+  yield;
+  const goods = yield* groupGoods(sides, columns.prices);
+  const trades = yield* pairTrades(goods, columns.prices, columns.terminalOf, terminals.length);
+  const systemIds = [...new Set(terminals.map(({ systemId }) => systemId))];
+  const systemOf = Int32Array.from(terminals, ({ systemId }) => systemIds.indexOf(systemId));
+  return { terminals, systemIds, systemOf, sides, ...columns, goods, trades, travel };
+}
+
+function columnsOf(sides: readonly Side[]) {
+  const prices = new Float64Array(sides.length);
+  const boxes = new Uint8Array(sides.length);
+  const terminalOf = new Int32Array(sides.length);
+  for (let at = 0; at < sides.length; at++) {
+    const side = sides[at]!;
+    prices[at] = side.price;
+    boxes[at] = side.boxes;
+    terminalOf[at] = side.terminal;
+  }
+  return { prices, boxes, terminalOf };
 }
 
 function indexTerminal(location: Location, byId: Map<string, Location>): IndexedTerminal {
@@ -101,13 +119,13 @@ function indexTerminal(location: Location, byId: Map<string, Location>): Indexed
   };
 }
 
-export function* tripMinutesOf(index: TradeIndex): Task<Float64Array> {
-  if (index.tripMinutes) return index.tripMinutes;
-  const { terminals, trades, travel } = index;
+export function* tripMinutesOf(index: TradeIndex, travel: TravelModel): Task<Float64Array> {
+  if (index.tripTimes?.travel === travel) return index.tripTimes.minutes;
+  const { terminals, trades } = index;
   const minutes = new Float64Array(trades.to.length);
   const pacer = new Pacer();
   for (let from = 0; from < terminals.length; from++) {
-    for (let trade = trades.first[from]!; trade < trades.first[from + 1]!; trade++) {
+    for (let trade = trades.first[from]!, end = trades.endOf(from); trade < end; trade++) {
       const to = trades.to[trade]!;
       if (trade > trades.first[from]! && to === trades.to[trade - 1]) {
         minutes[trade] = minutes[trade - 1]!;
@@ -117,5 +135,6 @@ export function* tripMinutesOf(index: TradeIndex): Task<Float64Array> {
       if (pacer.due(80)) yield;
     }
   }
-  return (index.tripMinutes = minutes);
+  index.tripTimes = { travel, minutes };
+  return minutes;
 }

@@ -1,119 +1,128 @@
 import { cargoMinutes } from '../travel';
 import { Cargo, type Loader } from './loader';
-import { tripMinutesOf, type TradeIndex } from './market-index';
-import { Pacer, type Task } from './task';
-import type { RouteOptions } from './types';
+import type { TradeIndex } from './market-index';
+import type { Passage } from './passage';
+import type { Pacer, Task } from './task';
+
+/** What listing costs for each trade, pairing included. */
+const STEPS_PER_TRADE = 8;
+const FIRST_ROOM = 8_192;
+
+function copied<Column extends Int32Array | Float64Array>(from: Column, to: Column): Column {
+  to.set(from);
+  return to;
+}
 
 /**
  * What one query's ship can do from each terminal before it has taken anything. A move is one
  * trade or, when the spare hold is filled, all the trades between two terminals.
  */
-export interface Moves {
-  /** Terminal `t` starts the moves from `first[t]` up to `first[t + 1]`. */
-  first: Int32Array;
-  to: Int32Array;
+export class Moves {
+  /** Terminal `t` starts the moves from `first[t]` up to `end[t]`, once it is listed. */
+  readonly first: Int32Array;
+  readonly end: Int32Array;
+  /** The arrays below are replaced when a listing outgrows them. */
+  to = new Int32Array();
   /** The move's trades run from `trade` up to `endTrade`. */
-  trade: Int32Array;
-  endTrade: Int32Array;
+  trade = new Int32Array();
+  endTrade = new Int32Array();
   /** The profit when cash is no limit, and the cash that makes it so. */
-  gain: Float64Array;
-  cost: Float64Array;
+  gain = new Float64Array();
+  cost = new Float64Array();
   /** Per SCU, for a move of one trade. Both are 0 for a move of several. */
-  price: Float64Array;
-  margin: Float64Array;
+  price = new Float64Array();
+  margin = new Float64Array();
   /** Minutes before any cargo is handled. Empty unless the ranking is per hour. */
-  minutes: Float64Array;
-}
+  minutes = new Float64Array();
+  /** How many moves are listed so far. */
+  count = 0;
 
-const NO_MINUTES = new Float64Array();
+  constructor(
+    private readonly index: TradeIndex,
+    private readonly loader: Loader,
+    private readonly fill: boolean,
+    private readonly allows: Passage['allows'],
+    private readonly tripMinutes: Float64Array | null,
+  ) {
+    this.first = new Int32Array(index.terminals.length);
+    this.end = new Int32Array(index.terminals.length).fill(-1);
+  }
 
-export function* listMoves(
-  index: TradeIndex,
-  loader: Loader,
-  { fill, sameSystem, rankBy }: RouteOptions,
-  /** Where legs may start; null for everywhere. */
-  origins: readonly number[] | null,
-): Task<Moves> {
-  const { terminals, trades } = index;
-  const tripMinutes = rankBy === 'profitPerHour' ? yield* tripMinutesOf(index) : null;
-  const wanted = origins && new Set(origins);
-  const room =
-    origins?.reduce((sum, from) => sum + trades.first[from + 1]! - trades.first[from]!, 0) ??
-    trades.to.length;
-  const moves: Moves = {
-    first: new Int32Array(terminals.length + 1),
-    to: new Int32Array(room),
-    trade: new Int32Array(room),
-    endTrade: new Int32Array(room),
-    gain: new Float64Array(room),
-    cost: new Float64Array(room),
-    price: new Float64Array(room),
-    margin: new Float64Array(room),
-    minutes: tripMinutes ? new Float64Array(room) : NO_MINUTES,
-  };
-
-  const pacer = new Pacer();
-  const list = fill ? listFilled : listSingle;
-  for (let from = 0; from < terminals.length; from++) {
-    const first = moves.first[from]!;
-    moves.first[from + 1] = first;
-    if (wanted && !wanted.has(from)) continue;
-    const systemId = sameSystem ? terminals[from]!.systemId : null;
-    const end = (moves.first[from + 1] = list(moves, index, loader, from, systemId));
+  /** Lists a terminal's moves, unless that is done, and returns the steps that it took. */
+  list(from: number): number {
+    if (this.end[from]! >= 0) return 0;
+    const { tripMinutes } = this;
+    const { trades } = this.index;
+    const last = trades.endOf(from);
+    const size = last - trades.first[from]!;
+    const first = (this.first[from] = this.count);
+    if (first + size > this.to.length) this.makeRoom(Math.max(FIRST_ROOM, 2 * (first + size)));
+    const end = this.fill ? this.listFilled(from, last) : this.listSingle(from, last);
     for (let move = first; tripMinutes && move < end; move++) {
-      moves.minutes[move] = tripMinutes[moves.trade[move]!]! + cargoMinutes(0);
+      this.minutes[move] = tripMinutes[this.trade[move]!]! + cargoMinutes(0);
     }
-    if (pacer.due(4 * (trades.first[from + 1]! - trades.first[from]!))) yield;
+    this.end[from] = this.count = end;
+    return STEPS_PER_TRADE * size;
   }
-  return moves;
+
+  *listAll(terminals: readonly number[], pacer: Pacer): Task<void> {
+    const { first } = this.index.trades;
+    this.makeRoom(terminals.reduce((sum, at) => sum + first[at + 1]! - first[at]!, this.count));
+    for (const from of terminals) if (pacer.due(this.list(from))) yield;
+  }
+
+  private makeRoom(wanted: number): void {
+    const room = Math.min(wanted, this.index.trades.to.length);
+    if (room <= this.to.length) return;
+    for (const name of ['to', 'trade', 'endTrade'] as const) {
+      this[name] = copied(this[name], new Int32Array(room));
+    }
+    for (const name of ['gain', 'cost', 'price', 'margin'] as const) {
+      this[name] = copied(this[name], new Float64Array(room));
+    }
+    if (this.tripMinutes) this.minutes = copied(this.minutes, new Float64Array(room));
+  }
+
+  private listSingle(from: number, last: number): number {
+    const { allows, loader, to, gain, cost } = this;
+    const { trades, prices } = this.index;
+    let move = this.first[from]!;
+    for (let trade = trades.first[from]!; trade < last; trade++) {
+      if (allows && !allows(from, trades.to[trade]!)) continue;
+      const units = loader.unitsOf(trade, loader.hold, Infinity);
+      if (units === 0) continue;
+      const price = (this.price[move] = prices[trades.offer[trade]!]!);
+      const margin = (this.margin[move] = prices[trades.bid[trade]!]! - price);
+      to[move] = trades.to[trade]!;
+      this.trade[move] = trade;
+      this.endTrade[move] = trade + 1;
+      gain[move] = units * margin;
+      cost[move++] = units * price;
+    }
+    return move;
+  }
+
+  private listFilled(from: number, last: number): number {
+    const { allows, loader } = this;
+    const { trades, prices } = this.index;
+    const cargo = new Cargo();
+    let move = this.first[from]!;
+    for (let trade = trades.first[from]!, end = trade; trade < last; trade = end) {
+      const to = trades.to[trade]!;
+      while (end < last && trades.to[end] === to) end++;
+      if (allows && !allows(from, to)) continue;
+      loader.load(cargo, trade, end, Infinity);
+      if (cargo.count === 0) continue;
+      this.to[move] = to;
+      this.trade[move] = trade;
+      this.endTrade[move] = end;
+      if (end === trade + 1) {
+        this.price[move] = prices[trades.offer[trade]!]!;
+        this.margin[move] = loader.marginOf(trade);
+      }
+      this.gain[move] = cargo.gain;
+      this.cost[move++] = cargo.cost;
+    }
+    return move;
+  }
 }
-
-type Lister = (
-  moves: Moves,
-  index: TradeIndex,
-  loader: Loader,
-  from: number,
-  onlySystemId: string | null,
-) => number;
-
-const listSingle: Lister = (moves, { terminals, trades, prices }, loader, from, onlySystemId) => {
-  const { hold } = loader;
-  let move = moves.first[from]!;
-  for (let trade = trades.first[from]!, end = trades.first[from + 1]!; trade < end; trade++) {
-    const to = trades.to[trade]!;
-    if (onlySystemId !== null && terminals[to]!.systemId !== onlySystemId) continue;
-    const units = loader.unitsOf(trade, hold, Infinity);
-    if (units === 0) continue;
-    const price = (moves.price[move] = prices[trades.offer[trade]!]!);
-    const margin = (moves.margin[move] = prices[trades.bid[trade]!]! - price);
-    moves.to[move] = to;
-    moves.trade[move] = trade;
-    moves.endTrade[move] = trade + 1;
-    moves.gain[move] = units * margin;
-    moves.cost[move++] = units * price;
-  }
-  return move;
-};
-
-const listFilled: Lister = (moves, { terminals, trades, prices }, loader, from, onlySystemId) => {
-  const cargo = new Cargo();
-  const last = trades.first[from + 1]!;
-  let move = moves.first[from]!;
-  for (let trade = trades.first[from]!, end = trade; trade < last; trade = end) {
-    const to = trades.to[trade]!;
-    while (end < last && trades.to[end] === to) end++;
-    if (onlySystemId !== null && terminals[to]!.systemId !== onlySystemId) continue;
-    loader.load(cargo, trade, end, Infinity);
-    if (cargo.count === 0) continue;
-    moves.to[move] = to;
-    moves.trade[move] = trade;
-    moves.endTrade[move] = end;
-    if (end === trade + 1) {
-      moves.price[move] = prices[trades.offer[trade]!]!;
-      moves.margin[move] = loader.marginOf(trade);
-    }
-    moves.gain[move] = cargo.gain;
-    moves.cost[move++] = cargo.cost;
-  }
-  return move;
-};

@@ -3,7 +3,7 @@ import { findPlans } from './branch-and-bound';
 import type { TradeIndex } from './market-index';
 import { DEFAULT_ROUTE_OPTIONS, optionsOf } from './options';
 import { searchSpaceOf, startTerminals } from './search-space';
-import type { Task } from './task';
+import { Pacer, type Task } from './task';
 import type { NoRouteReason, RouteFilter, RouteQuery } from './types';
 
 const FILTERS: readonly RouteFilter[] = [
@@ -31,11 +31,14 @@ function* hasRoute(index: TradeIndex, query: RouteQuery): Task<boolean> {
 
 /** The price of the smallest load on offer at the start; infinite when there is none. */
 function* cheapestLoad(index: TradeIndex, query: RouteQuery): Task<number> {
-  const { moves, loader, options } = yield* searchSpaceOf(index, { ...query, maxLegs: 1 });
+  const { moves, loader, options, starts } = yield* searchSpaceOf(index, query);
+  yield* moves.listAll(starts, new Pacer());
   let cheapest = Infinity;
-  for (const trade of moves.trade.subarray(0, moves.first[index.terminals.length])) {
-    const scu = options.wholeBoxes ? packBoxes(0, loader.boxesFor(trade)).usableSizes[0]! : 1;
-    cheapest = Math.min(cheapest, scu * index.prices[index.trades.offer[trade]!]!);
+  for (const from of starts) {
+    for (const trade of moves.trade.subarray(moves.first[from], moves.end[from])) {
+      const scu = options.wholeBoxes ? packBoxes(0, loader.boxesFor(trade)).usableSizes[0]! : 1;
+      cheapest = Math.min(cheapest, scu * index.prices[index.trades.offer[trade]!]!);
+    }
   }
   return cheapest;
 }

@@ -29,6 +29,24 @@ function mixedGain({ moves, index, supply, loader }: SearchSpace, move: number, 
   return Math.min(gain, moves.gain[move]!);
 }
 
+/** The most that one good can earn on a last leg. It looks at a few bids, and lists no moves. */
+export function mostOnLastLeg({ index, loader }: SearchSpace, from: number, cash: number): number {
+  const { prices } = index;
+  const outlets = index.trades.outletsAt[from]!;
+  let best = 0;
+  for (let at = 0; at < outlets.length; at++) {
+    const { offer, bids, count } = outlets[at]!;
+    const price = prices[offer]!;
+    const units = Math.min(loader.mostOf(offer), Math.floor(cash / price));
+    for (let next = 0; next < count; next++) {
+      const margin = prices[bids[next]!]! - price;
+      if (units * margin <= best) break;
+      best = Math.max(best, Math.min(units, loader.mostOf(bids[next]!)) * margin);
+    }
+  }
+  return best;
+}
+
 /** The most cash that a route could hold at each terminal, by the number of legs left. */
 export function* mostCash(space: SearchSpace, pacer: Pacer): Task<Float64Array[]> {
   const terminals = space.index.terminals.length;
@@ -49,7 +67,7 @@ export function* mostCash(space: SearchSpace, pacer: Pacer): Task<Float64Array[]
 /** Raises `next` by each move from one terminal, and returns the work done. */
 function spread(space: SearchSpace, from: number, cash: number, next: Float64Array): number {
   const { first, to, gain, cost } = space.moves;
-  const end = first[from + 1]!;
+  const end = space.moves.end[from]!;
   for (let move = first[from]!; move < end; move++) {
     const most = next[to[move]!]!;
     let after = cash + gain[move]!;

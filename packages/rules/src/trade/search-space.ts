@@ -1,8 +1,9 @@
 import { staleBefore } from '@companion/shared/format';
 import { Loader } from './loader';
-import type { TradeIndex } from './market-index';
-import { listMoves, type Moves } from './moves';
+import { tripMinutesOf, type TradeIndex } from './market-index';
+import { Moves } from './moves';
 import { MAX_LEGS, optionsOf } from './options';
+import { passageOf, type Passage } from './passage';
 import { supplyFor } from './supply';
 import type { Task } from './task';
 import type { RouteOptions, RouteQuery } from './types';
@@ -18,6 +19,7 @@ export interface SearchSpace {
   /** Each side's SCU before the route takes any. */
   supply: Float64Array;
   loader: Loader;
+  passage: Passage;
   moves: Moves;
 }
 
@@ -34,7 +36,10 @@ export function* searchSpaceOf(index: TradeIndex, query: RouteQuery): Task<Searc
   const starts = startTerminals(index, query.startId);
   const maxLegs = query.maxLegs >= 1 ? Math.min(Math.floor(query.maxLegs), MAX_LEGS) : 1;
   const supply = yield* supplyFor(index, query, options);
-  const loader = new Loader(index, query.ship, options.wholeBoxes, supply);
+  const newLoader = () => new Loader(index, query.ship, options.wholeBoxes, supply);
+  const passage = passageOf(index, options);
+  const perHour = options.rankBy === 'profitPerHour';
+  const tripMinutes = perHour ? yield* tripMinutesOf(index, passage.travel) : null;
   return {
     index,
     options,
@@ -43,7 +48,9 @@ export function* searchSpaceOf(index: TradeIndex, query: RouteQuery): Task<Searc
     maxLegs,
     staleBefore: staleBefore(query.now, query.staleHours),
     supply,
-    loader,
-    moves: yield* listMoves(index, loader, options, maxLegs === 1 ? starts : null),
+    loader: newLoader(),
+    passage,
+    // Moves are listed in mid-route, so they need a ledger that no route takes from.
+    moves: new Moves(index, newLoader(), options.fill, passage.allows, tripMinutes),
   };
 }

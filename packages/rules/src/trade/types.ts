@@ -24,7 +24,7 @@ export interface RouteOptions {
   /** End at the terminal where the route began. */
   loop: boolean;
   maxPriceAgeHours: number | null;
-  /** Locations of any kind. No route buys or sells at a terminal inside one. */
+  /** Locations of any kind. No route trades inside one, or flies through a system among them. */
   avoidLocationIds: readonly string[];
   avoidCommodityIds: readonly string[];
   /** Trade at space stations only, with no landing on a planet or moon. */

@@ -25,7 +25,11 @@ interface Chain {
   minutes: number;
 }
 
-function jumpsBySystem(locations: readonly Location[], pairs: TravelTable['gateways']) {
+function jumpsBySystem(
+  locations: readonly Location[],
+  pairs: TravelTable['gateways'],
+  avoided: readonly string[],
+) {
   const gateways = new Map<string, Gateway>();
   for (const { id, kind, orbitId, systemId } of locations) {
     if (orbitId === null) continue;
@@ -37,6 +41,7 @@ function jumpsBySystem(locations: readonly Location[], pairs: TravelTable['gatew
   const jumps = new Map<string, Jump[]>();
   const add = (entry?: Gateway, exit?: Gateway) => {
     if (!entry || !exit || entry.systemId === exit.systemId) return;
+    if (avoided.includes(exit.systemId)) return;
     const leaving = jumps.get(entry.systemId) ?? [];
     if (leaving.some((jump) => jump.entry === entry && jump.exit === exit)) return;
     jumps.set(entry.systemId, [...leaving, { entry, exit }]);
@@ -48,12 +53,14 @@ function jumpsBySystem(locations: readonly Location[], pairs: TravelTable['gatew
   return jumps;
 }
 
+/** No chain enters an `avoided` system, though one may start there. */
 export function jumpFinder(
   locations: readonly Location[],
   pairs: TravelTable['gateways'],
   distance: OrbitDistance,
+  avoided: readonly string[],
 ): JumpFinder {
-  const leaving = jumpsBySystem(locations, pairs);
+  const leaving = jumpsBySystem(locations, pairs, avoided);
   const minutesBetween = (from: string | null, to: string | null) =>
     cruiseMinutes(distance(from, to).gm, 0);
   const chainsByFirstJump = new Map<Jump, Map<string, Chain[]>>();

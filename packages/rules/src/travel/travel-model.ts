@@ -1,7 +1,7 @@
 import type { Location, TravelTable } from '@companion/shared/market';
-import { jumpFinder } from './gateways';
-import { orbitDistances, TYPICAL_CROSSING_GM } from './orbit-distances';
-import { spotFinder } from './spots';
+import { jumpFinder, type JumpFinder } from './gateways';
+import { orbitDistances, TYPICAL_CROSSING_GM, type OrbitDistance } from './orbit-distances';
+import { spotFinder, type Spot } from './spots';
 import { approachMinutes, cruiseMinutes } from './time';
 import type { TravelModel, TravelStep, Trip } from './types';
 
@@ -14,7 +14,41 @@ export function createTravelModel(
 ): TravelModel {
   const spotOf = spotFinder(locations);
   const distance = orbitDistances(table.distances);
-  const jumpsBetween = jumpFinder(locations, table.gateways, distance);
+  const systemIds = new Set(locations.map(({ systemId }) => systemId));
+  const finderAvoiding = (ids: string[]) => jumpFinder(locations, table.gateways, distance, ids);
+  const chart: Chart = { spotOf, distance, anyJumps: finderAvoiding([]), avoiding };
+  const whole = modelOver(chart, chart.anyJumps);
+  let latest = { key: '', model: whole };
+
+  function avoiding(ids: readonly string[]): TravelModel {
+    const avoided = ids.filter((id) => systemIds.has(id));
+    if (avoided.length === 0) return whole;
+    const key = avoided.join();
+    if (key !== latest.key) latest = { key, model: modelOver(chart, finderAvoiding(avoided)) };
+    return latest.model;
+  }
+  return whole;
+}
+
+/** What all the models of one map share. */
+interface Chart {
+  spotOf: (id: string) => Spot;
+  distance: OrbitDistance;
+  anyJumps: JumpFinder;
+  avoiding: TravelModel['avoiding'];
+}
+
+function modelOver(chart: Chart, jumpsBetween: JumpFinder): TravelModel {
+  const { spotOf, distance, anyJumps, avoiding } = chart;
+
+  function joins(fromId: string, toId: string): boolean {
+    if (jumpsBetween === anyJumps) return true;
+    const [from, to] = [spotOf(fromId).systemId, spotOf(toId).systemId];
+    if (from === null || to === null || from === to) return true;
+    const start = { systemId: from, orbitId: null };
+    const end = { systemId: to, orbitId: null };
+    return jumpsBetween(start, end) !== null || anyJumps(start, end) === null;
+  }
 
   function path(fromId: string, toId: string): TravelStep[] {
     const from = spotOf(fromId);
@@ -67,8 +101,12 @@ export function createTravelModel(
   return {
     path,
     between,
+    avoiding,
+    joins,
     nearest: (fromId, candidateIds, count) =>
-      Array.from(candidateIds, (id) => ({ id, trip: between(fromId, id) }))
+      [...candidateIds]
+        .filter((id) => joins(fromId, id))
+        .map((id) => ({ id, trip: between(fromId, id) }))
         .sort((a, b) => a.trip.minutes - b.trip.minutes)
         .slice(0, count),
   };

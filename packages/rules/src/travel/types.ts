@@ -36,4 +36,11 @@ export interface TravelModel {
   path(fromId: string, toId: string): TravelStep[];
   /** The `count` candidates that are quickest to reach, nearest first. */
   nearest(fromId: string, candidateIds: Iterable<string>, count: number): NearbyLocation[];
+  /**
+   * The same map for a pilot who enters none of these systems, so trips go round them. Ids of other
+   * kinds are ignored. `nearest` then leaves out what is cut off, and other figures for it are guesses.
+   */
+  avoiding(ids: readonly string[]): TravelModel;
+  /** False when every charted way between two locations enters an avoided system. */
+  joins(fromId: string, toId: string): boolean;
 }

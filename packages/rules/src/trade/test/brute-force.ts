@@ -5,6 +5,8 @@ const placeOf = (quote) => LOCATIONS.find(({ id }) => id === quote.terminalId);
 const isWithin = (quote, id) =>
   [quote.terminalId, placeOf(quote).parentId, placeOf(quote).systemId].includes(id);
 
+const passesFar = (offer, bid) => isWithin(offer, 'rim') !== isWithin(bid, 'rim');
+
 function isAllowed(quote, { options, ship, now }) {
   const site = LOCATIONS.find(({ id }) => id === placeOf(quote).parentId).site;
   const unreported = quote.sell && (quote.demandScu === null || quote.demandEstimated);
@@ -51,6 +53,7 @@ export function bruteForce(quotes, query) {
     quotes
       .filter((bid) => offer.buy && bid.commodityId === offer.commodityId && bid.sell > offer.buy)
       .filter((bid) => !options.sameSystem || placeOf(bid).systemId === placeOf(offer).systemId)
+      .filter((bid) => !options.avoidLocationIds.includes('far') || !passesFar(offer, bid))
       .map((bid) => ({ offer, bid })),
   );
   const rank = (a, b) =>

@@ -7,7 +7,7 @@ export const HOUR = 3_600_000;
 export const NOW = 1000 * HOUR;
 export const TERMINALS = ['A', 'B', 'C', 'D', 'E'];
 
-const location = (id, kind, parentId, systemId, orbitId, more = {}): Location => ({
+export const location = (id, kind, parentId, systemId, orbitId, more = {}): Location => ({
   id,
   kind,
   name: id,
@@ -17,40 +17,47 @@ const location = (id, kind, parentId, systemId, orbitId, more = {}): Location =>
   ...more,
 });
 
-const terminal = (id, placeId, systemId, orbitId, hasLoadingDock) =>
+export const terminal = (id, placeId, systemId, orbitId, hasLoadingDock) =>
   location(id, 'terminal', placeId, systemId, orbitId, {
     terminal: { shortName: id, service: 'commodity', maxBoxScu: null, hasLoadingDock },
   });
 
-/** A and B share a station, C is on the ground, and D and E are in another system. */
+/** A and B share a station, C is on the ground, D is in another system, and E lies beyond it. */
 export const LOCATIONS = [
   location('home', 'system', null, 'home', null),
   location('far', 'system', null, 'far', null),
+  location('rim', 'system', null, 'rim', null),
   location('port', 'station', 'home', 'home', 'o1', { site: 'space' }),
   location('mine', 'station', 'home', 'home', 'o2', { site: 'outpost' }),
   location('gate', 'station', 'far', 'far', 'o3', { site: 'space' }),
-  location('city', 'station', 'far', 'far', 'o4', { site: 'city' }),
+  location('exit', 'station', 'far', 'far', 'o4', { site: 'space' }),
+  location('city', 'station', 'rim', 'rim', 'o5', { site: 'city' }),
   terminal('A', 'port', 'home', 'o1', true),
   terminal('B', 'port', 'home', 'o1', true),
   terminal('C', 'mine', 'home', 'o2', false),
   terminal('D', 'gate', 'far', 'o3', true),
-  terminal('E', 'city', 'far', 'o4', true),
+  terminal('E', 'city', 'rim', 'o5', true),
 ];
 
-export const travel = createTravelModel(LOCATIONS, {
+export const TRAVEL_TABLE = {
   distances: [
     { fromOrbitId: 'o1', toOrbitId: 'o2', gm: 30 },
     { fromOrbitId: 'o3', toOrbitId: 'o4', gm: 90 },
   ],
-  gateways: [{ fromOrbitId: 'o1', toOrbitId: 'o3' }],
+  gateways: [
+    { fromOrbitId: 'o1', toOrbitId: 'o3' },
+    { fromOrbitId: 'o4', toOrbitId: 'o5' },
+  ],
   refuelTerminalIds: [],
-});
+};
+
+export const travel = createTravelModel(LOCATIONS, TRAVEL_TABLE);
 
 const GOODS = ['ore', 'gold', 'tea', 'drug'];
 const commodities = GOODS.map((id) => ({ id, name: id, illegal: id === 'drug' }));
 
-export const indexOf = (quotes) =>
-  runToEnd(indexMarket({ locations: LOCATIONS, prices: { commodities, quotes }, travel }));
+export const indexOf = (quotes, more = {}) =>
+  runToEnd(indexMarket({ locations: LOCATIONS, prices: { commodities, quotes }, travel, ...more }));
 
 const BLANK = { buy: null, sell: null, stockScu: null, demandScu: null, demandEstimated: false };
 
