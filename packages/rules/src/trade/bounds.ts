@@ -1,3 +1,4 @@
+import type { SearchSpace } from './search-space';
 import type { Shortlist } from './shortlist';
 import type { Task } from './task';
 
@@ -21,6 +22,13 @@ export interface Bounds {
   /** The likely worth, right after `peek` gave `bound`. It orders moves, and rules out none. */
   guess(from: number, legs: number, cash: number, bound: number): number;
 }
+
+/** The likely worth of a whole route from one of a search's several starts. */
+export const promiseOf = (
+  bounds: Bounds,
+  { maxLegs, budget }: SearchSpace,
+  start: number,
+): number => bounds.guess(start, maxLegs, budget, bounds.peek(start, maxLegs, budget));
 
 /** Makes a search's bounds as it goes. `home` is the terminal where routes must end. */
 export interface BoundsSource {

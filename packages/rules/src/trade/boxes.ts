@@ -56,6 +56,12 @@ export function boxedScu(scu: number, mask: number): number {
   return bulk + most[whole - bulk]!;
 }
 
+/** The largest amount that every load in these sizes is a multiple of. */
+export function boxedLot(mask: number): number {
+  const { sizes } = packings[mask] ?? packingOf(mask);
+  return Math.max(...BOX_SIZES.filter((lot) => sizes.every((size) => size % lot === 0)));
+}
+
 /** As much of `scu` as can be boxed, in the fewest boxes. */
 export function packBoxes(scu: number, mask: number): BoxPlan {
   const { sizes, firstBox } = packings[mask] ?? packingOf(mask);

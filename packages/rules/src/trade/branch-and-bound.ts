@@ -1,4 +1,4 @@
-import { ANYWHERE, INTERRUPTED, type Bounds, type BoundsSource } from './bounds';
+import { ANYWHERE, INTERRUPTED, promiseOf, type Bounds, type BoundsSource } from './bounds';
 import { BoundsShelf } from './bounds-shelf';
 import { Scout, type Candidate, type Position } from './candidates';
 import { LadderMaker } from './ladder-maker';
@@ -53,8 +53,11 @@ class Walk {
     const { space, source, shortlist } = this;
     const { maxLegs: legs, budget, starts } = space;
     if (starts.length === 1) return yield* this.setOut(starts[0]!);
-    const promise = source.loosest.rich[legs]!;
-    for (const start of [...starts].sort((a, b) => promise[b]! - promise[a]!)) {
+    const ranked = starts.map((start) => ({
+      start,
+      promise: promiseOf(source.loosest, space, start),
+    }));
+    for (const { start } of ranked.sort((a, b) => b.promise - a.promise)) {
       const most = source.loosest.peek(start, legs, budget);
       if (shortlist.perHour || most > shortlist.barFor(0, 0, true)) yield* this.setOut(start);
     }

@@ -42,18 +42,18 @@ class BestBuyers {
 
   /** Returns the steps that it took. */
   choose({ bids, largestOffer }: Exchange, after: Float64Array): number {
-    const { terminal, scu } = bids;
+    const { terminal, units: demands } = bids;
     const { bid: chosen, goal: goals } = this;
     let count = 0;
     let leastGoal = Infinity;
     let leastForAnyLoad = Infinity;
-    for (let bid = 0, end = scu.length; bid < end; bid++) {
+    for (let bid = 0, end = demands.length; bid < end; bid++) {
       const goal = after[terminal[bid]!]!;
       if (goal >= leastForAnyLoad) continue;
-      const demand = scu[bid]!;
+      const demand = demands[bid]!;
       if (demand === largestOffer) leastForAnyLoad = goal;
       let rival = count - 1;
-      while (rival >= 0 && (goals[rival]! > goal || scu[chosen[rival]!]! < demand)) rival--;
+      while (rival >= 0 && (goals[rival]! > goal || demands[chosen[rival]!]! < demand)) rival--;
       if (rival >= 0) continue;
       chosen[count] = bid;
       goals[count++] = goal;
@@ -61,28 +61,28 @@ class BestBuyers {
     }
     this.count = count;
     this.leastGoal = leastGoal;
-    return scu.length;
+    return demands.length;
   }
 
   /** Lowers the cash needed at each seller by a sale to these buyers, and returns the steps. */
   lower(row: Float64Array, { offers, bids }: Exchange): number {
     const { bid: chosen, goal: goals, count, onCredit } = this;
     if (count === 0) return 0;
-    const { terminal, price, scu } = offers;
+    const { terminal, price, units: stocks } = offers;
     const rounding = onCredit ? 1 : SHORT;
     const leastGoal = this.leastGoal * rounding;
     const leastUnits = onCredit ? -Infinity : leastGoal / bids.price[chosen[0]!]!;
-    let steps = 2 * scu.length;
-    for (let offer = 0, end = scu.length; offer < end; offer++) {
+    let steps = 2 * stocks.length;
+    for (let offer = 0, end = stocks.length; offer < end; offer++) {
       const buy = price[offer]!;
       const from = terminal[offer]!;
       let least = row[from]!;
       if (leastUnits * buy >= least) continue;
-      const stock = scu[offer]!;
+      const stock = stocks[offer]!;
       for (let at = 0; at < count; at++, steps += 2) {
         const sell = bids.price[chosen[at]!]!;
         if (sell <= buy || leastGoal - stock * (sell - buy) >= least) break;
-        const demand = bids.scu[chosen[at]!]!;
+        const demand = bids.units[chosen[at]!]!;
         const units = stock < demand ? stock : demand;
         const goal = goals[at]! * rounding;
         let needed = goal - units * (sell - buy);

@@ -1,4 +1,4 @@
-import { ANYWHERE, type Bounds, type BoundsSource } from './bounds';
+import { ANYWHERE, promiseOf, type Bounds, type BoundsSource } from './bounds';
 import { cashNeeded } from './cash-needed';
 import { listExchanges, type Exchange } from './exchanges';
 import { Ladder } from './ladder';
@@ -12,6 +12,8 @@ const WAIT_PER_RUNG = 2;
 const NEAR_ENOUGH = 0.002;
 /** Puts a rung under the routes that tie with the floor, so that it serves to find them. */
 const UNDER_TIES = 0.01;
+/** Rungs made ahead of a search from many starts, to tell which of them suit the budget. */
+const SOUNDINGS = 3;
 
 /** Bounds for a search by profit with one good on each leg. Adds rungs at the floor as it rises. */
 export class LadderMaker implements BoundsSource {
@@ -31,6 +33,7 @@ export class LadderMaker implements BoundsSource {
   static *open(space: SearchSpace, pacer: Pacer): Task<LadderMaker> {
     const maker = new LadderMaker(space, pacer, yield* listExchanges(space, pacer));
     maker.loosest = yield* maker.startOver(ANYWHERE);
+    if (space.starts.length > 1 && space.budget < Infinity) yield* maker.sound();
     return maker;
   }
 
@@ -45,9 +48,21 @@ export class LadderMaker implements BoundsSource {
 
   *make(home: number, { floor }: Shortlist): Task<Bounds> {
     if (home !== this.home) return yield* this.startOver(home);
-    const target = this.space.budget + floor - UNDER_TIES;
+    return yield* this.addRung(this.space.budget + floor - UNDER_TIES);
+  }
+
+  /** Aims each rung at what the best start seems to earn. */
+  private *sound(): Task<void> {
+    const { starts, budget } = this.space;
+    for (let made = 0; made < SOUNDINGS; made++) {
+      const most = Math.max(...starts.map((start) => promiseOf(this.ladder, this.space, start)));
+      if (most > 0) yield* this.addRung(budget + most);
+    }
+  }
+
+  private *addRung(target: number): Task<Ladder> {
     this.ladder = this.ladder.with({ target, needed: yield* this.neededFor(target, false) });
-    if (home === ANYWHERE) this.loosest = this.ladder;
+    if (this.home === ANYWHERE) this.loosest = this.ladder;
     return this.ladder;
   }
 

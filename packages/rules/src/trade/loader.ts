@@ -1,4 +1,5 @@
 import { boxedScu, boxMask } from './boxes';
+import type { Good } from './goods';
 import type { TradeIndex } from './market-index';
 import type { Trades } from './pairing';
 import { CRUMB_SCU } from './supply';
@@ -59,14 +60,21 @@ export class Loader {
     return boxes[trades.offer[trade]!]! & boxes[trades.bid[trade]!]! & this.shipBoxes;
   }
 
-  /** The most that any one load can take from an offer, or bring to a bid. */
-  mostOf(side: number): number {
+  /** Each set of box sizes that the trades of a good come in. One set, unless loads are boxed. */
+  boxSetsOf({ offers, bids }: Good): number[] {
+    if (!this.wholeBoxes) return [this.shipBoxes];
+    const setsOf = (sides: number[]) => [...new Set(sides.map((side) => this.boxes[side]!))];
+    const bidSets = setsOf(bids).map((set) => set & this.shipBoxes);
+    return [...new Set(setsOf(offers).flatMap((set) => bidSets.map((other) => set & other)))];
+  }
+
+  /** The most that one load can take from an offer or bring to a bid, in these box sizes if given. */
+  mostOf(side: number, boxSet?: number): number {
     const left = this.left[side]!;
     const units = left < this.hold ? left : this.hold;
     if (units < CRUMB_SCU) return 0;
-    return this.wholeBoxes
-      ? boxedScu(units + CRUMB_SCU, this.boxes[side]! & this.shipBoxes)
-      : units;
+    if (!this.wholeBoxes || boxSet === undefined) return units;
+    return (this.boxes[side]! & boxSet) === boxSet ? boxedScu(units + CRUMB_SCU, boxSet) : 0;
   }
 
   /** The profit formula's units: the least of hold, stock, demand and what the cash buys. */
