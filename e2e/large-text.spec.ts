@@ -25,13 +25,13 @@ function illegibleText() {
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     const holder = node.parentElement;
     if (holder.closest('[aria-hidden=true]') || !holder.checkVisibility()) continue;
-    if (getComputedStyle(holder).textOverflow === 'ellipsis') continue;
     const say = (fault) => faults.push(`“${node.data.slice(0, 40)}” ${fault}`);
     const lines = [...node.data.matchAll(/[\p{L}\d,]+/gu)].flatMap(({ index, 0: word }) => {
       const parts = linesOf(node, index, index + word.length);
-      if (parts.length > 1) say(`breaks inside “${word}”`);
+      if (new Set(parts.map(({ top }) => top)).size > 1) say(`breaks inside “${word}”`);
       return parts;
     });
+    if (getComputedStyle(holder).textOverflow === 'ellipsis') continue;
     let [across, down] = [true, true];
     for (let frame = holder; frame && (across || down); frame = frame.parentElement) {
       const { overflowX, overflowY } = getComputedStyle(frame);

@@ -8,10 +8,14 @@ import { Txt } from '@/components/ui/Txt';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { isTab, MORE_TABS } from '@/lib/navigation/destinations';
 import { go, goBack, navigator } from '@/lib/navigation/go';
-import { space, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { useTextScale } from '@/lib/theme/textScale';
+import { LARGE_TEXT_SCALE, space, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 import { Frame } from './Frame';
 import { Scroller } from './Scroller';
+
+/** Buttons that would leave the title less than this go under it. */
+const LEAST_TITLE_WIDTH = 80;
 
 interface PageProps {
   title: string;
@@ -36,21 +40,22 @@ export function Page(props: PageProps) {
   const styles = useStyles();
   const { name } = useRoute();
   const { tablet, short } = useFormFactor();
+  const titleWidth = LEAST_TITLE_WIDTH * Math.min(useTextScale(), LARGE_TEXT_SCALE);
   const stacked = !isTab(name);
   const onBack = stacked ? goBack : !tablet && name in MORE_TABS ? () => go('More') : undefined;
   // A tap is answered with the header, and the rest follows in a draw that can be interrupted.
   const drawn = useDeferredValue(true, !navigator.isReady());
   return (
     <Frame except={{ left: tablet, bottom: !tablet && !stacked }}>
-      <Row gap="xs" style={[styles.header, onBack && styles.withBack, !short && styles.roomy]}>
+      <Row wrap gap="xs" style={[styles.header, onBack && styles.withBack, !short && styles.roomy]}>
         {onBack && <IconAction icon="chevron-back" label="Back" onPress={onBack} />}
-        <Column grow gap="none">
+        <Column grow gap="none" style={{ minWidth: titleWidth }}>
           <Txt
             role="heading"
             aria-level={1}
             kind={stacked || short ? 'figure' : 'title'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={LARGE_TEXT_SCALE}
           >
             {title}
           </Txt>
@@ -60,7 +65,7 @@ export function Page(props: PageProps) {
             </Txt>
           )}
         </Column>
-        {actions}
+        {!!actions && <Row gap="xs">{actions}</Row>}
       </Row>
       <SampleLabel />
       <Column grow gap="none">

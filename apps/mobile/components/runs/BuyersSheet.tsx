@@ -25,8 +25,8 @@ interface BuyersSheetProps {
 export function BuyersSheet({ leg, needsLoadingDock, onClose }: BuyersSheetProps) {
   const lists = [usePrices(), useLocations()];
   const atlas = useAtlas();
-  const travel = useTravelModel();
   const [{ avoidLocationIds }] = usePreference(routeOptionsPreference);
+  const travel = useTravelModel()?.avoiding(avoidLocationIds);
   const avoided = (id: string) =>
     atlas?.path(id).some((each) => avoidLocationIds.includes(each.id));
   const reachable = useQuotesOf()(leg.commodityId).filter(
