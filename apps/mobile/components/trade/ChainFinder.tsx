@@ -31,7 +31,7 @@ export function ChainFinder({ run, sold }: { run: RunWithLegs; sold: Leg }) {
     () => ({ ...chainQuery(run, sold, stillAboard ? aboardScu : 0), startId, maxLegs }),
     [run, sold, stillAboard, aboardScu, startId, maxLegs],
   );
-  const { found } = useRouteSearch(wish);
+  const { found, searching } = useRouteSearch(wish);
   const replaced = plannedAfter(run.legs, sold).length;
   const accept = useTradingLocations();
 
@@ -67,5 +67,13 @@ export function ChainFinder({ run, sold }: { run: RunWithLegs; sold: Leg }) {
       <FilterBar routeCount={found?.routes.length} />
     </Column>
   );
-  return <RouteList found={found} controls={controls} onPick={onPick} onStart={setStartId} />;
+  return (
+    <RouteList
+      found={found}
+      searching={searching}
+      controls={controls}
+      onPick={onPick}
+      onStart={setStartId}
+    />
+  );
 }

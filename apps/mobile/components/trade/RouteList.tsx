@@ -1,5 +1,6 @@
 import type { TradeRoute } from '@companion/rules/trade';
-import type { ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ItemList } from '@/components/data/ItemList';
 import { Panes } from '@/components/layout/Panes';
 import { Scroller } from '@/components/layout/Scroller';
@@ -11,6 +12,7 @@ import { usePrices } from '@/lib/market/hooks';
 import type { Found } from '@/lib/trade/search';
 import { NoRoutes } from './NoRoutes';
 import { RouteCard } from './RouteCard';
+import { SlowSearch } from './SlowSearch';
 
 const NONE: readonly TradeRoute[] = [];
 
@@ -30,32 +32,41 @@ function Footnote({ found }: { found: Found | undefined }) {
 
 interface RouteListProps {
   found: Found | undefined;
+  searching: boolean;
   /** Above the routes on a phone, and beside them on a tablet. */
   controls: ReactNode;
   onPick: (route: TradeRoute) => unknown;
   onStart: (terminalId: string) => unknown;
 }
 
-export function RouteList({ found, controls, onPick, onStart }: RouteListProps) {
+export function RouteList({ found, searching, controls, onPick, onStart }: RouteListProps) {
   const { twoPanes } = useFormFactor();
   const prices = usePrices();
+  // The best route is drawn at once. The others, which a phone mostly hides, follow a frame later.
+  const latest = useMemo(() => ({ found, onPick }), [found, onPick]);
+  const trailing = useDeferredValue(latest);
   const { startId, budget, maxLegs, options, ship } = found?.query ?? {};
 
-  const routes = (
+  const list = (
     <ItemList
       // A new question starts at its best answer. Fresh prices leave the list where it is.
       topOn={JSON.stringify([startId, budget, maxLegs, options, ship])}
       items={found?.routes ?? NONE}
       // By rank, so that new routes are drawn into the cards that are already there.
       keyOf={(route) => String(found?.routes.indexOf(route))}
-      render={(route) => (
-        <RouteCard
-          route={route}
-          market={found!.market}
-          perHour={options?.rankBy === 'profitPerHour'}
-          onPick={onPick}
-        />
-      )}
+      render={(_, rank) => {
+        const source = rank > 0 && trailing.found?.routes[rank] ? trailing : latest;
+        const { routes, market, query } = source.found!;
+        const perHour = query.options?.rankBy === 'profitPerHour';
+        return (
+          <RouteCard
+            route={routes[rank]!}
+            market={market}
+            perHour={perHour}
+            onPick={source.onPick}
+          />
+        );
+      }}
       typing
       header={!twoPanes && controls}
       footer={<Footnote found={found} />}
@@ -64,5 +75,12 @@ export function RouteList({ found, controls, onPick, onStart }: RouteListProps) 
       refreshing={false}
     />
   );
-  return twoPanes ? <Panes left={<Scroller>{controls}</Scroller>} right={routes} /> : routes;
+  return (
+    <View style={styles.fill}>
+      {twoPanes ? <Panes left={<Scroller>{controls}</Scroller>} right={list} /> : list}
+      {searching && found && <SlowSearch />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

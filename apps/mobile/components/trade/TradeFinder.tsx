@@ -33,5 +33,13 @@ export function TradeFinder() {
       <BestShip found={found} searching={searching} listed={twoPanes} onShip={chooseShip} />
     </Column>
   );
-  return <RouteList found={found} controls={controls} onPick={onPick} onStart={setStart} />;
+  return (
+    <RouteList
+      found={found}
+      searching={searching}
+      controls={controls}
+      onPick={onPick}
+      onStart={setStart}
+    />
+  );
 }

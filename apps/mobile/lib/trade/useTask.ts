@@ -6,7 +6,8 @@ import { reportFailure } from '@/lib/feedback/toast';
 const slicing = {
   clock: () => performance.now(),
   pause: () => new Promise<void>((resume) => setTimeout(resume)),
-  sliceMs: 12,
+  // Just under two frames. A pause costs 4 ms or the rest of a frame, so shorter slices waste more.
+  sliceMs: 28,
 };
 
 /**

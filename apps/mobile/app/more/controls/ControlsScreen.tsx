@@ -13,8 +13,12 @@ import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { go } from '@/lib/navigation/go';
 import { space } from '@/lib/theme/tokens';
 
-export function ControlsScreen() {
+function Tiles() {
   const tiles = useTiles();
+  return tiles ? <ButtonBox tiles={tiles} /> : <View style={styles.loading} />;
+}
+
+export function ControlsScreen() {
   const { twoPanes, short } = useFormFactor();
   const [journal, setJournal] = usePreference(journalBesidePreference);
   const paired = usePaired();
@@ -36,7 +40,7 @@ export function ControlsScreen() {
   return (
     <Page title="Controls" actions={actions} fill ownSuggestions>
       <Row grow align="stretch" gap="none">
-        {tiles ? <ButtonBox tiles={tiles} /> : <View style={styles.loading} />}
+        <Tiles />
         {beside && (
           <View style={styles.journal}>
             <JournalPane />

@@ -28,13 +28,19 @@ function Browser({ catalogue }: { catalogue: Catalogue }) {
   );
 }
 
-export function ShopScreen() {
+function Stock() {
   const { list, catalogue } = useCatalogue();
   return (
+    <MarketGate lists={[list]} fill>
+      {catalogue && <Browser catalogue={catalogue} />}
+    </MarketGate>
+  );
+}
+
+export function ShopScreen() {
+  return (
     <Page title="Shop" fill>
-      <MarketGate lists={[list]} fill>
-        {catalogue && <Browser catalogue={catalogue} />}
-      </MarketGate>
+      <Stock />
     </Page>
   );
 }

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/lib/theme/tokens';
+
+/** Most searches end sooner, and a notice would only flicker. */
+const PATIENCE_MS = 500;
+
+function LateNotice() {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!slow) return null;
+  return (
+    <View style={styles.place}>
+      <Card selected role="status" style={styles.card}>
+        <Icon name="hourglass-outline" tone="good" />
+        <Txt kind="label">Still searching. Fewer legs are quicker.</Txt>
+      </Card>
+    </View>
+  );
+}
+
+/** Floats over routes that answer an earlier question. A search waits while its screen is hidden. */
+export function SlowSearch() {
+  return useIsFocused() && <LateNotice />;
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  card: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', paddingVertical: space.sm },
+});
