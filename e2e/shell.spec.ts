@@ -1,3 +1,4 @@
+import { largeBackup } from '@companion/testing/player-backup';
 import {
   button,
   DEVICES,
@@ -13,6 +14,7 @@ import {
   test,
   untilSaved,
 } from './support/app';
+import { restore } from './support/backup';
 
 test('a phone has five tabs, and a tablet lists what More holds as well', async ({ page }) => {
   await install(page, 'Skip');
@@ -40,6 +42,22 @@ test('settings and the screen survive a restart in airplane mode', async ({ page
   await restart(page);
   await expect(field(page, 'Prices are stale after')).toHaveValue('1.5');
   await expect(heading(page, 'Profile')).toBeVisible();
+});
+
+test('with reduced motion, a toast appears without fading in', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await install(page, 'Skip');
+  await openTab(page, 'Profile');
+  const opacities = await page.evaluateHandle(() => {
+    const seen = new Set<string>();
+    new MutationObserver((changes) =>
+      changes.forEach(({ target }) => seen.add(target.style.opacity)),
+    ).observe(document, { subtree: true, attributeFilter: ['style'] });
+    return seen;
+  });
+  await restore(page, largeBackup({ runs: 1, cargoNotes: 1, contracts: 1 }, Date.now()));
+  const seen = () => opacities.evaluate((all) => [...all].filter((each) => Number(each) > 0));
+  await expect.poll(seen).toEqual(['1']);
 });
 
 test('a second tab says why it cannot open, and works once the first is closed', async ({

@@ -17,7 +17,6 @@ function attributesOf(base: object, style: ViewProps['style'] | TextProps['style
   return { className };
 }
 
-/** Not a frame for an absolute child, and with no ref: use `View` for those. */
 export function Box({ style, children, ...rest }: ViewProps) {
   if (Object.keys(rest).length > 0) return <View {...rest} style={style} children={children} />;
   return <div {...attributesOf(styles.box$raw, style)}>{children}</div>;
@@ -38,6 +37,7 @@ export function HostText(props: TextProps) {
 const styles = StyleSheet.create({
   box$raw: {
     display: 'flex',
+    position: 'relative',
     flexDirection: 'column',
     flexShrink: 0,
     alignContent: 'flex-start',
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     borderStyle: 'solid',
   },
   text$raw: {
+    position: 'relative',
     boxSizing: 'border-box',
     textAlign: 'start',
     whiteSpace: 'pre-wrap',
