@@ -6,6 +6,7 @@ import { Cargo } from './loader';
 import type { SearchSpace } from './search-space';
 import { Shortlist, type Plan, type Progress } from './shortlist';
 import { Pacer, type Task } from './task';
+import { TollKeeper } from './toll-keeper';
 
 /** Steps after which a search with fill, a loop or a rate starts to settle for less than proof. */
 const PATIENCE = 1_500_000;
@@ -19,12 +20,12 @@ export interface Found {
   proven: boolean;
 }
 
-/** The best plan for each of the `count` best first legs. */
-export function* findPlans(space: SearchSpace, count: number): Task<Found> {
+/** The best plan for each of the `count` best first legs. `tollDelay` affects only the effort. */
+export function* findPlans(space: SearchSpace, count: number, tollDelay = 1): Task<Found> {
   const pacer = new Pacer();
   const shortlist = new Shortlist(count, space.options.rankBy === 'profitPerHour');
   const Source = space.options.fill || shortlist.perHour ? BoundsShelf : LadderMaker;
-  yield* new Walk(space, pacer, yield* Source.open(space, pacer), shortlist).run();
+  yield* new Walk(space, pacer, yield* Source.open(space, pacer), shortlist, tollDelay).run();
   return { plans: shortlist.plans, proven: shortlist.slack === 0 };
 }
 
@@ -32,6 +33,7 @@ export function* findPlans(space: SearchSpace, count: number): Task<Found> {
 class Walk {
   private readonly aboard: Cargo[];
   private readonly scout: Scout;
+  private readonly keeper: TollKeeper;
   private readonly patience: number;
   private home = ANYWHERE;
 
@@ -40,6 +42,7 @@ class Walk {
     private readonly pacer: Pacer,
     private readonly source: BoundsSource,
     private readonly shortlist: Shortlist,
+    tollDelay: number,
   ) {
     this.aboard = Array.from({ length: space.maxLegs }, () => new Cargo());
     this.scout = new Scout(space, pacer, shortlist);
@@ -47,32 +50,47 @@ class Walk {
     this.patience = maySettle
       ? PATIENCE + PATIENCE_PER_MOVE * space.index.trades.to.length
       : Infinity;
+    const delay = maySettle ? Infinity : tollDelay;
+    this.keeper = new TollKeeper(space, pacer, this.scout, shortlist, delay);
   }
 
   *run(): Task<void> {
-    const { space, source, shortlist } = this;
+    const { space, source, shortlist, scout, keeper } = this;
     const { maxLegs: legs, budget, starts } = space;
     if (starts.length === 1) return yield* this.setOut(starts[0]!);
     const ranked = starts.map((start) => ({
       start,
       promise: promiseOf(source.loosest, space, start),
     }));
-    for (const { start } of ranked.sort((a, b) => b.promise - a.promise)) {
+    const order = ranked.sort((a, b) => b.promise - a.promise).map(({ start }) => start);
+    let dueAt = keeper.dueAt(legs);
+    for (const [at, start] of order.entries()) {
+      if (this.pacer.steps >= dueAt) {
+        const outset = { legs, profit: 0, minutes: 0, fresh: true };
+        dueAt = yield* keeper.renew(source.loosest, outset, order.slice(at));
+      }
+      const { tolls } = scout;
       const most = source.loosest.peek(start, legs, budget);
       if (shortlist.perHour || most > shortlist.barFor(0, 0, true)) yield* this.setOut(start);
+      scout.tolls = tolls;
     }
   }
 
   /** Tries each first leg from one terminal, and ranks those left again when the bounds change. */
   private *setOut(terminal: number): Task<void> {
-    const { space, source, shortlist, pacer } = this;
+    const { space, source, shortlist, pacer, keeper } = this;
     const home = (this.home = space.options.loop ? terminal : ANYWHERE);
     const start = { terminal, legs: space.maxLegs, profit: 0, minutes: 0, fresh: true };
     const flown = new Set<number>();
     let rankedBy: Bounds | undefined;
     let left: Candidate[] = [];
+    let dueAt = keeper.dueAt(start.legs);
     do {
       const bounds = source.find(home, shortlist) ?? (yield* source.make(home, shortlist));
+      if (pacer.steps >= dueAt) {
+        dueAt = yield* keeper.renew(bounds, start, [terminal]);
+        rankedBy = undefined;
+      }
       if (bounds !== rankedBy) left = this.scout.candidates(start, bounds, Infinity).reverse();
       rankedBy = bounds;
       if (pacer.due(0)) yield;
@@ -87,7 +105,7 @@ class Walk {
   }
 
   private *fly({ move, minutes }: Candidate, before: Position): Task<void> {
-    const { space, source, shortlist, scout, pacer, home } = this;
+    const { space, source, shortlist, scout, keeper, pacer, home } = this;
     const { moves, loader, budget } = space;
     const depth = space.maxLegs - before.legs;
     const cargo = this.aboard[depth]!;
@@ -117,6 +135,8 @@ class Walk {
     if (rest <= bar) return;
 
     loader.take(cargo);
+    const { tolls } = scout;
+    let dueAt = keeper.dueAt(legs);
     // Of a route's possible last legs only the best matters, and any that tie with it.
     const onlyBest = legs === 1 && !shortlist.perHour;
     let lead: Candidate | undefined;
@@ -125,13 +145,18 @@ class Walk {
       lead = scout.candidates(now, bounds, 0)[0];
       if (lead) yield* this.fly(lead, now);
     }
-    const candidates = scout.candidates(now, bounds, onlyBest ? 1 : Infinity);
+    let candidates = scout.candidates(now, bounds, onlyBest ? 1 : Infinity);
     for (let next = 0; next < candidates.length; next++) {
       const candidate = candidates[next]!;
       if (candidate.move !== lead?.move && this.mayWin(candidate, now)) {
         yield* this.fly(candidate, now);
+        if (pacer.steps < dueAt || next === candidates.length - 1) continue;
+        dueAt = yield* keeper.renew(bounds, now, [terminal]);
+        candidates = scout.review(candidates.slice(next + 1), now, bounds);
+        next = -1;
       }
     }
+    scout.tolls = tolls;
     loader.putBack(cargo);
   }
 

@@ -5,6 +5,7 @@ import { gainOnShortCash } from './reach';
 import type { SearchSpace } from './search-space';
 import type { Progress, Shortlist } from './shortlist';
 import type { Pacer } from './task';
+import type { Tolls } from './tolls';
 
 export interface Candidate {
   move: number;
@@ -16,16 +17,21 @@ export interface Candidate {
   hope: number;
 }
 
-/** Where a route stands. `legs` counts the next move and those that may follow it. */
-export interface Position extends Progress {
-  terminal: number;
+/** How far a route has got. `legs` counts the next move and those that may follow it. */
+export interface Stage extends Progress {
   legs: number;
+}
+
+export interface Position extends Stage {
+  terminal: number;
 }
 
 const byHope = (a: Candidate, b: Candidate) => b.hope - a.hope;
 
 /** Finds the moves that could still lead to a route for the shortlist. */
 export class Scout {
+  /** Set while the search is inside a branch that ran long. */
+  tolls: Tolls | null = null;
   private readonly trial = new Cargo();
 
   constructor(
@@ -36,7 +42,7 @@ export class Scout {
 
   /** Most hopeful first. Any whose hope is `within` of the best is listed; others may not be. */
   candidates(now: Position, bounds: Bounds, within: number): Candidate[] {
-    const { space, shortlist, trial } = this;
+    const { space, shortlist, trial, tolls } = this;
     const { moves, loader } = space;
     const { terminal, legs } = now;
     let work = moves.list(terminal) + moves.end[terminal]! - moves.first[terminal]!;
@@ -45,11 +51,14 @@ export class Scout {
     const { rate, perHour } = shortlist;
     const next = bounds.rich[legs - 1]!;
     const cash = space.budget + now.profit;
+    const tolled = tolls?.earned[legs - 1];
+    const refund = tolls ? tolls.refund() : 0;
     const found: Candidate[] = [];
     let bar = shortlist.barFor(now.profit, now.minutes, now.fresh);
     for (let move = moves.first[terminal]!, end = moves.end[terminal]!; move < end; move++) {
       const richRest = next[to[move]!]!;
       if (worth[move]! + richRest <= bar) continue;
+      if (tolled && worth[move]! + tolled[to[move]!]! + refund <= bar) continue;
       work += 4;
       const each = margin[move]!;
       // Most moves fail before it is worth allowing for what the route has taken.
@@ -69,12 +78,24 @@ export class Scout {
       const minutes = perHour ? moves.minutes[move]! + scu * MINUTES_PER_SCU : 0;
       const own = gain - rate * minutes;
       if (own + rest <= bar) continue;
-      const hope = own + (legs === 1 ? rest : bounds.guess(to[move]!, legs - 1, cash + gain, rest));
+      let likely = legs === 1 ? rest : bounds.guess(to[move]!, legs - 1, cash + gain, rest);
+      if (tolled && legs > 1) {
+        rest = Math.min(rest, tolled[to[move]!]! + refund + tolls.gainOf(move, scu) - gain);
+        if (own + rest <= bar) continue;
+        if (rest < likely) likely = rest;
+      }
+      const hope = own + likely;
       if (hope + within < bar) continue;
       found.push({ move, gain, minutes, rest, hope });
       if (hope - within > bar) bar = hope - within;
     }
     this.pacer.steps += work;
     return found.sort(byHope);
+  }
+
+  /** Those of the `untried` that the latest tolls leave, ranked again. */
+  review(untried: readonly Candidate[], now: Position, bounds: Bounds): Candidate[] {
+    const moves = new Set(untried.map(({ move }) => move));
+    return this.candidates(now, bounds, Infinity).filter(({ move }) => moves.has(move));
   }
 }
