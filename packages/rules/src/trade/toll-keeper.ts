@@ -13,6 +13,8 @@ const QUIET_STEPS = 2_000_000;
 /** A branch works this many times as long as the last tolls at its depth took to set. */
 const WAIT_PER_SETTING = 2;
 const FIRST_WAIT = 50_000;
+/** Setting tolls may read every trade on every leg, so both waits grow with a market past this size. */
+const USUAL_TRADES = 20_000;
 /** It takes three legs to make one trade twice. */
 const FEWEST_LEGS = 3;
 
@@ -20,6 +22,7 @@ const FEWEST_LEGS = 3;
 export class TollKeeper {
   /** By legs left. */
   private readonly waits: number[];
+  private readonly quietSteps: number;
   private quotas: Quotas | undefined;
   private latest: Tolls | null = null;
 
@@ -31,13 +34,18 @@ export class TollKeeper {
     /** Multiplies every wait: 0 sets tolls at each chance, and Infinity never does. */
     private readonly delay: number,
   ) {
-    this.waits = new Array<number>(space.maxLegs + 1).fill(FIRST_WAIT);
+    const size = Math.max(1, space.index.trades.to.length / USUAL_TRADES);
+    this.quietSteps = size * QUIET_STEPS;
+    this.waits = new Array<number>(space.maxLegs + 1).fill(size * FIRST_WAIT);
   }
 
   /** The step at which a branch that is entered now, or was just given tolls, has run long. */
   dueAt(legs: number): number {
     if (legs < FEWEST_LEGS) return Infinity;
-    return Math.max(this.delay * QUIET_STEPS, this.pacer.steps + this.delay * this.waits[legs]!);
+    return Math.max(
+      this.delay * this.quietSteps,
+      this.pacer.steps + this.delay * this.waits[legs]!,
+    );
   }
 
   /** For routes that go on from any of the `origins`. Returns the step when new ones are due. */

@@ -6,7 +6,17 @@ import { describeRoute } from './describe-route';
 import { topQuota, wholeQuota } from './quotas';
 import { searchSpaceOf } from './search-space';
 import { bruteForce } from './test/brute-force';
-import { anyQuery, anyQuotes, bid, indexOf, offer, queryOf, ship } from './test/markets';
+import {
+  anyQuery,
+  anyQuotes,
+  bid,
+  indexOf,
+  LOCATIONS,
+  offer,
+  queryOf,
+  ship,
+  terminal,
+} from './test/markets';
 import { TollSetter } from './toll-setter';
 
 afterEach(() => vi.restoreAllMocks());
@@ -74,4 +84,28 @@ test.each([
   expect(step.done).toBe(true);
   expect(step.value.exact).toBe(true);
   expect(step.value.routes[0].profit).toBe(profit);
+});
+
+test('an ordinary search of a large market is not held up by tolls', () => {
+  const ids = Array.from({ length: 1200 }, (_, at) => `T${at}`);
+  const terminals = ids.map((id) => terminal(id, 'port', 'home', 'o1', true));
+  const noise = fc.sample(fc.noBias(fc.nat(9999)), { seed: 1, numRuns: 40_000 });
+  const quotes = ids.flatMap((id, at) =>
+    Array.from({ length: 20 }, (_, good) => {
+      const price = 100 * (good + 1) * (1 + noise.pop() / 50_000);
+      return (at + good) % 5 === 0
+        ? offer(id, `good ${good}`, price, 50 + (noise.pop() % 900))
+        : bid(id, `good ${good}`, price * 1.2);
+    }),
+  );
+  const index = indexOf(quotes, { locations: [...LOCATIONS, ...terminals] });
+  const setting = vi.spyOn(TollSetter.prototype, 'set');
+  const query = queryOf({ startId: 'T0', ship: ship(696), budget: 20_000, maxLegs: 5 });
+  const task = searchRoutes(index, query);
+  let pauses = 0;
+  while (!task.next().done) pauses++;
+
+  // Long enough for tolls on a market of the usual size.
+  expect(pauses).toBeGreaterThan(250);
+  expect(setting).not.toHaveBeenCalled();
 });
