@@ -19,15 +19,19 @@ export function* findNearbyStarts(
 ): Task<NearbyStart[]> {
   const { startId } = query;
   if (startId === null) return [];
-  const { moves, options, passage } = yield* searchSpaceOf(index, query);
-  yield* moves.listAll([...index.terminals.keys()], new Pacer());
-  const sellers = index.terminals
-    .filter(({ lineage }, at) => moves.end[at]! > moves.first[at]! && !lineage.includes(startId))
-    .map(({ id }) => id);
+  const { moves, options, passage, budget } = yield* searchSpaceOf(index, query);
+  const others = new Map<string, number>();
+  index.terminals.forEach(({ id, lineage }, at) => lineage.includes(startId) || others.set(id, at));
   const starts: NearbyStart[] = [];
-  for (const { id, trip } of passage.travel.nearest(startId, sellers, count * TRIES_PER_START)) {
-    if (starts.length === count) break;
+  const pacer = new Pacer();
+  let tries = count * TRIES_PER_START;
+  for (const { id, trip } of passage.travel.nearest(startId, others.keys())) {
     if (options.sameSystem && trip.jumps > 0) continue;
+    const at = others.get(id)!;
+    if (pacer.due(moves.list(at))) yield;
+    const prices = moves.price.subarray(moves.first[at], moves.end[at]);
+    if (!prices.some((price) => price <= budget)) continue;
+    if (starts.length === count || tries-- === 0) break;
     const best = yield* bestRoute(index, { ...query, startId: id });
     if (best) starts.push({ terminalId: id, samePlace: trip.minutes === 0, trip, best });
   }

@@ -7,7 +7,7 @@ import {
   runToEnd,
   searchRoutes,
 } from '.';
-import { bid, HOUR, indexOf, NOW, offer, queryOf, ship } from './test/markets';
+import { bid, HOUR, indexOf, LOCATIONS, NOW, offer, queryOf, ship, terminal } from './test/markets';
 
 const routesOf = (quotes, more) => runToEnd(searchRoutes(indexOf(quotes), queryOf(more))).routes;
 const ORE = [offer('A', 'ore', 10), bid('C', 'ore', 30)];
@@ -96,6 +96,21 @@ test('a terminal that sells nothing is offered the nearest that do', () => {
     { terminalId: 'A', samePlace: true, best: { profit: 1920 } },
     { terminalId: 'D', samePlace: false, trip: { jumps: 1 } },
   ]);
+});
+
+test('terminals with nothing that the budget buys do not hide a start beyond them', () => {
+  const dear = Array.from({ length: 30 }, (_, at) =>
+    terminal(`T${at}`, 'port', 'home', 'o1', true),
+  );
+  const quotes = [
+    ...dear.map(({ id }) => offer(id, 'gold', 900)),
+    offer('D', 'tea', 10),
+    bid('B', 'gold', 1000),
+    bid('B', 'tea', 20),
+  ];
+  const index = indexOf(quotes, { locations: [...LOCATIONS, ...dear] });
+  const starts = runToEnd(findNearbyStarts(index, queryOf({ startId: 'B', budget: 100 })));
+  expect(starts).toMatchObject([{ terminalId: 'D', best: { profit: 100 } }]);
 });
 
 test('each ship gets its own best route', () => {

@@ -63,15 +63,15 @@ test('a path between systems runs through the gateways', () => {
 });
 
 test('the nearest places come quickest first', () => {
-  const nearest = travel.nearest('shop', ['c2', 'b1', 'admin', 'a2'], 3);
-  expect(nearest.map(({ id }) => id)).toEqual(['admin', 'a2', 'b1']);
+  const nearest = travel.nearest('shop', ['c2', 'b1', 'admin', 'a2']);
+  expect(nearest.map(({ id }) => id)).toEqual(['admin', 'a2', 'b1', 'c2']);
 });
 
 test('an avoided system can be left, but not entered or crossed', () => {
   const wary = travel.avoiding(['b', 'shop']);
   const fromA = ['a2', 'b1', 'c1', 'd1'];
   expect(fromA.map((id) => wary.joins('a1', id))).toEqual([true, false, false, true]);
-  expect(wary.nearest('a1', fromA, 4).map(({ id }) => id)).toEqual(['a2', 'd1']);
+  expect(wary.nearest('a1', fromA).map(({ id }) => id)).toEqual(['a2', 'd1']);
   expect(wary.joins('b1', 'c2')).toBe(true);
   expect(wary.between('b1', 'c2')).toEqual(travel.between('b1', 'c2'));
   expect(travel.avoiding(['shop'])).toBe(travel);

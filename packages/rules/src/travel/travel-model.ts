@@ -103,12 +103,11 @@ function modelOver(chart: Chart, jumpsBetween: JumpFinder): TravelModel {
     between,
     avoiding,
     joins,
-    nearest: (fromId, candidateIds, count) =>
+    nearest: (fromId, candidateIds) =>
       [...candidateIds]
         .filter((id) => joins(fromId, id))
         .map((id) => ({ id, trip: between(fromId, id) }))
-        .sort((a, b) => a.trip.minutes - b.trip.minutes)
-        .slice(0, count),
+        .sort((a, b) => a.trip.minutes - b.trip.minutes),
   };
 }
 

@@ -34,8 +34,8 @@ export interface TravelModel {
   between(fromId: string, toId: string): Trip;
   /** The same trip step by step. The steps' Gm add up to the trip's; empty inside one place. */
   path(fromId: string, toId: string): TravelStep[];
-  /** The `count` candidates that are quickest to reach, nearest first. */
-  nearest(fromId: string, candidateIds: Iterable<string>, count: number): NearbyLocation[];
+  /** The candidates that can be reached, quickest first. */
+  nearest(fromId: string, candidateIds: Iterable<string>): NearbyLocation[];
   /**
    * The same map for a pilot who enters none of these systems, so trips go round them. Ids of other
    * kinds are ignored. `nearest` then leaves out what is cut off, and other figures for it are guesses.
