@@ -78,3 +78,23 @@ test('a second tab says why it cannot open, and works once the first is closed',
   await button(second, 'Try again').click();
   await expect(field(second, 'Prices are stale after')).toHaveValue('12');
 });
+
+test('a button dims while pressed, and the keyboard presses it too', async ({ page }) => {
+  await install(page, 'Skip');
+  await openTab(page, 'Profile');
+  const dark = page.getByRole('radio', { name: 'Dark' });
+  await dark.hover();
+  await page.mouse.down();
+  await expect(dark).toHaveCSS('opacity', '0.6');
+  await page.mouse.up();
+  await expect(dark).toHaveCSS('opacity', '1');
+  await expect(dark).toBeChecked();
+
+  for (const [name, key] of [
+    ['Light', 'Space'],
+    ['System', 'Enter'],
+  ]) {
+    await page.getByRole('radio', { name }).press(key);
+    await expect(page.getByRole('radio', { name })).toBeChecked();
+  }
+});

@@ -12,6 +12,7 @@ import { KeyboardAwareScrollView } from '@/components/layout/Device';
 import { Column } from '@/components/ui/Flex';
 import { Box } from '@/components/ui/Host';
 import { space } from '@/lib/theme/tokens';
+import { Cell } from './Cell';
 
 interface ItemListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -52,6 +53,7 @@ export function ItemList<Item>(props: ItemListProps<Item>) {
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => render(item, index)}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={dense ? undefined : Gap}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}

@@ -1,5 +1,5 @@
 import type { TradeRoute } from '@companion/rules/trade';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemList } from '@/components/data/ItemList';
 import { Panes } from '@/components/layout/Panes';
@@ -32,14 +32,13 @@ function Footnote({ found }: { found: Found | undefined }) {
 
 interface RouteListProps {
   found: Found | undefined;
-  searching: boolean;
   /** Above the routes on a phone, and beside them on a tablet. */
   controls: ReactNode;
   onPick: (route: TradeRoute) => unknown;
   onStart: (terminalId: string) => unknown;
 }
 
-export function RouteList({ found, searching, controls, onPick, onStart }: RouteListProps) {
+const Routes = memo(function Routes({ found, controls, onPick, onStart }: RouteListProps) {
   const { twoPanes } = useFormFactor();
   const prices = usePrices();
   // The best route is drawn at once. The others, which a phone mostly hides, follow a frame later.
@@ -75,10 +74,15 @@ export function RouteList({ found, searching, controls, onPick, onStart }: Route
       refreshing={false}
     />
   );
+  return twoPanes ? <Panes left={<Scroller>{controls}</Scroller>} right={list} /> : list;
+});
+
+/** Give it props that keep their identity, and the start of a search leaves the list alone. */
+export function RouteList({ searching, ...routes }: RouteListProps & { searching: boolean }) {
   return (
     <View style={styles.fill}>
-      {twoPanes ? <Panes left={<Scroller>{controls}</Scroller>} right={list} /> : list}
-      {searching && found && <SlowSearch />}
+      <Routes {...routes} />
+      {searching && routes.found && <SlowSearch />}
     </View>
   );
 }

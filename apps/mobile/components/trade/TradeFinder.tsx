@@ -1,5 +1,5 @@
 import type { TradeRoute } from '@companion/rules/trade';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Column } from '@/components/ui/Flex';
 import { setPreference } from '@/lib/db/preferences';
 import { useShipChoice } from '@/lib/fleet/hooks';
@@ -8,7 +8,7 @@ import { startRun } from '@/lib/runs/actions';
 import { tradeStartPreference } from '@/lib/trade/preferences';
 import { useRouteSearch } from '@/lib/trade/search';
 import { useTradeWish } from '@/lib/trade/useTradeWish';
-import { BestShip } from './BestShip';
+import { BestShip, Searching } from './BestShip';
 import { FilterBar } from './FilterBar';
 import { RouteList } from './RouteList';
 import { RunInHand } from './RunInHand';
@@ -23,23 +23,28 @@ export function TradeFinder() {
   const { found, searching } = useRouteSearch(useTradeWish(shipChoice));
   const onPick = useCallback((route: TradeRoute) => found && startRun(route, found), [found]);
 
-  const controls = (
-    <Column gap={twoPanes ? 'md' : 'sm'}>
-      <Column gap="xs">
-        <TradeForm shipChoice={shipChoice} onShip={chooseShip} />
-        <FilterBar routeCount={found?.routes.length} />
+  const controls = useMemo(
+    () => (
+      <Column gap={twoPanes ? 'md' : 'sm'}>
+        <Column gap="xs">
+          <TradeForm shipChoice={shipChoice} onShip={chooseShip} />
+          <FilterBar routeCount={found?.routes.length} />
+        </Column>
+        <RunInHand />
+        <BestShip found={found} listed={twoPanes} onShip={chooseShip} />
       </Column>
-      <RunInHand />
-      <BestShip found={found} searching={searching} listed={twoPanes} onShip={chooseShip} />
-    </Column>
+    ),
+    [twoPanes, shipChoice, chooseShip, found],
   );
   return (
-    <RouteList
-      found={found}
-      searching={searching}
-      controls={controls}
-      onPick={onPick}
-      onStart={setStart}
-    />
+    <Searching value={searching}>
+      <RouteList
+        found={found}
+        searching={searching}
+        controls={controls}
+        onPick={onPick}
+        onStart={setStart}
+      />
+    </Searching>
   );
 }

@@ -1,30 +1,33 @@
-import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import { StyleSheet, type AccessibilityProps, type ViewProps } from 'react-native';
 import { TOUCH_TARGET } from '@/lib/theme/tokens';
+import { HostButton } from './Host';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  style?: ViewProps['style'];
+type Aria = Pick<AccessibilityProps, Extract<keyof AccessibilityProps, `aria-${string}`>>;
+
+export interface TapProps
+  extends
+    Aria,
+    Pick<
+      ViewProps,
+      'role' | 'style' | 'children' | 'testID' | 'accessibilityHint' | 'accessibilityState'
+    > {
+  disabled?: boolean;
   onPress?: () => unknown;
 }
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Tap({ style, onPress, ...rest }: TapProps) {
   return (
-    <Pressable
+    <HostButton
       role="button"
       {...rest}
       onPress={() => onPress?.()}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        rest.disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, rest.disabled && styles.disabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

@@ -3,6 +3,8 @@ import { problemOf, type MarketProblem } from '@companion/market/problem';
 import { createTravelModel, type TravelModel } from '@companion/rules/travel';
 import type { Commodity, Location, PriceList, TravelTable } from '@companion/shared/market';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { queries } from '@/lib/queries';
 import { useSampleMode } from '@/lib/settings/sampleMode';
 import { restoration } from './cache';
 import { listQuery } from './fetching';
@@ -26,9 +28,18 @@ export interface MarketList<List> {
 function useListQuery<Name extends ListName>(name: Name) {
   const sample = useSampleMode();
   const key = useKeyState();
-  const restored = useQuery({ ...restoration(name), enabled: !sample }).data === true;
+  // Options that keep their identity and have their defaults are not gone through on each draw.
+  const restoring = useMemo(
+    () => queries.defaultQueryOptions({ ...restoration(name), enabled: !sample }),
+    [name, sample],
+  );
+  const restored = useQuery(restoring).data === true;
   const enabled = sample || (restored && key === 'valid');
-  const query = useQuery({ ...listQuery(sample ? 'sample' : 'live', name), enabled });
+  const fetching = useMemo(
+    () => queries.defaultQueryOptions({ ...listQuery(sample ? 'sample' : 'live', name), enabled }),
+    [name, sample, enabled],
+  );
+  const query = useQuery(fetching);
   return { query, enabled, restoring: !sample && (!restored || key === 'loading') };
 }
 

@@ -6,6 +6,8 @@ export const corner = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 /** The smallest thing that may be tapped, in points. */
 export const TOUCH_TARGET = 48;
 
+export const PRESSED_OPACITY = 0.6;
+
 export const typeface = {
   regular: 'Poppins_400Regular',
   medium: 'Poppins_500Medium',
