@@ -82,7 +82,12 @@ export function Page(props: PageProps) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  header: { minHeight: TOUCH_TARGET, paddingLeft: space.lg, paddingRight: space.md },
+  header: {
+    alignContent: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
   roomy: { minHeight: TOUCH_TARGET + space.lg, paddingVertical: space.sm },
   withBack: { paddingLeft: space.xs },
   footer: {
