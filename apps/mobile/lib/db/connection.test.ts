@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { useToast } from '@/lib/feedback/toast';
 import { files, pathOf } from '@/test/sqlite';
+import { inSampleMode, setSampleMode } from '@/lib/settings/sampleMode';
 import { databaseOf, openRecords } from './databases';
 import { MIGRATIONS } from './migrations';
 import { explainFailure } from './problems';
@@ -63,4 +64,15 @@ describe('a file that cannot be trusted is explained and never changed', () => {
     files.get(pathOf('player')).close();
     expect(readFileSync(path).equals(before)).toBe(true);
   });
+});
+
+test.each([
+  [[true, true], true],
+  [[true, false], false],
+  [[true, false, true], true],
+])('sample mode switched to %j in one go ends as %s, with no failure', async (changes, on) => {
+  await openRecords();
+  expect(await Promise.all(changes.map(setSampleMode))).not.toContain(false);
+  expect(inSampleMode()).toBe(on);
+  expect(databaseOf().name).toBe(on ? 'sample' : 'player');
 });

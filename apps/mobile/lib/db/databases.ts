@@ -31,12 +31,14 @@ export function databaseOf(scope: Scope = 'market'): Database {
   return opened.database;
 }
 
-export async function loadPreferences(database: Database): Promise<void> {
-  const rows = await database.read((sql) => sql.select().from(preferences));
-  const saved = Object.fromEntries(rows.map(({ key, value }) => [key, value]));
-  if (saved[SAMPLE_MODE_KEY] === 'true') await openSample();
-  useDatabases.setState({ [database.name]: { database, saved } });
-}
+/** All in one turn, so that the sample opens once and an older reading never lands after a newer. */
+const loadPreferences = (database: Database): Promise<void> =>
+  database.read(async (sql) => {
+    const rows = await sql.select().from(preferences);
+    const saved = Object.fromEntries(rows.map(({ key, value }) => [key, value]));
+    if (saved[SAMPLE_MODE_KEY] === 'true') await openSample();
+    useDatabases.setState({ [database.name]: { database, saved } });
+  });
 
 async function refreshScreens(database: Database, changed: Changed): Promise<void> {
   await Promise.all([
