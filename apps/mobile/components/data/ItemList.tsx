@@ -9,8 +9,7 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from '@/components/layout/Device';
-import { Column } from '@/components/ui/Flex';
-import { Box } from '@/components/ui/Host';
+import { Box, Column } from '@/components/ui/Flex';
 import { space } from '@/lib/theme/tokens';
 import { Cell } from './Cell';
 

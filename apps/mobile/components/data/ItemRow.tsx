@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Column, Row } from '@/components/ui/Flex';
-import { Box } from '@/components/ui/Host';
+import { Box, Column, Row } from '@/components/ui/Flex';
 import { Icon, IconSquare, type IconName } from '@/components/ui/Icon';
 import { Pill, type PillProps } from '@/components/ui/Pill';
 import { Tap } from '@/components/ui/Tap';

@@ -1,6 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { Row } from '@/components/ui/Flex';
-import { Box } from '@/components/ui/Host';
+import { Box, Row } from '@/components/ui/Flex';
 import { useTextScale } from '@/lib/theme/textScale';
 
 /** Points that a field needs at the usual text size. */

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Row } from '@/components/ui/Flex';
-import { Box } from '@/components/ui/Host';
+import { Box, Row } from '@/components/ui/Flex';
 
 interface PanesProps {
   left: ReactNode;

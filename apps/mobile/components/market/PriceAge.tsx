@@ -1,4 +1,6 @@
 import { ageLabel, staleBefore } from '@companion/shared/format';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
@@ -7,15 +9,22 @@ import { usePreference } from '@/lib/db/preferences';
 import { useNow } from '@/lib/hooks/useNow';
 import { staleHoursPreference } from '@/lib/settings/general';
 
+interface PriceAgeProps {
+  observedAt: number;
+  /** The price itself, to stand before its age. */
+  price?: string;
+}
+
 /** How old a price is. Most real prices are stale, so the badge is clear but quiet. */
-export function PriceAge({ observedAt }: { observedAt: number }) {
+export const PriceAge = memo(function PriceAge({ observedAt, price }: PriceAgeProps) {
   const now = useNow();
   const [staleHours] = usePreference(staleHoursPreference);
   const stale = observedAt < staleBefore(now, staleHours);
   // The provider gives 0 for a date that it does not know.
   const age = observedAt > 0 ? ageLabel(observedAt, now) : 'age unknown';
   return (
-    <Row gap="xs">
+    <Row gap="xs" wrap style={styles.row}>
+      {!!price && <Txt kind="small">{price}</Txt>}
       <Icon name="time-outline" size={13} />
       <Txt kind="small" tone="muted">
         {age}
@@ -23,4 +32,6 @@ export function PriceAge({ observedAt }: { observedAt: number }) {
       {stale && <Pill label="Stale" tone="warn" />}
     </Row>
   );
-}
+});
+
+const styles = StyleSheet.create({ row: { maxWidth: '100%' } });

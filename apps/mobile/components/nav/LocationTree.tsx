@@ -11,7 +11,7 @@ import { LOCATION_ICONS } from '@/components/market/LocationPicker';
 import { UexCredit } from '@/components/market/UexCredit';
 import { IconAction } from '@/components/ui/Action';
 import { NoMatches } from '@/components/ui/Blank';
-import { Box } from '@/components/ui/Host';
+import { Box } from '@/components/ui/Flex';
 import { flyTo } from '@/lib/nav/flyTo';
 import type { TreeState } from '@/lib/nav/useLocationTree';
 import { kindLabel } from '@/lib/nav/words';

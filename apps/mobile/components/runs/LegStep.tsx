@@ -28,23 +28,6 @@ import type { DealRequest } from './DealSheet';
 
 const STATUSES = LEG_STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }));
 
-function PlannedPrice({
-  verb,
-  price,
-  observedAt,
-}: {
-  verb: string;
-  price: number;
-  observedAt: number;
-}) {
-  return (
-    <Row gap="xs" wrap>
-      <Txt kind="small">{`${verb} at ${priceLabel(price)}`}</Txt>
-      <PriceAge observedAt={observedAt} />
-    </Row>
-  );
-}
-
 function RealDeal({ text, plan, onPress }: { text: string; plan: string; onPress: () => void }) {
   return (
     <Tap onPress={onPress} accessibilityHint="Corrects these figures">
@@ -111,7 +94,7 @@ export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegSte
         </Txt>
         <Column gap="none">
           {leg.boughtAt === null ? (
-            <PlannedPrice verb="Buy" price={leg.buyPrice} observedAt={leg.buyObservedAt} />
+            <PriceAge price={`Buy at ${priceLabel(leg.buyPrice)}`} observedAt={leg.buyObservedAt} />
           ) : (
             <RealDeal
               text={`Bought ${scu(leg.scu)} at ${priceLabel(leg.buyPrice)}`}
@@ -126,7 +109,10 @@ export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegSte
               onPress={() => onDeal({ kind: 'sell', leg })}
             />
           ) : (
-            <PlannedPrice verb="Sell" price={leg.sellPrice} observedAt={leg.sellObservedAt} />
+            <PriceAge
+              price={`Sell at ${priceLabel(leg.sellPrice)}`}
+              observedAt={leg.sellObservedAt}
+            />
           )}
         </Column>
         <Choices even label="Status" options={STATUSES} value={status} onChange={choose} />

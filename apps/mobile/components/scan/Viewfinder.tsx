@@ -47,5 +47,5 @@ export function Viewfinder({ onPhoto, onClose, onUnavailable }: ViewfinderProps)
 
 const styles = StyleSheet.create({
   page: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  window: { borderRadius: corner.lg, overflow: 'hidden' },
+  window: { position: 'relative', borderRadius: corner.lg, overflow: 'hidden' },
 });

@@ -2,7 +2,7 @@ import { MAX_LEGS } from '@companion/rules/trade';
 import { StyleSheet } from 'react-native';
 import { Labelled, useFieldBox } from '@/components/forms/Labelled';
 import { IconAction } from '@/components/ui/Action';
-import { Box } from '@/components/ui/Host';
+import { Box } from '@/components/ui/Flex';
 import { Txt } from '@/components/ui/Txt';
 import { usePreference, type Preference } from '@/lib/db/preferences';
 

@@ -5,7 +5,7 @@ import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
 import { PriceAge } from '@/components/market/PriceAge';
 import { Action, useSinglePress } from '@/components/ui/Action';
 import { Card } from '@/components/ui/Card';
-import { Box } from '@/components/ui/Host';
+import { Box } from '@/components/ui/Flex';
 import { Line } from '@/components/ui/Line';
 import { Pill } from '@/components/ui/Pill';
 import { Tap } from '@/components/ui/Tap';
@@ -25,7 +25,7 @@ import {
   priceLabel,
 } from '@/lib/trade/wording';
 
-function Stop({ id, market: { atlas } }: { id: string; market: NamedMarket }) {
+const Stop = memo(function Stop({ id, market: { atlas } }: { id: string; market: NamedMarket }) {
   const styles = useStyles();
   return (
     <Box style={styles.stop}>
@@ -36,7 +36,7 @@ function Stop({ id, market: { atlas } }: { id: string; market: NamedMarket }) {
       </Txt>
     </Box>
   );
-}
+});
 
 function Load({ leg, market }: { leg: RouteLeg; market: NamedMarket }) {
   const styles = useStyles();
@@ -52,14 +52,11 @@ function Load({ leg, market }: { leg: RouteLeg; market: NamedMarket }) {
         </Txt>
       </Line>
       <Box style={styles.prices}>
-        <Box style={styles.line}>
-          <Txt kind="small">{`Buy ${priceLabel(leg.buyPrice)}`}</Txt>
-          <PriceAge observedAt={leg.buyQuote.observedAt} />
-        </Box>
-        <Box style={styles.line}>
-          <Txt kind="small">{`Sell ${priceLabel(leg.sellPrice)}`}</Txt>
-          <PriceAge observedAt={leg.sellQuote.observedAt} />
-        </Box>
+        <PriceAge price={`Buy ${priceLabel(leg.buyPrice)}`} observedAt={leg.buyQuote.observedAt} />
+        <PriceAge
+          price={`Sell ${priceLabel(leg.sellPrice)}`}
+          observedAt={leg.sellQuote.observedAt}
+        />
       </Box>
       <Txt kind="tiny" tone="muted">
         {dotted(LIMIT_LABELS[leg.limitedBy], demandLabel(leg.sellQuote), boxesLabel(leg.boxPlan))}
@@ -143,13 +140,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     gap: 2,
     borderLeftWidth: 2,
     borderLeftColor: colors.line,
-  },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    maxWidth: '100%',
-    alignItems: 'center',
-    gap: space.xs,
   },
   prices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
   offer: { borderRadius: 0, borderTopWidth: 1, borderTopColor: colors.line },

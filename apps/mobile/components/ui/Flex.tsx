@@ -1,7 +1,6 @@
-import type { FlexStyle, ViewProps } from 'react-native';
+import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import { space, type Space } from '@/lib/theme/tokens';
-import { Box } from './Host';
 
 interface FlexProps extends ViewProps {
   gap?: Space | 'none';
@@ -12,7 +11,11 @@ interface FlexProps extends ViewProps {
   wrap?: boolean;
 }
 
-const flexing = (flexDirection: 'row' | 'column', usualGap: Space, usualAlign?: 'center') =>
+const flexing = (
+  flexDirection: 'row' | 'column',
+  usualGap: Space | 'none',
+  usualAlign?: 'center',
+) =>
   function Flex(props: FlexProps) {
     const { gap = usualGap, align = usualAlign, justify, grow, wrap, style, ...rest } = props;
     const key = `${flexDirection} ${gap} ${align} ${justify} ${grow} ${wrap}`;
@@ -24,8 +27,9 @@ const flexing = (flexDirection: 'row' | 'column', usualGap: Space, usualAlign?: 
       flex: grow ? 1 : undefined,
       flexWrap: wrap ? 'wrap' : undefined,
     }));
-    return <Box {...rest} style={style ? [layout, style] : layout} />;
+    return <View {...rest} style={style ? [layout, style] : layout} />;
   };
 
+export const Box = flexing('column', 'none');
 export const Row = flexing('row', 'sm', 'center');
 export const Column = flexing('column', 'md');

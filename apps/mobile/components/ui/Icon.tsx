@@ -1,9 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
+import { Text } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
-import { Box, HostText } from './Host';
+import { Box } from './Flex';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -15,7 +17,7 @@ interface IconProps {
 }
 
 /** Decoration: screen readers skip it, so words must say the same. */
-export function Icon({ name, size = 20, tone, color }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, tone, color }: IconProps) {
   const { colors, tones } = useScheme();
   const ink = color ?? (tone ? tones[tone].ink : colors.muted);
   const look = keptStyle(`icon ${size} ${ink}`, () => ({
@@ -26,14 +28,15 @@ export function Icon({ name, size = 20, tone, color }: IconProps) {
   }));
   // The font is loaded at start-up, so the library's component would only add two more layers.
   return (
-    <HostText aria-hidden allowFontScaling={false} style={look}>
+    <Text aria-hidden allowFontScaling={false} style={look}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </HostText>
+    </Text>
   );
-}
+});
 
 /** An icon on a tinted square. */
-export function IconSquare({ name, size = 40, tone = 'good' }: Omit<IconProps, 'color'>) {
+export const IconSquare = memo(function IconSquare(props: Omit<IconProps, 'color'>) {
+  const { name, size = 40, tone = 'good' } = props;
   const { wash } = useScheme().tones[tone];
   const square = keptStyle(`square ${size} ${wash}`, () => ({
     width: size,
@@ -48,4 +51,4 @@ export function IconSquare({ name, size = 40, tone = 'good' }: Omit<IconProps, '
       <Icon name={name} size={Math.round(size * 0.55)} tone={tone} />
     </Box>
   );
-}
+});

@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { memo } from 'react';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
-import { Box } from './Host';
+import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -14,26 +14,26 @@ export interface PillProps {
 }
 
 /** A badge that states something in a word or two. */
-export function Pill({ label, tone = 'neutral', icon }: PillProps) {
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon }: PillProps) {
   const { wash } = useScheme().tones[tone];
-  return (
-    <Box style={[styles.pill, keptStyle(wash, () => ({ backgroundColor: wash }))]}>
-      {icon && <Icon name={icon} size={12} tone={tone} />}
-      <Txt kind="tiny" tone={tone}>
-        {label}
-      </Txt>
-    </Box>
-  );
-}
-
-const styles = StyleSheet.create({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
+  const ground = keptStyle(`pill ${wash}`, () => ({
+    flexShrink: 0,
     maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderRadius: corner.pill,
-  },
+    backgroundColor: wash,
+  }));
+  const words = (
+    <Txt kind="tiny" tone={tone} style={icon ? undefined : ground}>
+      {label}
+    </Txt>
+  );
+  if (!icon) return words;
+  return (
+    <Row gap="xs" style={ground}>
+      <Icon name={icon} size={12} tone={tone} />
+      {words}
+    </Row>
+  );
 });

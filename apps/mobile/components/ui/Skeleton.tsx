@@ -1,8 +1,7 @@
 import { corner } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 import { Card } from './Card';
-import { Column } from './Flex';
-import { Box } from './Host';
+import { Box, Column } from './Flex';
 
 /** The outline of rows that are still loading. */
 export function Skeleton({ rows = 3, label = 'Loading' }: { rows?: number; label?: string }) {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { space } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
-import { Column, Row } from './Flex';
-import { Box } from './Host';
+import { Box, Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 

@@ -1,33 +1,34 @@
-import { StyleSheet, type AccessibilityProps, type ViewProps } from 'react-native';
-import { TOUCH_TARGET } from '@/lib/theme/tokens';
-import { HostButton } from './Host';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { IN_FLOW } from '@/lib/theme/inFlow';
+import { PRESSED_OPACITY, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { spaceKeyProps } from './spaceKey';
 
-type Aria = Pick<AccessibilityProps, Extract<keyof AccessibilityProps, `aria-${string}`>>;
-
-export interface TapProps
-  extends
-    Aria,
-    Pick<
-      ViewProps,
-      'role' | 'style' | 'children' | 'testID' | 'accessibilityHint' | 'accessibilityState'
-    > {
+export interface TapProps extends ViewProps {
   disabled?: boolean;
   onPress?: () => unknown;
 }
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Tap({ style, onPress, ...rest }: TapProps) {
+export function Tap({ style, onPress, role = 'button', ...rest }: TapProps) {
+  const press = () => onPress?.();
   return (
-    <HostButton
-      role="button"
+    <Pressable
+      role={role}
       {...rest}
-      onPress={() => onPress?.()}
-      style={[styles.target, style, rest.disabled && styles.disabled]}
+      {...(role !== 'button' && !rest.disabled && spaceKeyProps(press))}
+      onPress={press}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  target: { ...IN_FLOW, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.45 },
 });

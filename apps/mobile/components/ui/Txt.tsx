@@ -1,10 +1,10 @@
-import type { TextProps } from 'react-native';
+import { memo } from 'react';
+import { Text, type TextProps } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import type { Tone } from '@/lib/theme/schemes';
 import { scaled } from '@/lib/theme/textScale';
 import { MAX_TEXT_SCALE, textKinds, type TextKind } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
-import { HostText } from './Host';
 
 interface TxtProps extends TextProps {
   kind?: TextKind;
@@ -16,7 +16,8 @@ interface TxtProps extends TextProps {
   grow?: boolean;
 }
 
-export function Txt({ kind = 'body', tone, color, center, grow, style, ...rest }: TxtProps) {
+export const Txt = memo(function Txt(props: TxtProps) {
+  const { kind = 'body', tone, color, center, grow, style, ...rest } = props;
   const { colors, tones } = useScheme();
   const ink = color ?? (tone === 'muted' ? colors.muted : tone ? tones[tone].ink : colors.text);
   const limit = rest.maxFontSizeMultiplier ?? MAX_TEXT_SCALE;
@@ -28,5 +29,5 @@ export function Txt({ kind = 'body', tone, color, center, grow, style, ...rest }
     textAlign: center ? 'center' : undefined,
     includeFontPadding: false,
   }));
-  return <HostText {...rest} maxFontSizeMultiplier={limit} style={style ? [look, style] : look} />;
-}
+  return <Text {...rest} maxFontSizeMultiplier={limit} style={style ? [look, style] : look} />;
+});

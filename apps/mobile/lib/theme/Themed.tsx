@@ -1,8 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, ThemeProvider } from 'react-native-paper';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
+import { configureFonts, DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from '@/components/layout/Device';
 import { usePreference } from '@/lib/db/preferences';
 import { appearancePreference } from '@/lib/settings/general';
@@ -11,14 +10,14 @@ import { typeface } from './tokens';
 import { SchemeContext } from './useScheme';
 
 function paperThemeOf({ dark, colors, tones }: Scheme, still: boolean) {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     animation: { scale: still ? 0 : 1 },
     roundness: 12,
     fonts: configureFonts({ config: { fontFamily: typeface.regular } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.card,

@@ -1,4 +1,5 @@
 import { StyleSheet, type TextStyle } from 'react-native';
+import { IN_FLOW } from './inFlow';
 
 const kept = new Map<string, TextStyle>();
 
@@ -8,6 +9,7 @@ const kept = new Map<string, TextStyle>();
  */
 export function keptStyle<const Style extends TextStyle>(key: string, build: () => Style): Style {
   let style = kept.get(key);
-  if (!style) kept.set(key, (style = StyleSheet.create({ style: build() }).style));
+  if (!style)
+    kept.set(key, (style = StyleSheet.create({ style: { ...IN_FLOW, ...build() } }).style));
   return style as Style;
 }
