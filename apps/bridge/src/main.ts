@@ -8,7 +8,6 @@ import { openLog, type Log } from './log';
 import { HELP, readOptions } from './options';
 import { Problem } from './problem';
 import { serve } from './serve';
-import { keepYoungHeapSmall } from './young-heap';
 
 const TITLE = `Second Screen bridge ${version}`;
 const FLUSH_MS = 1000;
@@ -27,7 +26,6 @@ async function run(args: string[], log: Log): Promise<void> {
 }
 
 async function main(args: string[]): Promise<void> {
-  keepYoungHeapSmall();
   const log = openLog();
   const failure = await run(args, log).catch((error: unknown) => error);
   await Promise.race([log.close(), sleep(FLUSH_MS)]).catch(() => undefined);
