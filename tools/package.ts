@@ -9,9 +9,10 @@ const run = (script: string, name: string) =>
   execSync(`pnpm --filter @companion/${name} run ${script}`, { stdio: 'inherit' });
 
 rmSync(release, { recursive: true, force: true });
-run('package', 'bridge');
 for (const build of ['web', 'native']) {
   run(`build:${build}`, 'mobile');
   cpSync(join(projectRoot, 'apps/mobile/dist', build), join(release, build), { recursive: true });
 }
+// Last, since only the .exe needs more than Node.
+run('package', 'bridge');
 console.log(`In ${release}: ${readdirSync(release).join(', ')}`);

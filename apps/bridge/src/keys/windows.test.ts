@@ -7,6 +7,7 @@ import { afterAll, describe } from 'vitest';
 import { bundle } from '../packaging/bundle';
 import { WINDOWS_KOFFI, buildExecutable } from '../packaging/executable';
 import { localWindowsNode } from '../packaging/windows-node';
+import { startWine } from '../packaging/wine';
 import { itSendsRealKeys } from '../test/real-keys';
 import { BridgeProcess } from '../testing/process';
 import { installed, openStandIn, startDisplay } from '../testing/stand-in';
@@ -18,11 +19,10 @@ describe.skipIf(lacking(available, 'Wine, Xvfb and WINDOWS_NODE'))(
   'the .exe under Wine',
   { timeout: 30_000 },
   () => {
-    let display, env, folder;
+    let display, folder, wine;
 
     afterAll(() => {
-      if (env)
-        for (const flag of ['-k', '-w']) spawnSync('wineserver', [flag], { env, timeout: 20_000 });
+      wine?.stop();
       display?.stop();
       if (folder) rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
     }, 60_000);
@@ -30,17 +30,10 @@ describe.skipIf(lacking(available, 'Wine, Xvfb and WINDOWS_NODE'))(
     itSendsRealKeys(async () => {
       folder = mkdtempSync(join(tmpdir(), 'wine-'));
       display = await startDisplay();
-      env = {
-        ...display.env,
-        WINEPREFIX: join(folder, 'prefix'),
-        WINEARCH: 'win64',
-        WINEDEBUG: '-all',
-        WINEDLLOVERRIDES: 'mscoree=;mshtml=;winemenubuilder.exe=d',
-      };
-      // A new prefix poses as Windows 7, which Node refuses.
-      spawnSync('wine', ['winecfg', '-v', 'win10'], { env, stdio: 'ignore', timeout: 120_000 });
+      wine = startWine(join(folder, 'prefix'), display.env);
+      const { env } = wine;
       const executable = join(folder, 'bridge.exe');
-      await buildExecutable(executable);
+      await buildExecutable(executable, wine);
 
       const { script } = await bundle('testing/window-program.ts', {
         alias: { koffi: './koffi.node' },

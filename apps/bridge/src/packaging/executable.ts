@@ -1,52 +1,56 @@
-import { readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { inject } from 'postject';
 import { bundle, inSource, licenceOf } from './bundle';
 import { NODE_VERSION, windowsNode } from './windows-node';
+import { startWine, type Wine } from './wine';
 
 export const WINDOWS_KOFFI = inSource(
   '../node_modules/@koromix/koffi-win32-x64/win32_x64/koffi.node',
 );
 const SENTINEL_FUSE = 'NODE_SEA_FUSE_fce680ab2cc467b6e072b8b5df1996b2';
+const SEA_CONFIG = {
+  main: 'bridge.cjs',
+  output: 'sea.blob',
+  assets: { 'koffi.node': 'koffi.node' },
+  disableExperimentalSEAWarning: true,
+};
 
-/** The magic number; the flags for "no warning" and "has assets"; and "read NODE_OPTIONS". */
-const BLOB_HEADER = Buffer.from('20da4301' + '09000000' + '01', 'hex');
-
-function size(value: number): Buffer {
-  const bytes = Buffer.alloc(8);
-  bytes.writeBigUInt64LE(BigInt(value));
-  return bytes;
+/** Only the very Node that goes into the .exe can prepare its contents. */
+function prepareBlob(folder: string, running?: Wine): Buffer {
+  const command = [join(folder, 'node.exe'), '--experimental-sea-config', 'sea.json'];
+  const wine = process.platform === 'win32' ? null : (running ?? startWine(join(folder, 'wine')));
+  const [program, ...args] = wine ? ['wine', ...command] : command;
+  try {
+    // Under Wine, Node cannot write to a pipe.
+    execFileSync(program!, args, { cwd: folder, env: wine?.env, stdio: 'ignore' });
+  } finally {
+    if (!running) wine?.stop();
+  }
+  return readFileSync(join(folder, SEA_CONFIG.output));
 }
 
-const sized = (content: string | Buffer): Buffer[] => [
-  size(Buffer.byteLength(content)),
-  Buffer.from(content),
-];
-
-/**
- * What `node --experimental-sea-config` writes for one script and one asset. That command must be
- * run by the very version that goes into the .exe, which would need Windows or Wine for the build.
- */
-export const seaBlob = (script: string, assetName: string, asset: Buffer): Buffer =>
-  Buffer.concat([
-    BLOB_HEADER,
-    ...sized('bridge.cjs'),
-    ...sized(script),
-    size(1),
-    ...sized(assetName),
-    ...sized(asset),
-  ]);
-
 /** Writes the single Windows program, and returns the licences of what is in it. */
-export async function buildExecutable(path: string): Promise<string[]> {
+export async function buildExecutable(path: string, wine?: Wine): Promise<string[]> {
   const { script, licences } = await bundle('main.ts', {
     alias: { koffi: inSource('packaging/embedded-koffi.ts') },
   });
-  // Until the script is in it, this is a plain Node, which must not be left under the final name.
-  const draft = `${path}.tmp`;
-  writeFileSync(draft, await windowsNode());
-  const blob = seaBlob(script, 'koffi.node', readFileSync(WINDOWS_KOFFI));
-  await inject(draft, 'NODE_SEA_BLOB', blob, { sentinelFuse: SENTINEL_FUSE });
-  renameSync(draft, path);
+  const folder = mkdtempSync(join(tmpdir(), 'bridge-exe-'));
+  const draft = join(folder, 'node.exe');
+  try {
+    writeFileSync(draft, await windowsNode());
+    writeFileSync(join(folder, SEA_CONFIG.main), script);
+    writeFileSync(join(folder, 'sea.json'), JSON.stringify(SEA_CONFIG));
+    copyFileSync(WINDOWS_KOFFI, join(folder, 'koffi.node'));
+    await inject(draft, 'NODE_SEA_BLOB', prepareBlob(folder, wine), {
+      sentinelFuse: SENTINEL_FUSE,
+    });
+    copyFileSync(draft, path);
+  } finally {
+    rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
+  }
   return [
     `== Node.js (MIT) ==\n\nhttps://github.com/nodejs/node/blob/${NODE_VERSION}/LICENSE\n`,
     licenceOf(inSource('../node_modules/koffi')),

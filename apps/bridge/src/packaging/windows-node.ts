@@ -4,7 +4,7 @@ import { dirname } from 'node:path';
 import { Problem, reasonOf } from '../problem';
 import { inSource } from './bundle';
 
-/** The Node inside the .exe. `executable.ts` writes this version's format, and no other's. */
+/** The Node inside the .exe. */
 export const NODE_VERSION = 'v22.22.2';
 const CACHED = inSource(`../.cache/node-${NODE_VERSION}.exe`);
 const DOWNLOAD_MS = 300_000;
