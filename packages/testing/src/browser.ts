@@ -18,7 +18,13 @@ export const chromiumPath = (): string | undefined =>
   process.env.CHROMIUM_PATH ??
   COMMANDS.map((command) => which.sync(command, { nothrow: true })).find((path) => path !== null);
 
-export const chromiumLaunch = () => ({ executablePath: chromiumPath(), args: ['--disable-quic'] });
+/** No name resolves, so a request that a test fails to route cannot reach the real provider. */
+const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost';
+
+export const chromiumLaunch = () => ({
+  executablePath: chromiumPath(),
+  args: ['--disable-quic', LOOPBACK_ONLY],
+});
 
 export const WEB_BUILD = join(projectRoot, 'apps', 'mobile', 'dist', 'web');
 
