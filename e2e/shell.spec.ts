@@ -30,6 +30,21 @@ test('a phone has five tabs, and a tablet lists what More holds as well', async 
   await expect(page.getByRole('tab')).toHaveCount(11);
 });
 
+test('a link to a screen opens it over its own tab', async ({ page }) => {
+  await page.setViewportSize(DEVICES.tablet);
+  await install(page, 'Skip');
+  for (const [path, name] of [
+    ['/hauling/route', 'Hauling'],
+    ['/pair', 'Controls'],
+    ['/runs', 'Trade'],
+  ]) {
+    await restart(page, path);
+    await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName(name);
+    await button(page, 'Back').click();
+    await expect(heading(page, name)).toBeVisible();
+  }
+});
+
 test('settings and the screen survive a restart in airplane mode', async ({ page, context }) => {
   await install(page, 'Skip');
   await openTab(page, 'Profile');

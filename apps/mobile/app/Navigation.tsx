@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useReducedMotion } from '@/components/layout/Device';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
 import { Scene, STACKED_PRESENTATION } from '@/components/layout/Scene';
@@ -30,16 +30,24 @@ const guarded = ({ children }: { children: ReactElement }) => (
   </Scene>
 );
 
+const tabBeneath = (name: string): TabName | undefined => SCREENS[name as ScreenName]?.tab;
+
 function noteWhereabouts(): void {
   const screen = navigator.getCurrentRoute()?.name as ScreenName | undefined;
   if (screen) useWhereabouts.setState(isTab(screen) ? { screen, tab: screen } : { screen });
 }
 
+function noteStart(): void {
+  noteWhereabouts();
+  useWhereabouts.setState(({ screen, tab }) => ({ tab: tabBeneath(screen) ?? tab }));
+}
+
 function Tabs({ first }: { first: TabName }) {
   const { tablet } = useFormFactor();
+  const [initial] = useState(first);
   return (
     <Tab.Navigator
-      initialRouteName={first}
+      initialRouteName={initial}
       backBehavior="history"
       screenLayout={guarded}
       screenOptions={{ headerShown: false }}
@@ -67,7 +75,7 @@ export function Navigation({ firstTab }: { firstTab: TabName }) {
       linking={linking}
       theme={theme}
       documentTitle={{ formatter: (options) => `${options?.title ?? 'Trade'} · Second Screen` }}
-      onReady={noteWhereabouts}
+      onReady={noteStart}
       onStateChange={noteWhereabouts}
     >
       <Row grow align="stretch" gap="none">
@@ -81,7 +89,11 @@ export function Navigation({ firstTab }: { firstTab: TabName }) {
               animation: still ? 'none' : 'default',
             }}
           >
-            <Stack.Screen name="Tabs">{() => <Tabs first={firstTab} />}</Stack.Screen>
+            <Stack.Screen name="Tabs">
+              {({ navigation }) => (
+                <Tabs first={tabBeneath(navigation.getState().routes.at(-1).name) ?? firstTab} />
+              )}
+            </Stack.Screen>
             {STACKED_SCREENS.map((name) => (
               <Stack.Screen key={name} {...propsOf(name)} />
             ))}

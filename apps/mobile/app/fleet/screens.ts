@@ -7,6 +7,7 @@ export const fleetScreens = {
   Ship: screen<{ shipId: string }>({
     path: 'fleet/:shipId',
     title: 'Ship',
+    tab: 'Fleet',
     load: () => ShipScreen,
   }),
 };

@@ -8,16 +8,19 @@ export const haulingScreens = {
   HaulRoute: screen<HaulRouteParams>({
     path: 'hauling/route',
     title: 'Haul route',
+    tab: 'Hauling',
     load: () => HaulRouteScreen,
   }),
   ScanReview: screen<ReviewParams>({
     path: 'hauling/review',
     title: 'Scan review',
+    tab: 'Hauling',
     load: () => ScanReviewScreen,
   }),
   EditContract: screen<{ contractId: string }>({
     path: 'contracts/:contractId/edit',
     title: 'Edit contract',
+    tab: 'Missions',
     load: () => EditContractScreen,
   }),
 };

@@ -7,6 +7,7 @@ export const navScreens = {
   Terminal: screen<{ terminalId: string }>({
     path: 'terminals/:terminalId',
     title: 'Terminal',
+    tab: 'Nav',
     load: () => TerminalScreen,
   }),
 };

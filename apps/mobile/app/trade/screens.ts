@@ -7,16 +7,23 @@ import { TradeScreen } from './TradeScreen';
 
 export const tradeScreens = {
   Trade: screen({ path: 'trade', title: 'Trade', load: () => TradeScreen }),
-  Runs: screen({ path: 'runs', title: 'Runs', load: () => RunsScreen }),
+  Runs: screen({ path: 'runs', title: 'Runs', tab: 'Trade', load: () => RunsScreen }),
   RunDetail: screen<{ runId: string }>({
     path: 'runs/:runId',
     title: 'Run',
+    tab: 'Trade',
     load: () => RunScreen,
   }),
   Chain: screen<{ runId: string; legId: string }>({
     path: 'runs/:runId/chain/:legId',
     title: 'Chain',
+    tab: 'Trade',
     load: () => ChainScreen,
   }),
-  CargoNotes: screen({ path: 'cargo', title: 'Cargo Notes', load: () => CargoNotesScreen }),
+  CargoNotes: screen({
+    path: 'cargo',
+    title: 'Cargo Notes',
+    tab: 'Trade',
+    load: () => CargoNotesScreen,
+  }),
 };

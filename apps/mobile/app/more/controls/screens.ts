@@ -6,10 +6,16 @@ import { PairingScreen } from './PairingScreen';
 
 export const controlScreens = {
   Controls: screen({ path: 'controls', title: 'Controls', load: () => ControlsScreen }),
-  LayoutEditor: screen({ path: 'layout', title: 'Layout editor', load: () => LayoutScreen }),
+  LayoutEditor: screen({
+    path: 'layout',
+    title: 'Layout editor',
+    tab: 'Controls',
+    load: () => LayoutScreen,
+  }),
   BridgePairing: screen<PairingLinkParams | undefined>({
     path: 'pair',
     title: 'Bridge pairing',
+    tab: 'Controls',
     load: () => PairingScreen,
   }),
 };

@@ -7,6 +7,7 @@ export const missionScreens = {
   Contract: screen<{ contractId: string }>({
     path: 'contracts/:contractId',
     title: 'Contract',
+    tab: 'Missions',
     load: () => ContractScreen,
   }),
 };

@@ -7,6 +7,7 @@ export const shopScreens = {
   ShopItem: screen<{ itemId: string }>({
     path: 'shop/:itemId',
     title: 'Where to buy',
+    tab: 'Shop',
     load: () => ShopItemScreen,
   }),
 };
