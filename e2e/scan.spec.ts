@@ -53,7 +53,7 @@ test(
     await openScan(page);
     await photograph(page, 'scan-choices');
     await pick(page, picture);
-    await expect(field(page, 'Payout')).toHaveValue('68750', READING);
+    await expect(field(page, 'Payout')).toHaveValue('68,750', READING);
     await expect(field(page, 'Title')).toHaveValue('Junior Rank - Medium Cargo Haul');
     expect(await valuesOf(page, 'Commodity')).toEqual(['Titanium', 'Medical Supplies']);
     expect(await valuesOf(page, 'Location')).toEqual(DRAWN_PLACES);
@@ -92,7 +92,7 @@ test('a real screenshot is read with no key and the network off', async ({ page,
   await openScan(page);
   await pick(page, readFileSync(recording('contracts', 'images', 'shot-28.jpg')), 'image/jpeg');
 
-  await expect(field(page, 'Payout')).toHaveValue('172250', READING);
+  await expect(field(page, 'Payout')).toHaveValue('172,250', READING);
   expect(await valuesOf(page, 'Location')).toEqual([
     'Fallow Field',
     'Rustville',
@@ -131,7 +131,7 @@ test('a tilted photo from the camera is read', async ({ page, browser }) => {
   await photograph(page, 'scan-camera');
   await button(page, 'Take photo').click();
   await expect(page.getByRole('progressbar', { name: 'Reading the contract' })).toBeVisible();
-  await expect(field(page, 'Payout')).toHaveValue('68750', READING);
+  await expect(field(page, 'Payout')).toHaveValue('68,750', READING);
   expect(await valuesOf(page, 'Boxes')).toEqual(['96', '96', '118', '118']);
 });
 

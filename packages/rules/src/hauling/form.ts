@@ -9,6 +9,7 @@ import type {
   StopForm,
   StopKind,
 } from '@companion/shared/contracts';
+import { figure } from '@companion/shared/format';
 import type { ContractDraft, DraftLoad, DraftName } from '@companion/shared/scan';
 import { boxesFor, pickupShares, type BoxCount } from './boxes';
 import { groupedBy } from './cargo';
@@ -73,12 +74,15 @@ function loadFromDraft({ commodity, scu, drop, pickups }: DraftLoad): LoadForm {
   };
 }
 
+/** Grouped as in the game, so that it is easy to check against the picture. */
+const payoutText = (payout: number | null): string => (payout === null ? '' : figure(payout));
+
 export function formFromDraft({ title, payout, loads }: ContractDraft): ContractForm {
   return {
     title: title.value ?? '',
     titleDoubt: doubtAbout(title.value ?? '', title.doubt),
-    payout: amountText(payout.value),
-    payoutDoubt: doubtAbout(amountText(payout.value), payout.doubt),
+    payout: payoutText(payout.value),
+    payoutDoubt: doubtAbout(payoutText(payout.value), payout.doubt),
     loads: loads.length > 0 ? loads.map(loadFromDraft) : [blankLoad()],
   };
 }
@@ -106,7 +110,7 @@ export function formFromContract({ title, payout, stops }: ContractWithStops): C
       proposed: stop.estimated || mirrorsItsDrop(stop, members),
     })),
   }));
-  return { ...blankContract(), title, payout: amountText(payout), loads };
+  return { ...blankContract(), title, payout: payoutText(payout), loads };
 }
 
 type Share = Pick<StopForm, 'kind' | 'proposed'>;
