@@ -35,7 +35,8 @@ export function ShipField({ value, onChange, allowWholeFleet, ...notes }: ShipFi
         placeholder="Add a ship"
         hint={hold ? leftOutNote(hold) : undefined}
         {...notes}
-        value={hold && `${hold.name} · ${scu(hold.cargoScu)}`}
+        value={hold?.name}
+        detail={hold ? scu(hold.cargoScu) : undefined}
         onPress={() => (hold ? setOpen(true) : go('Fleet'))}
       />
       {open && (

@@ -1,3 +1,4 @@
+import { Box } from '@/components/ui/Flex';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
@@ -5,6 +6,8 @@ import { Labelled, useFieldBox, type FieldNotes } from './Labelled';
 
 export interface SelectFieldProps extends FieldNotes {
   value: string | null | undefined;
+  /** A second, smaller line of the value. */
+  detail?: string;
   placeholder?: string;
   icon?: IconName;
   onPress: () => void;
@@ -12,18 +15,29 @@ export interface SelectFieldProps extends FieldNotes {
 
 /** Shows a choice and opens its picker. Screen readers and tests find it as "label: value". */
 export function SelectField(props: SelectFieldProps) {
-  const { value, placeholder = 'Choose', icon, onPress, ...notes } = props;
+  const { value, detail, placeholder = 'Choose', icon, onPress, ...notes } = props;
   return (
     <Labelled {...notes}>
       <Tap
-        aria-label={`${notes.label}: ${value || placeholder}`}
+        aria-label={`${notes.label}: ${value || placeholder}${detail ? ` · ${detail}` : ''}`}
         onPress={onPress}
         style={useFieldBox(notes)}
       >
         {icon && <Icon name={icon} />}
-        <Txt grow numberOfLines={2} tone={value ? undefined : 'muted'}>
-          {value || placeholder}
-        </Txt>
+        <Box grow>
+          <Txt
+            kind={detail ? 'label' : 'body'}
+            numberOfLines={2}
+            tone={value ? undefined : 'muted'}
+          >
+            {value || placeholder}
+          </Txt>
+          {!!detail && (
+            <Txt kind="small" tone="muted">
+              {detail}
+            </Txt>
+          )}
+        </Box>
         <Icon name="chevron-down" size={18} />
       </Tap>
     </Labelled>
