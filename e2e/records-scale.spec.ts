@@ -1,5 +1,5 @@
 import { largeBackup } from '@companion/testing/player-backup';
-import { button, expect, openTab, shown } from './support/app';
+import { button, DEVICES, expect, openTab, shown } from './support/app';
 import { restore } from './support/backup';
 import { startWithKey, test } from './support/provider';
 
@@ -26,4 +26,33 @@ test('long lists draw only a screenful of rows, even beneath another screen', as
   await button(page, 'Cargo Notes').click();
   await expect(shown(page, '10 SCU Good 1').first()).toBeVisible();
   await expectFew(/ SCU Good /);
+});
+
+test('a list keeps its place when a tablet is turned', async ({ page, provider }) => {
+  const upright = { width: 744, height: 1133 };
+  await page.setViewportSize(upright);
+  await startWithKey(page, provider);
+  await restore(page, largeBackup({ runs: 0, cargoNotes: 60, contracts: 60 }, Date.now()));
+  const scrolled = () =>
+    page
+      .getByRole('main')
+      .evaluate((main) =>
+        Math.max(...[...main.querySelectorAll('*')].map((node) => node.scrollTop)),
+      );
+
+  async function expectPlaceKept(row: RegExp) {
+    await shown(page, row).first().hover();
+    await page.mouse.wheel(0, 2000);
+    await expect.poll(scrolled).toBe(2000);
+    for (const size of [DEVICES.tablet, upright]) {
+      await page.setViewportSize(size);
+      await expect(shown(page, /^Second Screen$/)).toHaveCount(size === upright ? 0 : 1);
+      expect(await scrolled()).toBeGreaterThan(1000);
+    }
+  }
+  await openTab(page, 'Missions');
+  await expectPlaceKept(/of 2 stops done/);
+  await openTab(page, 'Trade');
+  await button(page, 'Cargo Notes').click();
+  await expectPlaceKept(/ SCU Good /);
 });

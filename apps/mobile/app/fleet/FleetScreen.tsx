@@ -77,7 +77,7 @@ export function FleetScreen() {
       subtitle={fleet.active ? `Flying ${fleet.active.name}` : 'No ships yet'}
       actions={<Action look="tinted" icon="add" label="Add" onPress={() => setAdding(true)} />}
     >
-      {shown && (twoPanes ? <Panes left={list} right={pane} share={0.48} /> : list)}
+      {shown && <Panes left={list} right={twoPanes && pane} share={0.48} />}
       {fleet.loaded && !shown && (
         <Scroller wide>
           <EmptyFleet onAdd={() => setAdding(true)} />

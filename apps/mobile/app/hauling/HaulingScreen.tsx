@@ -49,7 +49,7 @@ export function HaulingScreen() {
   );
   return (
     <Page title="Hauling" fill>
-      {twoPanes ? <Panes left={setUp} right={route} /> : setUp}
+      <Panes left={setUp} right={twoPanes && route} />
     </Page>
   );
 }

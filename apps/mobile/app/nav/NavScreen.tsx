@@ -31,13 +31,15 @@ function MapAndPlanner({ atlas }: { atlas: Atlas }) {
       <RoutePlanner atlas={atlas} shipChoice={shipChoice} />
     </Scroller>
   );
-  if (twoPanes) return <Panes left={map} right={planner} share={0.5} />;
+  const shows = (wanted: typeof view) => twoPanes || view === wanted;
   return (
     <>
-      <Inset>
-        <Choices label="View" options={VIEWS} value={view} onChange={setView} />
-      </Inset>
-      {view === 'planner' ? planner : map}
+      {!twoPanes && (
+        <Inset>
+          <Choices label="View" options={VIEWS} value={view} onChange={setView} />
+        </Inset>
+      )}
+      <Panes left={shows('map') && map} right={shows('planner') && planner} share={0.5} />
     </>
   );
 }

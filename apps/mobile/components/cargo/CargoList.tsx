@@ -64,9 +64,5 @@ export function CargoList({ notes, onEdit }: CargoListProps) {
       refreshing={false}
     />
   );
-  return twoPanes ? (
-    <Panes share={0.33} left={<Scroller>{summary}</Scroller>} right={list} />
-  ) : (
-    list
-  );
+  return <Panes share={0.33} left={twoPanes && <Scroller>{summary}</Scroller>} right={list} />;
 }

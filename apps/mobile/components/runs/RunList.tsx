@@ -90,5 +90,5 @@ export function RunList({ header, split }: RunListProps) {
       empty={<Blank icon="trail-sign-outline" title={`No ${status} runs`} action={FIND_A_ROUTE} />}
     />
   );
-  return split ? <Panes left={<Scroller>{summary}</Scroller>} right={list} /> : list;
+  return <Panes left={split && <Scroller>{summary}</Scroller>} right={list} />;
 }

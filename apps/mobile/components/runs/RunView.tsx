@@ -47,18 +47,16 @@ export function RunView({ run }: { run: RunWithLegs }) {
   );
   return (
     <>
-      {twoPanes ? (
-        <Panes
-          share={0.48}
-          left={<Scroller>{now}</Scroller>}
-          right={<Scroller>{steps}</Scroller>}
-        />
-      ) : (
-        <Scroller>
-          {now}
-          {steps}
-        </Scroller>
-      )}
+      <Panes
+        share={0.48}
+        left={
+          <Scroller>
+            {now}
+            {!twoPanes && steps}
+          </Scroller>
+        }
+        right={twoPanes && <Scroller>{steps}</Scroller>}
+      />
       {deal && <DealSheet {...deal} onClose={() => setDeal(null)} />}
       {buyersFor && (
         <BuyersSheet

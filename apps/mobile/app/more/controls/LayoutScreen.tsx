@@ -81,7 +81,7 @@ function Editor({ tiles }: { tiles: Tile[] }) {
           scroll={short}
         />
       </Inset>
-      {twoPanes ? <Panes share={0.56} left={list} right={<GroupPreview tiles={listed} />} /> : list}
+      <Panes share={0.56} left={list} right={twoPanes && <GroupPreview tiles={listed} />} />
       {editing && (
         <TileSheet
           tiles={tiles}

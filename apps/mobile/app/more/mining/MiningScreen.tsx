@@ -17,23 +17,17 @@ export function MiningScreen() {
     </>
   );
   return (
-    <Page title="Mining" fill={twoPanes}>
-      {twoPanes ? (
-        <Panes
-          share={0.5}
-          left={
-            <Scroller>
-              <Calculator form={form} />
-            </Scroller>
-          }
-          right={<Scroller>{reference}</Scroller>}
-        />
-      ) : (
-        <>
-          <Calculator form={form} />
-          {reference}
-        </>
-      )}
+    <Page title="Mining" fill>
+      <Panes
+        share={0.5}
+        left={
+          <Scroller>
+            <Calculator form={form} />
+            {!twoPanes && reference}
+          </Scroller>
+        }
+        right={twoPanes && <Scroller>{reference}</Scroller>}
+      />
     </Page>
   );
 }

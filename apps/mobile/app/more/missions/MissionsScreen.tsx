@@ -18,6 +18,7 @@ export function MissionsScreen() {
   const { twoPanes } = useFormFactor();
   const [list, setList] = useState('Contracts');
   const contracts = useContracts();
+  const shows = (wanted: string) => twoPanes || list === wanted;
   return (
     <Page
       fill
@@ -33,20 +34,23 @@ export function MissionsScreen() {
         />
       }
     >
-      {twoPanes ? (
-        <Panes
-          share={0.5}
-          left={<ContractList contracts={contracts} header={<Section title="Contracts" />} />}
-          right={<RunList header={<Section title="Runs" />} />}
-        />
-      ) : (
-        <>
-          <Inset>
-            <Choices label="List" options={LISTS} value={list} onChange={setList} />
-          </Inset>
-          {list === 'Runs' ? <RunList /> : <ContractList contracts={contracts} />}
-        </>
+      {!twoPanes && (
+        <Inset>
+          <Choices label="List" options={LISTS} value={list} onChange={setList} />
+        </Inset>
       )}
+      <Panes
+        share={0.5}
+        left={
+          shows('Contracts') && (
+            <ContractList
+              contracts={contracts}
+              header={twoPanes && <Section title="Contracts" />}
+            />
+          )
+        }
+        right={shows('Runs') && <RunList header={twoPanes && <Section title="Runs" />} />}
+      />
     </Page>
   );
 }
