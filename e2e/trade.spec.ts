@@ -2,9 +2,11 @@ import { smallMarket } from '@companion/testing/provider-market';
 import {
   ACCEPTANCE,
   button,
+  DEVICES,
   expect,
   field,
   heading,
+  install,
   openTab,
   photograph,
   restart,
@@ -267,4 +269,19 @@ test('a cargo note lists its five best buyers, and can be edited and deleted', a
   await expect(shown(page, 'No cargo noted')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(shown(page, '2.5 SCU Gold')).toBeVisible();
+});
+
+test('a tablet compares the best routes, and a tap brings one into view', async ({ page }) => {
+  await page.setViewportSize(DEVICES.tablet);
+  await install(page, 'Try with sample data');
+  await addShip(page, ship);
+  await openTab(page, 'Trade');
+  await expect(routes(page).first()).toContainText('Route 1 ·');
+  await photograph(page, 'trade-overview');
+
+  const seventh = button(page, /^7\. /);
+  const [profit] = /\+[\d,]+/.exec(await seventh.innerText());
+  await seventh.click();
+  const card = routes(page).filter({ hasText: 'Route 7 ·' });
+  await expect(card.getByText(`${profit} aUEC`)).toBeInViewport({ ratio: 1 });
 });

@@ -25,7 +25,7 @@ export function BuyerRow({
 }: BuyerRowProps) {
   const about = dotted(
     atlas?.path(quote.terminalId)[0]?.name,
-    trip && distanceLabel(trip.gm, trip.jumps, trip.guessed),
+    trip && distanceLabel(trip),
     demandLabel(quote),
   );
   return (

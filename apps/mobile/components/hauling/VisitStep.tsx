@@ -5,7 +5,8 @@ import { Meter } from '@/components/ui/Meter';
 import { Step } from '@/components/ui/Step';
 import { Txt } from '@/components/ui/Txt';
 import { tick } from '@/lib/hauling/actions';
-import { purposeLine, stopLine, tripLine } from '@/lib/hauling/words';
+import { purposeLine, stopLine } from '@/lib/hauling/words';
+import { distanceLabel } from '@/lib/trade/wording';
 import { TickRow } from './TickRow';
 
 interface VisitStepProps {
@@ -28,7 +29,7 @@ export function VisitStep({ visit, number, holdScu, current, last }: VisitStepPr
           {name}
         </Txt>
         <Txt kind="small" tone="muted">
-          {trip ? tripLine(trip) : !onMap && 'distance unknown'}
+          {trip ? distanceLabel(trip) : !onMap && 'distance unknown'}
         </Txt>
       </Row>
       {stops.map(({ stop, contract, aboardScu }) => (

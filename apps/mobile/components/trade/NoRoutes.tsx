@@ -31,10 +31,7 @@ export function NoRoutes({ found, onStart }: NoRoutesProps) {
               subtitle={
                 samePlace
                   ? 'Same place'
-                  : dotted(
-                      distanceLabel(trip.gm, trip.jumps, trip.guessed),
-                      `about ${minutesLabel(trip.minutes)}`,
-                    )
+                  : dotted(distanceLabel(trip), `about ${minutesLabel(trip.minutes)}`)
               }
               detail={market.atlas.where(terminalId)}
               figure={signed(best.profit)}

@@ -72,6 +72,8 @@ function Load({ leg, market }: { leg: RouteLeg; market: NamedMarket }) {
 
 interface RouteCardProps {
   route: TradeRoute;
+  /** Its place in the list, from 0. */
+  rank: number;
   market: NamedMarket;
   perHour: boolean;
   onPick: (route: TradeRoute) => unknown;
@@ -79,7 +81,7 @@ interface RouteCardProps {
 
 /** Keys are positions, so that the list can reuse a card's views for the next route it shows. */
 export const RouteCard = memo(function RouteCard(props: RouteCardProps) {
-  const { route, market, perHour, onPick } = props;
+  const { route, rank, market, perHour, onPick } = props;
   const styles = useStyles();
   const hourly = `${compact(route.profitPerHour)} per hour`;
   const spareScu = Math.max(...route.hops.map((hop) => hop.spareScu));
@@ -93,8 +95,8 @@ export const RouteCard = memo(function RouteCard(props: RouteCardProps) {
           </Txt>
         </Box>
         <Txt kind="small" tone="muted" style={styles.summary}>
-          {`${figure(route.profitPerScu)} per SCU · invest ${figure(route.investment)}\n`}
-          {`About ${minutesLabel(route.minutes)} · ${distanceLabel(route.gm, route.jumps, route.distanceGuessed)}`}
+          {`Route ${rank + 1} · ${figure(route.profitPerScu)} per SCU · invest ${figure(route.investment)}\n`}
+          {`About ${minutesLabel(route.minutes)} · ${distanceLabel({ ...route, guessed: route.distanceGuessed })}`}
         </Txt>
         <Stop id={route.hops[0]!.fromTerminalId} market={market} />
         {route.hops.map((hop, at) => (

@@ -1,5 +1,6 @@
 import type { TradeRoute } from '@companion/rules/trade';
-import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useDeferredValue, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemList } from '@/components/data/ItemList';
 import { Panes } from '@/components/layout/Panes';
@@ -12,6 +13,7 @@ import { usePrices } from '@/lib/market/hooks';
 import type { Found } from '@/lib/trade/search';
 import { NoRoutes } from './NoRoutes';
 import { RouteCard } from './RouteCard';
+import { RouteOverview } from './RouteOverview';
 import { SlowSearch } from './SlowSearch';
 
 const NONE: readonly TradeRoute[] = [];
@@ -45,9 +47,12 @@ const Routes = memo(function Routes({ found, controls, onPick, onStart }: RouteL
   const latest = useMemo(() => ({ found, onPick }), [found, onPick]);
   const trailing = useDeferredValue(latest);
   const { startId, budget, maxLegs, options, ship } = found?.query ?? {};
+  const cards = useRef<FlashListRef<TradeRoute>>(null);
+  const show = useCallback((index: number) => void cards.current?.scrollToIndex({ index }), []);
 
   const list = (
     <ItemList
+      ref={cards}
       // A new question starts at its best answer. Fresh prices leave the list where it is.
       topOn={JSON.stringify([startId, budget, maxLegs, options, ship])}
       items={found?.routes ?? NONE}
@@ -60,6 +65,7 @@ const Routes = memo(function Routes({ found, controls, onPick, onStart }: RouteL
         return (
           <RouteCard
             route={routes[rank]!}
+            rank={rank}
             market={market}
             perHour={perHour}
             onPick={source.onPick}
@@ -74,7 +80,13 @@ const Routes = memo(function Routes({ found, controls, onPick, onStart }: RouteL
       refreshing={false}
     />
   );
-  return twoPanes ? <Panes left={<Scroller>{controls}</Scroller>} right={list} /> : list;
+  const beside = twoPanes && (
+    <Scroller>
+      {controls}
+      <RouteOverview found={trailing.found} onShow={show} />
+    </Scroller>
+  );
+  return <Panes left={beside} right={list} />;
 });
 
 /** Give it props that keep their identity, and the start of a search leaves the list alone. */

@@ -1,5 +1,4 @@
 import { contractTitle, scuOf, stopsDone, totalScu, type HaulPlan } from '@companion/rules/hauling';
-import type { Trip } from '@companion/rules/travel';
 import type { ContractStatus, ContractStop, ContractWithStops } from '@companion/shared/contracts';
 import { auec, counted, figure, scu } from '@companion/shared/format';
 import type { PillProps } from '@/components/ui/Pill';
@@ -42,9 +41,6 @@ export function stopLine(stop: ContractStop): string {
     .filter(Boolean)
     .join(' ');
 }
-
-export const tripLine = ({ gm, jumps, guessed }: Trip): string =>
-  `${guessed ? 'roughly ' : ''}${figure(gm, gm < 10 ? 2 : 0)} Gm${jumps > 0 ? ` · ${counted(jumps, 'jump')}` : ''}`;
 
 export const routeNote = ({ payout, aboardAtStartScu, reserves }: HaulPlan): string =>
   [

@@ -1,4 +1,5 @@
 import type { BoxPlan, LoadLimit } from '@companion/rules/trade';
+import type { Trip } from '@companion/rules/travel';
 import { auec, counted, figure, scu } from '@companion/shared/format';
 import type { PriceQuote } from '@companion/shared/market';
 import { FILTER_NAMES } from './filters';
@@ -36,12 +37,17 @@ export function boxWarning({ looseScu, usableSizes }: BoxPlan): string | null {
 
 export function minutesLabel(minutes: number): string {
   const whole = Math.max(1, Math.round(minutes));
-  return whole < 60 ? `${whole} min` : `${Math.floor(whole / 60)} h ${whole % 60} min`;
+  const [hours, rest] = [Math.floor(whole / 60), whole % 60];
+  return [hours && `${hours} h`, rest && `${rest} min`].filter(Boolean).join(' ');
 }
 
-export const distanceLabel = (gm: number, jumps: number, guessed: boolean): string =>
+export const distanceLabel = ({
+  gm,
+  jumps,
+  guessed,
+}: Pick<Trip, 'gm' | 'jumps' | 'guessed'>): string =>
   dotted(
-    `${guessed ? 'roughly ' : ''}${figure(gm, gm < 10 ? 1 : 0)} Gm`,
+    `${guessed ? 'roughly ' : ''}${figure(gm, gm < 10 ? 2 : 0)} Gm`,
     jumps > 0 && counted(jumps, 'jump'),
   );
 
