@@ -26,6 +26,8 @@ interface Line {
 }
 
 const MAX_ZOOM = 1.3;
+const THREE_LINES = 56;
+const FOUR_LINES = 74;
 
 const NOTICE_LOOKS = {
   sent: { tone: 'good', icon: 'checkmark-circle' },
@@ -88,19 +90,20 @@ export function DeckStrip({ deck, onReview }: DeckStripProps) {
         : restingLine(link, onReview);
   const resting = tone === 'good' && !notice;
   const zoom = Math.min(MAX_ZOOM, Math.max(1, fontScale));
+  const narrow = width / zoom < 360;
   const words = { tone, maxFontSizeMultiplier: MAX_ZOOM };
   return (
     <Row
       style={[
         styles.strip,
         {
-          height: (short ? TOUCH_TARGET : 56) * zoom,
+          height: (narrow ? FOUR_LINES : short ? TOUCH_TARGET : THREE_LINES) * zoom,
           backgroundColor: resting ? colors.card : tones[tone].wash,
           boxShadow: shadow,
         },
       ]}
     >
-      {width / zoom >= 360 && <Icon name={icon} size={22} tone={tone} />}
+      {!narrow && <Icon name={icon} size={22} tone={tone} />}
       <Column grow gap="none" role="status">
         <Txt kind="label" numberOfLines={2} {...words}>
           {title}

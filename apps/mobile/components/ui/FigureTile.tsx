@@ -28,7 +28,7 @@ export function FigureTile({ label, value, icon, tone = 'good', note }: FigureTi
       role="group"
       aria-label={`${label}: ${value}`}
       accessibilityHint={note}
-      style={[styles.tile, { flexBasis: 140 * fontScale }]}
+      style={[styles.tile, { flexBasis: 136 * fontScale }]}
     >
       <Row justify="space-between">
         <Txt kind="overline" tone="muted">
