@@ -285,3 +285,35 @@ test('a tablet compares the best routes, and a tap brings one into view', async 
   const card = routes(page).filter({ hasText: 'Route 7 ·' });
   await expect(card.getByText(`${profit} aUEC`)).toBeInViewport({ ratio: 1 });
 });
+
+test('routes are drawn during a long scroll, not only once it ends', async ({ page }) => {
+  await install(page, 'Try with sample data');
+  await addShip(page, ship);
+  await openTab(page, 'Trade');
+  const routeInView = await routes(page)
+    .first()
+    .evaluate(async (card) => {
+      let list = card;
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+      for (let frame = 0; frame < 150; frame++) {
+        list.scrollTop += 20;
+        await new Promise(requestAnimationFrame);
+      }
+      return [300, 400].some((y) =>
+        document.elementFromPoint(200, y).closest('[data-testid=route]'),
+      );
+    });
+  expect(routeInView).toBe(true);
+});
+
+test('an Undo is never left over the flight controls', async ({ page }) => {
+  await install(page, 'Try with sample data');
+  await addShip(page, ship);
+  await openTab(page, 'Trade');
+  await takeTopRoute(page);
+  await expect(button(page, 'Undo')).toBeVisible();
+  await openTab(page, 'Controls');
+  await expect(page.getByTestId('tile-engines')).toBeVisible();
+  // Well within the ten seconds after which it would go by itself.
+  await expect(button(page, 'Undo')).toHaveCount(0, { timeout: 2000 });
+});

@@ -62,6 +62,8 @@ export function ItemList<Item>(props: ItemListProps<Item>) {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       renderScrollComponent={typing ? KeyboardAwareScrollView : undefined}
+      // Without it, a plain ScrollView on web reports only the start and the end of a scroll.
+      scrollEventThrottle={1}
       drawDistance={DRAW_AHEAD}
       {...rest}
     />

@@ -5,6 +5,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { bridgeClient } from '@/lib/bridge/client';
+import { clearToast } from '@/lib/feedback/toast';
 import { createDeck, type Deck } from './deck';
 import { onAway } from './onAway';
 
@@ -42,6 +43,8 @@ export function useDeck(tiles: readonly Tile[], connected: boolean): Deck {
   useEffect(() => (connected ? deck.letGo : undefined), [deck, connected]);
   useFocusEffect(
     useCallback(() => {
+      // A toast would cover tiles, where a blind tap could land on its Undo.
+      clearToast();
       const stops = [deck.open(), onAway(deck.letGo), keepAwake()];
       return () => stops.forEach((stop) => stop());
     }, [deck]),

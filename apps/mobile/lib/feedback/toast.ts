@@ -23,7 +23,7 @@ export const announceWithUndo = (message: string, undo: () => unknown): void =>
 export const reportFailure = (error: unknown): void =>
   announce(explainFailure(error), { failure: true });
 
-/** For when the records are swapped for others, on which a pending Undo must not run. */
+/** For when a pending Undo must no longer run, as on records that are swapped for others. */
 export const clearToast = (): void => useToast.setState({ toast: null });
 
 export const dismissToast = (id: number): void =>
