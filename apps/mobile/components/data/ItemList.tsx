@@ -11,7 +11,6 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from '@/components/layout/Device';
 import { Box, Column } from '@/components/ui/Flex';
 import { space } from '@/lib/theme/tokens';
-import { Cell } from './Cell';
 
 interface ItemListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -52,7 +51,6 @@ export function ItemList<Item>(props: ItemListProps<Item>) {
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => render(item, index)}
-      CellRendererComponent={Cell}
       ItemSeparatorComponent={dense ? undefined : Gap}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
