@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Box, Row } from '@/components/ui/Flex';
 
-interface PanesProps {
+export interface PanesProps {
   left: ReactNode;
   right: ReactNode;
   /** The left pane's part of the width. */

@@ -1,11 +1,9 @@
 import { hopsOf, nextAction } from '@companion/rules/runs';
 import type { Leg, RunWithLegs } from '@companion/shared/runs';
 import { useState } from 'react';
-import { Panes } from '@/components/layout/Panes';
-import { Scroller } from '@/components/layout/Scroller';
+import { ScrollingPanes } from '@/components/layout/ScrollingPanes';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
-import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { BuyersSheet } from './BuyersSheet';
 import { DealSheet, type DealRequest } from './DealSheet';
 import { DriftNotices } from './DriftNotices';
@@ -14,7 +12,6 @@ import { NextStepCard } from './NextStepCard';
 import { RunTiles } from './RunTiles';
 
 export function RunView({ run }: { run: RunWithLegs }) {
-  const { twoPanes } = useFormFactor();
   const [deal, setDeal] = useState<DealRequest | null>(null);
   const [buyersFor, setBuyersFor] = useState<Leg | null>(null);
   const current = nextAction(run.legs)?.leg;
@@ -47,16 +44,7 @@ export function RunView({ run }: { run: RunWithLegs }) {
   );
   return (
     <>
-      <Panes
-        share={0.48}
-        left={
-          <Scroller>
-            {now}
-            {!twoPanes && steps}
-          </Scroller>
-        }
-        right={twoPanes && <Scroller>{steps}</Scroller>}
-      />
+      <ScrollingPanes share={0.48} left={now} right={steps} />
       {deal && <DealSheet {...deal} onClose={() => setDeal(null)} />}
       {buyersFor && (
         <BuyersSheet

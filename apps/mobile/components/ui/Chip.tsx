@@ -69,7 +69,7 @@ export function Chips(props: { children: ReactNode; scroll?: boolean; radioLabel
   );
 }
 
-interface ChoicesProps<Value> {
+export interface ChoicesProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;

@@ -1,13 +1,11 @@
 import { counted } from '@companion/shared/format';
 import { useState } from 'react';
 import { ContractList } from '@/components/hauling/ContractList';
-import { Inset } from '@/components/layout/Inset';
 import { Page } from '@/components/layout/Page';
-import { Panes } from '@/components/layout/Panes';
 import { Section } from '@/components/layout/Section';
+import { SwitchedPanes } from '@/components/layout/SwitchedPanes';
 import { RunList } from '@/components/runs/RunList';
 import { IconAction } from '@/components/ui/Action';
-import { Choices } from '@/components/ui/Chip';
 import { useContracts } from '@/lib/hauling/hooks';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { go } from '@/lib/navigation/go';
@@ -18,7 +16,6 @@ export function MissionsScreen() {
   const { twoPanes } = useFormFactor();
   const [list, setList] = useState('Contracts');
   const contracts = useContracts();
-  const shows = (wanted: string) => twoPanes || list === wanted;
   return (
     <Page
       fill
@@ -34,22 +31,15 @@ export function MissionsScreen() {
         />
       }
     >
-      {!twoPanes && (
-        <Inset>
-          <Choices label="List" options={LISTS} value={list} onChange={setList} />
-        </Inset>
-      )}
-      <Panes
-        share={0.5}
+      <SwitchedPanes
+        label="List"
+        options={LISTS}
+        value={list}
+        onChange={setList}
         left={
-          shows('Contracts') && (
-            <ContractList
-              contracts={contracts}
-              header={twoPanes && <Section title="Contracts" />}
-            />
-          )
+          <ContractList contracts={contracts} header={twoPanes && <Section title="Contracts" />} />
         }
-        right={shows('Runs') && <RunList header={twoPanes && <Section title="Runs" />} />}
+        right={<RunList header={twoPanes && <Section title="Runs" />} />}
       />
     </Page>
   );
