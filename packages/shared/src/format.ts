@@ -29,6 +29,10 @@ export const orUnknown = <T>(value: T | null, show: (known: T) => string): strin
 export const counted = (count: number, one: string, many = `${one}s`): string =>
   `${figure(count)} ${count === 1 ? one : many}`;
 
+/** Facts on one line, without the empty ones: Cooler · Size 2. */
+export const dotted = (...parts: (string | false | 0 | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
 /** Floored: minutes under an hour, hours under 48, then days. A time in the future is "0 min". */
 export function ageLabel(observedAt: number, now: number): string {
   const elapsed = Math.max(0, now - observedAt);

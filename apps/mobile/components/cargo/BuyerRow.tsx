@@ -1,12 +1,12 @@
 import type { Atlas } from '@companion/market/atlas';
 import type { Buyer } from '@companion/rules/cargo';
 import type { Trip } from '@companion/rules/travel';
-import { figure } from '@companion/shared/format';
+import { dotted, figure } from '@companion/shared/format';
 import { PriceAge } from '@/components/market/PriceAge';
 import { Column } from '@/components/ui/Flex';
 import { Line } from '@/components/ui/Line';
 import { Txt } from '@/components/ui/Txt';
-import { demandLabel, distanceLabel, dotted, priceLabel } from '@/lib/trade/wording';
+import { demandLabel, distanceLabel, priceLabel } from '@/lib/trade/wording';
 
 interface BuyerRowProps {
   buyer: Buyer;

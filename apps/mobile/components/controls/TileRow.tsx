@@ -1,4 +1,5 @@
 import { pressText, type Tile } from '@companion/rules/controls';
+import { dotted } from '@companion/shared/format';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { IconAction } from '@/components/ui/Action';
@@ -19,7 +20,6 @@ interface TileRowProps {
 /** A tile in the Layout editor: drag it by its handle, or move it with the arrows. */
 export function TileRow({ tile, position, last, onEdit }: TileRowProps) {
   const { id, label, hidden } = tile;
-  const notes = [hidden && 'Hidden', pressText(tile), tile.guarded && 'Guarded'];
   return (
     <Card flush style={styles.row}>
       <Sortable.Handle>
@@ -37,7 +37,7 @@ export function TileRow({ tile, position, last, onEdit }: TileRowProps) {
           {label}
         </Txt>
         <Txt kind="small" tone="muted">
-          {notes.filter(Boolean).join(' · ')}
+          {dotted(hidden && 'Hidden', pressText(tile), tile.guarded && 'Guarded')}
         </Txt>
       </Tap>
       <IconAction

@@ -1,3 +1,4 @@
+import { dotted } from '@companion/shared/format';
 import { Box } from '@/components/ui/Flex';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
@@ -19,7 +20,7 @@ export function SelectField(props: SelectFieldProps) {
   return (
     <Labelled {...notes}>
       <Tap
-        aria-label={`${notes.label}: ${value || placeholder}${detail ? ` · ${detail}` : ''}`}
+        aria-label={`${notes.label}: ${dotted(value || placeholder, detail)}`}
         onPress={onPress}
         style={useFieldBox(notes)}
       >

@@ -1,4 +1,5 @@
 import { locationText, shortName, sortedByName, type Atlas } from '@companion/market/atlas';
+import { dotted } from '@companion/shared/format';
 import type { Location, LocationKind } from '@companion/shared/market';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
@@ -67,7 +68,7 @@ function LocationList({ atlas, ...props }: LocationPickerProps & { atlas: Atlas 
       keyOf={({ id }) => id}
       rowOf={(location) => ({
         title: shortName(location),
-        detail: [kindLabel(location), atlas.where(location.id)].filter(Boolean).join(' · '),
+        detail: dotted(kindLabel(location), atlas.where(location.id)),
         icon: LOCATION_ICONS[location.kind],
         selected: location.id === selectedId,
       })}

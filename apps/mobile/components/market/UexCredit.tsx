@@ -1,4 +1,4 @@
-import { ageLabel, counted } from '@companion/shared/format';
+import { ageLabel, counted, dotted } from '@companion/shared/format';
 import { Txt } from '@/components/ui/Txt';
 import { useNow } from '@/lib/hooks/useNow';
 import type { MarketList } from '@/lib/market/hooks';
@@ -16,7 +16,7 @@ export function UexCredit({ list }: { list?: MarketList<unknown> }) {
   ];
   return (
     <Txt kind="tiny" tone="muted" center>
-      {sample ? 'Real data is powered by UEX' : notes.filter(Boolean).join(' · ')}
+      {sample ? 'Real data is powered by UEX' : dotted(...notes)}
     </Txt>
   );
 }

@@ -1,6 +1,6 @@
 import type { Atlas } from '@companion/market/atlas';
 import type { TreeRow } from '@companion/rules/nav';
-import { counted } from '@companion/shared/format';
+import { counted, dotted } from '@companion/shared/format';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { ItemList } from '@/components/data/ItemList';
@@ -42,7 +42,7 @@ export function LocationTree({ atlas, tree }: { atlas: Atlas; tree: TreeState })
       <Box style={{ paddingLeft: depth * space.md }}>
         <ItemRow
           title={name}
-          detail={[kindLabel(location), about].filter(Boolean).join(' · ')}
+          detail={dotted(kindLabel(location), about)}
           icon={LOCATION_ICONS[kind]}
           iconTone={kind === 'terminal' ? 'neutral' : 'good'}
           expanded={branch ? tree.open.has(id) : undefined}

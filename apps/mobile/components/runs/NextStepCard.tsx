@@ -1,6 +1,6 @@
 import { latestPrice, nextAction, runFigures } from '@companion/rules/runs';
 import { planBoxes } from '@companion/rules/trade';
-import { auec, signed } from '@companion/shared/format';
+import { auec, dotted, signed } from '@companion/shared/format';
 import type { Leg, RunWithLegs } from '@companion/shared/runs';
 import { useState } from 'react';
 import { PriceAge } from '@/components/market/PriceAge';
@@ -11,7 +11,7 @@ import { Txt } from '@/components/ui/Txt';
 import { useQuotesOf } from '@/lib/cargo/hooks';
 import { useAtlas } from '@/lib/market/hooks';
 import { actionLabel, gainTone } from '@/lib/runs/wording';
-import { boxesLabel, boxWarning, dotted, priceLabel } from '@/lib/trade/wording';
+import { boxesLabel, boxWarning, priceLabel } from '@/lib/trade/wording';
 import { recordDeal, type DealRequest } from './DealSheet';
 
 /** The next action takes the button's place, where the second half of a double tap would land. */

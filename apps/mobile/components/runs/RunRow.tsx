@@ -1,5 +1,5 @@
 import { nextAction, runFigures } from '@companion/rules/runs';
-import { signed } from '@companion/shared/format';
+import { dotted, signed } from '@companion/shared/format';
 import type { RunStatus } from '@companion/shared/runs';
 import { format } from 'date-fns/format';
 import { memo } from 'react';
@@ -7,7 +7,6 @@ import { ItemRow } from '@/components/data/ItemRow';
 import { go } from '@/lib/navigation/go';
 import { useRunAt } from '@/lib/runs/hooks';
 import { actionLabel, courseLabel, gainTone } from '@/lib/runs/wording';
-import { dotted } from '@/lib/trade/wording';
 
 /** The run at one position of the list, which it reads when it comes into view. */
 export const RunRow = memo(function RunRow({

@@ -1,11 +1,11 @@
-import { signed } from '@companion/shared/format';
+import { dotted, signed } from '@companion/shared/format';
 import { ItemRow } from '@/components/data/ItemRow';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/ui/Flex';
 import { Notice, type NextStep } from '@/components/ui/Notice';
 import { switchOff } from '@/lib/trade/filters';
 import type { Found } from '@/lib/trade/search';
-import { distanceLabel, dotted, minutesLabel, noRoutesWording } from '@/lib/trade/wording';
+import { distanceLabel, minutesLabel, noRoutesWording } from '@/lib/trade/wording';
 
 interface NoRoutesProps {
   found: Found;

@@ -1,5 +1,5 @@
 import type { RouteLeg, TradeRoute } from '@companion/rules/trade';
-import { compact, figure, scu, signed } from '@companion/shared/format';
+import { compact, dotted, figure, scu, signed } from '@companion/shared/format';
 import { Fragment, memo } from 'react';
 import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
 import { PriceAge } from '@/components/market/PriceAge';
@@ -19,7 +19,6 @@ import {
   boxWarning,
   demandLabel,
   distanceLabel,
-  dotted,
   LIMIT_LABELS,
   minutesLabel,
   priceLabel,

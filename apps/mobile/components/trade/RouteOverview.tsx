@@ -1,11 +1,11 @@
-import { compact, counted, signed } from '@companion/shared/format';
+import { compact, counted, dotted, signed } from '@companion/shared/format';
 import { memo } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
 import { Section } from '@/components/layout/Section';
 import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
 import { Card } from '@/components/ui/Card';
 import type { Found } from '@/lib/trade/search';
-import { dotted, minutesLabel } from '@/lib/trade/wording';
+import { minutesLabel } from '@/lib/trade/wording';
 
 const COMPARED_ROUTES = 8;
 

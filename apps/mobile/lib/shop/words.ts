@@ -1,10 +1,10 @@
 import type { Rarity } from '@companion/rules/shop';
-import { counted, figure } from '@companion/shared/format';
+import { counted, dotted, figure } from '@companion/shared/format';
 import type { ShopItem } from '@companion/shared/market';
 import type { Tone } from '@/lib/theme/schemes';
 
 export const itemSummary = ({ category, size, maker }: ShopItem): string =>
-  [category, size !== null && `Size ${size}`, maker].filter(Boolean).join(' · ');
+  dotted(category, size !== null && `Size ${size}`, maker);
 
 export const stockSummary = ({ index, stocking, known }: Rarity): string =>
   index === null ? 'Stock unknown' : `${figure(stocking)} of ${counted(known, 'terminal')}`;

@@ -1,12 +1,9 @@
 import type { BoxPlan, LoadLimit } from '@companion/rules/trade';
 import type { Trip } from '@companion/rules/travel';
-import { auec, counted, figure, scu } from '@companion/shared/format';
+import { auec, counted, dotted, figure, scu } from '@companion/shared/format';
 import type { PriceQuote } from '@companion/shared/market';
 import { FILTER_NAMES } from './filters';
 import type { Found } from './search';
-
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 /** A price per SCU. Cheap goods and averaged purchases have fractions. */
 export const priceLabel = (price: number): string => figure(price, 2);
