@@ -1,6 +1,6 @@
 /**
  * Figures from the Star Citizen Wiki (starcitizen.tools). This file alone is under CC BY-SA 4.0.
- * docs/bundled-figures.md gives the full credits and says how to update it.
+ * docs/dev/bundled-figures.md gives the full credits and says how to update it.
  */
 
 /** One value, so that a tank can never be paired with another patch's rate. */

@@ -29,7 +29,7 @@ export async function buildTarball(destination: string): Promise<string> {
     writeFileSync(join(folder, 'bridge.cjs'), script, { mode: 0o755 });
     writeFileSync(join(folder, 'third-party-licences.txt'), licences.join('\n'));
     copyFileSync(inSource('../../../LICENSE'), join(folder, 'LICENSE'));
-    copyFileSync(inSource('../../../docs/bridge.md'), join(folder, 'README.md'));
+    copyFileSync(inSource('../../../docs/guide/bridge.md'), join(folder, 'README.md'));
     const packed = spawn.sync('npm', ['pack', '--pack-destination', destination], { cwd: folder });
     if (packed.status !== 0) throw new Problem(`npm pack failed: ${packed.error ?? packed.stderr}`);
     return join(destination, `${NAME}-${version}.tgz`);

@@ -1,4 +1,4 @@
-/** Every figure is an estimate; see docs/route-search.md for the model. */
+/** Every figure is an estimate; see docs/dev/route-search.md for the model. */
 export interface Trip {
   /** Gigametres of quantum travel. A jump between systems adds none. */
   gm: number;
