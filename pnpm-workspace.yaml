@@ -3,8 +3,8 @@ packages:
   - packages/*
   - tools
   - e2e
-onlyBuiltDependencies:
-  - better-sqlite3
+# Android's build on Windows cannot reach files as deep as pnpm's usual layout puts them.
+nodeLinker: hoisted
 ignoredBuiltDependencies:
   - esbuild
   - koffi
