@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { requiredAmount } from './amount';
+import { optionalAmount, requiredAmount } from './amount';
 
 export const CONTRACT_STATUSES = ['accepted', 'inProgress', 'done', 'abandoned'] as const;
-export const CONTRACT_SOURCES = ['camera', 'photo', 'manual'] as const;
+export const CONTRACT_SOURCES = ['camera', 'photo', 'manual', 'log'] as const;
 export const STOP_KINDS = ['pickup', 'drop'] as const;
 
 export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
@@ -21,7 +21,13 @@ export interface Contract {
   payout: number;
   status: ContractStatus;
   source: ContractSource;
+  /** The log's key for this contract, if it came from there. */
+  mission: string | null;
+  /** The largest box that the contract's letter names, in SCU. */
+  maxBoxScu: number | null;
   createdAt: number;
+  /** Null unless it is done, and for one that was done before this was recorded. */
+  finishedAt: number | null;
 }
 
 export interface ContractStop {
@@ -35,6 +41,8 @@ export interface ContractStop {
   /** Null for a place that was not in the cache, which is then known by its name alone. */
   locationId: string | null;
   locationName: string;
+  /** The planet, moon or city where the contract says that such a place is. */
+  bodyName: string | null;
   commodityId: string | null;
   /** Empty when the user gave none. */
   commodityName: string;
@@ -65,6 +73,7 @@ export const stopFormSchema = z.object({
   kind: z.enum(STOP_KINDS),
   locationId: z.string().nullable(),
   locationName: nameField.pipe(z.string().min(1, 'Enter a location.')),
+  bodyName: nameField.nullable().default(null),
   boxes: requiredAmount({ whole: true, min: 1, max: MAX_BOXES }),
   scuPerBox: requiredAmount({ whole: false, min: 0.001, max: MAX_SCU_PER_BOX }),
   /** A pickup whose amount nobody has typed, and which so follows what its load delivers. */
@@ -85,6 +94,7 @@ export const contractFormSchema = z.object({
   titleDoubt: doubtField,
   payout: requiredAmount({ whole: true, min: 0 }),
   payoutDoubt: doubtField,
+  maxBoxScu: optionalAmount({ whole: true, min: 1, max: 32 }).default(null),
   loads: z
     .array(loadFormSchema)
     .min(1, 'Add a load.')
