@@ -8,7 +8,7 @@ const project = (platform) => ({
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   // The preset's list, and the packages that ship as ES modules only.
   transformIgnorePatterns: [
-    '/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|@shopify|@noble|entities|standard-navigation))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|@noble|entities|standard-navigation))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

@@ -1,16 +1,9 @@
-import {
-  copyFileSync,
-  mkdtempSync,
-  readFileSync,
-  realpathSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import spawn from 'cross-spawn';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { inSource } from './packaging/bundle';
+import { inSource, installed } from './packaging/bundle';
 import { buildTarball } from './packaging/tarball';
 import { pairedClient, reaches, testTile } from './testing/node-client';
 import { BridgeProcess } from './testing/process';
@@ -44,7 +37,7 @@ describe('the npm package, installed outside the checkout', () => {
   beforeAll(async () => {
     writeFileSync(join(cwd, 'package.json'), '{}');
     // Its one dependency is linked from here, so that the test needs no registry.
-    const packages = [await buildTarball(cwd), realpathSync(inSource('../node_modules/koffi'))];
+    const packages = [await buildTarball(cwd), installed('koffi')];
     const flags = ['--offline', '--ignore-scripts', '--no-audit', '--omit=optional'];
     const { status, stderr } = spawn.sync('npm', ['install', ...flags, ...packages], { cwd });
     expect(status, String(stderr)).toBe(0);

@@ -1,6 +1,6 @@
 // Stand-ins for native code only. SQLite is real: see sqlite.js.
-jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./sqlite'));
-jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
+jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => require('./sqlite'));
+jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -6,6 +6,8 @@ import { build, type BuildOptions } from 'esbuild';
 export const inSource = (path: string): string =>
   fileURLToPath(new URL(`../${path}`, import.meta.url));
 
+export const installed = (path: string): string => inSource(`../../../node_modules/${path}`);
+
 const PACKAGE_FOLDER = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
 export function licenceOf(folder: string): string {

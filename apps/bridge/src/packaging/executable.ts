@@ -3,13 +3,11 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from '
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inject } from 'postject';
-import { bundle, inSource, licenceOf } from './bundle';
+import { bundle, inSource, installed, licenceOf } from './bundle';
 import { NODE_VERSION, windowsNode } from './windows-node';
 import { startWine, type Wine } from './wine';
 
-export const WINDOWS_KOFFI = inSource(
-  '../node_modules/@koromix/koffi-win32-x64/win32_x64/koffi.node',
-);
+export const WINDOWS_KOFFI = installed('@koromix/koffi-win32-x64/win32_x64/koffi.node');
 const SENTINEL_FUSE = 'NODE_SEA_FUSE_fce680ab2cc467b6e072b8b5df1996b2';
 const SEA_CONFIG = {
   main: 'bridge.cjs',
@@ -53,7 +51,7 @@ export async function buildExecutable(path: string, wine?: Wine): Promise<string
   }
   return [
     `== Node.js (MIT) ==\n\nhttps://github.com/nodejs/node/blob/${NODE_VERSION}/LICENSE\n`,
-    licenceOf(inSource('../node_modules/koffi')),
+    licenceOf(installed('koffi')),
     ...licences,
   ];
 }

@@ -1,9 +1,5 @@
-import Sqlite from 'better-sqlite3';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { useToast } from '@/lib/feedback/toast';
-import { files, pathOf } from '@/test/sqlite';
+import { files, newFile, pathOf, query } from '@/test/sqlite';
 import { inSampleMode, setSampleMode } from '@/lib/settings/sampleMode';
 import { databaseOf, openRecords } from './databases';
 import { MIGRATIONS } from './migrations';
@@ -31,38 +27,43 @@ test('a full disk is said to be so, and loses nothing', async () => {
   await openRecords();
   await saveRecords((sql) => put(sql, 'kept'));
   const file = files.get(pathOf('player'));
-  file.pragma(`max_page_count = ${file.pragma('page_count', { simple: true })}`);
+  file.run(`PRAGMA max_page_count = ${query(file, 'PRAGMA page_count')[0].page_count}`);
 
   const large = JSON.stringify('x'.repeat(100_000));
   expect(await saveRecords((sql) => put(sql, 'large', large))).toEqual({ ok: false });
   expect(useToast.getState().toast.message).toMatch(/storage is full/);
 
-  file.pragma('max_page_count = 100000');
+  file.run('PRAGMA max_page_count = 100000');
   await saveRecords((sql) => put(sql, 'later'));
   expect(await keys()).toEqual(['kept', 'later']);
 });
 
 describe('a file that cannot be trusted is explained and never changed', () => {
-  const folder = mkdtempSync(join(tmpdir(), 'records-'));
-  afterAll(() => rmSync(folder, { recursive: true }));
+  const healthy = async (version) =>
+    (await newFile()).run(`${MIGRATIONS.join('')}; PRAGMA user_version = ${version}`).export();
 
-  const healthy = (version) =>
-    new Sqlite(':memory:')
-      .exec(`${MIGRATIONS.join('')}; PRAGMA user_version = ${version}`)
-      .serialize();
+  // sql.js gives out the bytes of databases only, so anything else must stay unreadable.
+  function contents() {
+    try {
+      return Buffer.from(files.get(pathOf('player')).export());
+    } catch {
+      return Buffer.from('not a database');
+    }
+  }
 
   test.each([
     ['newer', () => healthy(MIGRATIONS.length + 1), /newer version/],
     ['not a database', () => Buffer.alloc(8192, 'x'), /damaged/],
-    ['partly overwritten', () => healthy(MIGRATIONS.length).fill(7, 4096, 3 * 4096), /damaged/],
-  ])('%s', async (name, bytes, message) => {
-    const path = join(folder, name);
-    writeFileSync(path, bytes());
-    const before = readFileSync(path);
-    files.set(pathOf('player'), new Sqlite(path));
+    [
+      'partly overwritten',
+      async () => (await healthy(MIGRATIONS.length)).fill(7, 4096, 3 * 4096),
+      /damaged/,
+    ],
+  ])('%s', async (_name, bytes, message) => {
+    files.set(pathOf('player'), await newFile(await bytes()));
+    const before = contents();
     expect(await openRecords().catch(explainFailure)).toMatch(message);
-    files.get(pathOf('player')).close();
-    expect(readFileSync(path).equals(before)).toBe(true);
+    expect(contents().equals(before)).toBe(true);
   });
 });
 

@@ -1,11 +1,10 @@
-import Sqlite from 'better-sqlite3';
 import { getTableConfig } from 'drizzle-orm/sqlite-core';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { BACKUP_FORMAT, parseBackup } from '@/lib/backup/format';
 import { checkRecords, readRecords, restoreRecords } from '@/lib/backup/records';
 import { backedUp } from '@/lib/backup/tables';
-import { files, pathOf } from '@/test/sqlite';
+import { files, newFile, pathOf, query } from '@/test/sqlite';
 import { openRecords } from './databases';
 import { MIGRATIONS } from './migrations';
 
@@ -34,12 +33,12 @@ function expectTheSampleRecords(records) {
 }
 
 test.each(upTo(MIGRATIONS.length))('a database of format %d opens whole', async (format) => {
-  files.set(pathOf('player'), new Sqlite(released(`database-${format}.db`)));
+  files.set(pathOf('player'), await newFile(released(`database-${format}.db`)));
   await openRecords();
   expectTheSampleRecords(await readRecords());
 
-  const schemaOf = (file) => file.prepare('select name, sql from sqlite_schema order by 1').all();
-  const fresh = new Sqlite(':memory:').exec(MIGRATIONS.join('\n'));
+  const schemaOf = (file) => query(file, 'select name, sql from sqlite_schema order by 1');
+  const fresh = (await newFile()).run(MIGRATIONS.join('\n'));
   expect(schemaOf(files.get(pathOf('player')))).toEqual(schemaOf(fresh));
 });
 
@@ -53,16 +52,16 @@ test.each(upTo(BACKUP_FORMAT))('a backup of format %d restores whole', async (fo
   expectTheSampleRecords(records);
 });
 
-test('the drizzle tables match the database, and a backup covers all but the journal’s', () => {
-  const fresh = new Sqlite(':memory:').exec(MIGRATIONS.join('\n'));
+test('the drizzle tables match the database, and a backup covers all but the journal’s', async () => {
+  const fresh = (await newFile()).run(MIGRATIONS.join('\n'));
   const configs = readdirSync(join(__dirname, 'tables'))
     .flatMap((file) => Object.values(require(`./tables/${file}`)))
     .map(getTableConfig);
   const namesOf = (things) => things.map(({ name }) => name).sort();
-  const tables = fresh.prepare("select name from sqlite_schema where type = 'table'").all();
+  const tables = query(fresh, "select name from sqlite_schema where type = 'table'");
   expect(namesOf(configs)).toEqual(namesOf(tables));
   for (const { name, columns } of configs) {
-    expect(namesOf(columns)).toEqual(namesOf(fresh.pragma(`table_info(${name})`)));
+    expect(namesOf(columns)).toEqual(namesOf(query(fresh, `PRAGMA table_info(${name})`)));
   }
   const inBackup = backedUp.map(([, { table }]) => getTableConfig(table));
   expect(namesOf([...inBackup, { name: 'answered_events' }])).toEqual(namesOf(tables));
