@@ -1,4 +1,5 @@
 import { sampleId, sampleLocations } from '@companion/market/sample/map';
+import { eventId } from '@companion/shared/journal';
 import { leg as anyLeg, run as anyRun } from '../../runs/test/records';
 import { placeFinder, review, timeOf } from '../index';
 
@@ -63,7 +64,7 @@ export const changeOf = (one, given) => review([one], situation(given)).suggesti
 export function followed(events, before) {
   const { suggestion, passed } = review(events, before);
   const answered = new Map(before.answered);
-  for (const each of passed) answered.set(`${each.session}:${each.offset}`, timeOf(each, before));
+  for (const each of passed) answered.set(eventId(each), timeOf(each, before));
   if (!suggestion) return { ...before, answered };
   const { change, eventIds, at } = suggestion;
   for (const id of eventIds) answered.set(id, at);
