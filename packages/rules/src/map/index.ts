@@ -1,0 +1,3 @@
+export { createChart, type Chart, type Orbit } from './chart';
+export type { SystemPanel } from './panels';
+export * from './sketch';
