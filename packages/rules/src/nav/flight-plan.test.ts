@@ -40,6 +40,15 @@ test('a flight stops only where it has to, and only where fuel is sold', () => {
   expect(planFlight(flight(points, 16))).toMatchObject({ fits: false, fuelScu: 30 });
 });
 
+test.each([
+  [30.1, true],
+  [33, true],
+  [34, false],
+])('30 SCU out of a tank of %d is cutting it fine: %s', (tankScu, low) => {
+  const points = [0, 59].map((x) => ({ x, y: 0, fuel: false }));
+  expect(planFlight(flight(points, tankScu))).toMatchObject({ fits: true, stages: [{ low }] });
+});
+
 test('the tank never runs dry, and a plan is found whenever one exists', () => {
   const point = fc.record({ x: fc.nat(100), y: fc.nat(100), fuel: fc.boolean() });
   const points = fc.array(point, { minLength: 2, maxLength: 14, size: 'max' });

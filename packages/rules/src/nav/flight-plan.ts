@@ -10,6 +10,8 @@ export interface QuantumDrive {
 export interface FlightStage extends Trip {
   steps: (TravelStep & { fuelScu: number; leftScu: number })[];
   fuelScu: number;
+  /** It ends with less than the reserve in the tank. */
+  low: boolean;
 }
 
 export interface FlightPlan extends Trip {
@@ -29,6 +31,8 @@ interface Flight {
 }
 
 const REFUEL_MINUTES = 2;
+/** Fuel use is an estimate, so less than this share of the tank is not to be counted on. */
+export const FUEL_RESERVE = 0.1;
 
 /**
  * The quickest chain of stops with no stage beyond the tank's range, by A* search. It keeps to the
@@ -77,7 +81,9 @@ function stageOf({ travel, drive }: Flight, fromId: string, toId: string): Fligh
     const leftScu = drive.tankScu - gm * drive.scuPerGm;
     return { ...step, fuelScu: step.gm * drive.scuPerGm, leftScu };
   });
-  return { ...travel.between(fromId, toId), steps, fuelScu: gm * drive.scuPerGm };
+  const fuelScu = gm * drive.scuPerGm;
+  const low = fuelScu > drive.tankScu * (1 - FUEL_RESERVE);
+  return { ...travel.between(fromId, toId), steps, fuelScu, low };
 }
 
 /** Plans a flight that starts on a full tank. Fuel is distance × the drive's rate. */
