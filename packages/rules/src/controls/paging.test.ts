@@ -10,7 +10,10 @@ test.each([
   ['a small phone', 304, 330, 6, '2x3'],
   ['a phone', 366, 540, 6, '2x3'],
   ['a phone on its side', 760, 150, 6, '6x1'],
-  ['a tablet beside the journal', 540, 600, 3, '3x2'],
+  ['a small tablet beside the journal', 576, 364, 2, '6x1'],
+  ['a small tablet', 864, 420, 1, '3x2'],
+  ['a tablet beside the journal', 896, 600, 1, '3x2'],
+  ['a tablet', 1184, 600, 1, '3x2'],
   ['an upright tablet', 700, 950, 1, '6x1'],
 ])('the built-in tiles on %s', (_, width, height, pageCount, grid) => {
   const { pages } = paginate(STANDARD, { width, height });
@@ -36,7 +39,7 @@ test('a long group continues on further pages', () => {
 });
 
 test('a tab names every group on its page', () => {
-  expect(pageTabs(paginate(STANDARD, { width: 880, height: 620 }))).toEqual([
+  expect(pageTabs(paginate(STANDARD, { width: 880, height: 380 }))).toEqual([
     { groups: ['power', 'flight', 'landing'], pages: [0] },
     { groups: ['targeting', 'defence', 'systems'], pages: [1] },
   ]);

@@ -8,14 +8,13 @@ export interface Size {
 /** The least width and height of a tile, in points: enough for a blind tap. */
 export const MIN_TILE = 88;
 export const TILE_GAP = 8;
-export const PANEL_GAP = 16;
+export const PANEL_GAP = 12;
 /** The line that names a panel, where several share a page. */
-export const PANEL_HEADING = 24;
+export const PANEL_HEADING = 20;
 
 const MAX_TILE: Size = { width: 260, height: 200 };
-/** Groups share a page only on a tablet, and only while tiles stay well above the minimum. */
-const SHARING_AREA = 440;
-const SHARING_TILE = 100;
+/** Below this width a group keeps a page to itself: on a phone, large tiles beat many. */
+const SHARING_WIDTH = 520;
 /** A group past this size is split, so that one long group does not undo the sharing. */
 const WHOLE_GROUP = 12;
 /** Smaller groups leave blanks, so that tiles are the same size from group to group. */
@@ -69,20 +68,18 @@ function gridFor(slots: number, frame: Size): Grid {
   return grids.reduce((best, grid) => (merit(grid) > merit(best) ? grid : best));
 }
 
-/** Every way to divide `area` into panels of which each shows a group of `slots` at a good size. */
+/** Every way to divide `area` into panels of which each shows a group of `slots`. */
 function sharedFrames(area: Size, slots: number) {
-  if (shortSide(area) < SHARING_AREA) return [];
+  if (area.width < SHARING_WIDTH) return [];
   const frames = [];
-  for (let across = 1; across <= howMany(area.width, SHARING_TILE, PANEL_GAP); across++) {
-    for (let down = 1; down <= howMany(area.height, SHARING_TILE, PANEL_GAP); down++) {
+  for (let across = 1; across <= howMany(area.width, MIN_TILE, PANEL_GAP); across++) {
+    for (let down = 1; down <= howMany(area.height, MIN_TILE, PANEL_GAP); down++) {
       const frame = {
         width: share(area.width, across, PANEL_GAP),
         height: share(area.height, down, PANEL_GAP) - PANEL_HEADING,
       };
-      if (across * down === 1 || shortSide(frame) < SHARING_TILE) continue;
-      if (capacityOf(frame) < slots) continue;
-      const size = shortSide(gridFor(slots, frame).tile);
-      if (size >= SHARING_TILE) frames.push({ across, down, frame });
+      if (across * down === 1 || shortSide(frame) < MIN_TILE) continue;
+      if (capacityOf(frame) >= slots) frames.push({ across, down, frame });
     }
   }
   return frames;
