@@ -74,14 +74,25 @@ export interface OwnedShip extends ShipRecord, ShipFigures {
 /** The id that ship pickers use for "Whole fleet". */
 export const WHOLE_FLEET = 'whole-fleet';
 
+/** One ship's share of a hold. */
+export interface HullHold {
+  shipId: string;
+  name: string;
+  cargoScu: number;
+  maxBoxScu: number | null;
+}
+
 /** What Trade and Hauling are sized to: one ship, or the whole fleet. */
 export interface Hold {
   /** Null for the whole fleet. */
   shipId: string | null;
   name: string;
   cargoScu: number;
+  /** The largest box that any of its ships takes. Null when unknown. */
   maxBoxScu: number | null;
   needsLoadingDock: boolean;
+  /** The whole fleet's carriers, each with its own box limit. */
+  hulls?: readonly HullHold[];
   /** Ships that the whole fleet's figure leaves out. */
   leftOut: readonly { name: string; reason: LeftOutReason }[];
 }

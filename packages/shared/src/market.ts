@@ -1,5 +1,7 @@
 /** Records that come from the market provider. Every time is in Unix milliseconds. */
 
+import { staleBefore } from './format';
+
 export interface Hull {
   id: string;
   name: string;
@@ -46,7 +48,16 @@ export interface TerminalFacts {
   service: 'commodity' | 'item' | 'fuel' | 'shipSale' | 'shipRental' | 'ore' | 'refinery';
   maxBoxScu: number | null;
   hasLoadingDock: boolean;
+  /** Loads and unloads a ship for a fee. This and the next are absent where they are not known. */
+  hasLoadingService?: boolean;
+  hasFreightElevator?: boolean;
 }
+
+const LAWLESS_SYSTEMS = ['Pyro', 'Nyx'];
+
+/** The provider has no flag for it. */
+export const isLawless = (system: Pick<Location, 'name'> | undefined): boolean =>
+  system !== undefined && LAWLESS_SYSTEMS.includes(system.name);
 
 export interface Commodity {
   id: string;
@@ -67,7 +78,61 @@ export interface PriceQuote {
   demandEstimated: boolean;
   /** Box sizes in SCU, ascending; empty when unknown. */
   boxSizes: readonly number[];
+  /** The older side's time, on the rare quote that has two. */
   observedAt: number;
+  /** The provider's recent averages, where it has them. */
+  buyAverage?: number;
+  sellAverage?: number;
+  /** The sides that the player's own sightings stand in for. */
+  seen?: Partial<Record<MarketSide, SeenMark>>;
+}
+
+export type MarketSide = 'buy' | 'sell';
+
+/** When a side's price and amount were observed. One that the player did not see is the provider's. */
+export interface SeenMark {
+  priceAt: number;
+  scuAt: number;
+}
+
+/** One side of a quote: an offer that the player buys from, or a bid that they sell to. */
+export interface QuoteSide {
+  quote: PriceQuote;
+  side: MarketSide;
+  price: number;
+  /** The stock, or the room left. Null is not reported, and caps nothing. */
+  scu: number | null;
+  /** The amount is an average rather than a report. */
+  estimated: boolean;
+  observedAt: number;
+  /** Seen by the player. */
+  seen: boolean;
+}
+
+/** Null where the terminal does not trade that way. */
+export function sideOf(quote: PriceQuote, side: MarketSide): QuoteSide | null {
+  const price = quote[side];
+  if (price === null || !(price > 0)) return null;
+  const mark = quote.seen?.[side];
+  return {
+    quote,
+    side,
+    price,
+    scu: side === 'buy' ? quote.stockScu : quote.demandScu,
+    estimated: side === 'sell' && quote.demandEstimated,
+    observedAt: mark ? Math.max(mark.priceAt, mark.scuAt) : quote.observedAt,
+    seen: mark !== undefined,
+  };
+}
+
+/** Most real reports are stale, but only about one in five is older than a week. */
+const VERY_OLD_HOURS = 7 * 24;
+
+export type Freshness = 'fresh' | 'stale' | 'veryOld';
+
+export function freshnessOf(observedAt: number, now: number, staleHours: number): Freshness {
+  if (observedAt >= staleBefore(now, staleHours)) return 'fresh';
+  return observedAt < staleBefore(now, VERY_OLD_HOURS) ? 'veryOld' : 'stale';
 }
 
 export interface PriceList {

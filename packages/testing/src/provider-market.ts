@@ -9,6 +9,8 @@ export interface TestQuote {
   sell?: number;
   /** Not reported unless given. */
   demand?: number;
+  /** Every size unless given. */
+  boxes?: number[];
   /** Half an hour unless given. */
   ageHours?: number;
 }
@@ -20,6 +22,9 @@ export interface TestTerminal {
   place?: string;
   planet?: string;
   dock?: boolean;
+  loadingService?: boolean;
+  /** True unless given. */
+  elevator?: boolean;
 }
 
 export interface TestMarket {
@@ -91,7 +96,7 @@ export function smallMarket(market: TestMarket = {}): ReplyFiles {
     scu_buy: quote.buy ? (quote.stock ?? 1000) : 0,
     scu_sell: quote.demand ?? 0,
     status_sell: quote.demand === 0 ? 7 : 1,
-    container_sizes: '1,2,4,8,16,24,32',
+    container_sizes: quote.boxes?.join() ?? '1,2,4,8,16,24,32',
     date_modified: secondsAgo(quote.ageHours ?? 0.5),
   }));
   Object.keys(terminals).forEach((name) => terminalId(name));
@@ -104,6 +109,8 @@ export function smallMarket(market: TestMarket = {}): ReplyFiles {
       type: 'commodity',
       is_available_live: 1,
       has_loading_dock: dock ? 1 : 0,
+      is_auto_load: details.loadingService ? 1 : 0,
+      has_freight_elevator: details.elevator === false ? 0 : 1,
       max_container_size: 32,
       id_star_system: SYSTEMS[system],
       star_system_name: system,

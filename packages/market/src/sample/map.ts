@@ -7,6 +7,7 @@ interface Place {
   /** The trade terminal's short name, where it is not the place's own. */
   desk?: string;
   dock?: boolean;
+  elevator?: false;
   shops?: Record<string, TerminalFacts['service']>;
 }
 
@@ -67,7 +68,7 @@ const SYSTEMS: Record<string, Orbit[]> = {
       city('Orison', 'TDD Orison', { "Cousin Crow's": 'item' }),
       station('Seraphim Station', { dock: true }),
       station('GrimHEX', { moon: 'Yela', shops: { "Dumper's Depot": 'item' } }),
-      outpost("Brio's Breaker Yard", 'Daymar'),
+      { ...outpost("Brio's Breaker Yard", 'Daymar'), elevator: false },
     ),
     planet(
       'microTech',
@@ -122,6 +123,8 @@ function terminalsAt(place: Place): [name: string, TerminalFacts][] {
     service,
     maxBoxScu: service !== 'commodity' ? null : place.site === 'outpost' ? 24 : 32,
     hasLoadingDock: service === 'commodity' && place.dock === true,
+    hasLoadingService: service === 'commodity' && place.site !== 'outpost',
+    hasFreightElevator: service === 'commodity' && place.elevator !== false,
   });
   const desk = place.desk ?? place.name;
   const others = { ...place.shops, ...(place.site !== 'outpost' && { Refuel: 'fuel' as const }) };

@@ -15,6 +15,8 @@ describe('prices', () => {
   test.each([
     [{ status_sell: 7, scu_sell: 500 }, 0, false],
     [{ status_sell: 3, scu_sell: 500, scu_sell_avg: 80 }, 500, false],
+    [{ status_sell: 3, scu_sell: 500, scu_sell_stock: 180 }, 320, false],
+    [{ status_sell: 6, scu_sell: 500, scu_sell_stock: 600, scu_sell_avg: 80 }, 0, false],
     [{ status_sell: 1, scu_sell: 0, scu_sell_avg: 80 }, 80, true],
     [{ status_sell: 1, scu_sell: 0, scu_sell_stock: 900 }, null, false],
   ])('%o is a demand of %s', async (row, demandScu, demandEstimated) => {

@@ -23,6 +23,8 @@ const terminalRow = locatedRow.extend({
   type: optionalName,
   max_container_size: amount,
   has_loading_dock: flag,
+  has_freight_elevator: flag,
+  is_auto_load: flag,
   id_space_station: amount,
   space_station_name: optionalName,
   id_city: amount,
@@ -88,6 +90,8 @@ class LocationTree {
       service: SERVICES.get(row.type) ?? 'item',
       maxBoxScu: row.max_container_size || null,
       hasLoadingDock: row.has_loading_dock,
+      hasLoadingService: row.is_auto_load,
+      hasFreightElevator: row.has_freight_elevator,
     };
   }
 

@@ -11,10 +11,13 @@ const quoteRow = z.object({
   id_terminal: id,
   id_commodity: id,
   price_buy: amount,
+  price_buy_avg: amount,
   price_sell: amount,
+  price_sell_avg: amount,
   scu_buy: amount,
   scu_sell: amount,
   scu_sell_avg: amount,
+  scu_sell_stock: amount,
   status_sell: amount,
   container_sizes: looseText,
   date_modified: amount,
@@ -33,9 +36,12 @@ const WAREHOUSE_FULL = 7;
 const newer = (kept: QuoteRow | undefined, row: QuoteRow) =>
   kept && kept.date_modified > row.date_modified ? kept : row;
 
-/** A 0 means "not reported" on most rows, so only a full warehouse counts as no demand. */
-const demandOf = (bid: QuoteRow): number | null =>
-  bid.status_sell === WAREHOUSE_FULL ? 0 : bid.scu_sell || bid.scu_sell_avg || null;
+/** The room left in the buyer's warehouse. A size of 0, as on most rows, means "not reported". */
+function demandOf(bid: QuoteRow): number | null {
+  if (bid.status_sell === WAREHOUSE_FULL) return 0;
+  if (bid.scu_sell > 0) return Math.max(0, bid.scu_sell - bid.scu_sell_stock);
+  return bid.scu_sell_avg || null;
+}
 
 function newestSides(rows: QuoteRow[]): Iterable<Sides> {
   const pairs = new Map<string, Sides>();
@@ -83,6 +89,8 @@ export async function readPrices(
       boxSizes,
       // Two sides share one age, and the older never passes a stale price off as fresh.
       observedAt: milliseconds(Math.min(row.date_modified, (bid ?? row).date_modified)),
+      ...(offer?.price_buy_avg ? { buyAverage: offer.price_buy_avg } : null),
+      ...(bid?.price_sell_avg ? { sellAverage: bid.price_sell_avg } : null),
     });
   }
   if (quotes.length === 0) throw flawed('empty', 'commodities_prices_all');

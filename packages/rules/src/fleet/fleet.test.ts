@@ -1,7 +1,15 @@
 import { sampleHulls } from '@companion/market/sample/hulls';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { activeShipIn, fleetTotals, holdOfFleet, ownedShip, shipForm, shipFormValues } from '.';
+import {
+  activeShipIn,
+  fleetTotals,
+  holdOfFleet,
+  ownedShip,
+  ownedShips,
+  shipForm,
+  shipFormValues,
+} from '.';
 
 const hulls = sampleHulls();
 const hull = (name) => hulls.find((each) => each.name === name);
@@ -20,6 +28,16 @@ describe('a ship', () => {
   test("goes by its nickname, or else its hull's name", () => {
     expect(ship('RAFT').name).toBe('RAFT');
     expect(ship('RAFT', { nickname: 'Mule' }).name).toBe('Mule');
+  });
+
+  test('is told apart from another of its hull', () => {
+    const fleet = [ship('RAFT'), ship('RAFT'), ship('Nomad', { nickname: 'RAFT 2' }), ship('RAFT')];
+    expect(ownedShips(fleet).map(({ name }) => name)).toEqual([
+      'RAFT',
+      'RAFT 3',
+      'RAFT 2',
+      'RAFT 4',
+    ]);
   });
 
   test('keeps its corrections when the hull changes, and follows the hull otherwise', () => {
@@ -78,8 +96,12 @@ describe('the whole fleet', () => {
       shipId: null,
       name: 'Whole fleet',
       cargoScu: 46 + 192,
-      maxBoxScu: 16,
+      maxBoxScu: 32,
       needsLoadingDock: false,
+      hulls: [
+        { shipId: 'Cutlass Black', name: 'Cutlass Black', cargoScu: 46, maxBoxScu: 16 },
+        { shipId: 'RAFT', name: 'RAFT', cargoScu: 192, maxBoxScu: 32 },
+      ],
       leftOut: [
         { name: 'Hull C', reason: 'needs a loading dock' },
         { name: 'Cyclone', reason: 'ground vehicle' },

@@ -24,15 +24,22 @@ export function holdOfFleet(ships: readonly OwnedShip[]): Hold {
     const reason = leftOutReason(hull);
     return reason ? [{ name, reason }] : [];
   });
-  const holds = ships.filter(({ hull }) => !leftOutReason(hull)).map(holdOfShip);
-  // The full total can be loaded only in boxes that every carrier takes.
-  const boxes = holds.flatMap((hold) => (hold.cargoScu > 0 ? (hold.maxBoxScu ?? []) : []));
+  const hulls = ships
+    .filter(({ hull, cargoScu }) => !leftOutReason(hull) && cargoScu >= 1)
+    .map(({ id, name, cargoScu, maxBoxScu }) => ({
+      shipId: id,
+      name,
+      cargoScu: Math.floor(cargoScu),
+      maxBoxScu,
+    }));
+  const largestBox = Math.max(...hulls.map(({ maxBoxScu }) => maxBoxScu ?? Infinity));
   return {
     shipId: null,
     name: 'Whole fleet',
-    cargoScu: holds.reduce((total, hold) => total + hold.cargoScu, 0),
-    maxBoxScu: boxes.length > 0 ? Math.min(...boxes) : null,
+    cargoScu: hulls.reduce((total, hull) => total + hull.cargoScu, 0),
+    maxBoxScu: Number.isFinite(largestBox) ? largestBox : null,
     needsLoadingDock: false,
+    hulls,
     leftOut,
   };
 }

@@ -18,6 +18,19 @@ export const ownedShip = (record: ShipRecord): OwnedShip => ({
   name: record.nickname || record.hull.name,
 });
 
+/** A fleet, in the records' order. Ships that would share a name are numbered: RAFT, RAFT 2. */
+export function ownedShips(records: readonly ShipRecord[]): OwnedShip[] {
+  const ships = records.map(ownedShip);
+  const given = new Set(ships.map(({ name }) => name));
+  const lastNumbers = new Map<string, number>();
+  return ships.map((ship) => {
+    let number = (lastNumbers.get(ship.name) ?? 0) + 1;
+    while (number > 1 && given.has(`${ship.name} ${number}`)) number++;
+    lastNumbers.set(ship.name, number);
+    return number === 1 ? ship : { ...ship, name: `${ship.name} ${number}` };
+  });
+}
+
 /** A fleet always has an active ship: the chosen one, or else the first that can carry cargo. */
 export const activeShipIn = (
   ships: readonly OwnedShip[],
