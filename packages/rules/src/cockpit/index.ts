@@ -1,0 +1,4 @@
+export * from './course';
+export * from './evening';
+export * from './flight-log';
+export * from './tile-words';
