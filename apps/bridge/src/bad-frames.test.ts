@@ -3,10 +3,8 @@ import { FakeSocket } from '@companion/link/fake-socket';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { isLocalOrigin, socketGuard } from './server';
-import { BRAKE, GEAR, pressOf, startScene } from './test/scene';
+import { BRAKE, GEAR, pressOf, soon, startScene } from './test/scene';
 import { nodePlatform } from './testing/node-client';
-
-const soon = (check) => vi.waitFor(check, { timeout: 10_000, interval: 5 });
 
 async function expectStillWorking(scene) {
   const device = await scene.rawDevice();
@@ -15,16 +13,11 @@ async function expectStillWorking(scene) {
 }
 
 describe("on a paired device's connection", () => {
-  const tilesOf = (keys) => ({ type: 'tiles', tiles: [{ ...GEAR, keys }] });
-
   it.each([
     ['an altered frame', (seal) => seal(pressOf(GEAR)).map((byte, at) => (at ? byte : byte ^ 1))],
     ['a frame out of order', (seal) => seal(pressOf(GEAR)) && seal(pressOf(GEAR))],
     ['an oversized frame', (seal) => seal({ ...pressOf(GEAR), filler: 'x'.repeat(70_000) })],
     ['a press in plain text', () => JSON.stringify(pressOf(GEAR))],
-    ['a tile of free text', (seal) => seal(tilesOf(['hello']))],
-    ['a tile of several letters', (seal) => seal(tilesOf(['h', 'i']))],
-    ['a tile that closes the game', (seal) => seal(tilesOf(['lalt', 'f4']))],
   ])('%s ends it and presses nothing', async (_what, make) => {
     const scene = await startScene();
     const { line, channel, ended, send } = await scene.rawDevice();
@@ -33,6 +26,20 @@ describe("on a paired device's connection", () => {
     await ended;
     expect(scene.desktop.sent).toEqual([]);
     await expectStillWorking(scene);
+  });
+
+  it.each([
+    ['of free text', ['hello']],
+    ['of several letters', ['h', 'e', 'y']],
+    ['that closes the game', ['lalt', 'f4']],
+  ])('a tile %s is never pressed, and the others still are', async (_what, keys) => {
+    const scene = await startScene();
+    const { send } = await scene.rawDevice();
+    const bad = { ...GEAR, id: 'bad', keys };
+    send({ type: 'tiles', tiles: [bad, GEAR] });
+    send(pressOf(bad, 1));
+    send(pressOf(GEAR, 2));
+    await soon(() => expect(scene.desktop.sent).toEqual(['+n', '-n']));
   });
 
   it('a repeated frame presses nothing again, and the hold is let go', async () => {
@@ -112,10 +119,10 @@ it(
         () => 'up',
         (far) => scene.bridge.accept(far, scene.host),
       );
-    for (const [index, bad] of frames.slice(0, 100).entries()) {
+    for (const bad of frames.slice(0, 100)) {
       const device = await scene.rawDevice({ ...nodePlatform, openSocket });
-      if (index % 2) device.line.send(bad);
-      else device.send({ ...pressOf(GEAR), keys: [bad, bad] });
+      device.send({ ...pressOf(GEAR), keys: [bad, bad] });
+      device.line.send(bad);
       await device.ended;
       scene.devices.remove(scene.devices.all.map(({ id }) => id));
     }

@@ -6,16 +6,8 @@ import { NO_TOTALS } from '@companion/shared/journal';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { Devices } from './devices';
 import { Guest } from './guest';
-import { BRAKE, GEAR, pressOf, startScene } from './test/scene';
-import { nodeClient, nodePlatform, pairedClient, reaches, testTile } from './testing/node-client';
-
-const soon = (check) => vi.waitFor(check, { timeout: 10_000, interval: 5 });
-
-async function paired(...args) {
-  const device = await pairedClient(...args);
-  onTestFinished(() => device.client.disconnect());
-  return device;
-}
+import { BRAKE, GEAR, paired, pressOf, soon, startScene } from './test/scene';
+import { nodeClient, nodePlatform, reaches, testTile } from './testing/node-client';
 
 describe('presses', () => {
   it.each([
@@ -78,8 +70,7 @@ describe('presses', () => {
   it("keeps two devices' chords apart", async () => {
     const scene = await startScene();
     const first = await paired(scene, [BRAKE]);
-    scene.bridge.pairing.open();
-    const code = scene.bridge.pairing.code();
+    const code = scene.newCode();
     const second = await paired({ ...scene, code }, [testTile('land', ['lalt', 'n'])]);
     await first.client.press('brake');
     expect((await second.client.press('land')).refusal).toEqual({ cause: 'busy', label: 'brake' });

@@ -5,12 +5,15 @@ import { Door, type Inlet, type Outlet } from '@companion/link/pc/door';
 import { PairingWindow, randomCode, type PairingState } from '@companion/link/pc/pairing-window';
 import type { BindingsFile } from './bindings/bindings-file';
 import type { Devices } from './devices';
+import { Backups } from './files/backups';
+import { FileServices } from './files/file-services';
 import { Guest } from './guest';
 import type { Journal } from './journal/index';
 import type { Desktop } from './keys/desktop';
 import { Keyboard } from './keys/keyboard';
 import type { Log } from './log';
 import { FAULTS } from './notices';
+import { BRIDGE_FOLDER } from './options';
 import { reasonOf } from './problem';
 import type { ServerHooks } from './server';
 
@@ -21,6 +24,7 @@ export interface BridgeParts {
   devices: Devices;
   desktop: Desktop;
   journal: Pick<Journal, 'subscribe'>;
+  backups?: Backups;
   bindings: BindingsFile;
   log: Log;
   dryRun: boolean;
@@ -85,26 +89,31 @@ export class Bridge implements ServerHooks {
 
   private admit(id: string, outlet: Outlet<BridgeMessage>, from: string): Guest {
     const { devices, log } = this.parts;
-    let name = 'A device';
+    const device = { id, name: 'A device' };
     // After a Wi-Fi drop the old socket still looks open from this end.
     this.guests.get(id)?.close();
     const guest = new Guest(outlet, {
       ...this.parts,
       keyboard: this.keyboard,
+      files: new FileServices(
+        { backups: new Backups(`${BRIDGE_FOLDER}/backups`), ...this.parts },
+        device,
+      ),
       now,
-      greeted: (given) => {
-        name = given.trim() || name;
-        log.info(`${name} connected from ${from}`);
-        this.attempt(() => devices.rename(id, name));
+      greeted: ({ name }) => {
+        device.name = name.trim() || device.name;
+        log.info(`${device.name} connected from ${from}`);
+        this.attempt(() => devices.rename(id, device.name));
         this.shareBindings();
       },
       unpaired: () => {
-        if (this.attempt(() => devices.remove([id]))) log.info(`Forgot ${name}, as it asked`);
+        if (this.attempt(() => devices.remove([id])))
+          log.info(`Forgot ${device.name}, as it asked`);
         guest.close();
       },
       left: () => {
         this.guests.delete(id);
-        log.info(`${name} disconnected`);
+        log.info(`${device.name} disconnected`);
       },
     });
     this.guests.set(id, guest);

@@ -1,11 +1,18 @@
 import { hostname } from 'node:os';
-import { HOLD_SILENCE_MS, LATE_PRESS_MS, PRESS_DEADLINE_MS } from '@companion/link/limits';
-import { MAX_NAME_LENGTH } from '@companion/link/messages';
+import { FEATURES } from '@companion/link/features';
+import {
+  HOLD_SILENCE_MS,
+  LATE_PRESS_MS,
+  MAX_NAME_LENGTH,
+  PRESS_DEADLINE_MS,
+} from '@companion/link/limits';
+import type { FileRequestMessage, HelloMessage } from '@companion/link/messages';
 import type { AppMessage, BridgeHoldEnd, BridgeMessage } from '@companion/link/messages';
 import type { BridgeRefusal, LiveTile, PressMessage } from '@companion/link/messages';
 import type { Inlet, Outlet } from '@companion/link/pc/door';
 import { HOLD_ENDS, refusalText } from '@companion/link/wording';
 import { combinationText, sameKeys, type BindingsReport } from '@companion/shared/controls';
+import type { FileServices } from './files/file-services';
 import type { Journal } from './journal/index';
 import type { Desktop } from './keys/desktop';
 import type { Keyboard, Press } from './keys/keyboard';
@@ -18,10 +25,11 @@ export interface GuestServices {
   keyboard: Keyboard;
   desktop: Desktop;
   journal: Pick<Journal, 'subscribe'>;
+  files: FileServices;
   log: Log;
   dryRun: boolean;
   now(): number;
-  greeted(name: string): void;
+  greeted(hello: HelloMessage): void;
   unpaired(): void;
   left(): void;
 }
@@ -29,7 +37,7 @@ export interface GuestServices {
 type Chord = Pick<LiveTile, 'keys' | 'mode'>;
 const sameChord = (a: Chord, b: Chord): boolean => a.mode === b.mode && sameKeys(a.keys, b.keys);
 
-/** One connected device: its tiles, its presses and its share of the journal. */
+/** One connected device: its tiles, its presses, its files and its share of the journal. */
 export class Guest implements Inlet<AppMessage> {
   private tiles: LiveTile[] = [];
   private actions: string[] = [];
@@ -51,10 +59,11 @@ export class Guest implements Inlet<AppMessage> {
     switch (message.type) {
       case 'hello':
         this.actions = message.actions;
-        services.greeted(message.name);
+        services.greeted(message);
         return outlet.send({
           type: 'welcome',
           name: hostname().slice(0, MAX_NAME_LENGTH),
+          understands: FEATURES,
           dryRun: services.dryRun,
           ...this.pulse(),
         });
@@ -68,13 +77,15 @@ export class Guest implements Inlet<AppMessage> {
       case 'release':
         return this.endHolds(null, (press) => press === this.presses.get(message.id));
       case 'release-all':
-        return this.releaseAll();
+        return this.endHolds(null);
       case 'follow-journal':
         this.leaveJournal?.();
         this.leaveJournal = services.journal.subscribe(message.cursor, (update) =>
           outlet.send({ type: 'journal', update }),
         );
         return;
+      case 'file-request':
+        return void this.serveFile(message);
       case 'unpair':
         return services.unpaired();
     }
@@ -101,6 +112,11 @@ export class Guest implements Inlet<AppMessage> {
     this.releaseAll();
     this.leaveJournal?.();
     this.services.left();
+  }
+
+  private async serveFile({ id, request, chunk }: FileRequestMessage): Promise<void> {
+    const reply = await this.services.files.answer(request, chunk);
+    this.outlet.send({ type: 'file-reply', id, fault: null, ...reply });
   }
 
   private pulse() {

@@ -11,8 +11,9 @@ const pass = (ms) => vi.advanceTimersByTimeAsync(ms);
 
 let bridge, client;
 
-const clientOn = (openSocket) =>
+const clientOn = (openSocket, options) =>
   createBridgeClient({
+    ...options,
     openSocket,
     randomBytes: bridge.randomBytes,
     now: bridge.now,
@@ -75,6 +76,29 @@ describe('pairing', () => {
     const failure = failureWith(bridge.code);
     await pass(6000);
     expect(await failure).toEqual({ cause: 'timeout' });
+  });
+
+  describe('while iOS asks about the local network', () => {
+    beforeEach(() => {
+      client = clientOn(bridge.openSocket, { asksForLocalNetwork: true });
+    });
+
+    it.each(['refusing', 'silent'])('rides out a network that is %s', async (network) => {
+      bridge.network = network;
+      const result = client.pair(ADDRESS, bridge.code);
+      await pass(12_000);
+      bridge.network = 'up';
+      await pass(7000);
+      expect((await result).ok).toBe(true);
+    });
+
+    it('gives up after 20 s, and never guesses twice', async () => {
+      expect(await failureWith('000001')).toEqual({ cause: 'wrong-code', triesLeft: 2 });
+      bridge.network = 'refusing';
+      const failure = failureWith(bridge.code);
+      await pass(20_000);
+      expect(await failure).toEqual({ cause: 'unreachable' });
+    });
   });
 
   it('opens no socket to an address outside the local network', async () => {

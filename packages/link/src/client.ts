@@ -1,7 +1,10 @@
 import { MAX_TILES } from '@companion/shared/controls';
 import type { JournalCursor, JournalUpdate } from '@companion/shared/journal';
+import { IterableBackoff, type IBackoffFactory } from 'cockatiel';
 import { Connection } from './app/connection';
 import { pairWith } from './app/handshakes';
+import { TransferError, createTransfers } from './app/transfers';
+import { bridgeLacks } from './features';
 import { liveTileSchema, type LiveTile } from './messages';
 import type {
   BridgeClient,
@@ -13,18 +16,12 @@ import type {
 } from './types';
 
 /** The waits between tries. The last one repeats. */
-const RETRY_MS = [100, 250, 500, 1000];
+const BACKOFF: IBackoffFactory<unknown> = new IterableBackoff([100, 250, 500, 1000]);
 /**
  * A bridge that turned us away is still asked now and then: its answer was not authenticated, and
  * it may have been updated or replaced since.
  */
 const REJECTED_RETRY_MS = 10_000;
-
-function retryDelay({ cause }: LinkFailure, failures: number): number | null {
-  if (cause === 'not-local') return null;
-  if (cause === 'forgotten' || cause === 'version') return REJECTED_RETRY_MS;
-  return RETRY_MS[Math.min(failures, RETRY_MS.length - 1)]!;
-}
 
 function listenTo<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
   listeners.add(listener);
@@ -35,7 +32,7 @@ export function createBridgeClient(options: ClientOptions): BridgeClient {
   let state: LinkState = { status: 'idle' };
   let pairing: Pairing | null = null;
   let connection: Connection | null = null;
-  let failures = 0;
+  let backoff = BACKOFF;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let tiles: LiveTile[] = [];
   let follower: { listener(update: JournalUpdate): void; cursor: JournalCursor | null } | undefined;
@@ -53,8 +50,12 @@ export function createBridgeClient(options: ClientOptions): BridgeClient {
 
   function failed(failure: LinkFailure): void {
     connection = null;
-    const delay = retryDelay(failure, failures++);
-    if (delay !== null) retry = setTimeout(dial, delay);
+    const wait = backoff.next(failure);
+    backoff = wait;
+    const rejected = failure.cause === 'forgotten' || failure.cause === 'version';
+    if (failure.cause !== 'not-local') {
+      retry = setTimeout(dial, rejected ? REJECTED_RETRY_MS : wait.duration);
+    }
     if (state.status !== 'offline' || state.failure.cause !== failure.cause) {
       publish({ status: 'offline', failure });
     }
@@ -72,7 +73,7 @@ export function createBridgeClient(options: ClientOptions): BridgeClient {
     if (!pairing) return;
     const attempt: Connection = new Connection(options, pairing, {
       onReady() {
-        failures = 0;
+        backoff = BACKOFF;
         attempt.send({ type: 'tiles', tiles });
         askForJournal();
       },
@@ -95,6 +96,11 @@ export function createBridgeClient(options: ClientOptions): BridgeClient {
   }
 
   return {
+    ...createTransfers((service) => {
+      if (!connection || state.status !== 'connected') throw new TransferError('offline');
+      if (bridgeLacks(state, service)) throw new TransferError('update-bridge');
+      return connection.files;
+    }),
     getState: () => state,
     subscribe: (listener) => listenTo(stateListeners, listener),
     onHoldEnded: (listener) => listenTo(holdListeners, listener),
@@ -103,7 +109,7 @@ export function createBridgeClient(options: ClientOptions): BridgeClient {
 
     connect(next) {
       pairing = next;
-      failures = 0;
+      backoff = BACKOFF;
       dial();
       publish({ status: 'connecting' });
     },

@@ -8,12 +8,19 @@ import {
 } from '@companion/shared/controls';
 import { journalCursorSchema, journalUpdateSchema } from '@companion/shared/journal';
 import { z } from 'zod';
-
-export const MAX_NAME_LENGTH = 64;
+import { chunkSchema, fileReplySchema, fileRequestSchema } from './file-messages';
+import { MAX_NAME_LENGTH } from './limits';
 
 const hex = (bytes: number) => z.string().regex(new RegExp(`^[0-9a-f]{${2 * bytes}}$`));
 const message = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
   z.object({ type: z.literal(type), ...shape });
+
+/** A list without the items that this version does not know. */
+const knownItems = <Item>(item: z.ZodType<Item>, most: number) =>
+  z
+    .array(z.unknown())
+    .max(most)
+    .transform((items) => items.flatMap((each): Item | [] => item.safeParse(each).data ?? []));
 
 export const deviceIdSchema = hex(8);
 export const secretSchema = hex(32);
@@ -53,12 +60,21 @@ export const liveTileSchema = controlTileSchema
 export type LiveTile = z.infer<typeof liveTileSchema>;
 
 const pressId = z.int().min(0);
+const requestId = z.int().min(0);
 const name = z.string().max(MAX_NAME_LENGTH);
+/** The sender's `FEATURES`. */
+const understands = z.array(z.string()).readonly().default([]);
 
 /** Encrypted messages from the app. */
 export const appMessageSchema = z.discriminatedUnion('type', [
-  message('hello', { name, actions: z.array(actionIdSchema).max(MAX_TILES) }),
-  message('tiles', { tiles: z.array(liveTileSchema).max(MAX_TILES) }),
+  message('hello', {
+    name,
+    understands,
+    actions: z.array(actionIdSchema).max(MAX_TILES),
+    /** The host that the app was loaded from, when it is a page that the bridge served. */
+    servedFrom: z.string().max(255).nullable().default(null),
+  }),
+  message('tiles', { tiles: knownItems(liveTileSchema, MAX_TILES) }),
   message('press', {
     id: pressId,
     tileId: liveTileSchema.shape.id,
@@ -68,16 +84,20 @@ export const appMessageSchema = z.discriminatedUnion('type', [
     at: z.number(),
   }),
   message('release', { id: pressId }),
+  /** Ends every hold. Only the first release's app sends it. */
   message('release-all', {}),
   message('ping', { sentAt: z.number() }),
   message('follow-journal', { cursor: journalCursorSchema.nullable() }),
+  message('file-request', { id: requestId, request: fileRequestSchema, chunk: chunkSchema }),
   message('unpair', {}),
 ]);
 export type AppMessage = z.infer<typeof appMessageSchema>;
+export type HelloMessage = Extract<AppMessage, { type: 'hello' }>;
+export type FileRequestMessage = Extract<AppMessage, { type: 'file-request' }>;
 export type PressMessage = Extract<AppMessage, { type: 'press' }>;
 
 const refusalSchema = z.discriminatedUnion('cause', [
-  z.object({ cause: z.enum(['unknown-tile', 'late', 'game-not-in-front', 'not-sent']) }),
+  z.object({ cause: z.enum(['unknown-tile', 'late', 'game-not-in-front', 'not-sent', 'other']) }),
   /** Another tile is down, and one's modifier would alter the other's key. */
   z.object({ cause: z.literal('busy'), label: liveTileSchema.shape.label }),
   /** With the keys that are already `held` on the PC, the tile would have this `effect`. */
@@ -89,7 +109,14 @@ const refusalSchema = z.discriminatedUnion('cause', [
 ]);
 export type BridgeRefusal = z.infer<typeof refusalSchema>;
 
-const holdEndSchema = z.enum(['silence', 'game-not-in-front', 'too-long', 'dangerous', 'changed']);
+const holdEndSchema = z.enum([
+  'silence',
+  'game-not-in-front',
+  'too-long',
+  'dangerous',
+  'changed',
+  'other',
+]);
 export type BridgeHoldEnd = z.infer<typeof holdEndSchema>;
 
 /** Null when the bridge does not look: in a dry run, or when told to send to any window. */
@@ -97,13 +124,14 @@ const gameInFront = z.boolean().nullable();
 
 /** Encrypted messages from the bridge. */
 export const bridgeMessageSchema = z.discriminatedUnion('type', [
-  message('welcome', { name, dryRun: z.boolean(), clock: z.number(), gameInFront }),
+  message('welcome', { name, understands, dryRun: z.boolean(), clock: z.number(), gameInFront }),
   message('pong', { sentAt: z.number(), clock: z.number(), gameInFront }),
   message('pressed', { id: pressId }),
-  message('refused', { id: pressId, refusal: refusalSchema }),
-  message('hold-ended', { id: pressId, cause: holdEndSchema }),
+  message('refused', { id: pressId, refusal: refusalSchema.catch({ cause: 'other' }) }),
+  message('hold-ended', { id: pressId, cause: holdEndSchema.catch('other') }),
   message('bindings', { report: bindingsReportSchema }),
   message('journal', { update: journalUpdateSchema }),
+  message('file-reply', { id: requestId, ...fileReplySchema.shape }),
 ]);
 export type BridgeMessage = z.infer<typeof bridgeMessageSchema>;
 

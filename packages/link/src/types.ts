@@ -1,5 +1,6 @@
 import type { BindingsReport } from '@companion/shared/controls';
 import type { JournalCursor, JournalUpdate } from '@companion/shared/journal';
+import type { BackupCopy, FileFault, RemoteFile, ScreenshotList } from './file-messages';
 import type { BridgeHoldEnd, BridgeRefusal, LiveTile, Rejection } from './messages';
 
 export type RandomBytes = (length: number) => Uint8Array;
@@ -23,6 +24,10 @@ export interface ClientOptions extends Platform {
   deviceName: string;
   /** The game actions whose bindings the bridge should report. */
   actions?: readonly string[];
+  /** The host that the app was loaded from, when it is a page that the bridge served. */
+  servedFrom?: string;
+  /** On iOS, which fails local connections until its Local Network question is answered. */
+  asksForLocalNetwork?: boolean;
 }
 
 export interface BridgeAddress {
@@ -62,6 +67,8 @@ export type LinkState =
       status: 'connected';
       pcName: string;
       dryRun: boolean;
+      /** The bridge's features. Ask with `bridgeLacks`. */
+      understands: readonly string[];
       /** Null when the bridge does not look. */
       gameInFront: boolean | null;
       /** Changes about once a second. */
@@ -74,6 +81,14 @@ export type LinkState =
 export type PressRefusal = BridgeRefusal | { cause: 'offline' | 'no-answer' };
 export type PressResult = { ok: true; ms: number } | { ok: false; refusal: PressRefusal };
 export type HoldEnd = BridgeHoldEnd | 'offline';
+
+export type TransferFailure = FileFault | 'offline' | 'update-bridge' | 'cancelled';
+
+export interface FetchOptions {
+  signal?: { readonly aborted: boolean };
+  /** Called for every chunk, with the share that has arrived. */
+  onProgress?(share: number): void;
+}
 
 export interface BridgeClient {
   /** The same object until something changes, as `useSyncExternalStore` needs. */
@@ -96,6 +111,7 @@ export interface BridgeClient {
   press(tileId: string): Promise<PressResult>;
   /** Ends a hold. Harmless for a tap, or before the press has settled. */
   release(tileId: string): void;
+  /** Ends every hold. Taps run to their end. */
   releaseAll(): void;
   /** Tells of a hold that ended while the finger was still down. */
   onHoldEnded(listener: (tileId: string, cause: HoldEnd) => void): () => void;
@@ -108,4 +124,19 @@ export interface BridgeClient {
     listener: (update: JournalUpdate) => void,
     cursor?: JournalCursor | null,
   ): () => void;
+
+  /** Backups that the PC keeps. Like `screenshots`, each call rejects with a `TransferError`. */
+  backups: {
+    /** Resolves once the copy is on the PC's disk. */
+    store(bytes: Uint8Array): Promise<void>;
+    /** Those of every pairing, past ones too, newest first. */
+    list(): Promise<BackupCopy[]>;
+    fetch(copy: RemoteFile, options?: FetchOptions): Promise<Uint8Array>;
+    deleteOwn(): Promise<void>;
+  };
+  /** The pictures that the game has saved since its log began. */
+  screenshots: {
+    list(): Promise<ScreenshotList>;
+    fetch(file: RemoteFile, options?: FetchOptions): Promise<Uint8Array>;
+  };
 }

@@ -1,6 +1,8 @@
 import { combinationText } from '@companion/shared/controls';
-import { PROTOCOL_VERSION } from './limits';
-import type { HoldEnd, LinkFailure, PressRefusal } from './types';
+import { MAX_FILE_BYTES, PROTOCOL_VERSION } from './limits';
+import type { HoldEnd, LinkFailure, PressRefusal, TransferFailure } from './types';
+
+export const UPDATE_BRIDGE_TEXT = 'To use this, update the bridge on the PC.';
 
 /** The cause of a failed pairing or connection, and what to do about it. */
 export function failureText(failure: LinkFailure): string {
@@ -46,6 +48,8 @@ export function refusalText(refusal: PressRefusal): string {
       return 'Star Citizen is not the window in front on the PC.';
     case 'not-sent':
       return 'The PC would not take the key. It may be locked, or unable to send keys.';
+    case 'other':
+      return 'The bridge refused it. Its window on the PC says why.';
     case 'busy':
       return `“${refusal.label}” is still down, and the keys would mix.`;
     case 'dangerous':
@@ -60,6 +64,16 @@ export const HOLD_ENDS: Record<HoldEnd, string> = {
   'too-long': 'it was held for two minutes',
   dangerous: 'a key held on the PC made it a dangerous combination',
   changed: 'the tile was changed',
+  other: 'the bridge let go',
 };
 
 export const holdEndText = (cause: HoldEnd): string => `Released, because ${HOLD_ENDS[cause]}.`;
+
+export const TRANSFER_FAILURES: Record<TransferFailure, string> = {
+  offline: 'The bridge is not connected.',
+  'update-bridge': UPDATE_BRIDGE_TEXT,
+  'too-large': `The file is over ${MAX_FILE_BYTES / 1e6} MB, too large to send.`,
+  gone: 'The file has changed on the PC, or is no longer there.',
+  failed: 'The PC could not read or write the file. The bridge’s window says why.',
+  cancelled: 'The transfer was cancelled.',
+};

@@ -5,17 +5,26 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { openChannel } from '@companion/link/app/handshakes';
 import { Line } from '@companion/link/app/line';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { BindingsFile } from '../bindings/bindings-file';
 import { Bridge } from '../bridge';
 import { Devices } from '../devices';
+import { Backups } from '../files/backups';
 import { startServer } from '../server';
-import { nodePlatform, testTile } from '../testing/node-client';
+import { nodePlatform, pairedClient, testTile } from '../testing/node-client';
 import { recordingDesktop } from './recording-desktop';
 
 export const GEAR = testTile('gear', ['n']);
 export const BRAKE = testTile('brake', ['x'], 'hold');
+
+export const soon = (check) => vi.waitFor(check, { timeout: 10_000, interval: 5 });
+
+export async function paired(...args) {
+  const device = await pairedClient(...args);
+  onTestFinished(() => device.client.disconnect());
+  return device;
+}
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'bridge-test-'));
@@ -26,7 +35,11 @@ export function scratchFolder() {
 /** The bridge in this process, on a real loopback socket, with a desktop that only takes notes. */
 export async function startScene(journal = { subscribe: () => () => undefined }) {
   const folder = scratchFolder();
-  const paths = { config: join(folder, 'config.json'), actionmaps: join(folder, 'actionmaps.xml') };
+  const paths = {
+    config: join(folder, 'config.json'),
+    actionmaps: join(folder, 'actionmaps.xml'),
+    backups: join(folder, 'backups'),
+  };
   const lines = [];
   const note = (line) => lines.push(line);
   const desktop = recordingDesktop();
@@ -35,12 +48,12 @@ export async function startScene(journal = { subscribe: () => () => undefined })
     devices,
     desktop,
     journal,
+    backups: new Backups(paths.backups),
     bindings: new BindingsFile(async () => paths.actionmaps),
     log: { info: note, warn: note },
     dryRun: false,
     onPairing: () => undefined,
   });
-  bridge.pairing.open();
   const host = '127.0.0.1';
   const { port, close } = await startServer({ host, port: 0 }, bridge);
   onTestFinished(() => {
@@ -70,8 +83,25 @@ export async function startScene(journal = { subscribe: () => () => undefined })
     return { line, channel, replies, ended, send };
   }
 
-  const code = bridge.pairing.code();
-  return { host, port, code, paths, bridge, devices, desktop, lines, rawSocket, rawDevice };
+  function newCode() {
+    bridge.pairing.open();
+    return bridge.pairing.code();
+  }
+
+  const code = newCode();
+  return {
+    host,
+    port,
+    code,
+    newCode,
+    paths,
+    bridge,
+    devices,
+    desktop,
+    lines,
+    rawSocket,
+    rawDevice,
+  };
 }
 
 /** The scene shares this process's clock. */

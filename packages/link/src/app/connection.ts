@@ -1,10 +1,13 @@
 import type { JournalUpdate } from '@companion/shared/journal';
-import { MAX_NAME_LENGTH, type AppMessage, type BridgeMessage, type LiveTile } from '../messages';
+import { FEATURES } from '../features';
+import { MAX_NAME_LENGTH } from '../limits';
+import type { AppMessage, BridgeMessage, LiveTile } from '../messages';
 import type { ClientOptions, HoldEnd, LinkFailure, LinkState, Pairing } from '../types';
 import { openChannel, type AppChannel } from './handshakes';
 import { Heartbeat } from './heartbeat';
 import { Line, failureOf } from './line';
 import { Presses } from './presses';
+import { FileRequests } from './transfers';
 
 type Connected = Extract<LinkState, { status: 'connected' }>;
 
@@ -20,6 +23,7 @@ export interface ConnectionEvents {
 /** One try at connecting, and the encrypted conversation that follows if it works. */
 export class Connection {
   readonly presses: Presses;
+  readonly files = new FileRequests((message) => this.send(message));
   private readonly line = new Line();
   private readonly heartbeat: Heartbeat;
   private channel?: AppChannel;
@@ -61,23 +65,32 @@ export class Connection {
   }
 
   private greet(channel: AppChannel): void {
-    const { deviceName, actions = [] } = this.options;
+    const { deviceName, actions = [], servedFrom = null } = this.options;
     this.channel = channel;
     this.line.listen(
       (frame) => {
         const message = channel.open(frame);
-        if (message) this.receive(message);
-        else this.line.end({ cause: this.state ? 'lost' : 'not-the-bridge' });
+        if (message === 'broken') this.line.end({ cause: this.state ? 'lost' : 'not-the-bridge' });
+        else if (message !== 'unknown') this.receive(message);
       },
       (failure) => {
         this.heartbeat.stop();
         this.presses.abandon();
+        this.files.abandon();
         this.events.onEnd(failure);
       },
     );
     this.greetedAt = this.options.now();
     const name = deviceName.slice(0, MAX_NAME_LENGTH);
-    this.line.send(channel.seal({ type: 'hello', name, actions: [...actions] }));
+    this.line.send(
+      channel.seal({
+        type: 'hello',
+        name,
+        understands: FEATURES,
+        actions: [...actions],
+        servedFrom,
+      }),
+    );
   }
 
   private receive(message: BridgeMessage): void {
@@ -100,6 +113,8 @@ export class Connection {
         return this.update({ bindings: message.report });
       case 'journal':
         return this.events.onJournal(message.update);
+      case 'file-reply':
+        return this.files.answer(message.id, message.fault ?? message);
     }
   }
 
@@ -115,6 +130,7 @@ export class Connection {
       status: 'connected',
       pcName: welcome.name,
       dryRun: welcome.dryRun,
+      understands: welcome.understands,
       gameInFront: welcome.gameInFront,
       roundTripMs: this.heartbeat.roundTripMs,
       bindings: null,

@@ -1,22 +1,40 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { ConstantBackoff, handleWhen, retry } from 'cockatiel';
 import { Channel } from '../crypto/channel';
 import { deviceIdOf, noiseInput, sameTag, startPairing } from '../crypto/keys';
 import { initiateNoise } from '../crypto/noise';
-import { PROTOCOL_VERSION as version } from '../limits';
+import { LOCAL_NETWORK_QUESTION_MS, PROTOCOL_VERSION as version } from '../limits';
 import { bridgeMessageSchema, type AppMessage, type BridgeMessage } from '../messages';
-import type { BridgeAddress, PairResult, Pairing, Platform } from '../types';
+import type { BridgeAddress, ClientOptions, PairResult, Pairing, Platform } from '../types';
 import { Line, failureOf } from './line';
 
 export type AppChannel = Channel<AppMessage, BridgeMessage>;
 
+const PAIRING_RETRY_MS = 500;
+
+/** Tries again only while no socket has opened, so that it never spends a second guess. */
+function openForPairing(options: ClientOptions, address: BridgeAddress): Promise<Line> {
+  const until = options.now() + (options.asksForLocalNetwork ? LOCAL_NETWORK_QUESTION_MS : 0);
+  const whileAsking = handleWhen(
+    (error) => failureOf(error).cause !== 'not-local' && options.now() < until,
+  );
+  return retry(whileAsking, { backoff: new ConstantBackoff(PAIRING_RETRY_MS) }).execute(
+    async () => {
+      const line = new Line();
+      await line.open(options, address);
+      return line;
+    },
+  );
+}
+
 export async function pairWith(
-  platform: Platform,
+  platform: ClientOptions,
   { host, port }: BridgeAddress,
   code: string,
 ): Promise<PairResult> {
-  const line = new Line();
+  let line: Line | undefined;
   try {
-    await line.open(platform, { host, port });
+    line = await openForPairing(platform, { host, port });
     const session = bytesToHex(platform.randomBytes(16));
     const pairing = startPairing('app', code, session, platform.randomBytes);
     const reply = await line.ask({ type: 'pair', version, session, share: pairing.share }, 'share');
@@ -29,7 +47,7 @@ export async function pairWith(
     const failure = failureOf(error);
     return { ok: false, failure: failure.cause === 'lost' ? { cause: 'unreachable' } : failure };
   } finally {
-    line.end();
+    line?.end();
   }
 }
 

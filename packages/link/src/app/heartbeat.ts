@@ -3,7 +3,7 @@ import { HEARTBEAT_MS, MAX_MISSED_HEARTBEATS } from '../limits';
 const SAMPLES = 16;
 const SHOWN_FOR_MS = 900;
 /** With no hold to keep alive, one beat in this many is enough, and spares both ends' processors. */
-const BEATS_PER_IDLE_PING = 4;
+const BEATS_PER_IDLE_PING = 10;
 
 /** Pings the bridge, and from its answers knows the round trip and the time on its clock. */
 export class Heartbeat {

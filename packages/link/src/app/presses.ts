@@ -50,9 +50,9 @@ export class Presses {
     for (const [id, held] of this.holds) if (held === tileId) this.letGo(id);
   }
 
+  /** Not by `release-all`, on which a bridge of the first release cuts taps short. */
   releaseAll(): void {
-    this.holds.clear();
-    this.options.send({ type: 'release-all' });
+    for (const id of this.holds.keys()) this.letGo(id);
   }
 
   holdEnded(id: number, cause: HoldEnd): void {

@@ -3,6 +3,7 @@ import { Channel, type Frame } from '../crypto/channel';
 import { noiseInput, sameTag, startPairing, type PairingKeys } from '../crypto/keys';
 import { respondToNoise } from '../crypto/noise';
 import {
+  CHUNKS_IN_FLIGHT,
   FRAME_BURST,
   FRAMES_PER_SECOND,
   HANDSHAKE_MS,
@@ -15,6 +16,7 @@ import type { AppMessage, BridgeGreeting, BridgeMessage, Rejection } from '../me
 import type { RandomBytes } from '../types';
 import { createAllowance } from './allowance';
 import type { PairingWindow } from './pairing-window';
+import { reduceFor } from './reduce';
 
 /** The way to the other end. */
 export interface Outlet<Message> {
@@ -46,6 +48,8 @@ export interface DoorOptions {
 export class Door implements Inlet<Frame> {
   private step: ((frame: Frame) => void) | null = (frame) => this.greeted(frame);
   private guest?: Inlet<AppMessage>;
+  private understands: readonly string[] = [];
+  private fileRequests = 0;
   private readonly deadline = setTimeout(() => this.fail('too-slow'), HANDSHAKE_MS);
   private readonly mayReceive: () => boolean;
 
@@ -59,7 +63,6 @@ export class Door implements Inlet<Frame> {
   receive(frame: Frame): void {
     const limit = typeof frame === 'string' ? MAX_GREETING_LENGTH : MAX_FRAME_BYTES;
     if (frame.length > limit) this.fail('too-large');
-    else if (!this.mayReceive()) this.fail('too-fast');
     else this.step?.(frame);
   }
 
@@ -117,19 +120,31 @@ export class Door implements Inlet<Frame> {
 
     this.step = (frame) => {
       const message = channel.open(frame);
-      if (!message) return this.fail('malformed');
+      if (message === 'broken') return this.fail('malformed');
+      if (!this.withinLimits(message)) return this.fail('too-fast');
+      if (message === 'unknown') return;
+      if (message.type === 'hello') this.understands = message.understands;
       // Anyone can replay the first Noise message, so only a sealed one proves who is there.
       if (!this.guest) {
         if (!this.options.secretOf(deviceId)) return this.fail('forgotten');
         clearTimeout(this.deadline);
         this.guest = this.options.admit(deviceId, {
-          send: (outgoing) => this.step && this.socket.send(channel.seal(outgoing)),
+          send: (outgoing) => {
+            if (outgoing.type === 'file-reply') this.fileRequests--;
+            if (this.step) this.socket.send(channel.seal(reduceFor(outgoing, this.understands)));
+          },
           close: () => this.close(),
         });
       }
       this.guest.receive(message);
     };
     this.reply({ type: 'accept', noise: bytesToHex(reply) });
+  }
+
+  /** File requests are paced by their replies, and so take nothing from the presses' allowance. */
+  private withinLimits(message: AppMessage | 'unknown'): boolean {
+    const isFileRequest = message !== 'unknown' && message.type === 'file-request';
+    return isFileRequest ? ++this.fileRequests <= CHUNKS_IN_FLIGHT : this.mayReceive();
   }
 
   private reply(greeting: BridgeGreeting): void {
