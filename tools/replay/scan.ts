@@ -2,8 +2,9 @@ import { readFileSync, statSync } from 'node:fs';
 import { checkFileSize } from '@companion/ocr/limits';
 import { readPictureFile } from '@companion/ocr/node/read-file';
 import { doubtsIn, draftContract, gazetteerOf } from '@companion/rules/contract-text';
-import { boxesFor, pickupShares } from '@companion/rules/hauling';
-import type { DraftLoad, ScanText } from '@companion/shared/scan';
+import { formFromDraft, typedCount } from '@companion/rules/hauling';
+import type { LoadForm } from '@companion/shared/contracts';
+import type { ScanText } from '@companion/shared/scan';
 import { marketFromArgs } from './market';
 
 async function textOf(path: string): Promise<ScanText> {
@@ -14,23 +15,13 @@ async function textOf(path: string): Promise<ScanText> {
   return /\.txt$/i.test(path) ? new TextDecoder().decode(bytes) : readPictureFile(bytes);
 }
 
-function stopsOf({ commodity, scu, drop, pickups }: DraftLoad) {
-  const shares = scu.value === null ? [] : pickupShares(scu.value, pickups.length);
-  return [
-    ...pickups.map((pickup, index) => ({
-      kind: 'pickup',
-      location: pickup.value,
-      commodity: commodity.value,
-      boxes: shares[index]?.boxes ?? null,
-    })),
-    {
-      kind: 'drop',
-      location: drop.value,
-      commodity: commodity.value,
-      boxes: scu.value === null ? null : boxesFor(scu.value).boxes,
-    },
-  ];
-}
+const stopsOf = ({ commodityName, stops }: LoadForm) =>
+  stops.map((stop) => ({
+    kind: stop.kind,
+    location: stop.locationName || null,
+    commodity: commodityName || null,
+    boxes: typedCount(stop)?.boxes ?? null,
+  }));
 
 export async function replay(args: string[]): Promise<unknown[]> {
   const { locations, prices, files } = await marketFromArgs(args);
@@ -43,7 +34,7 @@ export async function replay(args: string[]): Promise<unknown[]> {
       results.push({
         title: draft.title.value,
         payout: draft.payout.value,
-        stops: draft.loads.flatMap(stopsOf),
+        stops: draft.loads.length > 0 ? formFromDraft(draft).loads.flatMap(stopsOf) : [],
         doubts: doubtsIn(draft),
       });
     } catch (cause) {

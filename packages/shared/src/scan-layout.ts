@@ -77,7 +77,10 @@ export function panelsOf<Line extends Placed>(unsorted: readonly Line[]): Panels
       return across >= left && across < right && down > from && down < to;
     });
   const clear = 0.03;
-  const objectives = within(-GUTTER, COLUMN_WIDTH / 2, corner.top, clear, COLUMN_DEPTH);
+  // The last word of one of the letter's lines can be found on its own, inside the gutter.
+  const objectives = within(-GUTTER, COLUMN_WIDTH / 2, corner.top, clear, COLUMN_DEPTH).filter(
+    ({ box }) => box.right > corner.left,
+  );
   const foot = objectives.at(-1)?.box.bottom ?? corner.top;
   return {
     title: within(-1.1, -GUTTER, letterTop, -TITLE_RISE, -clear),

@@ -55,13 +55,18 @@ export interface DraftName extends DraftField<string> {
   id: string | null;
 }
 
+export interface DraftPlace extends DraftName {
+  /** For a place that the market lacks: the planet, moon or city that the contract puts it on. */
+  body: string | null;
+}
+
 /** One Deliver line with its Collect lines. The game never shows the split between pickups. */
 export interface DraftLoad {
   commodity: DraftName;
   scu: DraftField<number>;
-  drop: DraftName;
+  drop: DraftPlace;
   /** Never empty: a pickup that was not read is there with a null value. */
-  pickups: DraftName[];
+  pickups: DraftPlace[];
 }
 
 /** Something about the picture as a whole, shown above the form. */
@@ -73,6 +78,8 @@ export interface DraftNotice {
 export interface ContractDraft {
   title: DraftField<string>;
   payout: DraftField<number>;
+  /** The largest box that the letter names, in SCU. It is never doubted, and often null. */
+  maxBoxScu: number | null;
   /** Empty only with a notice that says why. */
   loads: DraftLoad[];
   notices: DraftNotice[];

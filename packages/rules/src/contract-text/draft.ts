@@ -1,11 +1,13 @@
 import type { ContractDraft, DraftLoad, DraftNotice, ScanText } from '@companion/shared/scan';
+import { largestBoxIn } from './box-size';
 import type { Gazetteer } from './gazetteer';
 import { loadsOf, objectiveOf, type ReadLoad } from './loads';
 import { draftName, merit } from './names';
 import { payoutOf } from './payout';
 import { placeChecker } from './places';
+import { UNIT } from './quantity';
 import { sectionsOf } from './sections';
-import { sentencesOf } from './sentences';
+import { sentencesOf, type Sentence } from './sentences';
 import { titleOf } from './title';
 import { settle } from './votes';
 
@@ -32,6 +34,12 @@ function draftLoad(load: ReadLoad, places: ReturnType<typeof placeChecker>): Dra
 const isUnfinished = ({ delivery, collections }: ReadLoad) =>
   !delivery || collections.length === 0 || [delivery, ...collections].some((one) => one.cutShort);
 
+/** "Deliver 0/18 Hadanite to …", whole but with no unit, as a supply contract words it. */
+const countsItems = ({ kind, opening, wordings }: Sentence) =>
+  kind === 'deliver' &&
+  ![opening.text, ...opening.rereadings].some((text) => UNIT.test(text)) &&
+  wordings.some(({ place }) => place !== null);
+
 /** Turns what was read from a contract's screen into a draft for the review form. */
 export function draftContract(scan: ScanText, gazetteer: Gazetteer): ContractDraft {
   const sections = sectionsOf(scan);
@@ -39,9 +47,13 @@ export function draftContract(scan: ScanText, gazetteer: Gazetteer): ContractDra
     const notices = notHauling(
       'No contract was found in this picture. It must show the PRIMARY OBJECTIVES, in English.',
     );
-    return { title: titleOf([]), payout: settle([], 0), loads: [], notices };
+    return { title: titleOf([]), payout: settle([], 0), maxBoxScu: null, loads: [], notices };
   }
-  const heading = { title: titleOf(sections.title), payout: payoutOf(sections) };
+  const heading = {
+    title: titleOf(sections.title),
+    payout: payoutOf(sections),
+    maxBoxScu: largestBoxIn(sections.letter),
+  };
   const { sentences, strays } = sentencesOf(sections);
   if (sentences.length > MAX_SENTENCES) {
     throw new Error(`This has more than ${MAX_SENTENCES} objectives, too many for one contract.`);
@@ -49,6 +61,12 @@ export function draftContract(scan: ScanText, gazetteer: Gazetteer): ContractDra
   if (!sentences.some(({ kind }) => kind === 'deliver')) {
     const notices = notHauling(
       'No deliveries were found. This is not a hauling contract, or it is too blurred to read.',
+    );
+    return { ...heading, loads: [], notices };
+  }
+  if (sentences.every(countsItems)) {
+    const notices = notHauling(
+      'This is not a hauling contract: it asks for items that you supply, and has no pickup.',
     );
     return { ...heading, loads: [], notices };
   }

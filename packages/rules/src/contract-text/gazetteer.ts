@@ -1,4 +1,5 @@
 import type { Commodity, Location } from '@companion/shared/market';
+import { DEPOTS, LAGRANGE_CODE, printedNames } from './printed-names';
 import { asPrefix, keyOf } from './spelling';
 
 /** A name as contracts print it, with the records that it can mean. */
@@ -7,7 +8,10 @@ export interface KnownName {
   key: string;
   /** Its digits, in key letters. In "Mining Area 045" another digit is another place, not a slip. */
   numbers: string[];
+  /** Empty for a depot that the market lacks. */
   ids: string[];
+  /** The planet that such a depot is on. */
+  body?: string;
 }
 
 export interface NameMatch {
@@ -18,64 +22,57 @@ export interface NameMatch {
 
 export interface Gazetteer {
   places: KnownName[];
+  /** What a place can be on, above or in. */
+  bodies: KnownName[];
   commodities: KnownName[];
   systemOf: Map<string, string>;
 }
 
-/** A pickup at one of Stanton's Lagrange stations starts with its code, such as HUR-L1. */
-export const LAGRANGE_CODE = /^[A-Z]{3} ?- ?L\S{1,2}\s+/i;
 /** A drop goes on to say where the place is: "above Hurston", "on Pyro II". In key letters. */
 const WHEREABOUTS = /^(.{0,2}$|[oa]n|a[tl]|in|ab.ve)/;
 const LETTERS_PER_SURE_EDIT = 7;
 const LETTERS_PER_EDIT = 4;
+/** A shorter start of a name could be anything. */
+const LEAST_START = 8;
 
-/** Contracts name a city by its spaceport, and one station by its nickname. */
-const OTHER_NAMES = new Map([
-  ['Lorville', ['Teasa Spaceport']],
-  ['Area 18', ['Riker Memorial Spaceport']],
-  ['Orison', ['August Dunlow Spaceport']],
-  ['New Babbage', ['NB Int. Spaceport', 'New Babbage Interstellar Spaceport']],
-  ['Green Imperial Housing Exchange', ['Grim HEX']],
-]);
+type Entry = { name: string; id?: string; body?: string };
 
-function knownNames(entries: [name: string, id: string][]): KnownName[] {
+function knownNames(entries: readonly Entry[]): KnownName[] {
   const byKey = new Map<string, KnownName>();
-  for (const [name, id] of entries) {
+  for (const { name, id, body } of entries) {
     const key = keyOf(name);
-    const known = byKey.get(key) ?? {
-      name,
-      key,
-      numbers: (name.match(/\d+/g) ?? []).map(keyOf),
-      ids: [],
-    };
-    if (!known.ids.includes(id)) known.ids.push(id);
+    const numbers = (name.match(/\d+/g) ?? []).map(keyOf);
+    const known = byKey.get(key) ?? { name, key, numbers, ids: [], body };
+    if (id && !known.ids.includes(id)) known.ids.push(id);
     if (key) byKey.set(key, known);
   }
   return [...byKey.values()];
 }
 
-/** The provider says "Stanton Gateway (Pyro)" and "Checkmate Station" where contracts say less. */
-function printedNames(name: string): string[] {
-  const bare = name.replace(LAGRANGE_CODE, '').replace(/ \(.*\)$/, '');
-  const short = /^\S+ Station$/.test(bare) ? [bare.replace(' Station', '')] : [];
-  return [bare, ...short, ...(OTHER_NAMES.get(bare) ?? [])];
-}
+const asPrinted = (locations: Location[]): Entry[] =>
+  locations.flatMap(({ id, name }) => printedNames(name).map((one) => ({ id, name: one })));
+
+const isBody = ({ kind, site }: Location) =>
+  kind === 'planet' || kind === 'moon' || site === 'city';
 
 export function gazetteerOf(
   locations: readonly Location[],
   commodities: readonly Commodity[],
 ): Gazetteer {
   const places = locations.filter(({ kind }) => kind === 'station');
+  const depots = Object.entries(DEPOTS).flatMap(([body, names]) =>
+    names.map((name) => ({ name, body })),
+  );
   return {
-    places: knownNames(
-      places.flatMap(({ id, name }) =>
-        printedNames(name).map((one): [string, string] => [one, id]),
-      ),
-    ),
-    commodities: knownNames(commodities.map(({ id, name }) => [name, id])),
+    places: knownNames([...asPrinted(places), ...depots]),
+    bodies: knownNames(asPrinted(locations.filter(isBody))),
+    commodities: knownNames(commodities),
     systemOf: new Map(places.map(({ id, systemId }) => [id, systemId])),
   };
 }
+
+/** The same for every name of one thing. */
+export const identityOf = ({ ids, name }: KnownName): string => ids[0] ?? name;
 
 function nearest(names: KnownName[], text: string, mayFollow: RegExp): NameMatch | null {
   const key = keyOf(text);
@@ -90,29 +87,27 @@ function nearest(names: KnownName[], text: string, mayFollow: RegExp): NameMatch
   if (!best || best.edits > best.known.key.length / LETTERS_PER_EDIT) return null;
 
   const { known, edits } = best;
-  const rival = others.find((other) => other.known.ids[0] !== known.ids[0]);
+  const rival = others.find((other) => identityOf(other.known) !== identityOf(known));
   const slip = edits <= Math.min(2, known.key.length / LETTERS_PER_SURE_EDIT);
   return { known, sure: edits === 0 || (slip && (rival?.edits ?? Infinity) > edits + 1) };
 }
 
-export const nearestPlace = ({ places }: Gazetteer, text: string): NameMatch | null =>
-  nearest(places, text.replace(LAGRANGE_CODE, ''), WHEREABOUTS);
+/** The one name that starts so, for a name whose second line was lost. */
+function completed(names: KnownName[], text: string): NameMatch | null {
+  const key = keyOf(text);
+  const [known, other] = names.filter((name) => name.key.startsWith(key));
+  if (!known || other || key.length < LEAST_START) return null;
+  return { known, sure: known.key === key + keyOf('Station') };
+}
+
+export function nearestPlace({ places }: Gazetteer, text: string): NameMatch | null {
+  const bare = text.replace(LAGRANGE_CODE, '');
+  const match = nearest(places, bare, WHEREABOUTS);
+  return match?.sure ? match : (completed(places, bare) ?? match);
+}
+
+export const nearestBody = ({ bodies }: Gazetteer, text: string): NameMatch | null =>
+  nearest(bodies, text, /^$/);
 
 export const nearestCommodity = ({ commodities }: Gazetteer, text: string): NameMatch | null =>
   nearest(commodities, text, /^$/);
-
-/**
- * Finds the cached location that a typed or scanned name means: its id, or null when the name is
- * unknown or fits two places, as "Stanton Gateway" does.
- */
-export function placeFinder(locations: readonly Location[]): (name: string) => string | null {
-  const gazetteer = gazetteerOf(locations, []);
-  // Locations come parents first, and a place wins over a terminal of the same name.
-  const exact = new Map(locations.map(({ id, name }) => [keyOf(name), id] as const).reverse());
-  return (name) => {
-    const id = exact.get(keyOf(name));
-    if (id && gazetteer.systemOf.has(id)) return id;
-    const match = nearestPlace(gazetteer, name.trim());
-    return match?.sure && match.known.ids.length === 1 ? match.known.ids[0]! : (id ?? null);
-  };
-}

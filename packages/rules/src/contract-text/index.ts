@@ -1,2 +1,5 @@
+export { completeDraft, pairWithScans, supersedes } from './complete';
 export { doubtsIn, draftContract } from './draft';
-export { gazetteerOf, placeFinder, type Gazetteer } from './gazetteer';
+export { draftFromLog } from './from-log';
+export { gazetteerOf, type Gazetteer } from './gazetteer';
+export { placeFinder, placeMeanings } from './place-finder';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { placeFinder } from '.';
+import { placeFinder, placeMeanings } from '.';
 import { draftOf, LOCATIONS, NOTHING_KNOWN } from './test/screen';
 
 const loadOf = (drop, pickup = 'Checkmate', { letter, names } = {}) =>
@@ -20,7 +20,7 @@ describe('a scanned place', () => {
       false,
     ],
     ['ArcCorp Mining Area 061 on Wala', 'ArcCorp Mining Area 061', null, true],
-    ['HDPC-Cassillo on Hurston', 'HDPC-Cassillo', null, true],
+    ['HDPC-Cassillo on Hurston', 'HDPC-Cassillo', null, false],
     ['Lorville Gate Depot', 'Lorville Gate Depot', null, true],
     ['DestinationAddress', null, null, true],
   ])('read as %s is %s', (read, ...expected) => {
@@ -45,13 +45,27 @@ describe('a scanned place', () => {
   it('needs no cache when the letter spells it the same', () => {
     const letter = ['- Freight elevator at Dunboro on Hurston'];
     const { drop } = loadOf('Dunboro on Hurston', 'Levski', { letter, names: NOTHING_KNOWN });
-    expect(drop).toEqual({ value: 'Dunboro', id: null, doubt: null });
+    expect(drop).toEqual({ value: 'Dunboro', id: null, doubt: null, body: 'Hurston' });
+  });
+
+  it('is put on the body that the contract names, where the market lacks it', () => {
+    const letter = ['- Freight elevator at Newtown Depot on Pyro ll'];
+    const { drop, pickups } = loadOf('Oldtown Depot on Hurstan', 'Newtown Depot', { letter });
+    expect([drop.body, pickups[0].body]).toEqual(['Hurston', 'Pyro II']);
+    expect(loadOf('Levski', 'HDPC-Farnesway').pickups[0].body).toBe('Hurston');
+    expect(loadOf('Everus Harbor above Hurston').drop.body).toBeNull();
+    expect(loadOf("Newtown at Hurston's L3 Lagrange point").drop.body).toBeNull();
   });
 });
 
 it.each([
   [' high course station ', 'HUR-L5 High Course Station'],
   ['HUR-L5 High Course Station', 'HUR-L5 High Course Station'],
+  ['HUR-L5', 'HUR-L5 High Course Station'],
+  ['cru l5', 'CRU-L5 Beautiful Glen Station'],
+  ['HUR-L1', null],
+  ['Dudley and Daughters', 'Dudley & Daughters'],
+  ['Pyro II', 'Monox'],
   ['Checkmate', 'Checkmate Station'],
   ['Rats Nest', "Rat's Nest"],
   ['Stanton Gateway (Nyx)', 'Stanton Gateway (Nyx)'],
@@ -61,4 +75,11 @@ it.each([
   ['', null],
 ])('the typed place "%s" is %s', (typed, id) => {
   expect(placeFinder(LOCATIONS)(typed)).toBe(id);
+});
+
+it('gives both gateways of one name to choose from', () => {
+  expect(placeMeanings(LOCATIONS)('stanton gateway')).toEqual([
+    'Stanton Gateway (Pyro)',
+    'Stanton Gateway (Nyx)',
+  ]);
 });

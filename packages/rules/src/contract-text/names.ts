@@ -1,11 +1,12 @@
 import type { DraftName } from '@companion/shared/scan';
 import {
-  LAGRANGE_CODE,
+  nearestBody,
   nearestCommodity,
   nearestPlace,
   type Gazetteer,
   type NameMatch,
 } from './gazetteer';
+import { LAGRANGE_CODE } from './printed-names';
 import { asPrefix, keyOf, respaced } from './spelling';
 
 /** A name from one sentence, before it is checked against the rest of the contract. */
@@ -13,9 +14,13 @@ export interface ReadName {
   /** As it was read, without a code before it or its whereabouts after it. */
   text: string;
   match: NameMatch | null;
+  /** The planet, moon or city that the sentence says a place is on, above or in. */
+  body?: string;
+  /** It comes from the game's log, so its spelling needs no check. */
+  exact?: boolean;
 }
 
-const WHEREABOUTS = / (?:on|at|above|in)(?: .*)?$/;
+const WHEREABOUTS = / (?:at(?: .*)?|(?:on|above|in)(?: (.*))?)$/;
 /** The game sometimes prints the name of a blank in its own template. */
 const PLACEHOLDER = /^(destination|location|pickup|dropoff)\d? ?address|~mission/i;
 /** This many letters in common at the start make a garbled name another's. */
@@ -23,8 +28,13 @@ const TELLING_START = 6;
 
 export function readPlace(gazetteer: Gazetteer, text: string | null): ReadName | null {
   if (text === null || PLACEHOLDER.test(text)) return null;
-  const bare = respaced(text.replace(LAGRANGE_CODE, '')).replace(WHEREABOUTS, '');
-  return { text: bare, match: nearestPlace(gazetteer, text) };
+  const spaced = respaced(text.replace(LAGRANGE_CODE, '')).replace(/ ?- ?/g, '-');
+  const body = WHEREABOUTS.exec(spaced)?.[1];
+  return {
+    text: spaced.replace(WHEREABOUTS, ''),
+    match: nearestPlace(gazetteer, text),
+    body: body && (nearestBody(gazetteer, body)?.known.name ?? body),
+  };
 }
 
 export const readCommodity = (gazetteer: Gazetteer, text: string | null): ReadName | null =>
@@ -62,12 +72,13 @@ export function draftName(name: ReadName | null, others: readonly ReadName[]): D
   const { text, match } = name;
   const repeated = others.some((other) => other !== name && keyOf(other.text) === keyOf(text));
   if (!match) {
-    const doubt = repeated ? null : 'This name is not in the market lists. Check its spelling.';
+    const doubt =
+      repeated || name.exact ? null : 'This name is not in the market lists. Check its spelling.';
     return { value: text, id: null, doubt };
   }
   return {
     value: match.known.name,
-    id: match.known.ids[0]!,
+    id: match.known.ids[0] ?? null,
     doubt: match.sure ? null : `This reads as “${text}”. Check it against the picture.`,
   };
 }

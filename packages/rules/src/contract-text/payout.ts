@@ -5,6 +5,8 @@ import { asDigits, settle, type Vote } from './votes';
 /** Every hauling reward seen is a multiple of this. */
 const REWARD_STEP = 250;
 const LEAST_USUAL_REWARD = 10_000;
+/** The currency sign is often read as a 4 or an 8, and no haul seen pays seven figures. */
+const SUSPECT = /^[48]|^\d+\D?\d{3}\D?\d{3}$/;
 const GROUPED = /^[1-9](\d{0,2}([.,]\d{3})+|\d{2,7})$/;
 
 const valueOf = (text: string) => (GROUPED.test(text) ? Number(text.replace(/\D/g, '')) : null);
@@ -33,7 +35,8 @@ function rewardIn(text: string, listed: number[]): Reward | null {
     return { value: tail, mended, bare: false };
   }
   const plausible = tail !== null && tail >= LEAST_USUAL_REWARD;
-  const bare = plausible && isListed(tail, listed) === isListed(whole, listed);
+  const bare =
+    plausible && (isListed(whole, listed) ? isListed(tail, listed) : SUSPECT.test(digits));
   return whole === null ? null : { value: whole, mended, bare };
 }
 

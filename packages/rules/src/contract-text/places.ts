@@ -1,5 +1,5 @@
-import type { DraftName } from '@companion/shared/scan';
-import type { Gazetteer } from './gazetteer';
+import type { DraftName, DraftPlace } from '@companion/shared/scan';
+import { identityOf, type Gazetteer } from './gazetteer';
 import { draftName, readPlace, repairedFrom, resembles, spellingOf, type ReadName } from './names';
 
 /** A row of the letter's list, "- Freight elevator at …". Its prose has the words in lower case. */
@@ -26,7 +26,7 @@ export function placeChecker(gazetteer: Gazetteer, letter: string[], named: Read
     return { ...draft, id: null, doubt: 'Two systems have a place of this name. Choose which.' };
   }
 
-  function draft(place: ReadName | null): DraftName {
+  function nameOf(place: ReadName | null): DraftName {
     const asRead = draftName(place, [...named, ...listed]);
     const repair = place && !place.match && asRead.doubt && repairedFrom(listed, place);
     if (!repair) return inItsSystem(asRead, place?.match?.known.ids ?? []);
@@ -34,17 +34,27 @@ export function placeChecker(gazetteer: Gazetteer, letter: string[], named: Read
     return inItsSystem({ ...draftName(repair, []), doubt }, repair.match?.known.ids ?? []);
   }
 
+  /** A pickup never says where it is, but the letter's list or a drop at the same place does. */
+  function draft(place: ReadName | null): DraftPlace {
+    const name = nameOf(place);
+    const mentions = [...named, ...listed].filter((other) => spellingOf(other) === name.value);
+    const body = mentions[0]?.match?.known.body ?? mentions.find((other) => other.body)?.body;
+    return { ...name, body: (name.id === null && body) || null };
+  }
+
   return {
     draft,
     /** Places in the letter's list that no objective names: a sign of a missed line. */
     unvisited(): string[] {
       const visited = named.map((place) => draft(place).value ?? '');
-      const certain = new Set(named.flatMap(({ match }) => (match?.sure ? match.known.ids : [])));
+      const certain = new Set(
+        named.flatMap(({ match }) => (match?.sure ? identityOf(match.known) : [])),
+      );
       const unsure = visited.filter((_, index) => !named[index]!.match?.sure);
       return listed
         .filter(({ text, match }) =>
           match?.sure
-            ? !certain.has(match.known.ids[0]!) && !unsure.some((name) => resembles(name, text))
+            ? !certain.has(identityOf(match.known)) && !unsure.some((name) => resembles(name, text))
             : !visited.some((name) => resembles(name, text)),
         )
         .map(spellingOf);

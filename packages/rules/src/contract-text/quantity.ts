@@ -3,8 +3,9 @@ import type { TextLine } from './sections';
 import { asDigits, settle, type Vote } from './votes';
 
 export const UNIT = /S ?[CG] ?U|Cargo ?Box(?:es)?/i;
-/** Larger amounts exist, but are more often a slash read twice: "0/7129" for "0/129". */
-const USUAL_MOST = 999;
+export const COUNTS_BOXES = 'The contract counts boxes, not SCU. Check the box size.';
+/** Twice the largest haul seen. More is likelier a slash read twice: "0/7129" for "0/129". */
+const USUAL_MOST = 7000;
 
 interface Fraction extends Vote {
   delivered: number;
@@ -37,7 +38,7 @@ export function quantityOf({ text, rereadings, digitCertainty }: TextLine): Quan
   const { value, doubt } = settle(readings, digitCertainty);
   const delivered = Math.min(...readings.map((reading) => reading?.delivered ?? 0));
   let other = null;
-  if (/Cargo ?Box/i.test(text)) other = 'The contract counts boxes, not SCU. Check the box size.';
+  if (/Cargo ?Box/i.test(text)) other = COUNTS_BOXES;
   else if (value !== null && value > USUAL_MOST) other = 'This is unusually large. Check it.';
   return { scu: { value, doubt: doubt ?? other }, delivered };
 }

@@ -25,6 +25,16 @@ const MAX_LINES = 3;
 /** The "[!]" that text mods put before illegal goods, however it was read. */
 const MOD_MARK = /^[\W_]*[l1It|!]{0,3}[\W_]*(?=[A-Z])/;
 
+/** All that stands before the goods. Items are counted with no unit. */
+const OPENINGS = {
+  deliver: new RegExp(`^.*?(?:${UNIT.source}) ?(?:[oa0c][ft]|f\\b)?|^.*?/ ?\\d+`, 'i'),
+  collect: /^.*?c?.{4,5}t/i,
+};
+const BROKEN_AT_HYPHEN = /\w-$/;
+/** The only words of an objective that start with a small letter. */
+const SMALL_WORDS = /^(of|to|from|on|in|at|above|the|and|point|microTech)\b/;
+const LIST_OR_BUTTON = /elevator|ANY ORDER|^(ACCEPT|ABANDON|SHARE|(UN)?TRACK)\b/;
+
 /** Whether the line starts with the verb, after a bullet and with up to two slips. */
 function opensWith(verb: string, text: string): boolean {
   const [wanted, key] = [keyOf(verb), keyOf(text.slice(0, 20))];
@@ -46,9 +56,7 @@ function kindOf(text: string, interleaved: boolean): Sentence['kind'] | null {
 }
 
 function wordingOf(kind: Sentence['kind'], text: string): Wording {
-  const opening =
-    kind === 'deliver' ? `^.*?(?:${UNIT.source}) ?(?:[oa0c][ft]|f\\b)?` : '^.*?[Cc]?.{4,5}t';
-  const rest = text.replace(new RegExp(opening, 'i'), '');
+  const rest = text.replace(OPENINGS[kind], '');
   const joints =
     kind === 'deliver'
       ? [/(?:^| )to /, /t[o0a] ?(?=[A-Z])/]
@@ -64,6 +72,16 @@ function wordingOf(kind: Sentence['kind'], text: string): Wording {
 /** A bullet read on a line of its own, or a lone numeral, neither of which names anything. */
 const isSpeck = (text: string) =>
   !/[a-z]{3}|\d{2}|[a-z]{2}\w*\W\w/i.test(text) || /^[IlV]+\W*$/.test(text);
+
+/** An objective is names joined by a few small words, so a line with other words is the letter's. */
+function isProse(text: string): boolean {
+  const words = text.split(' ');
+  const others = words.filter((word) => /^[a-z]{2}/.test(word) && !SMALL_WORDS.test(word));
+  return others.length >= Math.min(2, words.length) || LIST_OR_BUTTON.test(text);
+}
+
+const joined = (lines: string[]) =>
+  lines.reduce((text, line) => (BROKEN_AT_HYPHEN.test(text) ? text + line : `${text} ${line}`));
 
 /** The first line alone, or with one or two of the next, skipping what may be the letter's. */
 function joinsAmong([first = '', ...after]: string[]): string[][] {
@@ -84,10 +102,13 @@ export interface Objectives {
 /** Joins wrapped lines into the Deliver and Collect sentences that they make. */
 export function sentencesOf({ objectives, interleaved }: Sections): Objectives {
   const runs: { kind: Sentence['kind'] | null; opening: TextLine; after: string[] }[] = [];
-  for (const line of objectives.filter(({ text }) => !isSpeck(text))) {
+  for (const line of objectives) {
+    const last = runs.at(-1);
+    const awaited = last && BROKEN_AT_HYPHEN.test(last.after.at(-1) ?? last.opening.text);
+    if (isSpeck(line.text) && !(awaited && /^\w+\.$/.test(line.text))) continue;
     const kind = kindOf(line.text, interleaved);
-    if (kind || runs.length === 0) runs.push({ kind, opening: line, after: [] });
-    else runs.at(-1)!.after.push(line.text);
+    if (kind || !last) runs.push({ kind, opening: line, after: [] });
+    else if (!interleaved || !isProse(line.text)) last.after.push(line.text);
   }
 
   const found: Objectives = { sentences: [], strays: [] };
@@ -98,7 +119,7 @@ export function sentencesOf({ objectives, interleaved }: Sections): Objectives {
     if (!interleaved) found.strays.push(...lines.slice(own.length));
     if (!kind) continue;
     const wordings = [own, ...(interleaved && end > 1 ? joinsAmong(lines) : [])].map((join) =>
-      wordingOf(kind, join.join(' ')),
+      wordingOf(kind, joined(join)),
     );
     found.sentences.push({ kind, opening, wordings });
   }

@@ -1,10 +1,14 @@
 import { plainWords } from '@companion/shared/search';
 import { distance } from 'fastest-levenshtein';
 
-/** Letters only, with those that a reader confuses made one, so that "ARC-LS" equals "ARC-L5". */
+/**
+ * Letters only, with those that a reader confuses made one, so that "ARC-LS" equals "ARC-L5". An
+ * "&" is often lost at a line's end, so it counts for nothing, and nor does a typed "and".
+ */
 export const keyOf = (text: string): string =>
-  plainWords(text.replace(/&/g, 'and'))
-    .replace(/ /g, '')
+  plainWords(text)
+    .replace(/ (and )?/g, '')
+    .replace(/centre/g, 'center')
     .replace(/[l1]/g, 'i')
     .replace(/0/g, 'o')
     .replace(/5/g, 's')

@@ -1,7 +1,7 @@
 import type { StopForm } from '@companion/shared/contracts';
 import { scu } from '@companion/shared/format';
-import { pickupShares, totalScu, type BoxCount } from './boxes';
-import { countText, isEstimate, isProposed, typedCount } from './form';
+import { boxesFor, MOST_SCU, pickupShares, totalScu, type BoxCount } from './boxes';
+import { countText, isEstimate, proposedByPlace, typedCount } from './form';
 
 const pickupsOf = (stops: readonly StopForm[]) => stops.filter((stop) => stop.kind === 'pickup');
 const dropsOf = (stops: readonly StopForm[]) => stops.filter((stop) => stop.kind === 'drop');
@@ -26,13 +26,19 @@ export function imbalanceOf(stops: readonly StopForm[]): string | null {
 
 /** The load's stops, with the proposed pickups sharing what the typed ones leave to collect. */
 export function withProposedShares(stops: readonly StopForm[]): readonly StopForm[] {
-  const proposed = stops.filter(isProposed);
+  const places = proposedByPlace(stops);
   const delivered = typedScu(dropsOf(stops));
   const collected = typedScu(pickupsOf(stops).filter((stop) => !stop.proposed));
-  if (!delivered || collected === null) return stops;
-  const shares = pickupShares(Math.ceil(delivered - collected), proposed.length);
-  return stops.map((stop) => {
-    const share = shares[proposed.indexOf(stop)];
-    return share ? { ...stop, ...countText(share) } : stop;
+  if (!delivered || delivered > MOST_SCU || collected === null) return stops;
+  const shares = pickupShares(Math.ceil(delivered - collected), places.length);
+  return stops.flatMap((stop) => {
+    const place = places.findIndex((there) => there.includes(stop));
+    if (place < 0) return stop;
+    const there = places[place]!;
+    if (stop !== there[0]) return [];
+    return boxesFor(shares[place]!).map((count, index) => ({
+      ...(there[index] ?? { ...stop, stopId: null }),
+      ...countText(count),
+    }));
   });
 }

@@ -10,8 +10,8 @@ import type {
   StopKind,
 } from '@companion/shared/contracts';
 import { figure } from '@companion/shared/format';
-import type { ContractDraft, DraftLoad, DraftName } from '@companion/shared/scan';
-import { boxesFor, pickupShares, type BoxCount } from './boxes';
+import type { ContractDraft, DraftLoad, DraftPlace } from '@companion/shared/scan';
+import { boxesFor, MOST_SCU, pickupShares, type BoxCount } from './boxes';
 import { groupedBy } from './cargo';
 
 export const blankStop = (kind: StopKind): StopForm => ({
@@ -19,6 +19,7 @@ export const blankStop = (kind: StopKind): StopForm => ({
   kind,
   locationId: null,
   locationName: '',
+  bodyName: null,
   locationDoubt: null,
   boxes: '',
   boxesDoubt: null,
@@ -38,6 +39,7 @@ export const blankContract = (): ContractForm => ({
   titleDoubt: null,
   payout: '',
   payoutDoubt: null,
+  maxBoxScu: '',
   loads: [blankLoad()],
 });
 
@@ -53,23 +55,30 @@ export const countText = ({ boxes, scuPerBox }: BoxCount) => ({
   scuPerBox: amountText(scuPerBox),
 });
 
-function loadFromDraft({ commodity, scu, drop, pickups }: DraftLoad): LoadForm {
-  const stopAt = (kind: StopKind, place: DraftName, count: BoxCount | undefined): StopForm => ({
+function stopsAt(kind: StopKind, place: DraftPlace, scu: number | null): StopForm[] {
+  const stop = {
     ...blankStop(kind),
-    ...(count && countText(count)),
     locationId: place.id,
     locationName: place.value ?? '',
+    bodyName: place.body,
     locationDoubt: doubtAbout(place.value ?? '', place.doubt),
-  });
+  };
+  return scu && scu <= MOST_SCU
+    ? boxesFor(scu).map((count) => ({ ...stop, ...countText(count) }))
+    : [stop];
+}
+
+function loadFromDraft({ commodity, scu, drop, pickups }: DraftLoad): LoadForm {
   const shares = scu.value ? pickupShares(scu.value, pickups.length) : [];
-  const delivery = stopAt('drop', drop, scu.value ? boxesFor(scu.value) : undefined);
   return {
     commodityId: commodity.id,
     commodityName: commodity.value ?? '',
     commodityDoubt: doubtAbout(commodity.value ?? '', commodity.doubt),
     stops: [
-      ...pickups.map((place, index) => stopAt('pickup', place, shares[index])),
-      { ...delivery, boxesDoubt: doubtAbout(delivery.boxes, scu.doubt) },
+      ...pickups.flatMap((place, index) => stopsAt('pickup', place, shares[index] ?? null)),
+      ...stopsAt('drop', drop, scu.value).map((stop, index) =>
+        index === 0 ? { ...stop, boxesDoubt: doubtAbout(stop.boxes, scu.doubt) } : stop,
+      ),
     ],
   };
 }
@@ -77,12 +86,13 @@ function loadFromDraft({ commodity, scu, drop, pickups }: DraftLoad): LoadForm {
 /** Grouped as in the game, so that it is easy to check against the picture. */
 const payoutText = (payout: number | null): string => (payout === null ? '' : figure(payout));
 
-export function formFromDraft({ title, payout, loads }: ContractDraft): ContractForm {
+export function formFromDraft({ title, payout, maxBoxScu, loads }: ContractDraft): ContractForm {
   return {
     title: title.value ?? '',
     titleDoubt: doubtAbout(title.value ?? '', title.doubt),
     payout: payoutText(payout.value),
     payoutDoubt: doubtAbout(payoutText(payout.value), payout.doubt),
+    maxBoxScu: amountText(maxBoxScu),
     loads: loads.length > 0 ? loads.map(loadFromDraft) : [blankLoad()],
   };
 }
@@ -96,7 +106,8 @@ const mirrorsItsDrop = (stop: ContractStop, load: readonly ContractStop[]) =>
       kind === 'drop' && boxes === stop.boxes && scuPerBox === stop.scuPerBox,
   );
 
-export function formFromContract({ title, payout, stops }: ContractWithStops): ContractForm {
+export function formFromContract(contract: ContractWithStops): ContractForm {
+  const { title, payout, maxBoxScu, stops } = contract;
   const loads = [...groupedBy(stops, (stop) => stop.load).values()].map((members) => ({
     commodityId: members[0]!.commodityId,
     commodityName: members[0]!.commodityName,
@@ -107,19 +118,31 @@ export function formFromContract({ title, payout, stops }: ContractWithStops): C
       stopId: stop.id,
       locationId: stop.locationId,
       locationName: stop.locationName,
+      bodyName: stop.bodyName,
       proposed: stop.estimated || mirrorsItsDrop(stop, members),
     })),
   }));
-  return { ...blankContract(), title, payout: payoutText(payout), loads };
+  return {
+    ...blankContract(),
+    title,
+    payout: payoutText(payout),
+    maxBoxScu: amountText(maxBoxScu),
+    loads,
+  };
 }
 
-type Share = Pick<StopForm, 'kind' | 'proposed'>;
+type Share = Pick<StopForm, 'kind' | 'proposed' | 'locationName'>;
 
-export const isProposed = ({ kind, proposed }: Share): boolean => proposed && kind === 'pickup';
+const isProposed = ({ kind, proposed }: Share): boolean => proposed && kind === 'pickup';
+
+/** A load's proposed pickups by place. One place has two where its share takes two box sizes. */
+export const proposedByPlace = <Stop extends Share>(load: readonly Stop[]): Stop[][] => [
+  ...groupedBy(load.filter(isProposed), (stop) => stop.locationName || stop).values(),
+];
 
 /** A lone proposed pickup is no estimate: it brings exactly what the others do not. */
 export const isEstimate = (stop: Share, load: readonly Share[]): boolean =>
-  isProposed(stop) && load.filter(isProposed).length > 1;
+  isProposed(stop) && proposedByPlace(load).length > 1;
 
 /** The stops that a valid form saves. Those that were saved before keep their ids and ticks. */
 export function stopsFromEntry(
@@ -131,7 +154,7 @@ export function stopsFromEntry(
   let order = 0;
   return loads.flatMap(({ commodityId, commodityName, stops }, load) =>
     stops.map((stop) => {
-      const { stopId, kind, locationId, locationName, boxes, scuPerBox } = stop;
+      const { stopId, kind, locationId, locationName, bodyName, boxes, scuPerBox } = stop;
       const before = saved.find((old) => old.id === stopId && old.kind === kind);
       return {
         id: stopId ?? newId(),
@@ -141,6 +164,7 @@ export function stopsFromEntry(
         kind,
         locationId,
         locationName,
+        bodyName,
         commodityId,
         commodityName,
         boxes,

@@ -1,21 +1,23 @@
 import type { ContractEntry, ContractStop, ContractWithStops } from '@companion/shared/contracts';
 import { plainWords } from '@companion/shared/search';
-import { scuOf } from './boxes';
+import { totalScu } from './boxes';
+import { groupedBy } from './cargo';
 import { stopsFromEntry } from './form';
 import { isOpenContract } from './progress';
 
-/** Pickup amounts are left out, since the saved ones may have been corrected since. */
-const outlineOf = (stops: readonly ContractStop[]) =>
-  stops
-    .map((stop) =>
-      [
-        stop.kind === 'drop' ? scuOf(stop) : 'pickup',
-        plainWords(stop.locationName),
-        plainWords(stop.commodityName),
-      ].join('|'),
-    )
+/**
+ * Stops that are alike count as one, since a load may have been split into trips. Pickup amounts
+ * are left out, since the saved ones may have been corrected.
+ */
+function outlineOf(stops: readonly ContractStop[]): string {
+  const alike = groupedBy(stops, ({ kind, locationName, commodityName }) =>
+    [kind, plainWords(locationName), plainWords(commodityName)].join('|'),
+  );
+  return [...alike]
+    .map(([what, group]) => (group[0]!.kind === 'drop' ? `${what}|${totalScu(group)}` : what))
     .sort()
     .join('\n');
+}
 
 /**
  * The saved contract with this payout and these stops, an open one before a finished one. Titles

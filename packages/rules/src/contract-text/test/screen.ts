@@ -10,10 +10,13 @@ const place = (name, systemId = 'stanton', kind = 'station') => ({
 
 export const LOCATIONS = [
   place('Hurston', 'stanton', 'planet'),
+  place('Monox', 'pyro', 'planet'),
   ...['Everus Harbor', 'Port Tressler', 'Lorville', 'New Babbage'].map((name) => place(name)),
   ...['HUR-L5 High Course Station', 'CRU-L5 Beautiful Glen Station'].map((name) => place(name)),
   ...['ArcCorp Mining Area 045', 'ArcCorp Mining Area 048'].map((name) => place(name)),
-  ...['Checkmate Station', "Rat's Nest", 'Stanton Gateway (Pyro)'].map((n) => place(n, 'pyro')),
+  ...['Checkmate Station', 'Dudley & Daughters', "Rat's Nest", 'Stanton Gateway (Pyro)'].map((n) =>
+    place(n, 'pyro'),
+  ),
   ...['Levski', 'Stanton Gateway (Nyx)'].map((name) => place(name, 'nyx')),
 ];
 const GOODS = [

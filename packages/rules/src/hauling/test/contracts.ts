@@ -1,7 +1,7 @@
 import { contractFormSchema } from '@companion/shared/contracts';
 import { formFromDraft, stopsFromEntry } from '../form';
 
-export const read = (value, doubt = null) => ({ value, doubt, id: null });
+export const read = (value, doubt = null) => ({ value, doubt, id: null, body: null });
 
 export const draftLoad = (scu, pickups, drop, commodity = 'Waste') => ({
   commodity: read(commodity),
@@ -13,6 +13,7 @@ export const draftLoad = (scu, pickups, drop, commodity = 'Waste') => ({
 export const draft = (loads, payout = 50_250) => ({
   title: read('Small Cargo Haul'),
   payout: read(payout),
+  maxBoxScu: null,
   loads,
   notices: [],
 });
@@ -25,5 +26,16 @@ export function saved(id, loads, more = {}) {
   let count = 0;
   const stops = stopsFromEntry(entry, id, [], () => `${id}${count++}`);
   const { title, payout } = entry;
-  return { id, title, payout, status: 'accepted', source: 'photo', createdAt: 0, stops, ...more };
+  return {
+    id,
+    title,
+    payout,
+    maxBoxScu: null,
+    mission: null,
+    status: 'accepted',
+    source: 'photo',
+    createdAt: 0,
+    stops,
+    ...more,
+  };
 }
