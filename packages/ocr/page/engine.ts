@@ -2,8 +2,8 @@ import pLimit from 'p-limit';
 import { alphabetOf, type EngineFiles, type Models, type Network } from '../src/models';
 import type { WorkerJob, WorkerResult } from './worker';
 
-/** Each lane holds its own copy of the engine. Two nearly halve the time; more would strain a phone. */
-const LANES = 2;
+/** Each lane holds its own copy of the engine, and a phone or tablet has the memory for only one. */
+const LANES = navigator.maxTouchPoints > 0 ? 1 : 2;
 
 export function bytesOf(base64: string): Uint8Array<ArrayBuffer> {
   const text = atob(base64);

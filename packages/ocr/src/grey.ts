@@ -3,6 +3,8 @@ export interface Grey {
   width: number;
   height: number;
   pixels: Uint8Array;
+  /** How much more blue than red each pixel has. */
+  blueness: Uint8Array;
 }
 
 /** A tilted rectangle, by its centre. `angle` is the direction of its length, in radians. */
@@ -16,10 +18,12 @@ export interface Strip {
 
 export function greyOf(rgba: ArrayLike<number>, width: number, height: number): Grey {
   const pixels = new Uint8Array(width * height);
+  const blueness = new Uint8Array(width * height);
   for (let at = 0, from = 0; at < pixels.length; at++, from += 4) {
     pixels[at] = (77 * rgba[from]! + 150 * rgba[from + 1]! + 29 * rgba[from + 2]!) >> 8;
+    blueness[at] = Math.max(0, rgba[from + 2]! - rgba[from]!);
   }
-  return { width, height, pixels };
+  return { width, height, pixels, blueness };
 }
 
 function brightnessAt({ width, height, pixels }: Grey, x: number, y: number): number {

@@ -1,5 +1,6 @@
 import type { ReadOptions, ScanLine } from '@companion/shared/scan';
 import pLimit from 'p-limit';
+import { blueStretches } from './blue-words';
 import type { LevelLine } from './level';
 import { partOf, type Grey } from './grey';
 import type { Models } from './models';
@@ -9,10 +10,10 @@ const FIRST_READING: Preparation = { stretch: 0.75, headroom: 1.1, inverted: fal
 /** For a line that the quick first reading was unsure of, as in a blurred photo. */
 const CAREFUL_READING: Preparation = { stretch: 1.2, headroom: 1, inverted: false };
 const SURE_ENOUGH = 0.9;
-const REREADINGS: Preparation[] = [
-  { stretch: 1.2, headroom: 1, inverted: true },
-  { stretch: 1, headroom: 1.3, inverted: false },
-];
+const SECOND_READING: Preparation = { stretch: 1.2, headroom: 1, inverted: true };
+const THIRD_READING: Preparation = { stretch: 1, headroom: 1.3, inverted: false };
+/** Two readings that agree on a number, each this sure of every digit, need no third. */
+const BEYOND_DOUBT = 0.98;
 /** In line thicknesses: room at both ends, so that a full stop is not clipped. */
 const END_MARGIN = 0.25;
 
@@ -33,6 +34,13 @@ function meanCertainty(letters: Letter[]): number {
   const marks = letters.filter(({ text }) => text !== ' ');
   return marks.reduce((sum, { certainty }) => sum + certainty, 0) / (marks.length || 1);
 }
+
+/** The figures after any slash. What stands before it is read as 0, O or D at random. */
+const figuresIn = (letters: Letter[]) => textOf(letters).replace(/^.*\/|\D/g, '');
+
+/** Whether the engine was sure of a line that it has read. */
+export const isClear = ({ letters }: OpenLine): boolean =>
+  meanCertainty(letters ?? []) >= SURE_ENOUGH;
 
 /** Reads the lines of one picture on demand, as many at once as the engine has lanes. */
 export function lineReader(models: Models, grey: Grey, { onProgress, signal }: ReadOptions) {
@@ -58,10 +66,9 @@ export function lineReader(models: Models, grey: Grey, { onProgress, signal }: R
 
     async readCarefully(line: OpenLine): Promise<void> {
       await read(line);
-      const certainty = meanCertainty(line.letters!);
-      if (certainty >= SURE_ENOUGH) return;
+      if (isClear(line)) return;
       const again = await lettersOf(line, 0, Infinity, CAREFUL_READING);
-      if (meanCertainty(again) > certainty) line.letters = again;
+      if (meanCertainty(again) > meanCertainty(line.letters!)) line.letters = again;
       await read(line);
     },
 
@@ -70,7 +77,19 @@ export function lineReader(models: Models, grey: Grey, { onProgress, signal }: R
       return textOf(await lettersOf(line, 0, 6 * line.strip.thickness, FIRST_READING));
     },
 
-    /** Reads the part of a line that matches `pattern` again, in two other ways. */
+    /** The blue words of a line that are between so many line thicknesses long. */
+    async blueWords(line: OpenLine, least: number, most: number): Promise<string[]> {
+      const { thickness } = line.strip;
+      const margin = END_MARGIN * thickness;
+      const readings = await Promise.all(
+        blueStretches(grey, line.strip)
+          .filter(({ from, to }) => to - from > least * thickness && to - from < most * thickness)
+          .map(({ from, to }) => lettersOf(line, from - margin, to + margin, CAREFUL_READING)),
+      );
+      return readings.filter((letters) => leastCertainDigit(letters) >= SURE_ENOUGH).map(textOf);
+    },
+
+    /** Reads the part of a line that matches `pattern` again, in one or two other ways. */
     async reread(line: OpenLine, pattern: RegExp): Promise<void> {
       const letters = line.letters ?? [];
       const match = pattern.exec(textOf(letters));
@@ -79,7 +98,13 @@ export function lineReader(models: Models, grey: Grey, { onProgress, signal }: R
       const margin = 0.6 * line.strip.thickness;
       const from = match.index === 0 ? 0 : part[0]!.at - margin;
       const to = part.at(-1) === letters.at(-1) ? Infinity : part.at(-1)!.at + margin;
-      const again = await Promise.all(REREADINGS.map((way) => lettersOf(line, from, to, way)));
+      const second = await lettersOf(line, from, to, SECOND_READING);
+      const settled =
+        pattern.test(textOf(second)) &&
+        figuresIn(second) !== '' &&
+        figuresIn(second) === figuresIn(part) &&
+        leastCertainDigit([...part, ...second]) >= BEYOND_DOUBT;
+      const again = settled ? [second] : [second, await lettersOf(line, from, to, THIRD_READING)];
       line.rereadings = again.map((reading) => textOf(reading).trim());
       line.digitCertainty = Math.min(...[part, ...again].map(leastCertainDigit));
     },

@@ -9,18 +9,24 @@ import {
 } from '@companion/shared/scan-layout';
 import { findLines, slenderness } from './find-panel';
 import type { Grey } from './grey';
-import { lineReader, type LineReader, type OpenLine } from './line-reader';
+import { isClear, lineReader, type LineReader, type OpenLine } from './line-reader';
 import type { Models } from './models';
 
 /** Bounds the time spent on a picture full of other text, in line thicknesses read. */
 const SEARCH_BUDGET = 400;
 /** Far more than any panel of a contract holds. */
 const PANEL_LINES = 40;
+const BOX_SIZE_TRIES = 5;
 /** Anything stubbier is a bullet or an icon. */
 const LEAST_SLENDERNESS = 1.5;
 /** The words around an amount, such as "ver 0/48 SCU". They tell a digit from a letter. */
-const QUANTITY = /.{1,12}(S ?[CG] ?U|Cargo ?Box)|.{0,5}\/.{1,7}/i;
+const QUANTITY =
+  /.{0,5}\/.{1,6}(S ?[CG] ?U|Cargo ?Box)|[^/]{1,9}(S ?[CG] ?U|Cargo ?Box)|.{0,5}\/.{1,7}/i;
 const REWARD = /^.*\d.*\d.*\d.*$/;
+/** Grouped as the game prints it, and not after a 1, 4 or 8, which could be the currency sign. */
+const PLAIN_REWARD = /^(\D+\d{2,3}|\d\d|[^148]\d\d), ?\d{3}$/;
+
+const shorterThan = (most: number) => (line: OpenLine) => slenderness(line) < most;
 
 const eachOf = (lines: OpenLine[], work: (line: OpenLine) => Promise<void>) =>
   Promise.all(lines.slice(0, PANEL_LINES).map(work));
@@ -61,20 +67,47 @@ async function readPlaceList(letter: OpenLine[], reader: LineReader): Promise<vo
   );
 }
 
-async function readPanels(panels: Panels<OpenLine>, reader: LineReader): Promise<void> {
-  const withNumber = (pattern: RegExp) => async (line: OpenLine) => {
+/** The reward is the top right line of its box. The list's short rewards can bear it out. */
+async function readReward({ reward, list }: Panels<OpenLine>, reader: LineReader): Promise<void> {
+  const rank = ({ box }: OpenLine) => 2 * box.top - box.right;
+  const likeliest = reward.filter(shorterThan(8)).sort((a, b) => rank(a) - rank(b));
+  for (const line of likeliest.slice(0, PANEL_LINES)) {
     await reader.readCarefully(line);
-    await reader.reread(line, pattern);
-  };
-  const upTo = (most: number) => (line: OpenLine) => slenderness(line) < most;
-  await Promise.all([
-    eachOf(panels.objectives, withNumber(QUANTITY)),
-    eachOf(panels.reward.filter(upTo(8)), withNumber(REWARD)),
-    eachOf(panels.title, reader.readCarefully),
-    eachOf(panels.list.filter(upTo(3.2)), reader.read),
-    readPlaceList(panels.details, reader),
-  ]);
+    await reader.reread(line, REWARD);
+    if (line.rereadings.length === 1 && PLAIN_REWARD.test(line.text)) return;
+  }
+  await eachOf(list.filter(shorterThan(3.2)), reader.read);
 }
+
+/** The letter's list of places is the check on objectives that are blurred or unfinished. */
+async function readObjectives({ objectives, details }: Panels<OpenLine>, reader: LineReader) {
+  await eachOf(objectives, async (line) => {
+    await reader.readCarefully(line);
+    await reader.reread(line, QUANTITY);
+  });
+  const worded = objectives.filter(({ text }) => /[a-z]{3}/i.test(text));
+  const finished = worded.at(-1)?.text.endsWith('.');
+  if (!finished || !worded.every(isClear)) await readPlaceList(details, reader);
+}
+
+/** The largest box is named somewhere in the letter's prose, but in blue, so only that is read. */
+async function readBoxSize(letter: OpenLine[], reader: LineReader): Promise<void> {
+  let tries = BOX_SIZE_TRIES;
+  for (const line of letter.slice(0, PANEL_LINES)) {
+    const words = await reader.blueWords(line, 1.5, 3.8);
+    const size = words.find((text) => /\d ?SCU/i.test(text));
+    if (size) line.text ||= size;
+    if (size || (tries -= words.length) <= 0) return;
+  }
+}
+
+const readPanels = (panels: Panels<OpenLine>, reader: LineReader) =>
+  Promise.all([
+    readReward(panels, reader),
+    readObjectives(panels, reader),
+    eachOf(panels.title, reader.readCarefully),
+    readBoxSize(panels.details, reader),
+  ]);
 
 /**
  * Finds every line of a picture and reads those that a contract's draft needs. Reading is the slow

@@ -33,6 +33,15 @@ function plain(letter: string): string {
   return /^[ -~]$/.test(folded) && !/[①-⑨]/.test(letter) ? folded : '¤';
 }
 
+/** The odds add up to 1, so the search ends at any class with more than half. */
+function likeliest(odds: Float32Array): number {
+  let [best, most] = [0, odds[0]!];
+  for (let index = 1; index < odds.length && most <= 0.5; index++) {
+    if (odds[index]! > most) [best, most] = [index, odds[index]!];
+  }
+  return best;
+}
+
 /** Takes the likeliest class of each step, and drops the blanks and the repeats between them. */
 function lettersIn(odds: Float32Array, alphabet: string[], length: number): Letter[] {
   const digits = [...'0123456789'].map((digit) => alphabet.indexOf(digit));
@@ -41,8 +50,7 @@ function lettersIn(odds: Float32Array, alphabet: string[], length: number): Lett
   let previous = 0;
   for (let step = 0; step < steps; step++) {
     const here = odds.subarray(step * alphabet.length, (step + 1) * alphabet.length);
-    let best = 0;
-    for (let index = 1; index < here.length; index++) if (here[index]! > here[best]!) best = index;
+    const best = likeliest(here);
     const certainty = here[best]!;
     const at = ((step + 0.5) / steps) * length;
     const last = letters.at(-1);
@@ -69,10 +77,12 @@ export async function recognise(
   const natural = (INPUT_HEIGHT * stretch * line.length) / line.thickness;
   const width = Math.ceil(Math.min(Math.max(natural, INPUT_HEIGHT), MAX_INPUT_WIDTH) / STEP) * STEP;
   const strip = { ...line, thickness: line.thickness * headroom };
-  const even = evenLight(cutOut(grey, strip, width, INPUT_HEIGHT), width, INPUT_HEIGHT);
+  const plane = evenLight(cutOut(grey, strip, width, INPUT_HEIGHT), width, INPUT_HEIGHT);
   // Letters lie about two units of contrast above their ground, and the recogniser takes -1 to 1.
   const sign = inverted ? -1 : 1;
-  const plane = even.map((value) => sign * Math.max(-1, Math.min(1, 0.55 * value - 0.4)));
+  for (let at = 0; at < plane.length; at++) {
+    plane[at] = sign * Math.max(-1, Math.min(1, 0.55 * plane[at]! - 0.4));
+  }
   return lettersIn(await recogniser(plane, width, INPUT_HEIGHT), alphabet, line.length);
 }
 
