@@ -1,0 +1,16 @@
+export * from './books';
+export * from './cargo';
+export * from './drift';
+export { entered, type Entry } from './entries';
+export * from './format-1';
+export type { Pilot } from './homes';
+export * from './logged';
+export * from './next-action';
+export * from './onward';
+export * from './plan';
+export * from './room';
+export * from './run';
+export * from './status';
+export * from './sums';
+export * from './typed';
+export { VISIT_MS } from './visit';

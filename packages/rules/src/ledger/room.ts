@@ -1,0 +1,53 @@
+import type { Hold } from '@companion/shared/fleet';
+import { planBoxes } from '../trade';
+import { aboardScu, type CargoLine } from './cargo';
+import type { QuotesOf } from './next-action';
+import type { Leg, Run } from './run';
+import { scuOf, sum } from './sums';
+
+/** Part of an SCU takes the room of a whole one. */
+const freeScu = (cargo: readonly CargoLine[], shipId: string, cargoScu: number) =>
+  Math.max(0, Math.floor(cargoScu - aboardScu(cargo, shipId)));
+
+/** A hold less the cargo that its ships have aboard. */
+export function freeHold(hold: Hold, cargo: readonly CargoLine[]): Hold {
+  if (hold.shipId !== null)
+    return { ...hold, cargoScu: freeScu(cargo, hold.shipId, hold.cargoScu) };
+  const hulls = hold.hulls?.map((hull) => ({
+    ...hull,
+    cargoScu: freeScu(cargo, hull.shipId, hull.cargoScu),
+  }));
+  return hulls ? { ...hold, hulls, cargoScu: sum(hulls, ({ cargoScu }) => cargoScu) } : hold;
+}
+
+/** The cargo that stays aboard once some legs are sold. */
+export const cargoAfter = (cargo: readonly CargoLine[], sold: readonly Leg[]): CargoLine[] =>
+  cargo.map((line) => {
+    const parcels = line.parcels.filter(({ legId }) => !sold.some(({ id }) => id === legId));
+    return { ...line, parcels, scu: scuOf(parcels) };
+  });
+
+/** The run with each planned load cut to the whole boxes that other cargo leaves room for. */
+export function fitted(run: Run, cargo: readonly CargoLine[], quotesOf: QuotesOf): Run {
+  function fit(leg: Leg): Leg {
+    const earlier = run.legs.filter(
+      ({ status, order }) => status === 'bought' && order < leg.order,
+    );
+    const staying = cargoAfter(cargo, earlier);
+    const sizesAt = (id: string) =>
+      quotesOf(leg.commodityId).find(({ terminalId }) => terminalId === id)?.boxSizes ?? [];
+    const loads = leg.loads.map((load) => {
+      const room = load.shipId === null ? load.scu : freeScu(staying, load.shipId, load.cargoScu);
+      if (room >= load.scu) return load;
+      const plan = planBoxes(
+        room,
+        sizesAt(leg.toTerminalId),
+        sizesAt(leg.fromTerminalId),
+        load.maxBoxScu,
+      );
+      return { ...load, scu: room - plan.looseScu };
+    });
+    return { ...leg, loads };
+  }
+  return { ...run, legs: run.legs.map((leg) => (leg.status === 'planned' ? fit(leg) : leg)) };
+}
