@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 /** How many events the bridge and the app each hold. */
 export const JOURNAL_LENGTH = 500;
+/** How many trades the bridge holds from before those. */
+export const TRADES_HELD = 1_000;
 export const MAX_EVENT_TEXT = 240;
 export const MAX_EVENT_NAME = 120;
 export const MAX_EVENTS_PER_UPDATE = 50;
@@ -184,6 +186,9 @@ export type SessionTotals = z.infer<typeof sessionTotalsSchema>;
 export type JournalUpdate = z.infer<typeof journalUpdateSchema>;
 
 export const NO_TOTALS: SessionTotals = { place: null, ship: null, earned: 0, spent: 0 };
+
+/** Asks for the whole of a game session, and of those after it. */
+export const startOf = (session: string): JournalCursor => ({ session, through: 0, undecided: [] });
 
 /**
  * The same for an event however often the log is read, and whichever end restarts. The time is part

@@ -99,6 +99,26 @@ test('after the game restarts, a returning app gets the rest of the old session 
   expect(fresh.updates[0].totals.earned).toBe(3);
 });
 
+test('trades reach an app however many events have followed them', () => {
+  const app = phone();
+  app.connect(bridgeOver(logOf(log.buy('Tin', 1, 5), ...awards(1_300))).feed);
+  vi.runAllTimers();
+  expect(app.events).toHaveLength(501);
+  expect(app.events[0].text).toBe('Bought 1 SCU Tin for 5 aUEC');
+});
+
+test.each([
+  ['this', (cursor) => cursor],
+  ['the first', ({ ts: _, ...cursor }) => cursor],
+])('a log that was cut back while %s version of the app was away skips no event', (_, stored) => {
+  const app = phone();
+  app.connect(bridgeOver(logOf(...awards(5))).feed);
+  app.cursor = stored(app.cursor);
+  const later = [100, 200, 300, 400, 500, 600, 700];
+  app.connect(bridgeOver(logOf(60_000, ...later.map(award))).feed);
+  expect(app.events.flatMap(({ data }) => data?.amount ?? [])).toEqual([1, 2, 3, 4, 5, ...later]);
+});
+
 test('a flood is paced, and every update fits a frame', () => {
   const { feed, write } = bridgeOver(logOf());
   const app = phone();

@@ -1,5 +1,4 @@
 import {
-  JOURNAL_LENGTH,
   MAX_EVENTS_PER_UPDATE,
   MAX_UPDATE_BYTES,
   type FollowStatus,
@@ -7,7 +6,8 @@ import {
   type JournalEvent,
   type JournalUpdate,
 } from '@companion/shared/journal';
-import { LogParser } from './parser';
+import { History } from './history';
+import type { LogParser } from './parser';
 
 /** Decrypting and drawing share the phone's one thread with key presses, so a flood is paced. */
 const UPDATE_GAP_MS = 40;
@@ -22,24 +22,15 @@ interface Subscriber {
   resting?: NodeJS.Timeout;
 }
 
-/** Holds the latest events and sends each subscriber exactly those that it lacks. */
+/** Sends each subscriber exactly the events that it lacks. */
 export class Feed {
-  private events: JournalEvent[] = [];
+  private readonly history = new History();
   private status: FollowStatus = { state: 'searching', channel: null };
-  /** Counts the events added, so that an idle poll need not look through them. */
-  private revision = 0;
-  private log = new LogParser(() => undefined);
   private readonly subscribers = new Set<Subscriber>();
 
   /** Starts a game session, whose log goes into the returned parser. */
   openLog(): LogParser {
-    let isFirst = true;
-    return (this.log = new LogParser((event) => {
-      // The same log can be read twice, as when the player goes back to another channel's.
-      if (isFirst) this.events = this.events.filter(({ session }) => session !== event.session);
-      isFirst = false;
-      this.add(event);
-    }));
+    return this.history.openLog();
   }
 
   /** Sends whatever has changed. */
@@ -58,27 +49,18 @@ export class Feed {
     };
   }
 
-  /** Keeps events in the log's order, which a trade that was held back arrives out of. */
-  private add(event: JournalEvent): void {
-    const { events } = this;
-    let at = events.length;
-    while (events[at - 1]?.session === event.session && events[at - 1]!.offset > event.offset) at--;
-    events.splice(at, 0, event);
-    this.revision++;
-    if (events.length >= 2 * JOURNAL_LENGTH) this.events = events.slice(-JOURNAL_LENGTH);
-  }
-
   private serve(subscriber: Subscriber): void {
     if (subscriber.resting || !this.subscribers.has(subscriber)) return;
-    const { status } = this;
-    const { totals } = this.log;
+    const { status, history } = this;
+    const { totals } = history;
     const isReading = status.state === 'reading';
-    const standing = JSON.stringify(isReading ? status : [status, totals, this.revision]);
+    const standing = JSON.stringify(isReading ? status : [status, totals, history.revision]);
     if (standing === subscriber.shown) return;
 
-    const lacked = isReading ? [] : this.after(subscriber.cursor);
+    if (!isReading) subscriber.cursor = history.checked(subscriber.cursor);
+    const lacked = isReading ? [] : history.after(subscriber.cursor);
     const events = oneUpdateOf(lacked);
-    subscriber.cursor = this.advanced(subscriber.cursor, events.at(-1));
+    subscriber.cursor = history.advanced(subscriber.cursor, events.at(-1));
     const more = events.length < lacked.length;
     subscriber.shown = more ? undefined : standing;
     subscriber.resting = setTimeout(() => {
@@ -94,31 +76,7 @@ export class Feed {
       sentAt: Date.now(),
     });
   }
-
-  private after(cursor: JournalCursor | null): JournalEvent[] {
-    const held = this.events.slice(-JOURNAL_LENGTH);
-    const resumeAt = held.findIndex((event) => event.session === cursor?.session);
-    if (!cursor || resumeAt < 0) return held.filter((e) => e.session === this.log.session);
-    return held
-      .slice(resumeAt)
-      .filter((e) => e.session !== cursor.session || lacks(cursor, e.offset));
-  }
-
-  private advanced(cursor: JournalCursor | null, last?: JournalEvent): JournalCursor | null {
-    if (!last) return cursor;
-    const before = cursor?.session === last.session ? cursor : null;
-    const through = Math.max(last.offset, before?.through ?? 0);
-    const waiting = last.session === this.log.session ? this.log.undecided : [];
-    const undecided = new Set([
-      ...(before?.undecided.filter((offset) => offset > last.offset) ?? []),
-      ...waiting.filter((offset) => offset < last.offset && (!before || lacks(before, offset))),
-    ]);
-    return { session: last.session, through, undecided: [...undecided] };
-  }
 }
-
-const lacks = (cursor: JournalCursor, offset: number): boolean =>
-  offset > cursor.through || cursor.undecided.includes(offset);
 
 function oneUpdateOf(lacked: JournalEvent[]): JournalEvent[] {
   let room = MAX_UPDATE_BYTES - ENVELOPE_BYTES;

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FollowStatus } from '@companion/shared/journal';
 import { ChangeAlarm, POLL_MS } from './alarm';
+import { readBackups } from './backups';
 import type { Feed } from './feed';
 import { channelOf, type Finder } from './finder';
 import type { LogParser } from './parser';
@@ -62,11 +63,28 @@ export class Follower {
     return this.path;
   }
 
+  /** The time of the present log's first line. */
+  get startedAt(): number | null {
+    return this.parser?.startedAt ?? null;
+  }
+
   /** Searching and polling run side by side, so that a slow drive holds up no line. */
   async run(): Promise<void> {
     await this.found;
+    if (this.path) await this.readEarlierLogs(this.path);
     await Promise.all([this.keepLooking(), this.keepReading()]);
     this.alarm.watch(null);
+  }
+
+  private async readEarlierLogs(path: string): Promise<void> {
+    this.state = 'reading';
+    this.publish();
+    await readBackups(path, this.feed, this.signal).catch((error: NodeJS.ErrnoException) => {
+      if (MISSING.includes(error.code ?? '') || this.signal.aborted) return;
+      this.report(`Cannot read the game's earlier logs: ${error.message}`);
+    });
+    // None of them is the present log, even while there is no Game.log.
+    this.feed.openLog();
   }
 
   private async keepLooking(): Promise<void> {

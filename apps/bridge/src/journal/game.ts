@@ -1,5 +1,6 @@
 import type { JournalEvent, LoggedPlace } from '@companion/shared/journal';
-import { tidy } from './names/words';
+import { Mission } from './mission';
+import { masked } from './names/handles';
 import { Recent } from './recent';
 
 type Unstamped<Event> = Event extends unknown ? Omit<Event, 'session' | 'offset' | 'ts'> : never;
@@ -14,9 +15,25 @@ export interface ShopRequest {
   total: number;
 }
 
-/** Language packs add coloured tags such as `<EM4>[BP]</EM4>` to titles. */
-const PACK_TAGS = /<EM\d>\s*\[[^<]*<\/EM\d>|<\/?EM\d>/g;
-const WORDS = /[\w-]+/g;
+export interface KioskRequest {
+  offset: number;
+  ts: number;
+  side: 'buy' | 'sell';
+  total: number;
+  commodity: string | null;
+  /** The amount and the commodity, in words. */
+  goods: string;
+}
+
+interface Kiosk {
+  /** The latest that were not refused, oldest first. */
+  requests: KioskRequest[];
+  /** The shop last traded with since the log named a place. */
+  shopId: string | null;
+  /** Whether any request of this log could be read, and whether any could not. */
+  read: boolean;
+  unread: boolean;
+}
 
 /** What earlier lines of a log have said. Handles and ids are kept here, for comparisons only. */
 export class Game {
@@ -24,6 +41,7 @@ export class Game {
   private playerId: string | null = null;
   private readonly handles = new Recent<true>(2_000);
   private readonly said = new Recent<{ text: string; ts: number }>(1_000);
+  private readonly missions = new Recent<Mission>(500);
 
   place: LoggedPlace | null = null;
   /** False once the player has flown on, since nothing logs a departure. */
@@ -36,8 +54,15 @@ export class Game {
   /** When some body's belongings were last listed, which may or may not be the player's. */
   corpseAt: number | null = null;
   shopRequests: ShopRequest[] = [];
-  readonly missionTitles = new Recent<string>(500);
-  readonly endedMissions = new Recent<boolean>(500);
+  readonly kiosk: Kiosk = { requests: [], shopId: null, read: false, unread: false };
+  /** The latest, for an award to be joined to. */
+  completions: { mission: Mission; ts: number }[] = [];
+
+  mission(id: string): Mission {
+    const mission = this.missions.get(id) ?? new Mission(id);
+    this.missions.set(id, mission);
+    return mission;
+  }
 
   logIn(handle: string | null, playerId: string | null = null): void {
     this.handle = handle ?? this.handle;
@@ -72,12 +97,7 @@ export class Game {
     return last?.text !== text || Math.abs(ts - last.ts) > withinMs;
   }
 
-  /** Free text from a notice, less any handle. The game's own wording has no underscores. */
-  withoutHandles(text: string): string {
-    const isHandle = (word: string) =>
-      word.includes('_') || this.handles.get(word) || this.isMe(word);
-    return tidy(
-      text.replace(PACK_TAGS, '').replace(WORDS, (word) => (isHandle(word) ? 'a player' : word)),
-    );
+  withoutHandles(text: string, target?: string | null): string {
+    return masked(text, (word) => this.handles.get(word) ?? this.isMe(word), target);
   }
 }

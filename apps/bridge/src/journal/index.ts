@@ -25,6 +25,8 @@ export interface Journal {
   subscribe(cursor: JournalCursor | null, send: (update: JournalUpdate) => void): () => void;
   /** The folder of the channel in use, which holds Game.log and `user/`; null until one is found. */
   gameFolder(): Promise<string | null>;
+  /** The followed log's folder and the time of its first line; null until it has one. */
+  currentLog(): Promise<{ folder: string; startedAt: number } | null>;
   stop(): void;
 }
 
@@ -45,11 +47,17 @@ export function startJournal({
     follower = new Follower(feed, find, report, stopping.signal);
     void follower.run();
   }
+  async function gameFolder() {
+    const log = await follower?.logPath();
+    return log ? dirname(log) : null;
+  }
   return {
     subscribe: (cursor, send) => feed.subscribe(cursor, send),
-    async gameFolder() {
-      const log = await follower?.logPath();
-      return log ? dirname(log) : null;
+    gameFolder,
+    async currentLog() {
+      const folder = await gameFolder();
+      const startedAt = follower?.startedAt;
+      return folder && startedAt ? { folder, startedAt } : null;
     },
     stop: () => stopping.abort(),
   };

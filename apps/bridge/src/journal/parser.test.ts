@@ -102,9 +102,21 @@ test('a trade waits out its refusal window, and no other line waits with it', ()
 describe.skipIf(lackingRecordings())('real logs', () => {
   const read = (name) => parsed(readFileSync(recording('game-logs', name))).events;
 
-  test('the hauling excerpt has 7 accepted contracts and 7 endings', () => {
-    const states = read('excerpt-4.8-hauling.log').flatMap(({ data }) => data?.state ?? []);
+  test('the hauling excerpt has 7 accepted contracts, their stops and 7 endings', () => {
+    const contracts = read('excerpt-4.8-hauling.log').flatMap(({ data }) => data ?? []);
+    const states = contracts.map(({ state }) => state).filter((state) => state !== 'objective');
     expect(states).toEqual([...Array(7).fill('accepted'), ...Array(7).fill('completed')]);
+    const first = contracts.filter(({ key }) => key === contracts[0].key);
+    expect(first[0].haul).toMatchObject({
+      pickups: 1,
+      deliveries: [{ commodity: 'Aluminum' }, { commodity: 'Aluminum' }],
+    });
+    expect(first.flatMap(({ stop }) => stop?.kind ?? [])).toEqual([
+      'pickup',
+      'pickup',
+      'drop',
+      'drop',
+    ]);
   });
 
   test('the trade file has 4 trades, none cancelled by its error line', () => {

@@ -1,13 +1,13 @@
-import { createHash } from 'node:crypto';
 import {
   balanceChange,
   MAX_EVENT_TEXT,
+  withdrawnId,
   type JournalEvent,
   type SessionTotals,
 } from '@companion/shared/journal';
 import { Game } from './game';
 import { decoded, LineSplitter } from './lines';
-import { clipped } from './names/words';
+import { clipped, digestOf } from './names/words';
 import { NOTICE_SHAPES, readBy, shapesStarting, shapesTagged } from './shapes/index';
 import type { Shape } from './shapes/shape';
 import { Undecided, type Pending } from './undecided';
@@ -24,8 +24,8 @@ const MAX_NOTICE_LINES = 8;
 export class LogParser {
   /** Known once the first line is whole. */
   session: string | null = null;
-  /** Whether any line so far looks like the game's. */
-  recognised = false;
+  /** The first time in the log. Null until a line looks like the game's. */
+  startedAt: number | null = null;
 
   private readonly game = new Game();
   private readonly lines = new LineSplitter((line, offset) => this.readLine(line, offset));
@@ -40,12 +40,13 @@ export class LogParser {
   constructor(private readonly onEvent: (event: JournalEvent) => void) {}
 
   get totals(): SessionTotals {
-    const { place, ship } = this.game;
-    return { place, ship, earned: this.earned, spent: this.spent };
+    const { place, ship, kiosk } = this.game;
+    const totals = { place, ship, earned: this.earned, spent: this.spent };
+    return kiosk.unread && !kiosk.read ? { ...totals, kioskUnreadable: true } : totals;
   }
 
-  get undecided(): number[] {
-    return this.waiting.offsets;
+  get undecided(): readonly Pending[] {
+    return this.waiting.pending;
   }
 
   push(chunk: Buffer): void {
@@ -63,13 +64,13 @@ export class LogParser {
   }
 
   private readLine(line: string, offset: number): void {
-    this.session ??= createHash('sha256').update(line, 'latin1').digest('hex').slice(0, 12);
+    this.session ??= digestOf(line);
     const head = LINE_HEAD.exec(line);
     const bodyAt = head ? head[0].length : 0;
     const tag = head?.[2];
     if (head) {
-      this.recognised = true;
       this.stamp = head[1]!;
+      this.startedAt ??= Date.parse(this.stamp) || null;
       if (!this.waiting.isEmpty) this.waiting.passLogTime(Date.parse(this.stamp));
     }
 
@@ -106,6 +107,7 @@ export class LogParser {
     if (Number.isNaN(ts)) return;
     const draft = readBy(shapes, text, {
       ts,
+      offset,
       message,
       game: this.game,
       hold: (key, windowMs, held) => this.waiting.hold({ key, windowMs, draft: held, ts, offset }),
@@ -118,7 +120,8 @@ export class LogParser {
     const text = clipped(draft.text, MAX_EVENT_TEXT);
     const event = { session: this.session!, offset, ts, ...draft, text };
     const change = balanceChange(event);
-    if (change > 0) this.earned += change;
+    // A withdrawal comes off the total that its trade went on.
+    if (withdrawnId(event) ? change < 0 : change > 0) this.earned += change;
     else this.spent -= change;
     this.onEvent(event);
   }

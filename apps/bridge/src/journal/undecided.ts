@@ -24,8 +24,8 @@ export class Undecided {
     return this.held.length === 0;
   }
 
-  get offsets(): number[] {
-    return this.held.map(({ offset }) => offset);
+  get pending(): readonly Pending[] {
+    return this.held;
   }
 
   hold(held: Held): void {

@@ -179,4 +179,14 @@ const NAMES = new Map(
 export const commodityName = (resourceId: string): string | null =>
   NAMES.get(resourceId.slice(0, 8).toLowerCase()) ?? null;
 
+const lettersOf = (name: string) => name.toLowerCase().replace(/[^a-z\d]/g, '');
+const BY_LETTERS = new Map([
+  ...Object.keys(RESOURCE_IDS).map((name) => [lettersOf(name), name] as const),
+  ['aluminium', 'Aluminum'],
+]);
+
+/** The market's name for a word such as `ProcessedFood`, or null if it is no commodity's. */
+export const commodityCalled = (word: string): string | null =>
+  BY_LETTERS.get(lettersOf(word)) ?? null;
+
 export const resourceIdOf = (name: string): string | undefined => RESOURCE_IDS[name]?.slice(0, 8);

@@ -22,7 +22,7 @@ const MAKERS = {
   XIAN: 'Aopoa',
   XNAA: 'Aopoa',
 };
-const makerCoded = lookup(MAKERS);
+export const makerCoded = lookup(MAKERS);
 const MAKER_FIRST = new RegExp(`^(?:${Object.values(MAKERS).join('|')}|C\\.O\\.) `, 'i');
 
 /** Classes whose code is not simply the hull's name. */
@@ -69,12 +69,6 @@ export const shipShown = (name: string): ShipName => ({
   full: name,
   hull: name.replace(MAKER_FIRST, ''),
 });
-
-/** The log has only an item's code, so `grin_tractor_01` becomes "Greycat tractor". */
-export function itemCoded(code: string): string {
-  const words = code.split('_').filter((word) => !/^(\d+|SCItem)$/i.test(word));
-  return tidy(words.map((word) => makerCoded(word) ?? word).join(' ')) || 'an item';
-}
 
 export const withArticle = (name: string): string =>
   `${/^([AEIOU]|RSI)/.test(name) ? 'an' : 'a'} ${name}`;

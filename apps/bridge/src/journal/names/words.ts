@@ -1,8 +1,13 @@
+import { createHash } from 'node:crypto';
 import { MAX_EVENT_NAME } from '@companion/shared/journal';
 
 /** Entity numbers, player ids and network addresses, none of which may leave the bridge. */
 const IDENTIFIERS = /\d{9,}|\b\d{1,3}(?:\.\d{1,3}){3}\b/g;
 const UNPRINTABLE = /[\p{C}\ufffd]/gu;
+
+/** Tells one thing from another without giving it away. */
+export const digestOf = (text: string): string =>
+  createHash('sha256').update(text, 'latin1').digest('hex').slice(0, 12);
 
 export const clipped = (text: string, length: number): string =>
   text.length <= length ? text : `${text.slice(0, length - 1).trimEnd()}…`;

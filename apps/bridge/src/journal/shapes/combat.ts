@@ -1,4 +1,4 @@
-import type { Draft } from '../game';
+import type { Draft, Game } from '../game';
 import { shipCoded, withArticle } from '../names/ships';
 import { lookup } from '../names/words';
 import type { Entry, Shape } from './shape';
@@ -25,6 +25,9 @@ const lossCoded = lookup({
 
 const combat = (text: string): Draft => ({ kind: 'combat', text });
 const health = (text: string): Draft => ({ kind: 'health', text });
+/** Nothing that is lost in Arena Commander is lost in the universe. */
+const death = ({ inArena }: Game, text: string): Draft =>
+  inArena ? health(text) : { kind: 'health', text, data: { died: true } };
 const shortlyAfter = (earlier: number | null, ts: number) =>
   earlier !== null && Math.abs(ts - earlier) < RESPAWN_MS;
 
@@ -39,7 +42,7 @@ function aboard(zone: string): string {
 function died({ game, ts }: Entry, text: string): Draft | false {
   if (shortlyAfter(game.diedAt, ts)) return false;
   game.diedAt = ts;
-  return health(text);
+  return death(game, text);
 }
 
 interface Wreck {
@@ -52,10 +55,13 @@ interface Wreck {
 
 /** Every ship in range is logged. Only the player's own losses and kills are events. */
 function wrecked({ game }: Entry, { code, own, attacker, level, cause }: Wreck): Draft | false {
-  const name = shipCoded(code)?.full ?? 'ship';
+  const ship = shipCoded(code);
+  const name = ship?.full ?? 'ship';
   const outcome = level === '1' ? 'Disabled' : 'Destroyed';
-  if (own) return combat(`Your ${name} was ${outcome.toLowerCase()}${lossCoded(cause) ?? ''}`);
-  return game.isMe(attacker) && combat(`${outcome} ${withArticle(name)}`);
+  if (!own) return game.isMe(attacker) && combat(`${outcome} ${withArticle(name)}`);
+  const text = `Your ${name} was ${outcome.toLowerCase()}${lossCoded(cause) ?? ''}`;
+  if (outcome === 'Disabled' || game.inArena) return combat(text);
+  return { kind: 'combat', text, data: { lostShip: ship?.hull ?? null } };
 }
 
 function meet({ game }: Entry, handle: string): undefined {
@@ -107,7 +113,7 @@ export const COMBAT_SHAPES: Shape[] = [
       if (diedAt === null && !shortlyAfter(corpseAt, ts)) return false;
       game.place = null;
       game.landed = false;
-      return health(diedAt === null ? 'Died and respawned' : 'Respawned');
+      return diedAt === null ? death(game, 'Died and respawned') : health('Respawned');
     },
   },
   {

@@ -1,10 +1,12 @@
 import type { LoggedContract } from '@companion/shared/journal';
 import type { Draft } from '../game';
+import type { Mission } from '../mission';
 import { lookup } from '../names/words';
-import { field, type Entry, type Shape } from './shape';
+import { contractEvent, missionOf, wordingOf } from './missions';
+import { field, NOTICE_WAIT_MS, type Entry, type Shape } from './shape';
 
-/** A contract from an earlier game session is named only by the notice that follows its end. */
-const TITLE_WAIT_MS = 100;
+/** No more contracts than this end at one counter. */
+const COMPLETIONS_KEPT = 12;
 
 interface Ending {
   state: LoggedContract['state'];
@@ -22,28 +24,19 @@ const endingCoded = lookup<Ending>({
   Withdrawn: WITHDRAWN,
 });
 
-/** Bounties and beacons name a player, who need not appear anywhere else in the log. */
-const NAMED_TARGET =
-  /((?:Bounty|Beacon|Wanted|Warrant|Apprehension|Rescue)[\w ]{0,20}: |^(?:Neutrali[sz]e|Eliminate|Apprehend|Rescue|Revive|Escort|Transport|Locate|Find|Kill) )(?!Target|Cargo)[\w-]+(?=\.?\s*$| \()/;
-
-const wording = ({ game }: Entry, text: string) =>
-  game.withoutHandles(text.trim().replace(NAMED_TARGET, '$1the target'));
-
-function missionOf(entry: Entry): string | null {
-  const id = field(entry, 'MissionId');
-  return id && /[1-9a-f]/i.test(id) ? id : null;
+function ended(mission: Mission, { state, word }: Ending): Draft {
+  const name = mission.title ?? mission.codes?.description;
+  const nameless = state === 'failed' ? 'A contract failed' : `A contract was ${word}`;
+  return contractEvent(mission, name ? `Contract ${word}: ${name}` : nameless, { state });
 }
 
-const ended = ({ state, word }: Ending, title: string | null): Draft => ({
-  kind: 'contract',
-  text: title ? `Contract ${word}: ${title}` : `A contract was ${word}`,
-  data: { state, title },
-});
-
 /** Up to three lines report one ending, in no fixed order. */
-function isFirstEnding({ game }: Entry, mission: string): boolean {
-  if (game.endedMissions.get(mission)) return false;
-  game.endedMissions.set(mission, true);
+function isFirstEnding({ game, ts }: Entry, mission: Mission, ending: Ending): boolean {
+  if (mission.stage === 'ended') return false;
+  mission.stage = 'ended';
+  if (ending === COMPLETED) {
+    game.completions = [...game.completions, { mission, ts }].slice(-COMPLETIONS_KEPT);
+  }
   return true;
 }
 
@@ -52,10 +45,9 @@ const objective = (notice: RegExp, label: string): Shape => ({
   read(entry, what) {
     const { game, ts } = entry;
     const mission = missionOf(entry);
-    const text = `${label}: ${wording(entry, what)}`;
-    const title = (mission && game.missionTitles.get(mission)) || null;
-    const isNews = game.isNews(`${mission} ${field(entry, 'ObjectiveId')}`, text, ts);
-    return isNews && { kind: 'contract', text, data: { state: 'objective', title } };
+    const text = `${label}: ${wordingOf(entry, mission, what)}`;
+    const isNews = game.isNews(`${mission?.key} ${field(entry, 'ObjectiveId')}`, text, ts);
+    return isNews && contractEvent(mission, text, { state: 'objective' });
   },
 });
 
@@ -63,17 +55,13 @@ export const CONTRACT_SHAPES: Shape[] = [
   {
     notice: /^(?:Contract Accepted|Auftrag angenommen):([^]+)/,
     read(entry, name) {
-      const { missionTitles, endedMissions } = entry.game;
       const mission = missionOf(entry);
-      const title = wording(entry, name);
-      if (mission) {
-        // Open contracts are announced again after every login.
-        if (missionTitles.get(mission) !== undefined && !endedMissions.get(mission)) return false;
-        missionTitles.set(mission, title);
-        endedMissions.set(mission, false);
-      }
-      const text = `Contract accepted: ${title}`;
-      return { kind: 'contract', text, data: { state: 'accepted', title } };
+      // Open contracts are announced again after every login.
+      if (mission?.stage === 'open') return false;
+      const title = wordingOf(entry, mission, name);
+      if (mission) [mission.title, mission.stage] = [title, 'open'];
+      const data = { state: 'accepted', title, haul: mission?.haul } as const;
+      return contractEvent(mission, `Contract accepted: ${title}`, data);
     },
   },
   objective(/^New Objective:([^]+)/, 'New objective'),
@@ -85,10 +73,10 @@ export const CONTRACT_SHAPES: Shape[] = [
       const mission = missionOf(entry);
       const ending = endingCoded(field(entry, 'CompletionType') ?? '');
       const own = entry.game.claim(field(entry, 'Player'), field(entry, 'PlayerId'));
-      if (!mission || !ending || !own || !isFirstEnding(entry, mission)) return false;
-      const title = entry.game.missionTitles.get(mission);
-      if (title) return ended(ending, title);
-      entry.hold(mission, TITLE_WAIT_MS, ended(ending, null));
+      if (!mission || !ending || !own || !isFirstEnding(entry, mission, ending)) return false;
+      if (mission.title) return ended(mission, ending);
+      // A contract from an earlier game session is named only by the notice that follows its end.
+      entry.hold(mission.key, NOTICE_WAIT_MS, ended(mission, ending));
       return false;
     },
   },
@@ -97,8 +85,11 @@ export const CONTRACT_SHAPES: Shape[] = [
     read(entry, code, name) {
       const mission = missionOf(entry);
       if (!mission) return false;
-      const draft = ended(endingCoded(code)!, wording(entry, name));
-      return !entry.overrule(mission, () => draft) && isFirstEnding(entry, mission) && draft;
+      mission.title = wordingOf(entry, mission, name);
+      const ending = endingCoded(code)!;
+      const draft = ended(mission, ending);
+      if (entry.overrule(mission.key, () => draft)) return false;
+      return isFirstEnding(entry, mission, ending) && draft;
     },
   },
 ];

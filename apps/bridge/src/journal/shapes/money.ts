@@ -1,66 +1,13 @@
-import { auec, figure, scu as inScu } from '@companion/shared/format';
+import { auec, figure } from '@companion/shared/format';
 import type { Draft, ShopRequest } from '../game';
-import { commodityName } from '../names/commodities';
-import { itemCoded } from '../names/ships';
-import { lookup } from '../names/words';
+import { itemCoded } from '../names/items';
+import { here, refusal } from './counter';
 import { amountIn, field, type Entry, type Shape } from './shape';
 
-/** A kiosk logs the request, and nothing more unless it refuses, which takes about half a second. */
-export const REFUSAL_WINDOW_MS = 3_000;
 const SHOP_ANSWER_MS = 15_000;
 const MAX_SHOP_REQUESTS = 20;
-
-/** The misspellings are the game's. */
-const reasonCoded = lookup({
-  InsufficentFunds: 'not enough money',
-  InsufficientFunds: 'not enough money',
-  InsuffientStock: 'not enough stock',
-  InsufficientStock: 'not enough stock',
-  InvalidQuantityError: 'the amount was not accepted',
-  CargoCreationFailed: 'the cargo could not be loaded',
-  TransactionCostMismatch: 'the price changed',
-});
-
-function refusal(what: string, entry: Entry): string {
-  const reason = reasonCoded(field(entry, 'result') ?? '');
-  return `${what} was refused${reason ? `: ${reason}` : ''}`;
-}
-
-const goodsOf = (scu: number, commodity: string | null) =>
-  `${inScu(scu)} ${commodity ?? 'of an unknown commodity'}`;
-
-const placeNow = ({ game }: Entry) => (game.landed ? game.place : null);
-
-function here(entry: Entry): string {
-  const place = placeNow(entry);
-  return place ? ` at ${place.name}` : '';
-}
-
-function kioskRequest(entry: Entry, side: 'buy' | 'sell', totalField: string): undefined {
-  const quantity = field(entry, 'quantity');
-  const units = amountIn(quantity);
-  const exactTotal = amountIn(field(entry, totalField));
-  if (!units || exactTotal === null) return;
-  // A buy states hundredths of an SCU, and a sell whole ones.
-  const scu = side === 'buy' || quantity?.endsWith('cSCU') ? units / 100 : units;
-  const total = Math.round(exactTotal);
-  const commodity = commodityName(field(entry, 'resourceGUID') ?? '');
-  const verb = side === 'buy' ? 'Bought' : 'Sold';
-  entry.hold(side, REFUSAL_WINDOW_MS, {
-    kind: 'trade',
-    text: `${verb} ${goodsOf(scu, commodity)} for ${auec(total)}${here(entry)}`,
-    data: { side, commodity, scu, total, place: placeNow(entry) },
-  });
-}
-
-/** A refusal names only the side. One with no request just before it says nothing, and is dropped. */
-function kioskRefusal(entry: Entry, type: string): undefined {
-  entry.overrule(type === 'Buying' ? 'buy' : 'sell', (held) => {
-    if (held.kind !== 'trade' || !held.data) return held;
-    const goods = goodsOf(held.data.scu, held.data.commodity);
-    return { kind: 'trade', text: refusal(`${type} ${goods}`, entry) };
-  });
-}
+/** An award has followed its contract's end by up to 138 ms. */
+const AWARD_MS = 2_000;
 
 const shopRequest = (tag: string, verb: ShopRequest['verb']): Shape => ({
   tag,
@@ -96,34 +43,24 @@ function shopAnswer(entry: Entry, result: string): Draft | false {
 }
 
 /** A notice with one sum of money in it, which the pattern gives as `SUM`. */
-const sumNotice = (pattern: string, draft: (amount: number) => Draft): Shape => ({
+const sumNotice = (pattern: string, draft: (amount: number, entry: Entry) => Draft): Shape => ({
   notice: new RegExp(pattern.replace('SUM', String.raw`(\d{1,3}(?:[,.]\d{3}){1,3}|\d{1,12})`)),
-  read: (_, digits) => draft(Number(digits.replace(/\D/g, ''))),
+  read: (entry, digits) => draft(Number(digits.replace(/\D/g, '')), entry),
 });
 
-const awarded = (amount: number): Draft => ({
-  kind: 'payout',
-  text: `Awarded ${auec(amount)}`,
-  data: { amount },
-});
+function awarded(amount: number, { game, ts }: Entry): Draft {
+  const contracts = game.completions
+    .filter((completion) => Math.abs(ts - completion.ts) <= AWARD_MS)
+    .map(({ mission: { key, title } }) => ({ key, title }));
+  const data = contracts.length > 0 ? { amount, contracts } : { amount };
+  return { kind: 'payout', text: `Awarded ${auec(amount)}`, data };
+}
 
-const KIOSK = 'CEntityComponentCommodityUIProvider::';
 const SHOP = 'CEntityComponentShopUIProvider::';
 const COUNTER = 'CEntityComponentShoppingProvider::';
 const RESULT = /\bresult\[(\w+)\]/;
 
 export const MONEY_SHAPES: Shape[] = [
-  { tag: `${KIOSK}SendCommodityBuyRequest`, read: (entry) => kioskRequest(entry, 'buy', 'price') },
-  {
-    tag: `${KIOSK}SendCommoditySellRequest`,
-    read: (entry) => kioskRequest(entry, 'sell', 'amount'),
-  },
-  {
-    tag: `${KIOSK}RmToken_CommodityTransactionResponse`,
-    pattern: /result\[(?!Success\])\w*\] type\[(Buying|Selling)\]/,
-    read: kioskRefusal,
-  },
-
   shopRequest(`${SHOP}SendShopBuyRequest`, 'Bought'),
   shopRequest(`${SHOP}SendShopSellRequest`, 'Sold'),
   shopRequest(`${SHOP}SendRentalRequest`, 'Rented'),
@@ -157,10 +94,10 @@ export const MONEY_SHAPES: Shape[] = [
     }),
   },
   {
-    notice: /^A Refinery Work Order has been Completed at (.+)/,
-    read: ({ game }, place) => ({
-      kind: 'purchase',
-      text: `A refinery order is ready at ${game.withoutHandles(place)}`,
-    }),
+    notice: /^(A|\d{1,3}) Refinery Work Orders? ha(?:s|ve) been Completed at (.+)/,
+    read({ game }, count, place) {
+      const orders = Number(count) > 1 ? `${count} refinery orders are` : 'A refinery order is';
+      return { kind: 'purchase', text: `${orders} ready at ${game.withoutHandles(place)}` };
+    },
   },
 ];

@@ -1,8 +1,12 @@
 import type { Draft, Game } from '../game';
 
+/** How long after a tagged line the notice that repeats it can come. */
+export const NOTICE_WAIT_MS = 100;
+
 /** One entry of the log, or the text of one on-screen notice. */
 export interface Entry {
   ts: number;
+  offset: number;
   /** What follows the tag. For a notice, what follows its text. */
   message: string;
   game: Game;
@@ -21,12 +25,14 @@ interface Reading {
 /** A row of the parser's table: a tagged line, an untagged line, or the text of a notice. */
 export type Shape =
   | (Reading & { tag: string })
+  /** For a tag that no row names. */
+  | (Reading & { tagWith: string })
   | (Reading & { startsWith: string })
   | (Omit<Reading, 'pattern'> & { notice: RegExp });
 
-/** The value in `name[value]` or `name: [value]`. */
+/** The value in `name[value]`, `name [value]` or `name: [value]`. */
 export function field({ message }: Entry, name: string): string | null {
-  const pattern = FIELDS.get(name) ?? new RegExp(`\\b${name}(?:: )?\\[([^\\][]{0,200})\\]`);
+  const pattern = FIELDS.get(name) ?? new RegExp(`\\b${name}(?::? )?\\[([^\\][]{0,200})\\]`);
   FIELDS.set(name, pattern);
   return pattern.exec(message)?.[1] ?? null;
 }

@@ -26,6 +26,7 @@ export const TRAVEL_SHAPES: Shape[] = [
     read(entry, code) {
       const { game, ts } = entry;
       if (!game.claim(field(entry, 'Player'))) return false;
+      game.kiosk.shopId = null;
       if (!game.isNews('place', code, ts) && game.landed) return false;
       game.place = placeOf(code);
       game.landed = true;
@@ -44,7 +45,7 @@ export const TRAVEL_SHAPES: Shape[] = [
       const text = destination
         ? `Set a quantum route to ${destination.name}`
         : 'Set a quantum route';
-      return isNews && { kind: 'travel', text };
+      return isNews && { kind: 'travel', text, data: { step: 'target', place: destination } };
     },
   },
   {
@@ -58,7 +59,7 @@ export const TRAVEL_SHAPES: Shape[] = [
       game.place = destination;
       game.landed = false;
       const text = `Came out of quantum travel${destination ? ` at ${destination.name}` : ''}`;
-      return { kind: 'travel', text };
+      return { kind: 'travel', text, data: { step: 'arrival', place: destination } };
     },
   },
   {
@@ -77,6 +78,7 @@ export const TRAVEL_SHAPES: Shape[] = [
       const whose = own ? `your ${ship.full}` : `another player's ${ship.full}`;
       const text = `${move === 'joined' ? 'Boarded' : 'Left'} ${whose}`;
       if (!game.isNews('ship', text, ts, 5_000)) return false;
+      if (move === 'joined') game.isNews('hull', ship.full, ts);
       return own && move === 'joined' ? boarded(entry, ship, text) : { kind: 'ship', text };
     },
   },
@@ -87,6 +89,8 @@ export const TRAVEL_SHAPES: Shape[] = [
       const ship = shipCoded(code);
       if (!ship) return false;
       entry.game.ownShipIds.set(shipId, true);
+      // The pilot sits down and stands up all evening, so only a change of ship is an event.
+      if (!entry.game.isNews('hull', ship.full, entry.ts)) return false;
       const seat = `the pilot's seat of ${withArticle(ship.full)}`;
       return move === 'requesting'
         ? boarded(entry, ship, `Took ${seat}`)

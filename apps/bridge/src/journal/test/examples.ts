@@ -33,10 +33,10 @@ const eject = (actor) =>
     '[ActorState] Dead',
     `[ACTOR STATE][Dead] Actor '${actor}' [1] ejected from zone 'RSI_Hermes_400000000003' [3] to zone 'z' [4]`,
   );
-const seat = (move, node = PILOT_ID) =>
+const seat = (move, node = PILOT_ID, ship = HORNET) =>
   tagged(
     'Vehicle Control Flow',
-    `CVehicleMovementBase::Driver: Local client node [${node}] ${move} control token for '${HORNET}' [400000000009]`,
+    `CVehicleMovementBase::Driver: Local client node [${node}] ${move} control token for '${ship}' [400000000009]`,
   );
 const collide = (pilot) =>
   tagged(
@@ -90,7 +90,7 @@ export const EXAMPLES = [
   ['an untranslated ship', [log.board('@vehicle_NameCRUS_Starlifter_C2', '')], 'ship: Boarded your Crusader C2 Hercules Starlifter'],
   ["another player's ship", [log.board('Drake Corsair', STRANGER)], "ship: Boarded another player's Drake Corsair"],
   ['a chat channel', [notice(`You have joined channel '${STRANGER}'.\n`)]],
-  ["the pilot's seat", [seat('requesting'), seat('releasing'), seat('releasing', '0')], "ship: Took the pilot's seat of an Anvil Hornet F7C", "ship: Left the pilot's seat of an Anvil Hornet F7C"],
+  ["the pilot's seat, on a change of ship", [...Array(3).fill([seat('requesting'), seat('releasing')]).flat(), seat('releasing', '0', 'RSI_Hermes_4'), seat('releasing', PILOT_ID, 'MISC_Prospector_400000000004')], "ship: Took the pilot's seat of an Anvil Hornet F7C", "ship: Left the pilot's seat of a MISC Prospector"],
   ['a jurisdiction', [notice("Entered People's Alliance Jurisdiction")], "zone: Entered People's Alliance jurisdiction"],
   ['monitored space', ['Entered Monitored Space', 'Monitored Space Down', 'Monitored Space Restored', 'Exited Monitored Space'].map((text) => notice(text)), 'zone: Entered monitored space', 'zone: The comm array is down', 'zone: The comm array is back', 'zone: Left monitored space'],
   ['an armistice zone, repeated', ['Entering Armistice Zone - Combat Prohibited', 'Entering Armistice Zone - Combat Prohibited', 'Leaving Armistice Zone - Caution Advised'].map((text) => notice(text)), 'zone: Entered an armistice zone', 'zone: Left the armistice zone'],
@@ -101,6 +101,8 @@ export const EXAMPLES = [
   ['a sale of unknown goods', [log.sell('Moon Cheese', 5, 900)], 'trade: Sold 5 SCU of an unknown commodity for 900 aUEC'],
   ['a refused buy', [log.buy('Gold', 9, 100), log.refuse('Buying', 'InsufficentFunds')], 'trade: Buying 9 SCU Gold was refused: not enough money'],
   ['a refusal with no request', [log.refuse('Selling', 'InsuffientStock')]],
+  ['a sale that hangs', [log.sell('Gold', 9, 100), 45_000, log.sell('Tin', 2, 8), log.refuse('Selling', 'WaitingForPendingResult')], 'trade: Sold 9 SCU Gold for 100 aUEC', 'trade: Selling 2 SCU Tin was refused: an earlier trade is still pending', 'trade: The sale of 9 SCU Gold hung and did not go through'],
+  ['a kiosk after a patch', [tagged('CommodityKiosk::Send', 'Sending BuyRequest')], 'trade: A trade at a kiosk could not be read. Enter it by hand.'],
   ["a kiosk's listing", [tagged('CEntityComponentCommodityUIProvider::LoadShopInventoryData::<lambda_1>::operator ()', 'AddingCommodityBox - commodityName[ResourceType.Waste]')]],
   ['an item', [log.shopRequest('grin_tractor_01', 19_175), log.shopAnswer('Success')], 'purchase: Bought Greycat tractor for 19,175 aUEC'],
   ['two items, answered in order', [log.shopRequest('a', 1), log.shopRequest('b', 2), log.shopAnswer('InsufficentFunds'), log.shopAnswer('Success')], 'purchase: Buying a was refused: not enough money', 'purchase: Bought b for 2 aUEC'],
@@ -114,7 +116,10 @@ export const EXAMPLES = [
   ['a fine', [notice('Fined 2000 UEC')], 'combat: Fined 2,000 aUEC'],
   ['a blueprint', [notice('Received Blueprint: Größe Armor')], 'purchase: Received a blueprint: Größe Armor'],
   ['a refinery order', [notice('A Refinery Work Order has been Completed at Levski')], 'purchase: A refinery order is ready at Levski'],
+  ['several refinery orders', [notice('3 Refinery Work Orders have been Completed at Levski')], 'purchase: 3 refinery orders are ready at Levski'],
 
+  ['a haul', [log.markStop(4, 'dropoff'), log.deliver(4, '0/8 SCU of Tin to Lorville'), log.finishStop(4, 'pickup'), log.deliver(4, '8/8 SCU of Tin to Lorville\n', 0, 'Objective Complete'), log.finishStop(4, 'dropoff', 1)], 'contract: New objective: Deliver 0/8 SCU of Tin to Lorville', 'contract: Picked up 8 SCU Tin for Lorville', 'contract: Delivered 8 SCU Tin to Lorville', 'contract: Delivered Stims'],
+  ['a contract known only by its marker', [log.markStop(5, 'dropoff').replace(/<.*?>/, '<SMarkerHandler_Base::CreateMissionObjectiveMarker>'), log.endContract(5, 'Fail')], 'contract: Contract failed: Covalex haul of Stims'],
   ['a contract announced twice', [accepted, accepted], ACCEPTED],
   ['a title from a language pack', [notice('Auftrag angenommen: Small Haul <EM4>[BP]</EM4> ', missionId(1))], ACCEPTED],
   ['offers', [notice('Contract Available: A', missionId(1)), notice('Contract Shared: A')]],
