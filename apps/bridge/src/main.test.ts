@@ -5,6 +5,7 @@ import spawn from 'cross-spawn';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { inSource, installed } from './packaging/bundle';
 import { buildTarball } from './packaging/tarball';
+import { expectSmallApp, writeSmallApp } from './test/small-app';
 import { pairedClient, reaches, testTile } from './testing/node-client';
 import { BridgeProcess } from './testing/process';
 
@@ -37,7 +38,7 @@ describe('the npm package, installed outside the checkout', () => {
   beforeAll(async () => {
     writeFileSync(join(cwd, 'package.json'), '{}');
     // Its one dependency is linked from here, so that the test needs no registry.
-    const packages = [await buildTarball(cwd), installed('koffi')];
+    const packages = [await buildTarball(cwd, writeSmallApp(cwd)), installed('koffi')];
     const flags = ['--offline', '--ignore-scripts', '--no-audit', '--omit=optional'];
     const { status, stderr } = spawn.sync('npm', ['install', ...flags, ...packages], { cwd });
     expect(status, String(stderr)).toBe(0);
@@ -62,6 +63,33 @@ describe('the npm package, installed outside the checkout', () => {
     await bridge.type(' Forget 1', 'Forgot Tab let.');
     await bridge.waitFor('it is not paired');
     expect((await client.pair(bridge, await bridge.openPairing())).ok).toBe(true);
+  });
+
+  it('carries the app, asks once whether to share it, and takes a changed answer', async () => {
+    const bridge = await start();
+    await expectSmallApp(bridge);
+    expect(bridge.output()).toMatch(/a backup of each[^]*UEX key[^]*Type "yes" or "no"/);
+    expect(bridge.output()).not.toContain('camera');
+
+    await bridge.type('Yes', 'Pairing code');
+    expect(bridge.output()).toContain(`http://127.0.0.1:${bridge.port}/pair#code=${bridge.code}`);
+    const page = await pairedClient(bridge, [], { deviceName: 'iPad', servedFrom: 'pc.local' });
+    await bridge.type('pair app', 'secondscreen://pair?host=127.0.0.1');
+    const phone = await pairedClient(bridge, [], { deviceName: 'Phone' });
+    onTestFinished(() => [page, phone].forEach(({ client }) => client.disconnect()));
+
+    await bridge.restart();
+    expect(bridge.output().split('Type "yes" or "no"')).toHaveLength(2);
+    await reaches(page.client, 'connected');
+    await bridge.type('share off', 'Forgot iPad, since the app is not shared.');
+    await reaches(page.client, 'offline');
+    await bridge.type('devices', '1. Phone');
+  });
+
+  it('takes its answer from --share-app', async () => {
+    const bridge = await start({ args: ['--share-app'] });
+    expect(bridge.output()).toContain('/pair#code=');
+    expect(bridge.output()).not.toContain('Type "yes"');
   });
 
   it('carries the journal where it cannot send keys', async () => {

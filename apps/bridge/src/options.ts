@@ -16,13 +16,15 @@ export const BRIDGE_FOLDER = join(settingsFolder, 'second-screen-bridge');
 const DEFAULT_CONFIG = join(BRIDGE_FOLDER, 'config.json');
 
 export const HELP = `Second Screen bridge: presses your tiles' keys in Star Citizen, and sends the app
-your game's journal. Start it with no options, then pair from the app.
+your game's journal. It also carries the app, for a browser. Start it with no options.
 
+  --share-app        Let other devices on this network open the app, from now on
+  --no-share-app     Stop that, and forget the browsers that were paired that way
   --pair             Show a pairing code even though a device is already paired
   --devices          List the paired devices, and exit
   --forget WHICH     Forget a device by its number or name, or "all", and exit
   --port N           Listen on this port (default ${DEFAULT_PORT})
-  --host ADDRESS     Listen on this address of the PC only (default: all of them)
+  --host ADDRESS     Take devices on this address of the PC only (default: all of them)
   --log PATH         Follow this Game.log or game folder instead of looking for one
   --actionmaps PATH  Read your key bindings from this file
   --demo             Play a scripted journal instead of the game's
@@ -40,6 +42,8 @@ function readFlags(args: string[]) {
     return parseArgs({
       args,
       options: {
+        'share-app': FLAG,
+        'no-share-app': FLAG,
         pair: FLAG,
         devices: FLAG,
         forget: TEXT,
@@ -72,6 +76,8 @@ export function readOptions(args: string[]) {
     throw new Problem(`--host takes an IP address on your local network, not "${host}".`);
   }
   if (demo && log) throw new Problem('Give --demo or --log, not both.');
+  const { 'share-app': share, 'no-share-app': unshare } = flags;
+  if (share && unshare) throw new Problem('Give --share-app or --no-share-app, not both.');
   const journal: JournalSource = log
     ? { kind: 'path', path: fromUsersFolder(log) }
     : { kind: demo ? 'demo' : 'auto' };
@@ -81,6 +87,8 @@ export function readOptions(args: string[]) {
     host,
     port: Number(port),
     journal,
+    /** Undefined leaves the stored answer as it is. */
+    shareApp: share || unshare ? share : undefined,
     config: fromUsersFolder(config),
     actionmaps: actionmaps && fromUsersFolder(actionmaps),
   };

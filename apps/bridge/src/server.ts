@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
 import { isLocalHost } from '@companion/link/address';
 import type { Frame } from '@companion/link/crypto/channel';
@@ -8,7 +8,9 @@ import { createAllowance } from '@companion/link/pc/allowance';
 import type { Inlet, Outlet } from '@companion/link/pc/door';
 import type { BridgeAddress } from '@companion/link/types';
 import { WebSocketServer, type WebSocket } from 'ws';
+import { LOOPBACK, hostnameOf } from './addresses';
 import type { FAULTS } from './notices';
+import { EVERY_INTERFACE } from './options';
 import { Problem, codeOf, reasonOf } from './problem';
 
 const MAX_SOCKETS = 128;
@@ -19,6 +21,7 @@ const MAX_KNOWN_ADDRESSES = 1024;
 /** A device this far behind with its reading is gone. It catches up when it reconnects. */
 const MAX_UNSENT_BYTES = 1 << 20;
 const CLOSING_MS = 1000;
+const STALLED_MS = 60_000;
 
 export interface ServerHooks {
   accept(socket: Outlet<Frame>, from: string): Inlet<Frame>;
@@ -26,10 +29,8 @@ export interface ServerHooks {
 }
 
 /** Any website open on the network could otherwise try codes. Only a local page is our web build. */
-export function isLocalOrigin(origin: string | undefined): boolean {
-  if (origin === undefined) return true;
-  return URL.canParse(origin) && isLocalHost(new URL(origin).hostname.replace(/^\[|\]$/g, ''));
-}
+export const isLocalOrigin = (origin: string | undefined): boolean =>
+  origin === undefined || isLocalHost(hostnameOf(origin));
 
 /** Ends a new socket that comes from outside the local network, or from one address too often. */
 export function socketGuard(turnedAway: ServerHooks['turnedAway']) {
@@ -84,41 +85,53 @@ function listenProblem(error: unknown, { host, port }: BridgeAddress): Problem {
   return new Problem(messages[codeOf(error) ?? ''] ?? `Cannot listen: ${reasonOf(error)}`);
 }
 
-export async function startServer(address: BridgeAddress, hooks: ServerHooks) {
+/** One port takes both the link and, through `site`, plain requests. */
+export async function startServer(
+  address: BridgeAddress,
+  hooks: ServerHooks,
+  site: RequestListener = (_request, response) => response.writeHead(404).end(),
+) {
   const sockets = new WebSocketServer({
     noServer: true,
     maxPayload: MAX_FRAME_BYTES,
     autoPong: false,
   });
-  const server = createServer(
-    { requestTimeout: HANDSHAKE_MS, connectionsCheckingInterval: HANDSHAKE_MS },
-    // Opening the address in the phone's browser is the quickest test of the network.
-    (_request, response) =>
-      response
-        .writeHead(200, { 'content-type': 'text/plain', connection: 'close' })
-        .end('The Second Screen bridge can be reached from this device.\n'),
-  );
-  server.maxConnections = MAX_SOCKETS;
-  server.on('connection', socketGuard(hooks.turnedAway));
-  server.on('upgrade', (request, socket, head) => {
-    const from = request.socket.remoteAddress ?? '';
-    if (isLocalOrigin(request.headers.origin)) {
-      return sockets.handleUpgrade(request, socket, head, (opened) => carry(opened, from, hooks));
-    }
-    socket.destroy();
-    hooks.turnedAway(from, 'website');
-  });
+  const servers: Server[] = [];
 
-  try {
-    await once(server.listen(address), 'listening');
-  } catch (error) {
-    throw listenProblem(error, address);
+  function close(): void {
+    for (const socket of sockets.clients) socket.terminate();
+    for (const server of servers) server.close().closeAllConnections();
   }
-  return {
-    port: (server.address() as AddressInfo).port,
-    close(): void {
-      for (const socket of sockets.clients) socket.terminate();
-      server.close();
-    },
-  };
+
+  async function listen(at: BridgeAddress): Promise<number> {
+    const server = createServer(
+      { requestTimeout: HANDSHAKE_MS, connectionsCheckingInterval: HANDSHAKE_MS },
+      site,
+    );
+    servers.push(server);
+    server.maxConnections = MAX_SOCKETS;
+    // A tablet that falls asleep during a download would hold its socket for good.
+    server.timeout = STALLED_MS;
+    server.on('connection', socketGuard(hooks.turnedAway));
+    server.on('upgrade', (request, socket, head) => {
+      const from = request.socket.remoteAddress ?? '';
+      if (isLocalOrigin(request.headers.origin)) {
+        return sockets.handleUpgrade(request, socket, head, (opened) => carry(opened, from, hooks));
+      }
+      socket.destroy();
+      hooks.turnedAway(from, 'website');
+    });
+    try {
+      await once(server.listen(at.port, at.host), 'listening');
+    } catch (error) {
+      close();
+      throw listenProblem(error, at);
+    }
+    return (server.address() as AddressInfo).port;
+  }
+
+  const port = await listen(address);
+  // The PC itself always gets the app, whichever address was chosen.
+  if (![EVERY_INTERFACE, LOOPBACK].includes(address.host)) await listen({ host: LOOPBACK, port });
+  return { port, close };
 }

@@ -27,6 +27,7 @@ export async function bundle(entry: string, options: BuildOptions = {}) {
     external: ['koffi', 'bufferutil', 'utf-8-validate'],
     minifyWhitespace: true,
     ...options,
+    alias: { '#app-folder': inSource('packaging/adjacent-app.ts'), ...options.alias },
     bundle: true,
     write: false,
     metafile: true,

@@ -1,9 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { copyFileSync, cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inject } from 'postject';
+import { appFolder } from '../app/folder';
 import { bundle, inSource, installed, licenceOf } from './bundle';
+import { carriedFiles } from './carried-app';
 import { NODE_VERSION, windowsNode } from './windows-node';
 import { startWine, type Wine } from './wine';
 
@@ -12,9 +15,23 @@ const SENTINEL_FUSE = 'NODE_SEA_FUSE_fce680ab2cc467b6e072b8b5df1996b2';
 const SEA_CONFIG = {
   main: 'bridge.cjs',
   output: 'sea.blob',
-  assets: { 'koffi.node': 'koffi.node' },
   disableExperimentalSEAWarning: true,
 };
+
+/** Copies what the .exe embeds into `folder`, and names it as Node's config wants. */
+function gatherAssets(folder: string, webBuild: string): Record<string, string> {
+  const files = carriedFiles(webBuild);
+  const hash = createHash('sha256');
+  for (const name of files) {
+    cpSync(join(webBuild, name), join(folder, 'app', name));
+    hash.update(name).update(readFileSync(join(webBuild, name)));
+  }
+  const digest = hash.digest('hex').slice(0, 12);
+  writeFileSync(join(folder, 'app.json'), JSON.stringify({ digest, files }));
+  copyFileSync(WINDOWS_KOFFI, join(folder, 'koffi.node'));
+  const names = ['koffi.node', 'app.json', ...files.map((name) => `app/${name}`)];
+  return Object.fromEntries(names.map((name) => [name, name]));
+}
 
 /** Only the very Node that goes into the .exe can prepare its contents. */
 function prepareBlob(folder: string, running?: Wine): Buffer {
@@ -31,17 +48,24 @@ function prepareBlob(folder: string, running?: Wine): Buffer {
 }
 
 /** Writes the single Windows program, and returns the licences of what is in it. */
-export async function buildExecutable(path: string, wine?: Wine): Promise<string[]> {
+export async function buildExecutable(
+  path: string,
+  wine?: Wine,
+  webBuild = appFolder(),
+): Promise<string[]> {
   const { script, licences } = await bundle('main.ts', {
-    alias: { koffi: inSource('packaging/embedded-koffi.ts') },
+    alias: {
+      koffi: inSource('packaging/embedded-koffi.ts'),
+      '#app-folder': inSource('packaging/embedded-app.ts'),
+    },
   });
   const folder = mkdtempSync(join(tmpdir(), 'bridge-exe-'));
   const draft = join(folder, 'node.exe');
   try {
     writeFileSync(draft, await windowsNode());
     writeFileSync(join(folder, SEA_CONFIG.main), script);
-    writeFileSync(join(folder, 'sea.json'), JSON.stringify(SEA_CONFIG));
-    copyFileSync(WINDOWS_KOFFI, join(folder, 'koffi.node'));
+    const assets = gatherAssets(folder, webBuild);
+    writeFileSync(join(folder, 'sea.json'), JSON.stringify({ ...SEA_CONFIG, assets }));
     await inject(draft, 'NODE_SEA_BLOB', prepareBlob(folder, wine), {
       sentinelFuse: SENTINEL_FUSE,
     });

@@ -1,11 +1,13 @@
-import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import spawn from 'cross-spawn';
 import workspace from '../../../../package.json';
 import { dependencies, version } from '../../package.json';
+import { appFolder } from '../app/folder';
 import { Problem } from '../problem';
 import { bundle, inSource } from './bundle';
+import { carriedFiles } from './carried-app';
 
 export const NAME = 'second-screen-bridge';
 
@@ -20,16 +22,25 @@ const MANIFEST = {
   dependencies: { koffi: dependencies.koffi },
 };
 
-/** Writes an npm package that needs nothing from this checkout, and returns its path. */
-export async function buildTarball(destination: string): Promise<string> {
+/** Fills `folder` with an npm package that needs nothing from this checkout. */
+export async function writePackage(folder: string, webBuild = appFolder()): Promise<void> {
   const { script, licences } = await bundle('main.ts', { banner: { js: '#!/usr/bin/env node' } });
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(join(folder, 'package.json'), JSON.stringify(MANIFEST, null, 2));
+  writeFileSync(join(folder, 'bridge.cjs'), script, { mode: 0o755 });
+  writeFileSync(join(folder, 'third-party-licences.txt'), licences.join('\n'));
+  copyFileSync(inSource('../../../LICENSE'), join(folder, 'LICENSE'));
+  copyFileSync(inSource('../../../docs/guide/bridge.md'), join(folder, 'README.md'));
+  for (const name of carriedFiles(webBuild)) {
+    cpSync(join(webBuild, name), join(folder, 'app', name));
+  }
+}
+
+/** Packs that package, and returns the tarball's path. */
+export async function buildTarball(destination: string, webBuild?: string): Promise<string> {
   const folder = mkdtempSync(join(tmpdir(), `${NAME}-`));
   try {
-    writeFileSync(join(folder, 'package.json'), JSON.stringify(MANIFEST, null, 2));
-    writeFileSync(join(folder, 'bridge.cjs'), script, { mode: 0o755 });
-    writeFileSync(join(folder, 'third-party-licences.txt'), licences.join('\n'));
-    copyFileSync(inSource('../../../LICENSE'), join(folder, 'LICENSE'));
-    copyFileSync(inSource('../../../docs/guide/bridge.md'), join(folder, 'README.md'));
+    await writePackage(folder, webBuild);
     const packed = spawn.sync('npm', ['pack', '--pack-destination', destination], { cwd: folder });
     if (packed.status !== 0) throw new Problem(`npm pack failed: ${packed.error ?? packed.stderr}`);
     return join(destination, `${NAME}-${version}.tgz`);
