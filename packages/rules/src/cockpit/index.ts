@@ -1,4 +1,5 @@
 export * from './course';
 export * from './evening';
 export * from './flight-log';
+export * from './run-step';
 export * from './tile-words';
