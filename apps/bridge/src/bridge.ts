@@ -5,7 +5,7 @@ import { Door, type Inlet, type Outlet } from '@companion/link/pc/door';
 import { PairingWindow, randomCode, type PairingState } from '@companion/link/pc/pairing-window';
 import type { BindingsFile } from './bindings/bindings-file';
 import type { Devices } from './devices';
-import { Backups } from './files/backups';
+import type { Backups } from './files/backups';
 import { FileServices } from './files/file-services';
 import { Guest } from './guest';
 import type { Journal } from './journal/index';
@@ -13,7 +13,6 @@ import type { Desktop } from './keys/desktop';
 import { Keyboard } from './keys/keyboard';
 import type { Log } from './log';
 import { FAULTS } from './notices';
-import { BRIDGE_FOLDER } from './options';
 import { reasonOf } from './problem';
 import type { ServerHooks } from './server';
 
@@ -23,8 +22,8 @@ const UPKEEP_MS = 2000;
 export interface BridgeParts {
   devices: Devices;
   desktop: Desktop;
-  journal: Pick<Journal, 'subscribe'>;
-  backups?: Backups;
+  journal: Pick<Journal, 'subscribe' | 'currentLog'>;
+  backups: Backups;
   bindings: BindingsFile;
   log: Log;
   dryRun: boolean;
@@ -95,15 +94,12 @@ export class Bridge implements ServerHooks {
     const guest = new Guest(outlet, {
       ...this.parts,
       keyboard: this.keyboard,
-      files: new FileServices(
-        { backups: new Backups(`${BRIDGE_FOLDER}/backups`), ...this.parts },
-        device,
-      ),
+      files: new FileServices(this.parts, device),
       now,
-      greeted: ({ name }) => {
+      greeted: ({ name, servedFrom }) => {
         device.name = name.trim() || device.name;
         log.info(`${device.name} connected from ${from}`);
-        this.attempt(() => devices.rename(id, device.name));
+        this.attempt(() => devices.greet(id, { name: device.name, servedFrom }));
         this.shareBindings();
       },
       unpaired: () => {

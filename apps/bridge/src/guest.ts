@@ -11,7 +11,7 @@ import type { AppMessage, BridgeHoldEnd, BridgeMessage } from '@companion/link/m
 import type { BridgeRefusal, LiveTile, PressMessage } from '@companion/link/messages';
 import type { Inlet, Outlet } from '@companion/link/pc/door';
 import { HOLD_ENDS, refusalText } from '@companion/link/wording';
-import { combinationText, sameKeys, type BindingsReport } from '@companion/shared/controls';
+import { sameKeys, strokeText, type BindingsReport } from '@companion/shared/controls';
 import type { FileServices } from './files/file-services';
 import type { Journal } from './journal/index';
 import type { Desktop } from './keys/desktop';
@@ -109,7 +109,7 @@ export class Guest implements Inlet<AppMessage> {
   closed(): void {
     clearTimeout(this.silence);
     clearTimeout(this.absence);
-    this.releaseAll();
+    for (const press of this.presses.values()) this.services.keyboard.lift(press);
     this.leaveJournal?.();
     this.services.left();
   }
@@ -131,7 +131,7 @@ export class Guest implements Inlet<AppMessage> {
     const { keyboard, log, now, dryRun } = this.services;
     const { id, at } = message;
     const tile = this.tileFor(message.tileId, message);
-    const title = tile ? `${combinationText(tile.keys)} (${tile.label})` : 'a press';
+    const title = tile ? `${strokeText(tile)} (${tile.label})` : 'a press';
     const refuse = (refusal: BridgeRefusal) => {
       this.outlet.send({ type: 'refused', id, refusal });
       log.warn(`Refused ${title}. ${refusalText(refusal)}`);
@@ -164,14 +164,13 @@ export class Guest implements Inlet<AppMessage> {
     keyboard.press(press);
   }
 
-  /** A tap is left to run its time, since its length decides what the game does. */
+  /** A cause of null is the finger lifting. */
   private endHolds(cause: BridgeHoldEnd | null, chosen = (_press: Press) => true): void {
+    const { keyboard } = this.services;
     for (const press of this.presses.values()) {
-      if (press.tile.mode === 'hold' && chosen(press)) this.services.keyboard.release(press, cause);
+      if (press.tile.mode !== 'hold' || !chosen(press)) continue;
+      if (cause) keyboard.release(press, cause);
+      else keyboard.lift(press);
     }
-  }
-
-  private releaseAll(): void {
-    for (const press of this.presses.values()) this.services.keyboard.release(press);
   }
 }

@@ -147,6 +147,20 @@ describe('a connection', () => {
     expect(await client.press('gear')).toEqual({ ok: false, refusal: bridge.refusal });
   });
 
+  it('skips what only a newer bridge knows, and goes on', async () => {
+    const line = { session: 'abcdef012345', offset: 0, ts: 1, text: 'Something' };
+    const events = ['weather', 'zone'].map((kind) => ({ ...line, kind, colour: 'red' }));
+    const status = { state: 'following', channel: null };
+    const listener = vi.fn();
+    client.followJournal(listener);
+    bridge.broadcast({ type: 'ship-state', gear: 'down' });
+    bridge.emitJournal({ events, more: false, cursor: null, status, totals: NO_TOTALS, sentAt: 1 });
+    bridge.refusal = { cause: 'in-a-menu' };
+    expect((await client.press('gear')).refusal).toEqual({ cause: 'other' });
+    expect(listener.mock.calls[0][0].events).toEqual([{ ...line, kind: 'zone' }]);
+    expect([client.getState().status, bridge.urls.length]).toEqual(['connected', 1]);
+  });
+
   it('follows the finger, even when it lifts before the answer', async () => {
     await client.press('brake');
     expect(bridge.held).toHaveLength(1);

@@ -74,7 +74,7 @@ export function createBridgeClient(options: ClientOptions): BridgeClient {
     const attempt: Connection = new Connection(options, pairing, {
       onReady() {
         backoff = BACKOFF;
-        attempt.send({ type: 'tiles', tiles });
+        attempt.sendTiles(tiles);
         askForJournal();
       },
       onState: (next) => attempt === connection && publish(next),
@@ -125,7 +125,7 @@ export function createBridgeClient(options: ClientOptions): BridgeClient {
 
     setTiles(next) {
       tiles = next.flatMap((tile) => liveTileSchema.safeParse(tile).data ?? []).slice(0, MAX_TILES);
-      connection?.send({ type: 'tiles', tiles });
+      connection?.sendTiles(tiles);
     },
 
     async press(tileId) {

@@ -55,7 +55,7 @@ export type BridgeGreeting = z.infer<typeof bridgeGreetingSchema>;
 
 export const liveTileSchema = controlTileSchema
   .pick({ id: true, label: true, mode: true, pressMs: true })
-  .extend({ keys: combinationSchema });
+  .extend({ keys: combinationSchema, doubleTap: z.boolean().optional() });
 /** A tile as the bridge knows it. */
 export type LiveTile = z.infer<typeof liveTileSchema>;
 
@@ -97,7 +97,9 @@ export type FileRequestMessage = Extract<AppMessage, { type: 'file-request' }>;
 export type PressMessage = Extract<AppMessage, { type: 'press' }>;
 
 const refusalSchema = z.discriminatedUnion('cause', [
-  z.object({ cause: z.enum(['unknown-tile', 'late', 'game-not-in-front', 'not-sent', 'other']) }),
+  z.object({
+    cause: z.enum(['unknown-tile', 'late', 'game-not-in-front', 'elevated', 'not-sent', 'other']),
+  }),
   /** Another tile is down, and one's modifier would alter the other's key. */
   z.object({ cause: z.literal('busy'), label: liveTileSchema.shape.label }),
   /** With the keys that are already `held` on the PC, the tile would have this `effect`. */

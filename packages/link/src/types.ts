@@ -77,8 +77,8 @@ export type LinkState =
       bindings: BindingsReport | null;
     };
 
-/** `offline` was never sent. After `no-answer` it is not known whether the key went down. */
-export type PressRefusal = BridgeRefusal | { cause: 'offline' | 'no-answer' };
+/** Only after `no-answer` is it not known whether the key went down. */
+export type PressRefusal = BridgeRefusal | { cause: 'offline' | 'update-bridge' | 'no-answer' };
 export type PressResult = { ok: true; ms: number } | { ok: false; refusal: PressRefusal };
 export type HoldEnd = BridgeHoldEnd | 'offline';
 

@@ -46,6 +46,10 @@ export function refusalText(refusal: PressRefusal): string {
       return 'The bridge does not know this tile with these keys.';
     case 'game-not-in-front':
       return 'Star Citizen is not the window in front on the PC.';
+    case 'update-bridge':
+      return UPDATE_BRIDGE_TEXT;
+    case 'elevated':
+      return 'The game runs as administrator, so Windows blocks the keys. Run the bridge as administrator too.';
     case 'not-sent':
       return 'The PC would not take the key. It may be locked, or unable to send keys.';
     case 'other':

@@ -13,13 +13,20 @@ it('writes a combination with its modifiers first', () => {
   expect(new Set(KEY_NAMES.map(keyLabel)).size).toBe(KEY_NAMES.length);
 });
 
+it('keeps a held key before the one that it is held for', () => {
+  expect(combinationText(combinationSchema.parse(['f4', 'a', 'lshift']))).toBe(
+    'Left Shift + F4 + A',
+  );
+});
+
 it.each([
   [[], 'Choose a key'],
   [['lwin'], 'cannot be sent'],
-  [['a', 'b'], 'Choose one key'],
+  [['a', 'b', 'c'], 'Choose one key'],
   [['lalt', 'lalt'], 'each key once'],
   [['lalt', 'ralt', 'lctrl', 'rctrl', 'a'], 'at most 4'],
   [['f4', 'ralt'], 'Right Alt + F4 would close the game'],
+  [['f4', 'np_1', 'lalt'], 'close the game'],
   [['lalt', 'lshift', 'tab'], 'another window'],
   [['lctrl', 'lshift', 'escape'], 'Task Manager'],
   [['rctrl', 'lalt', 'delete'], 'security screen'],

@@ -48,13 +48,25 @@ export const keyLabel = (key: KeyName): string =>
 const MODIFIERS: readonly KeyName[] = KEY_GROUPS.Modifiers;
 export const isModifier = (key: KeyName): boolean => MODIFIERS.includes(key);
 
-/** A combination in the order it is pressed and written: Ctrl, Alt, Shift, then the key. */
-export const orderKeys = (keys: readonly KeyName[]): KeyName[] =>
-  KEY_NAMES.filter((key) => keys.includes(key));
+/** The keys of a combination other than Ctrl, Alt and Shift. */
+export const plainKeys = (keys: readonly KeyName[]): KeyName[] =>
+  keys.filter((key) => !isModifier(key));
+
+/** Of two plain keys, the first is held while the second is pressed, as F4 is in F4 + Num 1. */
+export const hasHeldKey = (keys: readonly KeyName[]): boolean => plainKeys(keys).length > 1;
+
+/** A combination in the order it is pressed and written: Ctrl, Alt, Shift, then the rest as given. */
+export const orderKeys = (keys: readonly KeyName[]): KeyName[] => [
+  ...new Set([...MODIFIERS.filter((key) => keys.includes(key)), ...keys]),
+];
 
 /** "Right Alt + Y" */
 export const combinationText = (keys: readonly KeyName[]): string =>
   orderKeys(keys).map(keyLabel).join(' + ');
+
+/** "Right Alt + Y twice" */
+export const strokeText = (stroke: { keys: readonly KeyName[]; doubleTap?: boolean }): string =>
+  combinationText(stroke.keys) + (stroke.doubleTap ? ' twice' : '');
 
 export const sameKeys = (a: readonly KeyName[], b: readonly KeyName[]): boolean =>
   a.every((key) => b.includes(key)) && b.every((key) => a.includes(key));
@@ -91,7 +103,7 @@ export const DANGEROUS_ACTIONS: readonly { action: string; keys: KeyName[]; effe
 
 export const MAX_TILES = 150;
 export const MAX_LABEL_LENGTH = 32;
-const MAX_KEYS = 4;
+export const MAX_KEYS = 4;
 
 /** How long the PC keeps a tap down, to outlast the game's 0, 0.25, 0.5 and 1.5 s thresholds. */
 export const PRESS_MS = { short: 60, delayed: 400, medium: 650, long: 1650 } as const;
@@ -101,8 +113,8 @@ export const keyNameSchema = z.enum(KEY_NAMES, { error: 'That key cannot be sent
 function combinationFault(keys: KeyName[]): string | null {
   if (keys.length > MAX_KEYS) return `Choose at most ${MAX_KEYS} keys.`;
   if (new Set(keys).size < keys.length) return 'Choose each key once.';
-  if (keys.filter((key) => !isModifier(key)).length > 1) {
-    return 'Choose one key, with Ctrl, Alt or Shift if you like.';
+  if (plainKeys(keys).length > 2) {
+    return 'Choose one key, with Ctrl, Alt, Shift or one other held if you like.';
   }
   const effect = systemEffect(keys);
   return effect && `${combinationText(keys)} would ${effect}. Choose other keys.`;
@@ -157,6 +169,7 @@ export const bindingSchema = z.object({
   problem: z.enum(['unbound', 'unsendable']).nullable(),
   /** Set when the player also changed how the key must be pressed. */
   activation: controlTileSchema.pick({ mode: true, pressMs: true }).nullable(),
+  doubleTap: z.literal(true).optional(),
 });
 export type Binding = z.infer<typeof bindingSchema>;
 

@@ -16,7 +16,7 @@ const ACTIVATIONS: [RegExp, Binding['activation']][] = [
   [/^delayed_press_medium/, { mode: 'tap', pressMs: PRESS_MS.medium }],
   [/^delayed_press/, { mode: 'tap', pressMs: PRESS_MS.delayed }],
   [/^(hold|delayed_hold|all$)/, { mode: 'hold', pressMs: PRESS_MS.short }],
-  [/^(press|tap|smart_toggle)/, { mode: 'tap', pressMs: PRESS_MS.short }],
+  [/^(press|tap|double_tap|smart_toggle)/, { mode: 'tap', pressMs: PRESS_MS.short }],
 ];
 
 const parser = new XMLParser({
@@ -36,13 +36,18 @@ function bindingOf(action: string, rebind: Element): Binding {
   const input = inputOf(rebind).slice(KEYBOARD.length).trim();
   const mode = attribute(rebind, 'activationMode').toLowerCase();
   const keys = combinationSchema.safeParse(input.split('+').map((key) => key.trim())).data;
-  // A tile sends one press, so it cannot stand in for a double tap.
-  const repeated = Number(attribute(rebind, 'multiTap')) > 1 || mode.startsWith('double_tap');
-  if (!keys || repeated) {
+  const taps = mode.startsWith('double_tap') ? 2 : Number(attribute(rebind, 'multiTap'));
+  if (!keys || taps > 2) {
     return { action, keys: [], problem: input ? 'unsendable' : 'unbound', activation: null };
   }
   const activation = ACTIVATIONS.find(([pattern]) => pattern.test(mode))?.[1] ?? null;
-  return { action, keys: orderKeys(keys), problem: null, activation };
+  return {
+    action,
+    keys: orderKeys(keys),
+    problem: null,
+    activation,
+    ...(taps === 2 && { doubleTap: true }),
+  };
 }
 
 /** The keyboard changes in the game's actionmaps.xml, or in a profile exported from it. */

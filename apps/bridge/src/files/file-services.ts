@@ -9,9 +9,7 @@ import { screenshotsOf } from './screenshots';
 
 interface FileSources {
   backups: Backups;
-  journal: Pick<Journal, 'subscribe'> & {
-    currentLog?(): Promise<{ folder: string; startedAt: number } | null>;
-  };
+  journal: Pick<Journal, 'currentLog'>;
   log: Log;
 }
 
@@ -77,7 +75,7 @@ export class FileServices {
 
   private async offered(service: FileService): Promise<OfferedFile[]> {
     if (service === 'backups') return this.sources.backups.list();
-    const log = await this.sources.journal.currentLog?.();
+    const log = await this.sources.journal.currentLog();
     return log ? screenshotsOf(log) : [];
   }
 

@@ -1,5 +1,6 @@
 import {
   DANGEROUS_ACTIONS,
+  hasHeldKey,
   isModifier,
   sameKeys,
   systemEffect,
@@ -49,6 +50,7 @@ const isLoneShift = (keys: Keys): boolean => keys.length === 1 && keys[0]!.endsW
  */
 export function wouldMix(a: Keys, b: Keys, tiles: readonly { keys: Keys }[]): boolean {
   if (a.some((key) => b.includes(key))) return true;
-  if ([a, b].some((keys) => keys.some(isModifier) && !isLoneShift(keys))) return true;
+  if ([a, b].some((keys) => hasHeldKey(keys) || (keys.some(isModifier) && !isLoneShift(keys))))
+    return true;
   return tiles.some((tile) => sameKeys(tile.keys, [...a, ...b]));
 }

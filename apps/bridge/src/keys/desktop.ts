@@ -8,6 +8,8 @@ export interface Desktop {
   heldKeys(): KeyName[];
   /** Null when it is not checked. */
   gameInFront(): boolean | null;
+  /** True only where the system confirms that the program in front has rights that we lack. */
+  frontIsElevated(): boolean;
 }
 
 export const GAME_PROGRAM = 'starcitizen.exe';
@@ -17,4 +19,5 @@ export const dryRunDesktop: Desktop = {
   send: () => true,
   heldKeys: () => [],
   gameInFront: () => null,
+  frontIsElevated: () => false,
 };

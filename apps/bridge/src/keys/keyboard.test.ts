@@ -1,4 +1,3 @@
-import { isModifier } from '@companion/shared/controls';
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { recordingDesktop } from '../test/recording-desktop';
@@ -16,7 +15,11 @@ const SPRINT = testTile('Sprint', ['lshift', 'x']);
 const PING = testTile('Ping', ['tab'], 'hold');
 const MODE = { ...testTile('Mode', ['b']), pressMs: 400 };
 const SLOW = { ...testTile('Slow', ['k']), pressMs: 1650 };
-const LAYOUT = [GEAR, LANDING, POWER, READY, BRAKE, BOOST, SPRINT, PING, MODE, SLOW];
+const VIEW = testTile('View', ['f4', 'np_1']);
+const TWICE = { ...testTile('Twice', ['ralt', 'l']), doubleTap: true };
+const DASH = { ...testTile('Dash', ['w'], 'hold'), doubleTap: true };
+const STAGED = [VIEW, TWICE, DASH];
+const LAYOUT = [GEAR, LANDING, POWER, READY, BRAKE, BOOST, SPRINT, PING, MODE, SLOW, ...STAGED];
 
 let desktop, keyboard, bindings;
 const pass = (ms) => vi.advanceTimersByTime(ms);
@@ -50,6 +53,17 @@ describe('taps', () => {
     expect([...desktop.down]).toEqual([]);
   });
 
+  it('runs to its end after the finger is gone, but not after the game is', () => {
+    const [mode, slow] = [press(MODE), press(SLOW)];
+    keyboard.lift(mode);
+    pass(399);
+    expect([...desktop.down]).toEqual(['b', 'k']);
+    pass(1);
+    desktop.inFront = false;
+    pass(15);
+    expect([mode.end, slow.end, desktop.down.size]).toEqual([null, 'game-not-in-front', 0]);
+  });
+
   it('waits out a tap whose modifier would alter it', () => {
     press(LANDING);
     const power = press(POWER);
@@ -70,6 +84,51 @@ describe('taps', () => {
   it('refuses rather than waits past the deadline', () => {
     press(SLOW);
     expect(press(LANDING).answer).toEqual({ cause: 'busy', label: 'Slow' });
+  });
+});
+
+describe('a press of several stages', () => {
+  /** Each change of the keys that are down over the next second, by its time. */
+  function timeline() {
+    const changes = {};
+    for (let ms = 0, last = ''; ms < 1000; ms++, pass(1)) {
+      const down = [...desktop.down].join('+');
+      if (down !== last) changes[ms] = last = down;
+    }
+    return changes;
+  }
+
+  it.each([
+    [TWICE, { 0: 'ralt+l', 60: 'ralt', 120: 'ralt+l', 180: '' }],
+    [VIEW, { 0: 'f4', 300: 'f4+np_1', 360: '' }],
+    [DASH, { 0: 'w', 60: '', 120: 'w' }],
+  ])('times $label', (tile, expected) => {
+    press(tile);
+    expect(timeline()).toEqual(expected);
+  });
+
+  it('is never left as a single tap by a finger that lifts early', () => {
+    const dash = press(DASH);
+    keyboard.lift(dash);
+    keyboard.lift(dash);
+    expect([timeline(), dash.end]).toEqual([{ 0: 'w', 60: '', 120: 'w', 180: '' }, null]);
+  });
+
+  it('keeps other keys out from under a held one', () => {
+    press(VIEW);
+    press(GEAR);
+    expect(timeline()).toMatchObject({ 360: '', 380: 'n' });
+  });
+
+  it.each([
+    ['game-not-in-front', () => (desktop.inFront = false)],
+    ['dangerous', () => (desktop.byHand = ['y'])],
+  ])('stops before its next key, as %s', (cause, change) => {
+    const twice = press(TWICE);
+    pass(119);
+    change();
+    pass(1000);
+    expect([twice.end, desktop.sent]).toEqual([cause, ['+ralt', '+l', '-l', '-ralt']]);
   });
 });
 
@@ -157,12 +216,13 @@ it('in any order of events, mixes no chords, answers each press once and leaves 
       for (const { tile, wait, lift, inFront } of steps) {
         desktop.inFront = inFront;
         presses.push(press(tile));
-        if (presses[lift]) keyboard.release(presses[lift]);
+        if (presses[lift]) keyboard[wait % 2 ? 'lift' : 'release'](presses[lift]);
         pass(wait);
         const down = presses.filter((p) => p.answer === 'pressed' && p.end === undefined);
         const keys = down.flatMap((p) => p.tile.keys);
-        expect([...desktop.down].sort()).toEqual(keys.sort());
-        if (down.some((p) => p.tile !== BOOST && p.tile.keys.some(isModifier))) {
+        const mayBeUp = down.flatMap((p) => (STAGED.includes(p.tile) ? p.tile.keys.at(-1) : []));
+        expect([...new Set([...desktop.down, ...mayBeUp])].sort()).toEqual(keys.sort());
+        if (down.some((p) => p.tile.keys.length > 1)) {
           expect(down).toHaveLength(1);
         }
       }

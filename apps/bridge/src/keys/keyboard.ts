@@ -1,8 +1,8 @@
-import { MAX_HOLD_MS } from '@companion/link/limits';
 import type { BridgeHoldEnd, BridgeRefusal, LiveTile } from '@companion/link/messages';
-import { orderKeys, type KeyName } from '@companion/shared/controls';
+import { PRESS_MS, orderKeys, type KeyName } from '@companion/shared/controls';
 import { dangerOf, wouldMix, type DangerousChord } from './chords';
 import type { Desktop } from './desktop';
+import { stagesOf, type Stage } from './stages';
 
 /** A game that looks once a frame must see a key up before it goes down again. */
 const REST_MS = 20;
@@ -22,9 +22,14 @@ export interface Press {
 
 interface Stroke {
   phase: 'down' | 'resting';
+  /** The keys of the present stage, and the stages after it. */
+  keys: readonly KeyName[];
+  ahead: Stage[];
+  /** A hold whose finger is still down. */
+  open: boolean;
   /** When its keys are free for another press. */
   freeAt: number;
-  timer: NodeJS.Timeout;
+  timer?: NodeJS.Timeout;
 }
 
 interface KeyboardOptions {
@@ -55,7 +60,21 @@ export class Keyboard {
     else press.answered(this.putDown(press));
   }
 
-  /** Lets the keys up, or drops the press if it is still waiting. */
+  /**
+   * The finger is gone. What has begun runs to its end, a hold as a short tap, since the game would
+   * take a part of it for another action: half of Auto land is Landing gear.
+   */
+  lift(press: Press): void {
+    const stroke = this.strokes.get(press);
+    if (stroke && !stroke.open) return;
+    const hold = stroke?.ahead.at(-1);
+    if (!stroke || !hold) return this.release(press);
+    stroke.open = false;
+    stroke.freeAt -= hold.ms - PRESS_MS.short;
+    hold.ms = PRESS_MS.short;
+  }
+
+  /** Lets the keys up at once, or drops the press if it is still waiting. */
   release(press: Press, cause: BridgeHoldEnd | null = null): void {
     const label = this.waiting.get(press);
     if (label !== undefined) {
@@ -65,9 +84,12 @@ export class Keyboard {
     const stroke = this.strokes.get(press);
     if (stroke?.phase !== 'down') return;
     clearTimeout(stroke.timer);
-    this.letUp(press.tile.keys);
+    this.letUp(stroke.keys);
     this.strokes.set(press, {
       phase: 'resting',
+      keys: [],
+      ahead: [],
+      open: false,
       freeAt: this.options.now() + REST_MS,
       timer: setTimeout(() => this.rested(press), REST_MS),
     });
@@ -80,24 +102,45 @@ export class Keyboard {
 
   private putDown(press: Press): BridgeRefusal | null {
     const { desktop, now, dangerous } = this.options;
-    const { keys, mode, pressMs } = press.tile;
     if (desktop.gameInFront() === false) return { cause: 'game-not-in-front' };
-    const danger = dangerOf(keys, this.keysDown(), dangerous());
+    if (desktop.frontIsElevated()) return { cause: 'elevated' };
+    const danger = dangerOf(press.tile.keys, this.keysDown(), dangerous());
     if (danger) return { cause: 'dangerous', ...danger };
     if (!this.freeStuckKeys()) return { cause: 'not-sent' };
 
     this.watch ??= setInterval(() => this.check(), WATCH_MS);
-    if (!desktop.send(orderKeys(keys), true)) {
-      this.letUp(keys);
+    const ahead = stagesOf(press.tile);
+    const freeAt = ahead.reduce((time, { ms }) => time + ms, now() + REST_MS);
+    const open = press.tile.mode === 'hold';
+    const stroke: Stroke = { phase: 'down', keys: [], ahead, open, freeAt };
+    if (!this.enterStage(press, stroke)) {
+      this.letUp(stroke.keys);
       return { cause: 'not-sent' };
     }
-    const length = mode === 'tap' ? pressMs : MAX_HOLD_MS;
-    this.strokes.set(press, {
-      phase: 'down',
-      freeAt: now() + length + REST_MS,
-      timer: setTimeout(() => this.release(press, mode === 'tap' ? null : 'too-long'), length),
-    });
+    this.strokes.set(press, stroke);
     return null;
+  }
+
+  /** False if the system did not take the keys. */
+  private enterStage(press: Press, stroke: Stroke): boolean {
+    const before = stroke.keys;
+    const { keys, ms } = stroke.ahead.shift()!;
+    const added = keys.filter((key) => !before.includes(key));
+    stroke.keys = keys;
+    this.letUp(before.filter((key) => !keys.includes(key)));
+    if (added.length > 0 && !this.options.desktop.send(added, true)) return false;
+    stroke.timer = setTimeout(() => this.stageOver(press, stroke), ms);
+    return true;
+  }
+
+  private stageOver(press: Press, stroke: Stroke): void {
+    if (stroke.ahead.length === 0) {
+      return this.release(press, stroke.open ? 'too-long' : null);
+    }
+    const objection = this.objectionTo(press, this.keysDown());
+    if (objection) this.release(press, objection);
+    // The system stops taking keys when its lock screen or a prompt of its own comes to the front.
+    else if (!this.enterStage(press, stroke)) this.release(press, 'game-not-in-front');
   }
 
   private letUp(keys: readonly KeyName[]): void {
@@ -130,20 +173,24 @@ export class Keyboard {
     return orderKeys([...this.options.desktop.heldKeys(), ...ours]);
   }
 
+  private objectionTo({ tile }: Press, down: KeyName[]): BridgeHoldEnd | null {
+    const { desktop, dangerous } = this.options;
+    if (desktop.gameInFront() === false) return 'game-not-in-front';
+    return dangerOf(tile.keys, down, dangerous()) && 'dangerous';
+  }
+
   /** Runs only while a key is down: the focus or the player's hands may change under it. */
   private check(): void {
-    const { desktop, dangerous } = this.options;
     const presses = this.pressesDown();
     if (this.freeStuckKeys() && presses.length === 0) {
       clearInterval(this.watch);
       this.watch = undefined;
       return;
     }
-    const inFront = desktop.gameInFront() !== false;
     const down = this.keysDown();
     for (const press of presses) {
-      if (!inFront) this.release(press, 'game-not-in-front');
-      else if (dangerOf(press.tile.keys, down, dangerous())) this.release(press, 'dangerous');
+      const objection = this.objectionTo(press, down);
+      if (objection) this.release(press, objection);
     }
   }
 }

@@ -2,16 +2,11 @@ import type { Log } from '../log';
 import type { Options } from '../options';
 import { reasonOf } from '../problem';
 import { dryRunDesktop, type Desktop } from './desktop';
+import { systemDesktop } from './system-desktop';
+import { withWatchdog } from './watchdog';
 
 /** Key-ups succeed, since nothing can be down. */
 const NO_DESKTOP: Desktop = { ...dryRunDesktop, send: (_keys, down) => !down };
-
-// Imported late, so that the journal works where the native library does not load.
-async function systemDesktop(): Promise<Desktop> {
-  if (process.platform === 'win32') return (await import('./windows')).openWindowsDesktop();
-  if (process.platform === 'linux') return (await import('./x11')).openX11Desktop();
-  throw new Error('that takes Windows, or Linux with X11');
-}
 
 export async function openDesktop(options: Options, log: Log): Promise<Desktop> {
   if (options['dry-run']) {
@@ -19,7 +14,11 @@ export async function openDesktop(options: Options, log: Log): Promise<Desktop> 
     return dryRunDesktop;
   }
   try {
-    const desktop = await systemDesktop();
+    const desktop = withWatchdog(await systemDesktop(), () =>
+      log.warn('The key watchdog has stopped. Ending the bridge by force could leave a key down.'),
+    );
+    // An earlier bridge may have been ended together with its watchdog.
+    desktop.send(desktop.heldKeys(), false);
     if (!options['any-window']) return desktop;
     log.warn('Keys go to whichever window is in front, not only to the game.');
     return { ...desktop, gameInFront: () => null };

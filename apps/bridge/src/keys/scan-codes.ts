@@ -21,6 +21,9 @@ export const SCAN_CODES: Record<KeyName, number> = {
   end: 0xe04f, down: 0xe050, pgdn: 0xe051, insert: 0xe052, delete: 0xe053,
 };
 
+/** Not `KEY_NAMES`, whose module would load zod into the watchdog's process. */
+export const EVERY_KEY = Object.keys(SCAN_CODES) as KeyName[];
+
 /** Linux numbers the first 88 keys by their scan codes. These are the rest. */
 // prettier-ignore
 const EVDEV_CODES: Partial<Record<KeyName, number>> = {

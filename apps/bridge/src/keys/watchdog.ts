@@ -1,22 +1,18 @@
 import { spawn } from 'node:child_process';
+import { isSea } from 'node:sea';
 import type { KeyName } from '@companion/shared/controls';
 import type { Desktop } from './desktop';
 
 /** The bridge's own program runs `watchdog-main.ts` when this is its first argument. */
 export const WATCHDOG_FLAG = '--key-watchdog';
 
-/** The .exe has no script, and holds its own name in that place. */
-const ownScript = (): string[] =>
-  process.execPath.endsWith('.exe') && !/\.[cm]?[jt]s$/.test(process.argv[1]!)
-    ? []
-    : [...process.execArgv, process.argv[1]!];
-
 /**
  * A process that is ended by force runs no more code, and the system keeps its keys down. So a
  * second process is told of every key, and lets them up when its input closes.
  */
 export function withWatchdog(desktop: Desktop, onLost: () => void): Desktop {
-  const watchdog = spawn(process.execPath, [...ownScript(), WATCHDOG_FLAG], {
+  const script = isSea() ? [] : [...process.execArgv, process.argv[1]!];
+  const watchdog = spawn(process.execPath, [...script, WATCHDOG_FLAG], {
     stdio: ['pipe', 'ignore', 'ignore'],
     // Otherwise Windows ends it together with the bridge, as would a signal to the whole group.
     detached: true,

@@ -2,16 +2,21 @@ import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { lacking } from '@companion/testing/needs';
-import { afterAll, describe } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { bundle } from '../packaging/bundle';
 import { WINDOWS_KOFFI, buildExecutable } from '../packaging/executable';
 import { localWindowsNode } from '../packaging/windows-node';
 import { startWine } from '../packaging/wine';
 import { itSendsRealKeys } from '../test/real-keys';
+import { GEAR, paired } from '../test/scene';
+import { expectSmallApp, writeSmallApp } from '../test/small-app';
 import { BridgeProcess } from '../testing/process';
 import { installed, openStandIn, startDisplay } from '../testing/stand-in';
 
-const SCAN_CODES = { ralt: 'e038', y: '15', np_8: '48', up: 'e048', x: '2d', lshift: '2a' };
+// prettier-ignore
+const SCAN_CODES = {
+  ralt: 'e038', y: '15', np_8: '48', np_9: '49', up: 'e048', x: '2d', lshift: '2a', f4: '3e',
+};
 const available = installed('wine') && installed('Xvfb') && localWindowsNode() !== undefined;
 
 describe.skipIf(lacking(available, 'Wine, Xvfb and WINDOWS_NODE'))(
@@ -26,19 +31,21 @@ describe.skipIf(lacking(available, 'Wine, Xvfb and WINDOWS_NODE'))(
       if (folder) rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
     }, 60_000);
 
-    itSendsRealKeys(async () => {
+    const { scene } = itSendsRealKeys(async () => {
       folder = mkdtempSync(join(tmpdir(), 'wine-'));
       display = await startDisplay();
       wine = startWine(join(folder, 'prefix'), display.env);
       const { env } = wine;
       const executable = join(folder, 'bridge.exe');
-      await buildExecutable(executable, wine);
+      await buildExecutable(executable, wine, writeSmallApp(folder));
 
-      const { script } = await bundle('testing/window-program.ts', {
-        alias: { koffi: './koffi.node' },
-        external: ['./koffi.node'],
-      });
-      writeFileSync(join(folder, 'window.cjs'), script);
+      for (const name of ['window', 'unelevated']) {
+        const { script } = await bundle(`testing/${name}-program.ts`, {
+          alias: { koffi: './koffi.node' },
+          external: ['./koffi.node'],
+        });
+        writeFileSync(join(folder, `${name}.cjs`), script);
+      }
       copyFileSync(WINDOWS_KOFFI, join(folder, 'koffi.node'));
       const windowOf = (program) => {
         copyFileSync(localWindowsNode(), join(folder, program));
@@ -60,5 +67,20 @@ describe.skipIf(lacking(available, 'Wine, Xvfb and WINDOWS_NODE'))(
         }),
       };
     }, SCAN_CODES);
+
+    it('serves the app that it carries', () => expectSmallApp(scene.bridge));
+
+    it('says that the game runs as administrator, when the bridge does not', async () => {
+      const bridge = await BridgeProcess.start({
+        command: ['wine', localWindowsNode(), 'unelevated.cjs', 'bridge.exe'],
+        cwd: folder,
+        env: wine.env,
+        dryRun: false,
+      });
+      onTestFinished(() => bridge.stop());
+      const { client } = await paired(bridge, [GEAR]);
+      expect((await client.press('gear')).refusal).toEqual({ cause: 'elevated' });
+      expect(scene.game.keys).toEqual([]);
+    });
   },
 );

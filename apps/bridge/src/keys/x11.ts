@@ -1,7 +1,6 @@
-import { KEY_NAMES } from '@companion/shared/controls';
 import koffi from 'koffi';
 import { GAME_PROGRAM, GAME_TITLE, type Desktop } from './desktop';
-import { x11Keycode } from './scan-codes';
+import { EVERY_KEY, x11Keycode } from './scan-codes';
 
 /** The input focus is None or PointerRoot below this, neither of which is a window. */
 const FIRST_WINDOW = 2;
@@ -71,6 +70,7 @@ export function openX11Desktop(): Desktop {
 
   return {
     gameInFront: foregroundCheck(x11, display),
+    frontIsElevated: () => false,
 
     send(keys, down) {
       const taken = keys.map((key) => fakeKey(display, x11Keycode(key), Number(down), 0));
@@ -81,7 +81,7 @@ export function openX11Desktop(): Desktop {
     heldKeys() {
       const bits = new Uint8Array(32);
       queryKeymap(display, bits);
-      return KEY_NAMES.filter((key) => bits[x11Keycode(key) >> 3]! & (1 << (x11Keycode(key) & 7)));
+      return EVERY_KEY.filter((key) => bits[x11Keycode(key) >> 3]! & (1 << (x11Keycode(key) & 7)));
     },
   };
 }

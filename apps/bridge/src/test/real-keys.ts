@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 import { nodePlatform, pairedClient, reaches, testTile } from '../testing/node-client';
@@ -9,7 +11,12 @@ const TILES = [
   testTile('arrow', ['up']),
   testTile('power', ['u']),
   testTile('brake', ['x'], 'hold'),
+  testTile('view', ['f4', 'np_8']),
+  { ...testTile('twice', ['ralt', 'x']), doubleTap: true },
 ];
+const EJECT_ON_KEYPAD = `<ActionMaps><actionmap name="seat_general">
+  <action name="v_eject"><rebind input="kb1_ralt+np_9"/></action>
+</actionmap></ActionMaps>`;
 
 /**
  * What every real key sender must do. `setUp` gives a bridge, the game's window and another
@@ -24,6 +31,9 @@ export function itSendsRealKeys(setUp, names) {
 
   beforeAll(async () => {
     Object.assign(scene, await setUp());
+    const profile = join(scene.bridge.folder, 'user/client/0/Profiles/default');
+    mkdirSync(profile, { recursive: true });
+    writeFileSync(join(profile, 'actionmaps.xml'), EJECT_ON_KEYPAD);
     const openSocket = (url) => (scene.socket = nodePlatform.openSocket(url));
     Object.assign(scene, await pairedClient(scene.bridge, [], { openSocket }));
   }, 240_000);
@@ -48,6 +58,17 @@ export function itSendsRealKeys(setUp, names) {
     await shows(...eject, ...tap('np_8'));
     await press('arrow');
     await shows(...eject, ...tap('np_8'), ...tap('up'));
+  });
+
+  it('sends a double tap under one modifier', async () => {
+    await press('twice');
+    await shows(`down ${names.ralt}`, ...tap('x'), ...tap('x'), `up ${names.ralt}`);
+  });
+
+  it('holds F4 around a keypad key, to the end even if the connection is cut', async () => {
+    await press('view');
+    scene.client.connect(scene.pairing);
+    await shows(`down ${names.f4}`, ...tap('np_8'), `up ${names.f4}`);
   });
 
   it('keeps a hold down across a tap, until the finger lifts', async () => {
@@ -90,6 +111,26 @@ export function itSendsRealKeys(setUp, names) {
     await scene.game.byHand('up', 'lshift');
     expect(refusal).toEqual({ cause: 'dangerous', held: ['lshift'], effect: 'leave the seat' });
     await shows(...tap('lshift'));
+  });
+
+  it.each(['on', 'off'])('sees a held keypad key with NumLock %s', async () => {
+    await scene.game.toggleNumLock();
+    await scene.game.byHand('down', 'np_9');
+    await sleep(100);
+    const { refusal } = await scene.client.press('twice');
+    await scene.game.byHand('up', 'np_9');
+    expect(refusal).toEqual({ cause: 'dangerous', held: ['np_9'], effect: 'eject' });
+    await shows(...tap('np_9'));
+  });
+
+  it("lets its own key up when it is ended by force, and not the player's", async () => {
+    await scene.game.byHand('down', 'lshift');
+    await press('brake');
+    await scene.bridge.kill('SIGKILL');
+    await shows(`down ${names.lshift}`, ...tap('x'));
+    // To a new bridge, this is a key that the last one may have left down.
+    await scene.bridge.restart();
+    await shows(`down ${names.lshift}`, ...tap('x'), `up ${names.lshift}`);
   });
 
   return { scene, shows, press };

@@ -6,6 +6,8 @@ export function recordingDesktop() {
     byHand: [],
     inFront: true,
     locked: false,
+    elevated: false,
+    frontIsElevated: () => desktop.elevated,
     gameInFront: () => desktop.inFront,
     heldKeys: () => [...desktop.down, ...desktop.byHand],
     send(keys, down) {

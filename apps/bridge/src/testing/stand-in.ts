@@ -3,7 +3,6 @@ import { EventEmitter, once } from 'node:events';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
-import type { KeyName } from '@companion/shared/controls';
 import which from 'which';
 import { inSource } from '../packaging/bundle';
 
@@ -48,7 +47,8 @@ export async function openStandIn(command: string[], program: string, env: NodeJ
     keys,
     seen,
     toFront: () => ask('front'),
-    byHand: (direction: 'down' | 'up', key: KeyName) => ask(`${direction} ${key}`),
+    byHand: (direction: 'down' | 'up', key: 'lshift' | 'np_9') => ask(`${direction} ${key}`),
+    toggleNumLock: () => ask('numlock'),
     close: () => void socket.destroy(),
   };
 }

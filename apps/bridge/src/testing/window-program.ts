@@ -2,10 +2,10 @@
 // socket, of each key that reaches it, and on request comes to the front or acts as the player's hand.
 import { connect } from 'node:net';
 import { createInterface } from 'node:readline';
-import { keyNameSchema } from '@companion/shared/controls';
+import { keyNameSchema, type KeyName } from '@companion/shared/controls';
 import koffi from 'koffi';
 import { GAME_TITLE } from '../keys/desktop';
-import { openWindowsDesktop } from '../keys/windows';
+import { SCAN_CODES } from '../keys/scan-codes';
 import { openX11Desktop } from '../keys/x11';
 
 const [port, program] = process.argv.slice(2);
@@ -28,9 +28,16 @@ function windowsWindow() {
   const peek = user32.func('int PeekMessageW(void *, intptr_t, uint32_t, uint32_t, uint32_t)');
   const dispatch = user32.func('intptr_t DispatchMessageW(void *)');
   const message = Buffer.alloc(48);
+  const keyEvent = user32.func('void keybd_event(uint8_t, uint8_t, uint32_t, uintptr_t)');
+  let numLock = false;
 
   return {
-    hand: openWindowsDesktop(),
+    toggleNumLock: () => void (numLock = !numLock),
+    /** Wine takes the virtual key as given, so this gives the one that Windows would. */
+    hand(key: KeyName, down: boolean) {
+      const VK = { lshift: 0xa0, np_9: numLock ? 0x69 : 0x21 };
+      keyEvent(VK[key as keyof typeof VK], SCAN_CODES[key], down ? 0 : 2, 0);
+    },
     toFront() {
       user32.func('int SetForegroundWindow(intptr_t)')(window);
       user32.func('intptr_t SetFocus(intptr_t)')(window);
@@ -79,9 +86,22 @@ function x11Window() {
   const keysym = x11.func('ulong XLookupKeysym(void *, int)');
   const nameOf = x11.func('const char *XKeysymToString(ulong)');
   const event = Buffer.alloc(192);
+  const desktop = openX11Desktop();
+  const XKB_CORE_KEYBOARD = 0x100;
+  const NUM_LOCK_MASK = 0x10;
+  let locked = 0;
 
   return {
-    hand: openX11Desktop(),
+    toggleNumLock() {
+      locked ^= NUM_LOCK_MASK;
+      call(
+        'int XkbLockModifiers(void *, uint, uint, uint)',
+        XKB_CORE_KEYBOARD,
+        NUM_LOCK_MASK,
+        locked,
+      );
+    },
+    hand: (key: KeyName, down: boolean) => desktop.send([key], down),
     toFront() {
       call('int XSetInputFocus(void *, ulong, int, ulong)', canvas, 0, 0);
       call('int XSync(void *, int)', 0);
@@ -102,7 +122,8 @@ test.on('close', () => process.exit());
 createInterface({ input: test }).on('line', (line) => {
   const [command, key] = line.split(' ');
   if (command === 'front') window.toFront();
-  else window.hand.send([keyNameSchema.parse(key)], command === 'down');
+  else if (command === 'numlock') window.toggleNumLock();
+  else window.hand(keyNameSchema.parse(key), command === 'down');
   window.pump();
   tell('done');
 });

@@ -1,8 +1,15 @@
 import type { JournalUpdate } from '@companion/shared/journal';
-import { FEATURES } from '../features';
+import { FEATURES, featuresOf } from '../features';
 import { MAX_NAME_LENGTH } from '../limits';
 import type { AppMessage, BridgeMessage, LiveTile } from '../messages';
-import type { ClientOptions, HoldEnd, LinkFailure, LinkState, Pairing } from '../types';
+import type {
+  ClientOptions,
+  HoldEnd,
+  LinkFailure,
+  LinkState,
+  Pairing,
+  PressResult,
+} from '../types';
 import { openChannel, type AppChannel } from './handshakes';
 import { Heartbeat } from './heartbeat';
 import { Line, failureOf } from './line';
@@ -56,12 +63,22 @@ export class Connection {
     if (this.state && this.channel) this.line.send(this.channel.seal(message));
   }
 
-  press(tile: LiveTile) {
+  /** Leaves out those that an older bridge would press wrongly, or close the link for. */
+  sendTiles(tiles: LiveTile[]): void {
+    this.send({ type: 'tiles', tiles: tiles.filter((tile) => this.bridgeCanPress(tile)) });
+  }
+
+  async press(tile: LiveTile): Promise<PressResult> {
+    if (!this.bridgeCanPress(tile)) return { ok: false, refusal: { cause: 'update-bridge' } };
     return this.presses.press(tile, this.heartbeat.bridgeTime());
   }
 
   close(): void {
     this.line.end();
+  }
+
+  private bridgeCanPress(tile: LiveTile): boolean {
+    return featuresOf(tile).every((feature) => this.state?.understands.includes(feature));
   }
 
   private greet(channel: AppChannel): void {
