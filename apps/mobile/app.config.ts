@@ -5,6 +5,9 @@ const APP_ID = 'app.secondscreen.companion';
 const DARKEST_GREEN = '#1B5E20';
 const CAMERA_REASON = 'The camera reads hauling contracts off your screen. No picture is kept.';
 
+// Android installs an update only if this has not fallen, so it follows the version: 1.2.3 is 10203.
+const BUILD_NUMBER = version.split('.').reduce((sum, part) => sum * 100 + Number(part), 0);
+
 const config: ExpoConfig = {
   name: 'Second Screen',
   slug: 'second-screen',
@@ -17,6 +20,7 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -26,6 +30,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: DARKEST_GREEN },
     blockedPermissions: [
@@ -52,8 +57,16 @@ const config: ExpoConfig = {
       { cameraPermission: CAMERA_REASON, photosPermission: false, microphonePermission: false },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    // The link to the bridge is ws:// with its own encryption inside.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // The link to the bridge is ws:// with its own encryption inside.
+        android: { usesCleartextTraffic: true },
+        // Without it, an app built with Xcode 27 crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    './plugins/android-release',
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 220, backgroundColor: DARKEST_GREEN },
