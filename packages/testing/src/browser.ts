@@ -18,8 +18,12 @@ export const chromiumPath = (): string | undefined =>
   process.env.CHROMIUM_PATH ??
   COMMANDS.map((command) => which.sync(command, { nothrow: true })).find((path) => path !== null);
 
-/** No name resolves, so a request that a test fails to route cannot reach the real provider. */
-const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost';
+/** Chromium finds any `.local` name on loopback, and treats it as it would a PC on the network. */
+export const PC_NAME = 'gaming-pc.local';
+
+/** No other name resolves, so a request that a test fails to route cannot reach the real provider. */
+const LOOPBACK_ONLY =
+  '--host-resolver-rules=MAP *.local 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost';
 
 export const chromiumLaunch = () => ({
   executablePath: chromiumPath(),
