@@ -117,10 +117,6 @@ export class Devices {
     }));
   }
 
-  rename(id: string, name: string): void {
-    this.greet(id, { name, servedFrom: null });
-  }
-
   remove(ids: string[]): void {
     this.change(({ devices }) => ({ devices: devices.filter(({ id }) => !ids.includes(id)) }));
   }
