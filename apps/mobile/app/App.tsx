@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BridgeProvider } from '@/components/bridge/BridgeProvider';
 import { JournalFollower } from '@/components/journal/JournalFollower';
-import { GestureHandlerRootView, KeyboardProvider } from '@/components/layout/Device';
+import { GestureHandlerRootView, KeyboardProvider } from '@/lib/device';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
-import { Overlays } from '@/components/layout/Overlays';
+import { OverlayHost } from '@/components/layout/Overlay';
+import { QuestionDialog } from '@/components/layout/QuestionDialog';
+import { ToastBar } from '@/components/layout/ToastBar';
 import { MarketProvider } from '@/components/market/MarketProvider';
 import { useSavedPreference } from '@/lib/db/preferences';
 import { queries } from '@/lib/queries';
@@ -36,13 +38,16 @@ export function App() {
           <QueryClientProvider client={queries}>
             <Themed>
               <FaultBoundary>
-                <Startup>
-                  <MarketProvider>
-                    <Screens />
-                  </MarketProvider>
-                </Startup>
+                <OverlayHost>
+                  <Startup>
+                    <MarketProvider>
+                      <Screens />
+                    </MarketProvider>
+                  </Startup>
+                  <QuestionDialog />
+                  <ToastBar />
+                </OverlayHost>
               </FaultBoundary>
-              <Overlays />
             </Themed>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
-import { useReducedMotion } from '@/components/layout/Device';
+import { useReducedMotion } from '@/lib/device';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
 import { Scene, STACKED_PRESENTATION } from '@/components/layout/Scene';
 import { Sidebar } from '@/components/layout/Sidebar';

@@ -11,8 +11,8 @@ import { Panes } from '@/components/layout/Panes';
 import { Scroller } from '@/components/layout/Scroller';
 import { MarketBanners } from '@/components/market/MarketBanners';
 import { UexCredit } from '@/components/market/UexCredit';
-import { Action } from '@/components/ui/Action';
-import { Txt } from '@/components/ui/Txt';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { askToDiscard } from '@/lib/feedback/question';
 import { enlistShip } from '@/lib/fleet/actions';
 import { useFleet } from '@/lib/fleet/hooks';
@@ -60,9 +60,9 @@ export function FleetScreen() {
       }
       footer={
         <>
-          <Txt kind="small" tone="muted" center>
+          <Text variant="small" tone="muted" center>
             Tap a ship to make it active. Swipe left to delete.
-          </Txt>
+          </Text>
           <UexCredit />
         </>
       }
@@ -75,7 +75,9 @@ export function FleetScreen() {
       fill
       title="Fleet"
       subtitle={fleet.active ? `Flying ${fleet.active.name}` : 'No ships yet'}
-      actions={<Action look="tinted" icon="add" label="Add" onPress={() => setAdding(true)} />}
+      actions={
+        <Button mode="contained-tonal" icon="add" label="Add" onPress={() => setAdding(true)} />
+      }
     >
       {shown && <Panes left={list} right={twoPanes && pane} share={0.48} />}
       {fleet.loaded && !shown && (

@@ -2,7 +2,7 @@ import type { OwnedShip } from '@companion/shared/fleet';
 import { useIsFocused } from '@react-navigation/native';
 import { ShipButtons, ShipEditor } from '@/components/fleet/ShipEditor';
 import { Page } from '@/components/layout/Page';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { removeShip } from '@/lib/fleet/actions';
 import { useFleet } from '@/lib/fleet/hooks';
 import { useShipForm } from '@/lib/fleet/useShipForm';
@@ -35,7 +35,7 @@ export function ShipScreen({ route }: ScreenProps<{ shipId: string }>) {
   return (
     <Page title="Ship">
       {loaded && focused && (
-        <Blank
+        <EmptyView
           icon="rocket-outline"
           title="This ship is not in your fleet"
           action={{ label: 'Open Fleet', onPress: () => go('Fleet') }}

@@ -7,7 +7,7 @@ import { Page } from '@/components/layout/Page';
 import { Panes } from '@/components/layout/Panes';
 import { Scroller } from '@/components/layout/Scroller';
 import { Section } from '@/components/layout/Section';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useShipChoice } from '@/lib/fleet/hooks';
@@ -30,7 +30,7 @@ export function HaulingScreen() {
         <ShipField value={ship} onChange={chooseShip} allowWholeFleet />
         <StartField haul={haul} />
         {!twoPanes && (
-          <Action
+          <Button
             icon="git-branch-outline"
             label={haul.reached ? 'Continue the route' : 'Optimize route'}
             onPress={() => go('HaulRoute', ship ? { ship } : undefined)}

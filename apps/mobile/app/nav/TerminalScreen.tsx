@@ -2,8 +2,8 @@ import { Page } from '@/components/layout/Page';
 import { MarketGate } from '@/components/market/MarketGate';
 import { UexCredit } from '@/components/market/UexCredit';
 import { TerminalPrices } from '@/components/nav/TerminalPrices';
-import { Action } from '@/components/ui/Action';
-import { Blank } from '@/components/ui/Blank';
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { setPreference } from '@/lib/db/preferences';
 import { useAtlas, useLocations, usePrices } from '@/lib/market/hooks';
 import { flyTo } from '@/lib/nav/flyTo';
@@ -32,8 +32,13 @@ export function TerminalScreen({ route }: ScreenProps<{ terminalId: string }>) {
       footer={
         startId && (
           <>
-            <Action label="Fly here" look="tinted" grow onPress={() => flyTo(terminalId)} />
-            <Action label="Trade from here" grow onPress={() => tradeFrom(startId)} />
+            <Button
+              label="Fly here"
+              mode="contained-tonal"
+              grow
+              onPress={() => flyTo(terminalId)}
+            />
+            <Button label="Trade from here" grow onPress={() => tradeFrom(startId)} />
           </>
         )
       }
@@ -42,7 +47,7 @@ export function TerminalScreen({ route }: ScreenProps<{ terminalId: string }>) {
         {terminal && prices.data ? (
           <TerminalPrices prices={prices.data} terminalId={terminalId} />
         ) : (
-          <Blank icon="help-circle-outline" title="This terminal is not on the map" />
+          <EmptyView icon="help-circle-outline" title="This terminal is not on the map" />
         )}
         <UexCredit />
       </MarketGate>

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from '@/components/layout/Device';
+import { KeyboardAwareScrollView } from '@/lib/device';
 import { Frame } from '@/components/layout/Frame';
 import { KeyForm } from '@/components/market/KeyForm';
 import { KeySteps } from '@/components/market/KeySteps';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { setPreference } from '@/lib/db/preferences';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { onboardedPreference } from '@/lib/settings/general';
@@ -35,19 +35,19 @@ export function OnboardingScreen() {
         </Column>
         <Column gap="sm" style={[styles.half, twoPanes && styles.shrinking]}>
           <Card>
-            <Txt role="heading" aria-level={2} kind="heading">
+            <Text role="heading" aria-level={2} variant="heading">
               Add your market key
-            </Txt>
+            </Text>
             <KeySteps />
             <KeyForm label="UEX API key" onAccepted={finish} />
           </Card>
           <Row justify="center" wrap>
-            <Action look="plain" label="Try with sample data" onPress={trySample} />
-            <Action look="plain" tone="neutral" label="Skip" onPress={finish} />
+            <Button mode="text" label="Try with sample data" onPress={trySample} />
+            <Button mode="text" tone="neutral" label="Skip" onPress={finish} />
           </Row>
-          <Txt kind="tiny" tone="muted" center>
+          <Text variant="tiny" tone="muted" center>
             No account, no tracking. Your key is sent only to UEX.
-          </Txt>
+          </Text>
         </Column>
       </KeyboardAwareScrollView>
     </Frame>

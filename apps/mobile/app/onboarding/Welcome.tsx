@@ -2,7 +2,7 @@ import { Image, StyleSheet } from 'react-native';
 import icon from '@/assets/icon.png';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconSquare } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { corner } from '@/lib/theme/tokens';
 
 const JOBS = [
@@ -18,12 +18,12 @@ export function Welcome({ full }: { full: boolean }) {
       <Row gap="md">
         <Image source={icon} style={styles.icon} aria-hidden />
         <Column grow gap="none">
-          <Txt role="heading" aria-level={1} kind={full ? 'display' : 'title'}>
+          <Text role="heading" aria-level={1} variant={full ? 'display' : 'title'}>
             Second Screen
-          </Txt>
-          <Txt kind="small" tone="muted">
+          </Text>
+          <Text variant="small" tone="muted">
             Beside your keyboard in Star Citizen
-          </Txt>
+          </Text>
         </Column>
       </Row>
       {full ? (
@@ -31,13 +31,13 @@ export function Welcome({ full }: { full: boolean }) {
           <Row key={title} gap="md">
             <IconSquare name={name} size={48} />
             <Column grow gap="none">
-              <Txt kind="strong">{title}</Txt>
-              <Txt tone="muted">{about}</Txt>
+              <Text variant="strong">{title}</Text>
+              <Text tone="muted">{about}</Text>
             </Column>
           </Row>
         ))
       ) : (
-        <Txt>Trade routes sized to your ship, hauling plans, flight keys and a live journal.</Txt>
+        <Text>Trade routes sized to your ship, hauling plans, flight keys and a live journal.</Text>
       )}
     </Column>
   );

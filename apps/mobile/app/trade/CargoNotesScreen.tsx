@@ -4,8 +4,8 @@ import { CargoList } from '@/components/cargo/CargoList';
 import { CargoSheet } from '@/components/cargo/CargoSheet';
 import { Page } from '@/components/layout/Page';
 import { RefreshPrices } from '@/components/trade/RefreshPrices';
-import { Action } from '@/components/ui/Action';
-import { Blank } from '@/components/ui/Blank';
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useCargoNotes } from '@/lib/cargo/hooks';
 
@@ -23,7 +23,7 @@ export function CargoNotesScreen() {
           any && (
             <>
               <RefreshPrices />
-              <Action icon="add" label="Add" onPress={add} />
+              <Button icon="add" label="Add" onPress={add} />
             </>
           )
         }
@@ -31,7 +31,7 @@ export function CargoNotesScreen() {
         {!notes && <Skeleton />}
         {any && <CargoList notes={notes} onEdit={setEditing} />}
         {notes && !any && (
-          <Blank
+          <EmptyView
             icon="cube-outline"
             title="No cargo noted"
             message="Note what you carry, and see who pays most for it."

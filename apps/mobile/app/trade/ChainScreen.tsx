@@ -3,7 +3,7 @@ import { MarketGate } from '@/components/market/MarketGate';
 import { MissingRun } from '@/components/runs/MissingRun';
 import { ChainFinder } from '@/components/trade/ChainFinder';
 import { RefreshPrices } from '@/components/trade/RefreshPrices';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useLocations, usePrices } from '@/lib/market/hooks';
 import { goInstead } from '@/lib/navigation/go';
@@ -21,7 +21,7 @@ export function ChainScreen({ route }: ScreenProps<{ runId: string; legId: strin
   if (!sold) {
     return (
       <Page title={TITLE}>
-        <Blank
+        <EmptyView
           icon="link-outline"
           title="That leg is not sold"
           message="Chain continues a run from where its cargo was sold."

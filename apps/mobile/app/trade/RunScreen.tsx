@@ -4,7 +4,7 @@ import { Page } from '@/components/layout/Page';
 import { MissingRun } from '@/components/runs/MissingRun';
 import { RunView } from '@/components/runs/RunView';
 import { RefreshPrices } from '@/components/trade/RefreshPrices';
-import { Action, IconAction } from '@/components/ui/Action';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { go } from '@/lib/navigation/go';
 import type { ScreenProps } from '@/lib/navigation/screen';
@@ -24,16 +24,16 @@ export function RunScreen({ route }: ScreenProps<{ runId: string }>) {
       actions={
         <>
           <RefreshPrices />
-          <IconAction icon="trash-outline" label="Delete run" onPress={() => deleteRun(runId)} />
+          <IconButton icon="trash-outline" label="Delete run" onPress={() => deleteRun(runId)} />
         </>
       }
       footer={
         sold && (
-          <Action
+          <Button
             grow
             icon="link-outline"
             label="Chain next leg from here"
-            look={run.status === 'done' ? 'filled' : 'tinted'}
+            mode={run.status === 'done' ? 'contained' : 'contained-tonal'}
             accessibilityHint={`Finds routes from ${sold.toName}`}
             onPress={() => go('Chain', { runId, legId: sold.id })}
           />

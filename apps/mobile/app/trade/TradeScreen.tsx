@@ -3,7 +3,7 @@ import { Scroller } from '@/components/layout/Scroller';
 import { MarketGate } from '@/components/market/MarketGate';
 import { RefreshPrices } from '@/components/trade/RefreshPrices';
 import { TradeFinder } from '@/components/trade/TradeFinder';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Chip } from '@/components/ui/Chip';
 import { useFleet } from '@/lib/fleet/hooks';
 import { useLocations, usePrices } from '@/lib/market/hooks';
@@ -31,7 +31,7 @@ export function TradeScreen() {
         {active && <TradeFinder />}
         {loaded && !active && (
           <Scroller wide>
-            <Blank
+            <EmptyView
               icon="rocket-outline"
               title="Routes are sized to your ship"
               message="Add one, and the best routes for its hold appear here."

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Sheet } from '@/components/layout/Sheet';
-import { Action } from '@/components/ui/Action';
-import { Txt } from '@/components/ui/Txt';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { movePairing } from '@/lib/bridge/pairing';
 import { addressFormSchema, type AddressFields as Fields } from '@/lib/bridge/pairingForm';
 import { AddressFields } from './AddressFields';
@@ -15,12 +15,12 @@ export function AddressSheet({ start, onClose }: { start: Fields; onClose: () =>
       title="Change address"
       onClose={onClose}
       unsaved={form.formState.isDirty}
-      footer={<Action label="Connect" onPress={save} grow />}
+      footer={<Button label="Connect" onPress={save} grow />}
     >
-      <Txt tone="muted">
+      <Text tone="muted">
         Routers sometimes give a PC a new address. Enter the one that the bridge shows now. You need
         no code.
-      </Txt>
+      </Text>
       <FormProvider {...form}>
         <AddressFields onSubmit={save} />
       </FormProvider>

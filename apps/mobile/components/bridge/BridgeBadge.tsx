@@ -1,7 +1,7 @@
 import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
 import { STATUS_LOOKS, useBridgeStatus } from '@/lib/bridge/status';
 import { go } from '@/lib/navigation/go';
 import { corner, space } from '@/lib/theme/tokens';
@@ -15,7 +15,7 @@ export function BridgeBadge({ folded }: { folded: boolean }) {
   const { label, icon } = STATUS_LOOKS[status];
   const ink = { color: colors.sidebarText, maxFontSizeMultiplier: 1.4 };
   return (
-    <Tap
+    <Touchable
       aria-label={`Bridge: ${label}`}
       onPress={() => go('BridgePairing')}
       style={[styles.badge, status === 'connected' && styles.live]}
@@ -23,15 +23,15 @@ export function BridgeBadge({ folded }: { folded: boolean }) {
       <Icon name={icon} size={22} color={colors.sidebarText} />
       {!folded && (
         <Column grow gap="none">
-          <Txt kind="overline" {...ink}>
+          <Text variant="overline" {...ink}>
             Bridge
-          </Txt>
-          <Txt kind="label" {...ink}>
+          </Text>
+          <Text variant="label" {...ink}>
             {label}
-          </Txt>
+          </Text>
         </Column>
       )}
-    </Tap>
+    </Touchable>
   );
 }
 

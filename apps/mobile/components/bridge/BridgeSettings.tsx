@@ -1,11 +1,11 @@
 import { Section } from '@/components/layout/Section';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { usePaired } from '@/lib/bridge/status';
 import { go } from '@/lib/navigation/go';
 import { ConnectionSummary } from './ConnectionSummary';
-import { ForgetAction } from './ForgetAction';
+import { ForgetButton } from './ForgetButton';
 
 export function BridgeSettings() {
   const paired = usePaired();
@@ -14,12 +14,12 @@ export function BridgeSettings() {
       <Card>
         <ConnectionSummary />
         <Row wrap>
-          <Action
+          <Button
             label={paired ? 'Manage pairing' : 'Pair with your PC'}
-            look="tinted"
+            mode="contained-tonal"
             onPress={() => go('BridgePairing')}
           />
-          {paired && <ForgetAction />}
+          {paired && <ForgetButton />}
         </Row>
       </Card>
     </Section>

@@ -4,7 +4,7 @@ import { failureText } from '@companion/link/wording';
 import { Fact } from '@/components/data/Fact';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconSquare } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { pairingPreference } from '@/lib/bridge/pairing';
 import { millisecondsText, STATUS_LOOKS, useBridgeStatus, useLinkState } from '@/lib/bridge/status';
 import { usePreference } from '@/lib/db/preferences';
@@ -28,10 +28,10 @@ export function ConnectionSummary() {
       <Row gap="md" role="status" aria-live="polite">
         <IconSquare name={icon} tone={tone} size={48} />
         <Column grow gap="none">
-          <Txt kind="heading">{label}</Txt>
-          <Txt kind="small" tone="muted">
+          <Text variant="heading">{label}</Text>
+          <Text variant="small" tone="muted">
             {pc ? explanation(link) : 'Controls and the journal need the bridge on your gaming PC.'}
-          </Txt>
+          </Text>
         </Column>
       </Row>
       {pc && <Fact label="Address" value={addressText(pc)} />}

@@ -4,12 +4,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { FormText } from '@/components/forms/TextField';
-import { Action, useSinglePress } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { pairWithPc } from '@/lib/bridge/pairing';
 import { pairingFormSchema, type PairingFields } from '@/lib/bridge/pairingForm';
 import { useLockCountdown } from '@/lib/bridge/useLockCountdown';
+import { useSinglePress } from '@/lib/hooks/useSinglePress';
 import { AddressFields } from './AddressFields';
 
 export function PairingForm({ start, onPaired }: { start: PairingFields; onPaired: () => void }) {
@@ -54,10 +55,10 @@ export function PairingForm({ start, onPaired }: { start: PairingFields; onPaire
             message="That was three wrong codes. When the wait is over, the bridge shows a new one."
           />
         )}
-        <Action
+        <Button
           label={locked ? `Try again in ${secondsLeft} s` : 'Pair'}
           icon="link"
-          busy={form.formState.isSubmitting}
+          loading={form.formState.isSubmitting}
           disabled={locked}
           onPress={submit}
         />

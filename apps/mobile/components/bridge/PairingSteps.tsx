@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { Step } from '@/components/ui/Step';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 
 const STEPS = [
   ['Start the bridge on your gaming PC', 'If Windows Firewall asks, allow private networks.'],
@@ -18,10 +18,10 @@ export function PairingSteps() {
       <Column gap="none">
         {STEPS.map(([title, detail], at) => (
           <Step key={title} state="current" number={at + 1} last={at === STEPS.length - 1}>
-            <Txt kind="strong">{title}</Txt>
-            <Txt kind="small" tone="muted">
+            <Text variant="strong">{title}</Text>
+            <Text variant="small" tone="muted">
               {detail}
-            </Txt>
+            </Text>
           </Step>
         ))}
       </Column>

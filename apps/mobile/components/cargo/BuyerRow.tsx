@@ -4,8 +4,8 @@ import type { Trip } from '@companion/rules/travel';
 import { dotted, figure } from '@companion/shared/format';
 import { PriceAge } from '@/components/market/PriceAge';
 import { Column } from '@/components/ui/Flex';
-import { Line } from '@/components/ui/Line';
-import { Txt } from '@/components/ui/Txt';
+import { FigureLine } from '@/components/ui/FigureLine';
+import { Text } from '@/components/ui/Text';
 import { demandLabel, distanceLabel, priceLabel } from '@/lib/trade/wording';
 
 interface BuyerRowProps {
@@ -30,19 +30,19 @@ export function BuyerRow({
   );
   return (
     <Column gap="none" role={trip ? undefined : 'listitem'}>
-      <Line words={<Txt kind="label">{atlas?.name(quote.terminalId)}</Txt>}>
-        <Txt kind="label">{`${priceLabel(price)} each`}</Txt>
+      <FigureLine words={<Text variant="label">{atlas?.name(quote.terminalId)}</Text>}>
+        <Text variant="label">{`${priceLabel(price)} each`}</Text>
         <PriceAge observedAt={quote.observedAt} />
-      </Line>
-      <Line
+      </FigureLine>
+      <FigureLine
         words={
-          <Txt kind="small" tone={takesScu < scu ? 'warn' : 'muted'}>
+          <Text variant="small" tone={takesScu < scu ? 'warn' : 'muted'}>
             {about}
-          </Txt>
+          </Text>
         }
       >
-        <Txt kind="small" tone="muted">{`pays ${figure(value)}`}</Txt>
-      </Line>
+        <Text variant="small" tone="muted">{`pays ${figure(value)}`}</Text>
+      </FigureLine>
     </Column>
   );
 }

@@ -5,11 +5,11 @@ import type { PriceQuote } from '@companion/shared/market';
 import type { CargoNote } from '@companion/shared/runs';
 import { memo } from 'react';
 import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { deleteCargoNote } from '@/lib/cargo/actions';
 import { BuyerRow } from './BuyerRow';
 
@@ -30,15 +30,15 @@ export const CargoCard = memo(function CargoCard(props: CargoCardProps) {
       <Row gap="none">
         <Column grow gap="none">
           <Row wrap>
-            <Txt kind="heading">{`${scu(note.scu)} ${name}`}</Txt>
+            <Text variant="heading">{`${scu(note.scu)} ${name}`}</Text>
             {illegal && <Pill {...ILLEGAL_PILL} />}
           </Row>
-          <Txt kind="label" tone={value === null ? 'muted' : 'good'}>
+          <Text variant="label" tone={value === null ? 'muted' : 'good'}>
             {value === null ? 'No buyer known' : `Worth up to ${auec(value)}`}
-          </Txt>
+          </Text>
         </Column>
-        <IconAction icon="create-outline" label={`Edit ${name}`} onPress={() => onEdit(note)} />
-        <IconAction
+        <IconButton icon="create-outline" label={`Edit ${name}`} onPress={() => onEdit(note)} />
+        <IconButton
           icon="trash-outline"
           label={`Delete ${name}`}
           onPress={() => deleteCargoNote(note)}

@@ -8,7 +8,7 @@ import { SelectField } from '@/components/forms/SelectField';
 import { FormText } from '@/components/forms/TextField';
 import { Sheet } from '@/components/layout/Sheet';
 import { CommodityPicker } from '@/components/market/CommodityPicker';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { saveCargoNote } from '@/lib/cargo/actions';
 
 interface CargoSheetProps {
@@ -37,7 +37,7 @@ export function CargoSheet({ note, notes, onClose }: CargoSheetProps) {
       title={note ? 'Edit cargo' : 'Add cargo'}
       unsaved={formState.isDirty}
       onClose={onClose}
-      footer={<Action grow label="Save" onPress={save} />}
+      footer={<Button grow label="Save" onPress={save} />}
     >
       <SelectField
         label="Commodity"

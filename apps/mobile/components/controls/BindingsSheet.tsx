@@ -3,9 +3,9 @@ import { counted } from '@companion/shared/format';
 import { useState } from 'react';
 import { Toggle } from '@/components/forms/Toggle';
 import { Sheet } from '@/components/layout/Sheet';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { settleChanges, useBindingChanges } from '@/lib/controls/bindings';
 
 const PROBLEMS = {
@@ -35,8 +35,8 @@ export function BindingsSheet({ tiles, onClose }: { tiles: readonly Tile[]; onCl
       onClose={onClose}
       footer={
         <>
-          <Action label="Keep mine" look="tinted" onPress={() => settle([], changes)} />
-          <Action
+          <Button label="Keep mine" mode="contained-tonal" onPress={() => settle([], changes)} />
+          <Button
             label={`Update ${counted(accepted.length, 'tile')}`}
             disabled={accepted.length === 0}
             onPress={() => settle(accepted, declined)}
@@ -45,9 +45,9 @@ export function BindingsSheet({ tiles, onClose }: { tiles: readonly Tile[]; onCl
         </>
       }
     >
-      <Txt tone="muted">
+      <Text tone="muted">
         The bridge read your key bindings from the game. These tiles press something else now.
-      </Txt>
+      </Text>
       <Column gap="sm">
         {changes.map((change) => (
           <Toggle

@@ -1,7 +1,7 @@
 import { withGuards, type Tile } from '@companion/rules/controls';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Column } from '@/components/ui/Flex';
 import { useBridgeStatus } from '@/lib/bridge/status';
 import { useBindingChanges, useBindings } from '@/lib/controls/bindings';
@@ -29,7 +29,7 @@ export function ButtonBox({ tiles }: { tiles: readonly Tile[] }) {
       {shown.length > 0 ? (
         <TileBoard tiles={shown} deck={deck} disabled={!connected} />
       ) : (
-        <Blank
+        <EmptyView
           icon="eye-off-outline"
           title="Every tile is hidden"
           action={{ label: 'Choose tiles', onPress: () => go('LayoutEditor') }}

@@ -3,15 +3,15 @@ import { failureText } from '@companion/link/wording';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import type { NextStep } from '@/components/ui/Notice';
-import { Txt } from '@/components/ui/Txt';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { millisecondsText, useLinkState, usePaired } from '@/lib/bridge/status';
 import type { Deck } from '@/lib/controls/deck';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { go } from '@/lib/navigation/go';
+import type { IconName, NextStep } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { useTextScale } from '@/lib/theme/textScale';
 import { corner, space, TOUCH_TARGET } from '@/lib/theme/tokens';
@@ -105,18 +105,18 @@ export function DeckStrip({ deck, onReview }: DeckStripProps) {
     >
       {!narrow && <Icon name={icon} size={22} tone={tone} />}
       <Column grow gap="none" role="status">
-        <Txt kind="label" numberOfLines={2} {...words}>
+        <Text variant="label" numberOfLines={2} {...words}>
           {title}
-        </Txt>
-        <Txt kind="tiny" numberOfLines={2} {...words}>
+        </Text>
+        <Text variant="tiny" numberOfLines={2} {...words}>
           {detail}
-        </Txt>
+        </Text>
       </Column>
-      {action && <Action {...action} look="plain" tone={tone} style={styles.action} />}
+      {action && <Button {...action} mode="text" tone={tone} style={styles.action} />}
       {!action && !notice && link.status === 'connected' && (
-        <Txt kind="label" {...words}>
+        <Text variant="label" {...words}>
           {millisecondsText(link.roundTripMs)}
-        </Txt>
+        </Text>
       )}
     </Row>
   );

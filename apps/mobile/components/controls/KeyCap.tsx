@@ -1,6 +1,7 @@
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/lib/theme/parts';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 
@@ -18,7 +19,7 @@ export function KeyCap({ label, icon, selected, onPress }: KeyCapProps) {
   const { colors } = useScheme();
   const ink = selected ? colors.onPrimary : colors.text;
   return (
-    <Tap
+    <Touchable
       role={icon ? 'radio' : 'checkbox'}
       aria-label={label}
       aria-checked={selected}
@@ -28,11 +29,11 @@ export function KeyCap({ label, icon, selected, onPress }: KeyCapProps) {
       {icon ? (
         <Icon name={icon} size={24} color={ink} />
       ) : (
-        <Txt kind="strong" color={ink}>
+        <Text variant="strong" color={ink}>
           {label}
-        </Txt>
+        </Text>
       )}
-    </Tap>
+    </Touchable>
   );
 }
 

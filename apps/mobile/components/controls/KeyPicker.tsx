@@ -9,9 +9,9 @@ import {
 } from '@companion/shared/controls';
 import { Labelled } from '@/components/forms/Labelled';
 import { Sheet } from '@/components/layout/Sheet';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { KeyCap } from './KeyCap';
 
 /** Modifiers add up. Any other key takes the place of the one before it. */
@@ -35,17 +35,17 @@ export function KeyPicker({ keys, onChange, onClose }: KeyPickerProps) {
       footer={
         <>
           <Column grow role="status">
-            <Txt kind={fault ? 'small' : 'heading'} tone={fault ? 'bad' : undefined}>
+            <Text variant={fault ? 'small' : 'heading'} tone={fault ? 'bad' : undefined}>
               {fault ?? (combinationText(keys) || 'No key yet')}
-            </Txt>
+            </Text>
           </Column>
-          <Action label="Done" disabled={!!fault} onPress={onClose} />
+          <Button label="Done" disabled={!!fault} onPress={onClose} />
         </>
       }
     >
-      <Txt kind="small" tone="muted">
+      <Text variant="small" tone="muted">
         Keys are named by their place on a US keyboard, as the game stores them.
-      </Txt>
+      </Text>
       {Object.entries(KEY_GROUPS).map(([group, names]) => (
         <Labelled key={group} label={group}>
           <Row wrap gap="xs">

@@ -1,8 +1,8 @@
 import { GROUP_LOOKS, type PageTab } from '@companion/rules/controls';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
 import { corner, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 
@@ -26,7 +26,7 @@ export function PageTabs({ tabs, page, onTurn }: PageTabsProps) {
         const names = looks.map(({ name }) => name).join(' · ');
         const place = at >= 0 && pages.length > 1 && `${at + 1}/${pages.length}`;
         return (
-          <Tap
+          <Touchable
             key={groups[0]}
             role="radio"
             aria-checked={at >= 0}
@@ -39,10 +39,10 @@ export function PageTabs({ tabs, page, onTurn }: PageTabsProps) {
                 <Icon key={icon} name={icon} size={18} color={ink} />
               ))}
             </Row>
-            <Txt kind="tiny" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <Text variant="tiny" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
               {place ? `${place} ›` : names}
-            </Txt>
-          </Tap>
+            </Text>
+          </Touchable>
         );
       })}
     </Row>

@@ -1,8 +1,9 @@
 import { pressText, type Size, type TileForm } from '@companion/rules/controls';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import type { TileSignal } from '@/lib/controls/deck';
+import type { IconName } from '@/lib/theme/parts';
 import type { Scheme, Tone } from '@/lib/theme/schemes';
 import { corner, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
@@ -82,18 +83,18 @@ export function TileFace(props: TileFaceProps) {
         >
           <Icon name={lit?.icon ?? tile.icon} size={scale.ring * 0.6} color={paint.icon} />
         </View>
-        <Txt kind={scale.label} color={paint.label} numberOfLines={unbound ? 1 : 2} {...words}>
+        <Text variant={scale.label} color={paint.label} numberOfLines={unbound ? 1 : 2} {...words}>
           {tile.label}
-        </Txt>
-        <Txt
-          kind={scale.caption}
+        </Text>
+        <Text
+          variant={scale.caption}
           color={paint.caption}
           numberOfLines={unbound ? 2 : 1}
           style={keyCap}
           {...words}
         >
           {lit?.caption ?? props.caption ?? pressText(tile)}
-        </Txt>
+        </Text>
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 import { GROUP_TONES } from './groupTones';
 import { Socket } from './Plate';
@@ -35,9 +35,9 @@ export function TilePanel({ panel, frame, headed, render }: TilePanelProps) {
       {headed && (
         <Row style={[styles.heading, { width }]}>
           <Icon name={icon} size={14} tone={tone} />
-          <Txt kind="overline" tone={tone} maxFontSizeMultiplier={1.2}>
+          <Text variant="overline" tone={tone} maxFontSizeMultiplier={1.2}>
             {name}
-          </Txt>
+          </Text>
           <View style={styles.rule} />
         </Row>
       )}

@@ -2,11 +2,11 @@ import { pressText, type Tile } from '@companion/rules/controls';
 import { dotted } from '@companion/shared/format';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
 import { editTiles, moveTile } from '@/lib/controls/tiles';
 import { space, TOUCH_TARGET } from '@/lib/theme/tokens';
 
@@ -27,32 +27,32 @@ export function TileRow({ tile, position, last, onEdit }: TileRowProps) {
           <Icon name="reorder-two" size={24} />
         </View>
       </Sortable.Handle>
-      <Tap
+      <Touchable
         testID={`edit-${id}`}
         accessibilityHint="Edits the tile"
         onPress={() => onEdit(tile)}
         style={styles.words}
       >
-        <Txt kind="strong" tone={hidden ? 'muted' : undefined}>
+        <Text variant="strong" tone={hidden ? 'muted' : undefined}>
           {label}
-        </Txt>
-        <Txt kind="small" tone="muted">
+        </Text>
+        <Text variant="small" tone="muted">
           {dotted(hidden && 'Hidden', pressText(tile), tile.guarded && 'Guarded')}
-        </Txt>
-      </Tap>
-      <IconAction
+        </Text>
+      </Touchable>
+      <IconButton
         icon="arrow-up"
         label={`Move ${label} up`}
         disabled={position === 0}
         onPress={() => moveTile(id, position - 1)}
       />
-      <IconAction
+      <IconButton
         icon="arrow-down"
         label={`Move ${label} down`}
         disabled={last}
         onPress={() => moveTile(id, position + 1)}
       />
-      <IconAction
+      <IconButton
         icon={hidden ? 'eye-off-outline' : 'eye-outline'}
         label={`${hidden ? 'Show' : 'Hide'} ${label}`}
         tone={hidden ? 'neutral' : 'good'}

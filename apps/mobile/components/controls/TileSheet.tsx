@@ -14,7 +14,7 @@ import { useForm } from 'react-hook-form';
 import { SelectField } from '@/components/forms/SelectField';
 import { FormText } from '@/components/forms/TextField';
 import { Sheet } from '@/components/layout/Sheet';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { useBindings } from '@/lib/controls/bindings';
 import { addTile, deleteTile, editTiles, restoreTile } from '@/lib/controls/tiles';
@@ -72,9 +72,9 @@ export function TileSheet({ tiles, tile, group, onSaved, onClose }: TileSheetPro
       footer={
         <>
           {tile && !tile.builtIn && (
-            <Action label="Delete" look="tinted" tone="bad" onPress={() => remove(tile)} />
+            <Button label="Delete" mode="contained-tonal" tone="bad" onPress={() => remove(tile)} />
           )}
-          <Action label="Save tile" onPress={save} grow />
+          <Button label="Save tile" onPress={save} grow />
         </>
       }
     >

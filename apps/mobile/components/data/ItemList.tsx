@@ -8,7 +8,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from '@/components/layout/Device';
+import { KeyboardAwareScrollView } from '@/lib/device';
 import { Box, Column } from '@/components/ui/Flex';
 import { space } from '@/lib/theme/tokens';
 

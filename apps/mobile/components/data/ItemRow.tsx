@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { useCardStyle } from '@/components/ui/Card';
 import { Box, Column, Row } from '@/components/ui/Flex';
-import { Icon, IconSquare, type IconName } from '@/components/ui/Icon';
-import { Pill, type PillProps } from '@/components/ui/Pill';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Icon, IconSquare } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
+import type { IconName, PillProps } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { useTextScale } from '@/lib/theme/textScale';
 import { corner, LARGE_TEXT_SCALE, space } from '@/lib/theme/tokens';
@@ -36,13 +38,14 @@ export interface ItemRowProps {
 export function ItemRow(props: ItemRowProps) {
   const { title, subtitle, detail, icon, figure, pills = [], selected, expanded, onPress } = props;
   const styles = useStyles();
+  const card = useCardStyle();
   const large = useTextScale() >= LARGE_TEXT_SCALE;
   const aside = (!!figure || pills.length > 0) && (
     <>
       {!!figure && (
-        <Txt kind="strong" tone={props.figureTone}>
+        <Text variant="strong" tone={props.figureTone}>
           {figure}
-        </Txt>
+        </Text>
       )}
       {pills.map((pill) => (
         <Pill key={pill.label} {...pill} />
@@ -53,12 +56,12 @@ export function ItemRow(props: ItemRowProps) {
     <>
       {icon && <IconSquare name={icon} tone={props.iconTone} />}
       <Column grow gap="none">
-        <Txt kind="strong">{title}</Txt>
-        {!!subtitle && <Txt kind="small">{subtitle}</Txt>}
+        <Text variant="strong">{title}</Text>
+        {!!subtitle && <Text variant="small">{subtitle}</Text>}
         {!!detail && (
-          <Txt kind="small" tone="muted">
+          <Text variant="small" tone="muted">
             {detail}
-          </Txt>
+          </Text>
         )}
         {props.children}
         {aside && large && <Row wrap>{aside}</Row>}
@@ -73,18 +76,18 @@ export function ItemRow(props: ItemRowProps) {
       {expanded !== undefined && <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} />}
     </>
   );
-  const ground = props.bare ? selected && styles.tinted : [styles.card, selected && styles.ringed];
+  const ground = props.bare ? selected && styles.tinted : [card, selected && styles.ringed];
   return (
     <Row gap="none" style={ground}>
       {onPress ? (
-        <Tap
+        <Touchable
           onPress={onPress}
           aria-expanded={expanded}
           accessibilityState={{ selected }}
           style={styles.main}
         >
           {content}
-        </Tap>
+        </Touchable>
       ) : (
         <Box style={styles.main}>{content}</Box>
       )}
@@ -93,8 +96,7 @@ export function ItemRow(props: ItemRowProps) {
   );
 }
 
-const useStyles = themedStyles(({ colors, tones, shadow }) => ({
-  card: { backgroundColor: colors.card, borderRadius: corner.lg, boxShadow: shadow },
+const useStyles = themedStyles(({ colors, tones }) => ({
   ringed: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
   tinted: { backgroundColor: tones.good.wash, borderRadius: corner.md },
   main: {

@@ -1,6 +1,6 @@
 import { KeyNeeded } from '@/components/market/KeyNeeded';
 import { MarketBanners } from '@/components/market/MarketBanners';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { useHulls } from '@/lib/market/hooks';
 import { useObstacle } from '@/lib/market/status';
 
@@ -15,7 +15,7 @@ export function EmptyFleet({ onAdd }: { onAdd: () => void }) {
   return (
     <>
       <MarketBanners lists={[hulls]} />
-      <Blank
+      <EmptyView
         icon="rocket-outline"
         title="Add your first ship"
         message="Trade routes and hauling plans are sized to its hold."

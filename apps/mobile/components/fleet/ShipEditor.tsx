@@ -4,9 +4,9 @@ import { figure, orUnknown } from '@companion/shared/format';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { FormText } from '@/components/forms/TextField';
 import { Section } from '@/components/layout/Section';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import type { ShipForm } from '@/lib/fleet/useShipForm';
 import { ShipFacts } from './ShipFacts';
 
@@ -43,10 +43,10 @@ export function ShipEditor({ ship, form }: { ship: OwnedShip; form: ShipForm }) 
       </Card>
       <Section title="Corrections">
         <Card>
-          <Txt kind="small" tone="muted">
+          <Text variant="small" tone="muted">
             Type your own figure where the game differs, and no refresh will change it. A blank
             field follows the hull.
-          </Txt>
+          </Text>
           {FIELD_ROWS.map((fields) => (
             <FieldRow key={fields[0]!.name}>
               {fields.map(({ decimal, ...field }) => (
@@ -69,14 +69,14 @@ export function ShipEditor({ ship, form }: { ship: OwnedShip; form: ShipForm }) 
 export function ShipButtons({ form, onDelete }: { form: ShipForm; onDelete: () => unknown }) {
   return (
     <>
-      <Action
-        look="tinted"
+      <Button
+        mode="contained-tonal"
         tone="bad"
         icon="trash-outline"
         label="Delete ship"
         onPress={onDelete}
       />
-      <Action grow label="Save" disabled={!form.unsaved} onPress={form.save} />
+      <Button grow label="Save" disabled={!form.unsaved} onPress={form.save} />
     </>
   );
 }

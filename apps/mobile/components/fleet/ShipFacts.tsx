@@ -2,7 +2,7 @@ import type { OwnedShip } from '@companion/shared/fleet';
 import { figure, orUnknown, scu } from '@companion/shared/format';
 import { Fact } from '@/components/data/Fact';
 import { Column } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { crewRange } from '@/lib/fleet/words';
 
 export function ShipFacts({ ship }: { ship: OwnedShip }) {
@@ -17,13 +17,13 @@ export function ShipFacts({ ship }: { ship: OwnedShip }) {
       <Fact label="Hardpoints" value={orUnknown(ship.hardpoints, figure)} />
       <Fact label="Quantum tank" value={orUnknown(tank, scu)} />
       <Fact label="Range" value={orUnknown(range, (gm) => `about ${figure(gm)} Gm`)} />
-      <Txt kind="tiny" tone="muted">
+      <Text variant="tiny" tone="muted">
         Hardpoints count stock guns.
         {ownFuel
           ? ' Fuel follows your corrections.'
           : hull.fuelVersion && ` Fuel is for the stock drive in game ${hull.fuelVersion}.`}{' '}
         From UEX and the Star Citizen Wiki.
-      </Txt>
+      </Text>
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Scroller } from '@/components/layout/Scroller';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { removeShip } from '@/lib/fleet/actions';
 import { useShipForm } from '@/lib/fleet/useShipForm';
 import { space } from '@/lib/theme/tokens';
@@ -25,9 +25,9 @@ export function ShipPane({ ship, onEditing }: ShipPaneProps) {
   return (
     <Column grow gap="none">
       <Scroller>
-        <Txt role="heading" aria-level={2} kind="figure">
+        <Text role="heading" aria-level={2} variant="figure">
           {ship.name}
-        </Txt>
+        </Text>
         <ShipEditor ship={ship} form={form} />
       </Scroller>
       <Row gap="md" style={styles.buttons}>

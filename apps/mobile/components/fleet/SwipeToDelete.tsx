@@ -1,9 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useSinglePress } from '@/components/ui/Action';
 import { Icon } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
+import { useSinglePress } from '@/lib/hooks/useSinglePress';
 import { corner } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 
@@ -33,9 +33,9 @@ export function SwipeToDelete({ onDelete, onSwiping, children }: SwipeToDeletePr
       renderRightActions={() => (
         <View style={styles.behind} aria-hidden>
           <Icon name="trash-outline" tone="bad" size={24} />
-          <Txt kind="label" tone="bad">
+          <Text variant="label" tone="bad">
             Delete
-          </Txt>
+          </Text>
         </View>
       )}
     >

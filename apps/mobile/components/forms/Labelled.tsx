@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import { Column } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { corner, space, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 
@@ -23,28 +23,28 @@ export function Labelled(props: FieldNotes & { children: ReactNode }) {
   return (
     <Column gap="xs" grow={grow}>
       {!hideLabel && (
-        <Txt kind="label" tone="muted">
+        <Text variant="label" tone="muted">
           {label}
-        </Txt>
+        </Text>
       )}
       {children}
       {!!note && (
-        <Txt
-          kind="small"
+        <Text
+          variant="small"
           tone={error ? 'bad' : warning ? 'warn' : 'muted'}
           role={error ? 'alert' : undefined}
         >
           {note}
-        </Txt>
+        </Text>
       )}
     </Column>
   );
 }
 
-/** The outlined box that text fields and select fields share. */
-export function useFieldBox({ error, warning }: FieldNotes, focused = false): ViewProps['style'] {
+/** The outline of Paper's input, for a field that is tapped rather than typed in. */
+export function useFieldBox({ error, warning }: FieldNotes): ViewProps['style'] {
   const styles = useStyles();
-  return [styles.box, focused && styles.focused, !!warning && styles.warned, !!error && styles.bad];
+  return [styles.box, !!warning && styles.warned, !!error && styles.bad];
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
@@ -59,7 +59,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
   warned: { borderColor: tones.warn.ink, backgroundColor: tones.warn.wash },
   bad: { borderColor: tones.bad.ink, backgroundColor: tones.bad.wash },
 }));

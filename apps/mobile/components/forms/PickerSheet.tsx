@@ -4,7 +4,7 @@ import { ItemList } from '@/components/data/ItemList';
 import { ItemRow, type ItemRowProps } from '@/components/data/ItemRow';
 import { Inset } from '@/components/layout/Inset';
 import { Sheet } from '@/components/layout/Sheet';
-import { NoMatches } from '@/components/ui/Blank';
+import { NoMatches } from '@/components/ui/EmptyView';
 import { SearchField } from './SearchField';
 
 interface PickerSheetProps<Item> {

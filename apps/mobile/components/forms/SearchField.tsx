@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { IconAction } from '@/components/ui/Action';
-import { TextField, type TextFieldProps } from './TextField';
+import { TextBox, type TextFieldProps } from './TextField';
 
 interface SearchFieldProps extends TextFieldProps {
   value: string;
@@ -8,26 +6,17 @@ interface SearchFieldProps extends TextFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps) {
-  const clear = (
-    <IconAction
-      icon="close-circle"
-      label="Clear the search"
-      onPress={() => props.onChangeText('')}
-      style={styles.clear}
-    />
-  );
+  const onPress = () => props.onChangeText('');
   return (
-    <TextField
-      hideLabel
+    <TextBox
       icon="search-outline"
       placeholder={props.label}
       autoCapitalize="none"
       enterKeyHint="search"
-      trailing={props.value ? clear : undefined}
+      button={
+        props.value ? { icon: 'close-circle', label: 'Clear the search', onPress } : undefined
+      }
       {...props}
     />
   );
 }
-
-// It overlaps the box's border, so the field keeps its height when the button appears.
-const styles = StyleSheet.create({ clear: { marginVertical: -1 } });

@@ -1,8 +1,9 @@
 import { dotted } from '@companion/shared/format';
 import { Box } from '@/components/ui/Flex';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/lib/theme/parts';
 import { Labelled, useFieldBox, type FieldNotes } from './Labelled';
 
 export interface SelectFieldProps extends FieldNotes {
@@ -19,28 +20,28 @@ export function SelectField(props: SelectFieldProps) {
   const { value, detail, placeholder = 'Choose', icon, onPress, ...notes } = props;
   return (
     <Labelled {...notes}>
-      <Tap
+      <Touchable
         aria-label={`${notes.label}: ${dotted(value || placeholder, detail)}`}
         onPress={onPress}
         style={useFieldBox(notes)}
       >
         {icon && <Icon name={icon} />}
         <Box grow>
-          <Txt
-            kind={detail ? 'label' : 'body'}
+          <Text
+            variant={detail ? 'label' : 'body'}
             numberOfLines={2}
             tone={value ? undefined : 'muted'}
           >
             {value || placeholder}
-          </Txt>
+          </Text>
           {!!detail && (
-            <Txt kind="small" tone="muted">
+            <Text variant="small" tone="muted">
               {detail}
-            </Txt>
+            </Text>
           )}
         </Box>
         <Icon name="chevron-down" size={18} />
-      </Tap>
+      </Touchable>
     </Labelled>
   );
 }

@@ -1,58 +1,65 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import type { Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
-import { Box } from '@/components/ui/Flex';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName, NextStep } from '@/lib/theme/parts';
 import { scaled } from '@/lib/theme/textScale';
-import { MAX_TEXT_SCALE, space, TOUCH_TARGET, typeface } from '@/lib/theme/tokens';
-import { themedStyles, useScheme } from '@/lib/theme/useScheme';
-import { Labelled, useFieldBox, type FieldNotes } from './Labelled';
+import { LARGE_TEXT_SCALE, MAX_TEXT_SCALE, space, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { useScheme } from '@/lib/theme/useScheme';
+import { Labelled, type FieldNotes } from './Labelled';
 
-export interface TextFieldProps extends FieldNotes, Omit<TextInputProps, 'style'> {
+export interface TextFieldProps
+  extends FieldNotes, Omit<TextInputProps, 'label' | 'error' | 'ref'> {
   icon?: IconName;
   /** Shown after the text, such as "SCU". */
   unit?: string;
   /** A button inside the box, at its right. */
-  trailing?: ReactNode;
-  ref?: Ref<TextInput>;
+  button?: NextStep & { icon: IconName };
+  ref?: Ref<NativeTextInput>;
+}
+
+/** Paper's outlined input, without the words around it. */
+export function TextBox(props: TextFieldProps) {
+  const { label, hideLabel, hint, warning, error, grow, icon, unit, button, ...input } = props;
+  const { tones } = useScheme();
+  const flag = error ? tones.bad : warning ? tones.warn : undefined;
+  const glyph = (name: IconName) => () => <Icon name={name} />;
+  return (
+    <TextInput
+      dense
+      mode="outlined"
+      aria-label={label}
+      aria-invalid={!!error}
+      error={!!error}
+      autoCorrect={false}
+      maxLength={200}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      outlineColor={flag?.ink}
+      left={icon && <TextInput.Icon icon={glyph(icon)} disabled aria-hidden />}
+      right={
+        button ? (
+          <TextInput.Icon
+            icon={glyph(button.icon)}
+            accessibilityLabel={button.label}
+            onPress={button.onPress}
+            style={styles.button}
+          />
+        ) : (
+          !!unit && <TextInput.Affix text={unit} textStyle={styles.unit} />
+        )
+      }
+      {...input}
+      style={[styles.input, flag && { backgroundColor: flag.wash }]}
+      contentStyle={!icon && styles.bare}
+    />
+  );
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, hideLabel, hint, warning, error, grow, icon, unit, trailing, ...input } = props;
-  const notes = { label, hideLabel, hint, warning, error, grow };
-  const [focused, setFocused] = useState(false);
-  const styles = useStyles();
-  const { colors } = useScheme();
   return (
-    <Labelled {...notes}>
-      <Box style={[useFieldBox(notes, focused), !!trailing && styles.withButton]}>
-        {icon && <Icon name={icon} />}
-        <TextInput
-          aria-label={label}
-          aria-invalid={!!error}
-          autoCorrect={false}
-          maxLength={200}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          placeholderTextColor={colors.muted}
-          {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-          style={styles.input}
-        />
-        {!!unit && (
-          <Txt kind="small" tone="muted" style={styles.unit}>
-            {unit}
-          </Txt>
-        )}
-        {trailing}
-      </Box>
+    <Labelled {...props}>
+      <TextBox {...props} />
     </Labelled>
   );
 }
@@ -87,20 +94,9 @@ export function FormText<Values extends FieldValues, Output>({
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET - 2,
-    paddingHorizontal: 0,
-    paddingVertical: space.sm,
-    fontFamily: typeface.regular,
-    ...scaled({ fontSize: 15 }, MAX_TEXT_SCALE),
-    color: colors.text,
-    // The box around it shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  unit: { flexShrink: 0 },
-  withButton: { paddingRight: 0 },
-}));
+const styles = StyleSheet.create({
+  input: scaled({ fontSize: 15 }, MAX_TEXT_SCALE),
+  bare: { paddingLeft: space.md },
+  unit: scaled({ fontSize: 13 }, LARGE_TEXT_SCALE),
+  button: { width: TOUCH_TARGET, height: TOUCH_TARGET },
+});

@@ -1,6 +1,6 @@
 import { Switch } from 'react-native-paper';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '@/lib/theme/tokens';
 
@@ -22,11 +22,11 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps) {
         style={styles.words}
       >
         <Column gap="none">
-          <Txt>{label}</Txt>
+          <Text>{label}</Text>
           {!!hint && (
-            <Txt kind="small" tone="muted">
+            <Text variant="small" tone="muted">
               {hint}
-            </Txt>
+            </Text>
           )}
         </Column>
       </Pressable>

@@ -1,5 +1,5 @@
-import { Action } from '@/components/ui/Action';
-import { Blank } from '@/components/ui/Blank';
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Row } from '@/components/ui/Flex';
 import { go } from '@/lib/navigation/go';
 
@@ -9,17 +9,17 @@ const enter = () => go('ScanReview', { from: 'manual' });
 export function AddContract() {
   return (
     <Row align="stretch">
-      <Action
+      <Button
         grow
-        look="tinted"
+        mode="contained-tonal"
         icon="scan-outline"
         label="Scan"
         aria-label="Scan a contract"
         onPress={scan}
       />
-      <Action
+      <Button
         grow
-        look="tinted"
+        mode="contained-tonal"
         icon="create-outline"
         label="Enter"
         aria-label="Enter a contract"
@@ -31,13 +31,13 @@ export function AddContract() {
 
 export function NoContracts() {
   return (
-    <Blank
+    <EmptyView
       icon="cube-outline"
       title="No open contracts"
       message="Scan a hauling contract from the game, and get its stops in an order that fits your ship."
       action={{ label: 'Scan a contract', onPress: scan }}
     >
-      <Action look="plain" label="Enter a contract" onPress={enter} />
-    </Blank>
+      <Button mode="text" label="Enter a contract" onPress={enter} />
+    </EmptyView>
   );
 }

@@ -1,10 +1,10 @@
 import { contractTitle } from '@companion/rules/hauling';
 import { auec } from '@companion/shared/format';
 import { Section } from '@/components/layout/Section';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { putOnRoute } from '@/lib/hauling/actions';
 import type { Haul } from '@/lib/hauling/useHaul';
 import { cargoLine } from '@/lib/hauling/words';
@@ -14,9 +14,9 @@ import { TickRow } from './TickRow';
 /** The open contracts, each on or off the route. */
 export function ContractChoices({ haul: { open, leftOut } }: { haul: Haul }) {
   const count = (
-    <Txt kind="small" tone="muted">
+    <Text variant="small" tone="muted">
       {open.length - leftOut.length} of {open.length} on the route
-    </Txt>
+    </Text>
   );
   return (
     <Section title="Contracts" aside={count}>
@@ -31,7 +31,7 @@ export function ContractChoices({ haul: { open, leftOut } }: { haul: Haul }) {
                 onPress={() => putOnRoute(contract.id, leftOut.includes(contract))}
               />
             </Column>
-            <IconAction
+            <IconButton
               icon="chevron-forward"
               label={`Open ${contractTitle(contract)}`}
               onPress={() => go('Contract', { contractId: contract.id })}

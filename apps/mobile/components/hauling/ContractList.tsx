@@ -4,7 +4,7 @@ import { auec, figure } from '@companion/shared/format';
 import { useMemo, type ReactNode } from 'react';
 import { ItemList } from '@/components/data/ItemList';
 import { ItemRow } from '@/components/data/ItemRow';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { cargoLine, progressLine, STATUS_PILLS } from '@/lib/hauling/words';
@@ -37,7 +37,7 @@ export function ContractList({ contracts, header }: ContractListProps) {
     </FigureTiles>
   );
   const none = (
-    <Blank
+    <EmptyView
       icon="clipboard-outline"
       title="No contracts yet"
       message="Those that you scan or enter are tracked here."

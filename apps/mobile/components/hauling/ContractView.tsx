@@ -2,12 +2,12 @@ import { groupedBy, isOpenContract, reopenedStatus, stopsDone } from '@companion
 import type { ContractWithStops } from '@companion/shared/contracts';
 import { auec } from '@companion/shared/format';
 import { Section } from '@/components/layout/Section';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { Meter } from '@/components/ui/Meter';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Pill } from '@/components/ui/Pill';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { changeStatus, tick } from '@/lib/hauling/actions';
 import { progressLine, STATUS_PILLS, stopLine } from '@/lib/hauling/words';
 import { TickRow } from './TickRow';
@@ -17,16 +17,25 @@ function StatusActions({ contract }: { contract: ContractWithStops }) {
   if (!isOpenContract(contract)) {
     return (
       reopened && (
-        <Action look="tinted" label="Reopen" onPress={() => changeStatus(contract, reopened)} />
+        <Button
+          mode="contained-tonal"
+          label="Reopen"
+          onPress={() => changeStatus(contract, reopened)}
+        />
       )
     );
   }
   return (
     <Row align="stretch">
-      <Action grow look="tinted" label="Mark done" onPress={() => changeStatus(contract, 'done')} />
-      <Action
+      <Button
         grow
-        look="tinted"
+        mode="contained-tonal"
+        label="Mark done"
+        onPress={() => changeStatus(contract, 'done')}
+      />
+      <Button
+        grow
+        mode="contained-tonal"
         tone="neutral"
         label="Abandon"
         onPress={() => changeStatus(contract, 'abandoned')}
@@ -41,11 +50,11 @@ export function ContractView({ contract }: { contract: ContractWithStops }) {
     <>
       <Card>
         <Row justify="space-between" wrap>
-          <Txt kind="figure">{auec(payout)}</Txt>
+          <Text variant="figure">{auec(payout)}</Text>
           <Pill {...STATUS_PILLS[status]} />
         </Row>
-        <Meter label="Stops done" value={stopsDone(stops)} max={stops.length} />
-        <Txt tone="muted">{progressLine(contract)}</Txt>
+        <ProgressBar label="Stops done" value={stopsDone(stops)} max={stops.length} />
+        <Text tone="muted">{progressLine(contract)}</Text>
       </Card>
       <Section title="Stops">
         {[...groupedBy(stops, (stop) => stop.load)].map(([load, own]) => (

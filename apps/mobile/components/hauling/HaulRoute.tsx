@@ -1,14 +1,14 @@
 import { contractTitle, planHaul, type HaulPlan } from '@companion/rules/hauling';
 import { counted, figure, scu } from '@companion/shared/format';
 import { useMemo } from 'react';
-import { Action } from '@/components/ui/Action';
-import { Blank } from '@/components/ui/Blank';
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Card } from '@/components/ui/Card';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { useFleet, useHold } from '@/lib/fleet/hooks';
 import { putOnRoute, startFrom } from '@/lib/hauling/actions';
 import { useHaul, useHaulMap } from '@/lib/hauling/useHaul';
@@ -23,21 +23,25 @@ function Shortfall({ exceedsBy, cause }: NonNullable<HaulPlan['shortfall']>) {
   const message = `${contractTitle(cause)} (${cargoLine(cause)}) does not fit in any order. Take a bigger ship, or edit the contract and split its load.`;
   return (
     <Card role="alert">
-      <Blank
+      <EmptyView
         icon="alert-circle-outline"
         tone="bad"
         title={`Exceeds capacity by ${scu(exceedsBy)}`}
         message={message}
       >
         <Row wrap justify="center">
-          <Action look="tinted" label="Leave it out" onPress={() => putOnRoute(cause.id, false)} />
-          <Action
-            look="tinted"
+          <Button
+            mode="contained-tonal"
+            label="Leave it out"
+            onPress={() => putOnRoute(cause.id, false)}
+          />
+          <Button
+            mode="contained-tonal"
             label="Open it"
             onPress={() => go('Contract', { contractId: cause.id })}
           />
         </Row>
-      </Blank>
+      </EmptyView>
     </Card>
   );
 }
@@ -78,7 +82,7 @@ export function HaulRoute({ ship }: { ship: string | null }) {
   if (!haul || !plan || !loaded) return <Skeleton />;
   if (haul.chosen.length === 0) {
     return (
-      <Blank
+      <EmptyView
         icon="git-branch-outline"
         title="No contract is on the route"
         message="Tick the contracts to haul on the Hauling tab."
@@ -112,11 +116,15 @@ export function HaulRoute({ ship }: { ship: string | null }) {
           </Column>
         </Card>
       )}
-      <Txt kind="small" tone="muted">
+      <Text variant="small" tone="muted">
         {routeNote(plan)}
-      </Txt>
+      </Text>
       {haul.reached && (
-        <Action look="tinted" label="Clear done stops" onPress={() => startFrom(haul.reached)} />
+        <Button
+          mode="contained-tonal"
+          label="Clear done stops"
+          onPress={() => startFrom(haul.reached)}
+        />
       )}
     </Column>
   );

@@ -1,5 +1,5 @@
 import { Page } from '@/components/layout/Page';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { go } from '@/lib/navigation/go';
 
@@ -10,7 +10,11 @@ export function MissingContract({ loading }: { loading: boolean }) {
       {loading ? (
         <Skeleton />
       ) : (
-        <Blank icon="clipboard-outline" title="This contract is not saved here" action={action} />
+        <EmptyView
+          icon="clipboard-outline"
+          title="This contract is not saved here"
+          action={action}
+        />
       )}
     </Page>
   );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSinglePress } from '@/components/ui/Action';
 import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { Line } from '@/components/ui/Line';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { FigureLine } from '@/components/ui/FigureLine';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
+import { useSinglePress } from '@/lib/hooks/useSinglePress';
 import { space } from '@/lib/theme/tokens';
 
 interface TickRowProps {
@@ -21,29 +21,34 @@ interface TickRowProps {
 /** A checkbox whose whole row is the target. */
 export function TickRow({ title, detail, ticked, faded, aside, onPress }: TickRowProps) {
   return (
-    <Tap role="checkbox" aria-checked={ticked} onPress={useSinglePress(onPress)} style={styles.row}>
+    <Touchable
+      role="checkbox"
+      aria-checked={ticked}
+      onPress={useSinglePress(onPress)}
+      style={styles.row}
+    >
       <Icon
         name={ticked ? 'checkbox' : 'square-outline'}
         size={26}
         tone={ticked ? 'good' : undefined}
       />
       <Column grow gap="none">
-        <Line
+        <FigureLine
           words={
             <>
-              <Txt kind="strong" tone={faded ? 'muted' : undefined}>
+              <Text variant="strong" tone={faded ? 'muted' : undefined}>
                 {title}
-              </Txt>
-              <Txt kind="small" tone="muted" numberOfLines={2}>
+              </Text>
+              <Text variant="small" tone="muted" numberOfLines={2}>
                 {detail}
-              </Txt>
+              </Text>
             </>
           }
         >
           {aside}
-        </Line>
+        </FigureLine>
       </Column>
-    </Tap>
+    </Touchable>
   );
 }
 

@@ -1,9 +1,9 @@
 import { type PlannedVisit } from '@companion/rules/hauling';
 import { figure, scu } from '@companion/shared/format';
 import { Row } from '@/components/ui/Flex';
-import { Meter } from '@/components/ui/Meter';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Step } from '@/components/ui/Step';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { tick } from '@/lib/hauling/actions';
 import { purposeLine, stopLine } from '@/lib/hauling/words';
 import { distanceLabel } from '@/lib/trade/wording';
@@ -25,12 +25,12 @@ export function VisitStep({ visit, number, holdScu, current, last }: VisitStepPr
   return (
     <Step state={done ? 'done' : current ? 'current' : 'ahead'} number={number} last={last}>
       <Row wrap justify="space-between" gap="xs">
-        <Txt kind="heading" role="heading" aria-level={3} tone={done ? 'muted' : undefined}>
+        <Text variant="heading" role="heading" aria-level={3} tone={done ? 'muted' : undefined}>
           {name}
-        </Txt>
-        <Txt kind="small" tone="muted">
+        </Text>
+        <Text variant="small" tone="muted">
           {trip ? distanceLabel(trip) : !onMap && 'distance unknown'}
-        </Txt>
+        </Text>
       </Row>
       {stops.map(({ stop, contract, aboardScu }) => (
         <TickRow
@@ -41,16 +41,16 @@ export function VisitStep({ visit, number, holdScu, current, last }: VisitStepPr
           faded={stop.done}
           onPress={() => tick(stop)}
           aside={
-            <Txt kind="label" tone={aboardScu > (holdScu ?? Infinity) ? 'bad' : 'muted'}>
+            <Text variant="label" tone={aboardScu > (holdScu ?? Infinity) ? 'bad' : 'muted'}>
               {holdScu === undefined
                 ? scu(aboardScu)
                 : `${figure(aboardScu, 2)} / ${figure(holdScu, 2)}`}
-            </Txt>
+            </Text>
           }
         />
       ))}
       {holdScu !== undefined && (
-        <Meter
+        <ProgressBar
           label={`Leaving ${name} with ${scu(leaving)}`}
           value={leaving}
           max={holdScu}

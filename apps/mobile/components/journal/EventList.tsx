@@ -3,8 +3,8 @@ import { eventId, type SessionTotals } from '@companion/shared/journal';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemList } from '@/components/data/ItemList';
-import { Action } from '@/components/ui/Action';
-import { Blank, NoMatches } from '@/components/ui/Blank';
+import { Button } from '@/components/ui/Button';
+import { EmptyView, NoMatches } from '@/components/ui/EmptyView';
 import { Notice } from '@/components/ui/Notice';
 import { useStanding } from '@/lib/journal/looks';
 import { useJournalInFront, useStillList } from '@/lib/journal/useStillList';
@@ -55,11 +55,11 @@ export function EventList({ topic = null, query = '', wide, header }: EventListP
         render={(event) => <EventRow event={event} wide={wide} />}
         typing={!!header}
         header={any && (trouble || header) ? top : null}
-        empty={any ? <NoMatches /> : <Blank {...nothing} />}
+        empty={any ? <NoMatches /> : <EmptyView {...nothing} />}
       />
       {unseen > 0 && (
         <View style={styles.float}>
-          <Action label={`${unseen} new`} icon="arrow-up" onPress={list.showNewest} />
+          <Button label={`${unseen} new`} icon="arrow-up" onPress={list.showNewest} />
         </View>
       )}
     </View>

@@ -2,7 +2,7 @@ import { signed } from '@companion/shared/format';
 import { balanceChange, eventId, type JournalEvent } from '@companion/shared/journal';
 import { memo } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { clockTime, lookOf } from '@/lib/journal/looks';
 import { undo, useSuggestions } from '@/lib/journal/suggestions';
 
@@ -30,7 +30,7 @@ export const EventRow = memo(function EventRow({ event, wide }: EventRowProps) {
       figureTone={money > 0 ? 'good' : undefined}
       trailing={
         outcome && (
-          <IconAction
+          <IconButton
             icon="arrow-undo-outline"
             label={`Undo: ${outcome.text}`}
             tone="good"

@@ -1,6 +1,6 @@
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { useJournal } from '@/lib/journal/feed';
 import { lookOf } from '@/lib/journal/looks';
 import { inFront, useSuggestions } from '@/lib/journal/suggestions';
@@ -15,9 +15,9 @@ function Latest() {
   return (
     <Row grow style={styles.latest}>
       <Icon name={look?.icon ?? 'pulse-outline'} tone={look?.tone} />
-      <Txt kind="small" tone="muted" grow numberOfLines={2} maxFontSizeMultiplier={1.2}>
+      <Text variant="small" tone="muted" grow numberOfLines={2} maxFontSizeMultiplier={1.2}>
         {event?.text ?? 'Your game’s latest event shows here.'}
-      </Txt>
+      </Text>
     </Row>
   );
 }

@@ -1,21 +1,21 @@
 import { needsChoice, wordingOf, type Change } from '@companion/rules/follow';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Action, IconAction } from '@/components/ui/Action';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import {
   accept,
   dismiss,
   inFront,
   putAway,
   undo,
-  useBarHeight,
   useSuggestions,
   type Offer,
   type Outcome,
 } from '@/lib/journal/suggestions';
 import { go } from '@/lib/navigation/go';
+import type { IconName } from '@/lib/theme/parts';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 import { ContractChooser } from './ContractChooser';
@@ -52,27 +52,25 @@ function Bar({ icon, title, detail, slim, children }: FrameProps) {
     const timer = setTimeout(() => setArmed(true), ARMING_MS);
     return () => clearTimeout(timer);
   }, []);
-  useEffect(() => () => useBarHeight.setState(0, true), []);
   const limits = slim && { numberOfLines: 2, maxFontSizeMultiplier: 1.2 };
   return (
     <Row
       role="region"
       aria-label="From the game"
       wrap={!slim}
-      onLayout={({ nativeEvent }) => useBarHeight.setState(nativeEvent.layout.height, true)}
       gap="xs"
       style={slim ? styles.slim : styles.bar}
     >
       <Row aria-live="polite" style={slim ? styles.slimWords : styles.words}>
         {!slim && <Icon name={icon} tone="good" />}
         <Column grow gap="none">
-          <Txt kind="label" {...limits}>
+          <Text variant="label" {...limits}>
             {title}
-          </Txt>
+          </Text>
           {!!detail && !slim && (
-            <Txt kind="small" tone="muted">
+            <Text variant="small" tone="muted">
               {detail}
-            </Txt>
+            </Text>
           )}
         </Column>
       </Row>
@@ -93,8 +91,8 @@ function OfferBar({ offer, slim }: BarProps & { offer: Offer }) {
       <Bar icon={ICONS[change.kind]} title={headline} detail={question} slim={slim}>
         {(disabled) => (
           <>
-            <Action label={verb} look="tinted" disabled={disabled} onPress={answer} />
-            <IconAction
+            <Button label={verb} mode="contained-tonal" disabled={disabled} onPress={answer} />
+            <IconButton
               icon="close"
               label="Dismiss the suggestion"
               disabled={disabled}
@@ -129,16 +127,16 @@ function OutcomeBar({ outcome, slim }: BarProps & { outcome: Outcome }) {
     <Bar icon="checkmark-circle-outline" title={text} slim={slim}>
       {(disabled) => (
         <>
-          <Action label="Undo" look="plain" disabled={disabled} onPress={() => undo(outcome)} />
+          <Button label="Undo" mode="text" disabled={disabled} onPress={() => undo(outcome)} />
           {chain && (
-            <Action
+            <Button
               label={slim ? 'Chain' : 'Chain next leg'}
-              look="tinted"
+              mode="contained-tonal"
               disabled={disabled}
               onPress={openChain}
             />
           )}
-          <IconAction
+          <IconButton
             icon="close"
             label="Hide this"
             disabled={disabled}

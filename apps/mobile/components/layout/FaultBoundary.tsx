@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { explainFailure } from '@/lib/db/problems';
 import { queries } from '@/lib/queries';
 import { Frame } from './Frame';
@@ -15,7 +15,7 @@ export function FullScreenFault({ title, message, onRetry }: FaultProps) {
   return (
     <Frame>
       <ScrollView contentContainerStyle={styles.centred}>
-        <Blank
+        <EmptyView
           icon="alert-circle-outline"
           tone="bad"
           title={title}

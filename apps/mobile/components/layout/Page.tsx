@@ -2,9 +2,9 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
 import { SuggestionBar } from '@/components/journal/SuggestionBar';
 import { SampleLabel } from '@/components/market/SampleLabel';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { isTab, MORE_TABS } from '@/lib/navigation/destinations';
 import { go, goBack, navigator } from '@/lib/navigation/go';
@@ -48,21 +48,21 @@ export function Page(props: PageProps) {
   return (
     <Frame except={{ left: tablet, bottom: !tablet && !stacked }}>
       <Row wrap gap="xs" style={[styles.header, onBack && styles.withBack, !short && styles.roomy]}>
-        {onBack && <IconAction icon="chevron-back" label="Back" onPress={onBack} />}
+        {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
         <Column grow gap="none" style={{ minWidth: titleWidth }}>
-          <Txt
+          <Text
             role="heading"
             aria-level={1}
-            kind={stacked || short ? 'figure' : 'title'}
+            variant={stacked || short ? 'figure' : 'title'}
             numberOfLines={2}
             maxFontSizeMultiplier={LARGE_TEXT_SCALE}
           >
             {title}
-          </Txt>
+          </Text>
           {!!subtitle && !short && (
-            <Txt kind="small" tone="muted" numberOfLines={2}>
+            <Text variant="small" tone="muted" numberOfLines={2}>
               {subtitle}
-            </Txt>
+            </Text>
           )}
         </Column>
         {!!actions && <Row gap="xs">{actions}</Row>}

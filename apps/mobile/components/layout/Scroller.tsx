@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/Flex';
 import { space } from '@/lib/theme/tokens';
-import { KeyboardAwareScrollView } from './Device';
+import { KeyboardAwareScrollView } from '@/lib/device';
 
 /** Scrolling content with the page's margins, which keeps the focused field above the keyboard. */
 export function Scroller({ children, wide }: { children?: ReactNode; wide?: boolean }) {

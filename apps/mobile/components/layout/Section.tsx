@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/lib/theme/tokens';
 
 interface SectionProps {
@@ -15,9 +15,9 @@ export function Section({ title, aside, children }: SectionProps) {
   return (
     <Column gap="sm">
       <Row justify="space-between" style={styles.head}>
-        <Txt role="heading" aria-level={2} kind="heading">
+        <Text role="heading" aria-level={2} variant="heading">
           {title}
-        </Txt>
+        </Text>
         <View style={styles.aside}>{aside}</View>
       </Row>
       {children}

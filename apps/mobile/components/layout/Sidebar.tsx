@@ -2,8 +2,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BridgeBadge } from '@/components/bridge/BridgeBadge';
 import { Icon } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
 import { setPreference } from '@/lib/db/preferences';
 import { SIDEBAR_WIDTH, useFormFactor } from '@/lib/hooks/useFormFactor';
 import { MAIN_TABS, MORE_TABS, namesOf, TABS, type TabName } from '@/lib/navigation/destinations';
@@ -19,7 +19,7 @@ function SidebarTab({ name, folded }: { name: TabName; folded: boolean }) {
   const { label, icon } = TABS[name];
   const ink = selected ? colors.sidebarText : colors.sidebarMuted;
   return (
-    <Tap
+    <Touchable
       role="tab"
       aria-label={label}
       aria-selected={selected}
@@ -28,11 +28,11 @@ function SidebarTab({ name, folded }: { name: TabName; folded: boolean }) {
     >
       <Icon name={icon} size={24} color={ink} />
       {!folded && (
-        <Txt kind={selected ? 'strong' : 'body'} color={ink} grow maxFontSizeMultiplier={1.5}>
+        <Text variant={selected ? 'strong' : 'body'} color={ink} grow maxFontSizeMultiplier={1.5}>
           {label}
-        </Txt>
+        </Text>
       )}
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -49,18 +49,18 @@ export function Sidebar() {
       role="navigation"
       style={[styles.sidebar, { width, paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
     >
-      <Tap
+      <Touchable
         aria-label={folded ? 'Open the sidebar' : 'Second Screen: fold the sidebar'}
         onPress={() => setPreference(sidebarFoldedPreference, !folded)}
         style={[styles.item, styles.brand]}
       >
         <Icon name="menu-outline" size={24} color={colors.sidebarText} />
         {!folded && (
-          <Txt kind="heading" color={colors.sidebarText} grow maxFontSizeMultiplier={1.1}>
+          <Text variant="heading" color={colors.sidebarText} grow maxFontSizeMultiplier={1.1}>
             Second Screen
-          </Txt>
+          </Text>
         )}
-      </Tap>
+      </Touchable>
       <ScrollView>
         <View role="tablist" style={styles.list}>
           {tabs(namesOf(MAIN_TABS))}

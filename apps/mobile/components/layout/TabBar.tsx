@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { MAIN_TABS, namesOf } from '@/lib/navigation/destinations';
 import { go, useWhereabouts } from '@/lib/navigation/go';
@@ -24,7 +24,7 @@ export const TabBar = memo(function TabBar() {
         const { label, icon } = MAIN_TABS[name];
         const selected = name === current;
         return (
-          <Tap
+          <Touchable
             key={name}
             role="tab"
             aria-selected={selected}
@@ -34,10 +34,10 @@ export const TabBar = memo(function TabBar() {
             <Box style={[styles.icon, selected && styles.selected]}>
               <Icon name={icon} size={22} tone={selected ? 'good' : undefined} />
             </Box>
-            <Txt kind="tiny" tone={selected ? 'good' : 'muted'} maxFontSizeMultiplier={1.3}>
+            <Text variant="tiny" tone={selected ? 'good' : 'muted'} maxFontSizeMultiplier={1.3}>
               {label}
-            </Txt>
-          </Tap>
+            </Text>
+          </Touchable>
         );
       })}
     </Box>

@@ -1,8 +1,8 @@
 import type { Commodity } from '@companion/shared/market';
 import type { ReactNode } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
-import type { PillProps } from '@/components/ui/Pill';
 import { commoditiesOf, usePrices } from '@/lib/market/hooks';
+import type { PillProps } from '@/lib/theme/parts';
 import { WaitingSheet } from './WaitingSheet';
 
 export const ILLEGAL_PILL: PillProps = { label: 'Illegal', tone: 'bad', icon: 'warning-outline' };

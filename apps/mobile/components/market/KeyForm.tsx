@@ -5,9 +5,10 @@ import { getStringAsync } from 'expo-clipboard';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormText } from '@/components/forms/TextField';
-import { Action, IconAction, useSinglePress } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
+import { useSinglePress } from '@/lib/hooks/useSinglePress';
 import { useOffline } from '@/lib/market/connection';
 import { adoptKey, useKeyState } from '@/lib/market/key';
 
@@ -73,9 +74,9 @@ export function KeyForm({ label, onAccepted }: KeyFormProps) {
         enterKeyHint="go"
         maxLength={MAX_TYPED}
         onSubmitEditing={submit}
-        trailing={<IconAction icon="clipboard-outline" label="Paste" onPress={paste} />}
+        button={{ icon: 'clipboard-outline', label: 'Paste', onPress: paste }}
       />
-      <Action label="Test and save key" busy={form.formState.isSubmitting} onPress={submit} />
+      <Button label="Test and save key" loading={form.formState.isSubmitting} onPress={submit} />
     </Column>
   );
 }

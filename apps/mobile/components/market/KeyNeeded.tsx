@@ -1,5 +1,5 @@
-import { Action } from '@/components/ui/Action';
-import { Blank } from '@/components/ui/Blank';
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { go } from '@/lib/navigation/go';
 import { setSampleMode } from '@/lib/settings/sampleMode';
 
@@ -20,7 +20,7 @@ export function KeyNeeded({ rejected, message, onLeave }: KeyNeededProps) {
     return next();
   };
   return (
-    <Blank
+    <EmptyView
       {...KEY_NEEDED}
       tone="warn"
       message={
@@ -31,8 +31,8 @@ export function KeyNeeded({ rejected, message, onLeave }: KeyNeededProps) {
       action={{ ...OPEN_SETTINGS, onPress: leaving(OPEN_SETTINGS.onPress) }}
     >
       {!onLeave && (
-        <Action look="plain" label="Try with sample data" onPress={() => setSampleMode(true)} />
+        <Button mode="text" label="Try with sample data" onPress={() => setSampleMode(true)} />
       )}
-    </Blank>
+    </EmptyView>
   );
 }

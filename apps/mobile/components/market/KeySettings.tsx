@@ -2,15 +2,16 @@ import { describeProblem } from '@companion/market/problem';
 import { useState } from 'react';
 import { Toggle } from '@/components/forms/Toggle';
 import { Section } from '@/components/layout/Section';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { Pill, type PillProps } from '@/components/ui/Pill';
-import { Txt } from '@/components/ui/Txt';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
 import { ask } from '@/lib/feedback/question';
 import { announce } from '@/lib/feedback/toast';
 import { clearKey, retestKey, useKeyState, type KeyState } from '@/lib/market/key';
 import { setSampleMode, useSampleMode } from '@/lib/settings/sampleMode';
+import type { PillProps } from '@/lib/theme/parts';
 import { KeyForm } from './KeyForm';
 import { KeySteps } from './KeySteps';
 
@@ -50,11 +51,11 @@ function StoredKey({ rejected }: { rejected: boolean }) {
 
   return (
     <>
-      <Txt kind="small" tone="muted">
+      <Text variant="small" tone="muted">
         {rejected
           ? 'UEX rejected your key. It sometimes does so when overloaded, so test it again first.'
           : 'Your key is stored encrypted on this device, and is sent only to UEX.'}
-      </Txt>
+      </Text>
       {replacing ? (
         <>
           <KeyForm
@@ -64,19 +65,19 @@ function StoredKey({ rejected }: { rejected: boolean }) {
               return leaveSample();
             }}
           />
-          <Action look="plain" label="Keep the present key" onPress={() => setReplacing(false)} />
+          <Button mode="text" label="Keep the present key" onPress={() => setReplacing(false)} />
         </>
       ) : (
         <Row wrap>
-          <Action look="tinted" label="Test again" busy={testing} onPress={test} />
-          <Action
-            look="tinted"
+          <Button mode="contained-tonal" label="Test again" loading={testing} onPress={test} />
+          <Button
+            mode="contained-tonal"
             label="Replace"
             aria-label="Replace key"
             onPress={() => setReplacing(true)}
           />
-          <Action
-            look="tinted"
+          <Button
+            mode="contained-tonal"
             tone="bad"
             label="Clear"
             aria-label="Clear key"

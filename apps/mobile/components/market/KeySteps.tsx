@@ -1,8 +1,8 @@
 import { openURL } from 'expo-linking';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { Step } from '@/components/ui/Step';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 
 const KEY_PAGE = 'https://uexcorp.space/api/apps';
 
@@ -18,13 +18,13 @@ export function KeySteps() {
       <Column gap="none">
         {STEPS.map((step, index) => (
           <Step key={step} state="current" number={index + 1} last={index === STEPS.length - 1}>
-            <Txt kind="small">{step}</Txt>
+            <Text variant="small">{step}</Text>
           </Step>
         ))}
       </Column>
-      <Action
+      <Button
         role="link"
-        look="tinted"
+        mode="contained-tonal"
         icon="open-outline"
         label="Get a key at uexcorp.space"
         onPress={() => openURL(KEY_PAGE)}

@@ -4,9 +4,9 @@ import type { Location, LocationKind } from '@companion/shared/market';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { Choices } from '@/components/ui/Chip';
-import type { IconName } from '@/components/ui/Icon';
 import { atlasOf, useLocations } from '@/lib/market/hooks';
 import { kindLabel } from '@/lib/nav/words';
+import type { IconName } from '@/lib/theme/parts';
 import { WaitingSheet } from './WaitingSheet';
 
 export const LOCATION_ICONS: Record<LocationKind, IconName> = {

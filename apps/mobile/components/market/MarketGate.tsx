@@ -1,7 +1,7 @@
 import { describeProblem } from '@companion/market/problem';
 import type { ReactNode } from 'react';
 import { Scroller } from '@/components/layout/Scroller';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useObstacle, type MarketLists } from '@/lib/market/status';
 import { KeyNeeded } from './KeyNeeded';
@@ -24,7 +24,7 @@ export function MissingLists({ lists, onLeave }: MissingListsProps) {
       return <KeyNeeded rejected={obstacle.rejected} onLeave={onLeave} />;
     case 'offline':
       return (
-        <Blank
+        <EmptyView
           icon="cloud-offline-outline"
           tone="warn"
           title="Offline"
@@ -33,7 +33,7 @@ export function MissingLists({ lists, onLeave }: MissingListsProps) {
       );
     case 'problem':
       return (
-        <Blank
+        <EmptyView
           icon="alert-circle-outline"
           tone="bad"
           title="Market data could not be loaded"

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { usePreference } from '@/lib/db/preferences';
 import { useNow } from '@/lib/hooks/useNow';
 import { staleHoursPreference } from '@/lib/settings/general';
@@ -24,11 +24,11 @@ export const PriceAge = memo(function PriceAge({ observedAt, price }: PriceAgePr
   const age = observedAt > 0 ? ageLabel(observedAt, now) : 'age unknown';
   return (
     <Row gap="xs" wrap style={styles.row}>
-      {!!price && <Txt kind="small">{price}</Txt>}
+      {!!price && <Text variant="small">{price}</Text>}
       <Icon name="time-outline" size={13} />
-      <Txt kind="small" tone="muted">
+      <Text variant="small" tone="muted">
         {age}
-      </Txt>
+      </Text>
       {stale && <Pill label="Stale" tone="warn" />}
     </Row>
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { useSampleMode } from '@/lib/settings/sampleMode';
 import { space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
@@ -12,9 +12,9 @@ export function SampleLabel() {
   return (
     <View style={styles.strip}>
       <Icon name="flask-outline" size={13} tone="info" />
-      <Txt kind="tiny" tone="info">
+      <Text variant="tiny" tone="info">
         Sample data, invented prices. Turn it off in Profile.
-      </Txt>
+      </Text>
     </View>
   );
 }

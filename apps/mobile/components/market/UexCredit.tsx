@@ -1,5 +1,5 @@
 import { ageLabel, counted, dotted } from '@companion/shared/format';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { useNow } from '@/lib/hooks/useNow';
 import type { MarketList } from '@/lib/market/hooks';
 import { useSampleMode } from '@/lib/settings/sampleMode';
@@ -15,8 +15,8 @@ export function UexCredit({ list }: { list?: MarketList<unknown> }) {
     list?.skipped && `${counted(list.skipped, 'unreadable row')} left out`,
   ];
   return (
-    <Txt kind="tiny" tone="muted" center>
+    <Text variant="tiny" tone="muted" center>
       {sample ? 'Real data is powered by UEX' : dotted(...notes)}
-    </Txt>
+    </Text>
   );
 }

@@ -11,11 +11,11 @@ import { useWatch } from 'react-hook-form';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { FormText } from '@/components/forms/TextField';
 import { Section } from '@/components/layout/Section';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Notice } from '@/components/ui/Notice';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { saveLoadout, useLoadouts } from '@/lib/mining/loadouts';
 import { BLANK_LOADOUT, type LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
 import { ConsumableChooser } from './ConsumableChooser';
@@ -55,7 +55,7 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
   const saved = useLoadouts();
   const chosen = consumablesOf(values.consumableIds);
   const dangerous = tooManyGadgets(chosen);
-  const clear = <Action label="Clear" look="plain" onPress={() => form.reset(BLANK_LOADOUT)} />;
+  const clear = <Button label="Clear" mode="text" onPress={() => form.reset(BLANK_LOADOUT)} />;
   return (
     <Section title="Calculator" aside={clear}>
       <Card>
@@ -94,14 +94,14 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
           placeholder={defaultLoadoutName(chosen)}
           maxLength={60}
         />
-        <Action
+        <Button
           label="Save"
           disabled={dangerous || !loadoutFormSchema.safeParse(values).success}
           onPress={form.handleSubmit((loadout) => saveLoadout(loadout, saved))}
         />
-        <Txt kind="small" tone="muted">
+        <Text variant="small" tone="muted">
           Enter what the scanner shows. Game {CONSUMABLES_VERSION} figures from QuantumWake.
-        </Txt>
+        </Text>
       </Card>
     </Section>
   );

@@ -3,10 +3,10 @@ import { figure } from '@companion/shared/format';
 import { MAX_CONSUMABLES, type Consumable } from '@companion/shared/mining';
 import { useMemo, useState } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Chip, Chips } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 
 const textOf = ({ name }: Consumable) => ({ name });
 
@@ -34,10 +34,10 @@ export function ConsumableChooser({ ids, onChange }: ConsumableChooserProps) {
     <Column gap="xs">
       <Row>
         {(['module', 'gadget'] as const).map((kind) => (
-          <Action
+          <Button
             key={kind}
             label={`Add ${kind}`}
-            look="tinted"
+            mode="contained-tonal"
             grow
             disabled={full}
             onPress={() => setAdding(kind)}
@@ -45,9 +45,9 @@ export function ConsumableChooser({ ids, onChange }: ConsumableChooserProps) {
         ))}
       </Row>
       {full && (
-        <Txt kind="small" tone="muted">
+        <Text variant="small" tone="muted">
           A loadout holds at most {MAX_CONSUMABLES} items.
-        </Txt>
+        </Text>
       )}
       <Chips>
         {chosen.map((item, index) => (

@@ -8,9 +8,9 @@ import { SelectField } from '@/components/forms/SelectField';
 import { Section } from '@/components/layout/Section';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
-import { Meter } from '@/components/ui/Meter';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Pill } from '@/components/ui/Pill';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { usePreference } from '@/lib/db/preferences';
 import { rockPreference } from '@/lib/mining/preferences';
 
@@ -37,14 +37,14 @@ export function RockCard() {
         {rock.composition.map(({ mineral, pct, minPct, maxPct }) => (
           <Column key={mineral} gap="xs">
             <Fact label={mineral} value={`${figure(minPct, 1)} to ${figure(maxPct, 1)}%`} />
-            <Meter label={`Typical share of ${mineral}`} value={pct} max={100} />
+            <ProgressBar label={`Typical share of ${mineral}`} value={pct} max={100} />
           </Column>
         ))}
         <Fact label="Value per SCU" value={`about ${auec(rock.valuePerScu)}`} tone="good" />
-        <Txt kind="small" tone="muted">
+        <Text variant="small" tone="muted">
           An estimate from the middle of each range, before refining losses. Game {ROCKS_VERSION}{' '}
           figures from NexusApp; UEX prices of {ROCK_PRICES_DATE}.
-        </Txt>
+        </Text>
       </Card>
       {picking && (
         <PickerSheet

@@ -3,8 +3,8 @@ import { amountText } from '@companion/shared/amount';
 import type { Loadout } from '@companion/shared/mining';
 import { ItemRow } from '@/components/data/ItemRow';
 import { Section } from '@/components/layout/Section';
-import { IconAction } from '@/components/ui/Action';
-import { Txt } from '@/components/ui/Txt';
+import { IconButton } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { announceWithUndo } from '@/lib/feedback/toast';
 import { deleteLoadout, useLoadouts } from '@/lib/mining/loadouts';
 import type { LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
@@ -21,7 +21,7 @@ export function SavedLoadouts({ form }: { form: LoadoutFormApi }) {
 
   return (
     <Section title="Saved loadouts">
-      {saved.length === 0 && <Txt tone="muted">Loadouts that you save appear here.</Txt>}
+      {saved.length === 0 && <Text tone="muted">Loadouts that you save appear here.</Text>}
       {saved.map((loadout) => (
         <ItemRow
           key={loadout.id}
@@ -29,7 +29,7 @@ export function SavedLoadouts({ form }: { form: LoadoutFormApi }) {
           detail={defaultLoadoutName(consumablesOf(loadout.consumableIds))}
           onPress={() => open(loadout)}
           trailing={
-            <IconAction
+            <IconButton
               icon="trash-outline"
               label={`Delete ${loadout.name}`}
               onPress={() => deleteLoadout(loadout)}

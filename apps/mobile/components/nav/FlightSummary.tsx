@@ -3,15 +3,15 @@ import type { FlightStage, QuantumDrive } from '@companion/rules/nav';
 import type { OwnedShip } from '@companion/shared/fleet';
 import { counted, figure } from '@companion/shared/format';
 import { Fact } from '@/components/data/Fact';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Card } from '@/components/ui/Card';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Column, Row } from '@/components/ui/Flex';
-import { Meter } from '@/components/ui/Meter';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Step } from '@/components/ui/Step';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { useFlightPlan } from '@/lib/nav/useFlightPlan';
 import { driveSource, fuel } from '@/lib/nav/words';
 
@@ -33,16 +33,16 @@ function StageSteps({ atlas, stage, last }: StageProps) {
         last={end && last}
       >
         <Row wrap>
-          <Txt kind="strong">
+          <Text variant="strong">
             {kind === 'jump' ? 'Jump to' : 'Fly to'} {atlas.name(toId)}
-          </Txt>
+          </Text>
           {end && !last && <Pill label="Refuel here" tone="info" icon="water-outline" />}
         </Row>
-        <Txt kind="small" tone={leftScu < 0 ? 'bad' : 'muted'}>
+        <Text variant="small" tone={leftScu < 0 ? 'bad' : 'muted'}>
           {kind === 'jump'
             ? `Into ${atlas.path(toId)[0]?.name ?? 'the next system'}`
             : `${figure(gm, 2)} Gm${guessed ? ' (a guess)' : ''} · ${fuel(fuelScu)} · ${left}`}
-        </Txt>
+        </Text>
       </Step>
     );
   });
@@ -60,7 +60,7 @@ export function FlightSummary({ atlas, ship, flight }: FlightSummaryProps) {
   const { stages, fits } = plan;
   const { tankScu } = flight;
   if (stages[0]?.steps.length === 0) {
-    return <Blank icon="walk-outline" title="Both are at the same place" />;
+    return <EmptyView icon="walk-outline" title="Both are at the same place" />;
   }
   return (
     <>
@@ -93,12 +93,17 @@ export function FlightSummary({ atlas, ship, flight }: FlightSummaryProps) {
               label={stages.length > 1 ? `Tank ${index + 1}` : 'Tank'}
               value={`${fuel(fuelScu)} of ${fuel(tankScu)}`}
             />
-            <Meter label="Fuel used" value={fuelScu} max={tankScu} tone={fits ? 'good' : 'bad'} />
+            <ProgressBar
+              label="Fuel used"
+              value={fuelScu}
+              max={tankScu}
+              tone={fits ? 'good' : 'bad'}
+            />
           </Column>
         ))}
         <Column gap="none">
           <Step state="done" icon="rocket-outline">
-            <Txt kind="strong">Leave {atlas.name(flight.fromId)} on a full tank</Txt>
+            <Text variant="strong">Leave {atlas.name(flight.fromId)} on a full tank</Text>
           </Step>
           {stages.map((stage, index) => (
             <StageSteps
@@ -109,9 +114,9 @@ export function FlightSummary({ atlas, ship, flight }: FlightSummaryProps) {
             />
           ))}
         </Column>
-        <Txt kind="small" tone="muted">
+        <Text variant="small" tone="muted">
           Fuel and time are estimates, so keep a reserve. {driveSource(ship)}
-        </Txt>
+        </Text>
       </Card>
     </>
   );

@@ -9,8 +9,8 @@ import { SearchField } from '@/components/forms/SearchField';
 import { Inset } from '@/components/layout/Inset';
 import { LOCATION_ICONS } from '@/components/market/LocationPicker';
 import { UexCredit } from '@/components/market/UexCredit';
-import { IconAction } from '@/components/ui/Action';
-import { NoMatches } from '@/components/ui/Blank';
+import { IconButton } from '@/components/ui/Button';
+import { NoMatches } from '@/components/ui/EmptyView';
 import { Box } from '@/components/ui/Flex';
 import { flyTo } from '@/lib/nav/flyTo';
 import type { TreeState } from '@/lib/nav/useLocationTree';
@@ -51,7 +51,7 @@ export function LocationTree({ atlas, tree }: { atlas: Atlas; tree: TreeState })
           trailing={
             kind !== 'system' &&
             kind !== 'terminal' && (
-              <IconAction
+              <IconButton
                 icon="navigate-outline"
                 tone="good"
                 label={`Fly to ${name}`}

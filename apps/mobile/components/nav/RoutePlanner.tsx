@@ -3,8 +3,8 @@ import type { OwnedShip } from '@companion/shared/fleet';
 import { ShipField } from '@/components/fleet/ShipField';
 import { LocationField } from '@/components/market/LocationField';
 import { MarketGate } from '@/components/market/MarketGate';
-import { IconAction } from '@/components/ui/Action';
-import { Blank } from '@/components/ui/Blank';
+import { IconButton } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { usePreference } from '@/lib/db/preferences';
@@ -26,7 +26,7 @@ interface OutcomeProps {
 function Outcome({ atlas, ship, fromId, toId }: OutcomeProps) {
   if (!ship) {
     return (
-      <Blank
+      <EmptyView
         icon="rocket-outline"
         title="Add a ship first"
         message="The plan draws fuel from your ship’s own tank."
@@ -38,7 +38,7 @@ function Outcome({ atlas, ship, fromId, toId }: OutcomeProps) {
   if (tankScu === null || scuPerGm === null) {
     const missing = [tankScu === null && 'tank size', scuPerGm === null && 'fuel rate'];
     return (
-      <Blank
+      <EmptyView
         icon="help-circle-outline"
         tone="warn"
         title={`Unknown ${missing.filter(Boolean).join(' and ')}`}
@@ -48,7 +48,7 @@ function Outcome({ atlas, ship, fromId, toId }: OutcomeProps) {
     );
   }
   if (!fromId || !toId || !atlas.byId(fromId) || !atlas.byId(toId)) {
-    return <Blank icon="navigate-outline" title="Choose an origin and a destination" />;
+    return <EmptyView icon="navigate-outline" title="Choose an origin and a destination" />;
   }
   return <FlightSummary atlas={atlas} ship={ship} flight={{ fromId, toId, tankScu, scuPerGm }} />;
 }
@@ -71,7 +71,7 @@ export function RoutePlanner({ atlas, shipChoice: [choice, choose] }: RoutePlann
             <LocationField label="Origin" kinds={ENDS} value={fromId} onChange={setFromId} />
             <LocationField label="Destination" kinds={ENDS} value={toId} onChange={setToId} />
           </Column>
-          <IconAction
+          <IconButton
             icon="swap-vertical-outline"
             label="Swap origin and destination"
             onPress={() => Promise.all([setFromId(toId), setToId(fromId)])}

@@ -6,7 +6,7 @@ import { ItemRow } from '@/components/data/ItemRow';
 import { Section } from '@/components/layout/Section';
 import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
 import { PriceAge } from '@/components/market/PriceAge';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { commoditiesOf } from '@/lib/market/hooks';
 import { demandLabel, priceLabel } from '@/lib/trade/wording';
 
@@ -23,7 +23,7 @@ export function TerminalPrices({ prices, terminalId }: { prices: PriceList; term
   const goods = commoditiesOf(prices);
   const sides = SIDES.filter(({ side }) => quotes[side].length > 0);
   if (sides.length === 0) {
-    return <Blank icon="pricetag-outline" title="No commodity prices are reported here" />;
+    return <EmptyView icon="pricetag-outline" title="No commodity prices are reported here" />;
   }
   return sides.map(({ side, title }) => (
     <Section key={side} title={title}>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Section } from '@/components/layout/Section';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { planRestore, saveBackup, type RestorePlan } from '@/lib/backup/actions';
 import { eraseEverything } from '@/lib/backup/erase';
 import { explainFailure } from '@/lib/db/problems';
@@ -37,14 +37,24 @@ export function DataSettings() {
   return (
     <Section title="Your data">
       <Card>
-        <Txt kind="small" tone="muted">
+        <Text variant="small" tone="muted">
           Your records exist only on this device. A backup is one file of your records and tiles,
           without your key or pairing.{sample && ' Sample records are never part of it.'}
-        </Txt>
+        </Text>
         <Row wrap>
-          <Action label="Back up" icon="download-outline" look="tinted" onPress={saveBackup} />
-          <Action label="Restore" icon="folder-open-outline" look="tinted" onPress={pickBackup} />
-          <Action label="Erase everything" look="plain" tone="bad" onPress={askToErase} />
+          <Button
+            label="Back up"
+            icon="download-outline"
+            mode="contained-tonal"
+            onPress={saveBackup}
+          />
+          <Button
+            label="Restore"
+            icon="folder-open-outline"
+            mode="contained-tonal"
+            onPress={pickBackup}
+          />
+          <Button label="Erase everything" mode="text" tone="bad" onPress={askToErase} />
         </Row>
         {!!problem && <Notice tone="bad" title="Nothing was restored" message={problem} />}
       </Card>

@@ -2,9 +2,9 @@ import { figure } from '@companion/shared/format';
 import { lightFormat } from 'date-fns/lightFormat';
 import { Fact } from '@/components/data/Fact';
 import { Sheet } from '@/components/layout/Sheet';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import type { RestorePlan } from '@/lib/backup/actions';
 import { restoreRecords } from '@/lib/backup/records';
 import { backedUp } from '@/lib/backup/tables';
@@ -25,15 +25,15 @@ export function RestoreSheet({ plan, onClose }: { plan: RestorePlan; onClose: ()
       onClose={onClose}
       footer={
         <>
-          <Action label="Cancel" look="tinted" tone="neutral" grow onPress={onClose} />
-          <Action label="Replace records" tone="bad" grow onPress={restore} />
+          <Button label="Cancel" mode="contained-tonal" tone="neutral" grow onPress={onClose} />
+          <Button label="Replace records" tone="bad" grow onPress={restore} />
         </>
       }
     >
-      <Txt>
+      <Text>
         The backup of {lightFormat(backup.createdAt, 'yyyy-MM-dd HH:mm')} replaces your records on
         this device. Your key and bridge pairing stay.
-      </Txt>
+      </Text>
       <Column gap="sm">
         {backedUp.map(
           ([name, { label }]) =>

@@ -6,8 +6,8 @@ import { Sheet } from '@/components/layout/Sheet';
 import { MarketGate } from '@/components/market/MarketGate';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
 import { useQuotesOf } from '@/lib/cargo/hooks';
 import { usePreference } from '@/lib/db/preferences';
 import { useAtlas, useLocations, usePrices, useTravelModel } from '@/lib/market/hooks';
@@ -45,14 +45,14 @@ export function BuyersSheet({ leg, needsLoadingDock, onClose }: BuyersSheetProps
   return (
     <Sheet title={`Buyers for ${loadLabel(leg)}`} onClose={onClose}>
       <MarketGate lists={lists}>
-        <Txt tone="muted">
+        <Text tone="muted">
           {buyers.length === 0
             ? `Nobody pays more for this load than ${leg.toName}${avoidLocationIds.length > 0 ? ', outside the places that you avoid' : ''}.`
             : `Pick one that pays more than ${leg.toName}. Distances are from ${leg.fromName}.`}
-        </Txt>
+        </Text>
         <Column>
           {buyers.map((buyer) => (
-            <Tap key={buyer.quote.terminalId} onPress={() => choose(buyer)}>
+            <Touchable key={buyer.quote.terminalId} onPress={() => choose(buyer)}>
               <Row>
                 <Column grow>
                   <BuyerRow
@@ -64,7 +64,7 @@ export function BuyersSheet({ leg, needsLoadingDock, onClose }: BuyersSheetProps
                 </Column>
                 <Icon name="chevron-forward" size={18} />
               </Row>
-            </Tap>
+            </Touchable>
           ))}
         </Column>
       </MarketGate>

@@ -14,8 +14,8 @@ import { Fact } from '@/components/data/Fact';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { FormText } from '@/components/forms/TextField';
 import { Sheet } from '@/components/layout/Sheet';
-import { Action } from '@/components/ui/Action';
-import { Txt } from '@/components/ui/Txt';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { changeLeg } from '@/lib/runs/actions';
 
 const KINDS = {
@@ -62,9 +62,9 @@ export function DealSheet({ onClose, ...request }: DealRequest & { onClose: () =
       title={`${verb} ${leg.commodityName}`}
       unsaved={formState.isDirty}
       onClose={onClose}
-      footer={<Action grow label={button} onPress={save} />}
+      footer={<Button grow label={button} onPress={save} />}
     >
-      <Txt tone="muted">{`At ${selling ? leg.toName : leg.fromName}`}</Txt>
+      <Text tone="muted">{`At ${selling ? leg.toName : leg.fromName}`}</Text>
       <FieldRow>
         <FormText
           {...input}

@@ -12,15 +12,15 @@ import { scu, signed } from '@companion/shared/format';
 import { LEG_STATUSES, type Leg, type LegStatus } from '@companion/shared/runs';
 import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
 import { PriceAge } from '@/components/market/PriceAge';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
-import { Line } from '@/components/ui/Line';
+import { FigureLine } from '@/components/ui/FigureLine';
 import { Pill } from '@/components/ui/Pill';
 import { Step } from '@/components/ui/Step';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
 import { changeLeg } from '@/lib/runs/actions';
 import { courseLabel, gainTone, loadLabel, STATUS_LABELS } from '@/lib/runs/wording';
 import { priceLabel } from '@/lib/trade/wording';
@@ -30,17 +30,17 @@ const STATUSES = LEG_STATUSES.map((value) => ({ value, label: STATUS_LABELS[valu
 
 function RealDeal({ text, plan, onPress }: { text: string; plan: string; onPress: () => void }) {
   return (
-    <Tap onPress={onPress} accessibilityHint="Corrects these figures">
+    <Touchable onPress={onPress} accessibilityHint="Corrects these figures">
       <Row>
         <Column grow gap="none">
-          <Txt kind="small">{text}</Txt>
-          <Txt kind="tiny" tone="muted">
+          <Text variant="small">{text}</Text>
+          <Text variant="tiny" tone="muted">
             {plan}
-          </Txt>
+          </Text>
         </Column>
         <Icon name="create-outline" size={18} />
       </Row>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -78,20 +78,20 @@ export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegSte
       last={last}
     >
       <Column gap="xs" role="group" aria-label={`Leg ${number}: ${commodityName}`}>
-        <Line words={<Txt kind="strong">{loadLabel(leg)}</Txt>}>
+        <FigureLine words={<Text variant="strong">{loadLabel(leg)}</Text>}>
           {leg.illegal && <Pill {...ILLEGAL_PILL} />}
           {!deferred && (
-            <Txt
-              kind={sold ? 'strong' : 'body'}
+            <Text
+              variant={sold ? 'strong' : 'body'}
               tone={sold || profit < 0 ? gainTone(profit) : 'muted'}
             >
               {signed(profit)}
-            </Txt>
+            </Text>
           )}
-        </Line>
-        <Txt kind="label" tone="muted">
+        </FigureLine>
+        <Text variant="label" tone="muted">
           {courseLabel([leg])}
-        </Txt>
+        </Text>
         <Column gap="none">
           {leg.boughtAt === null ? (
             <PriceAge price={`Buy at ${priceLabel(leg.buyPrice)}`} observedAt={leg.buyObservedAt} />
@@ -117,22 +117,22 @@ export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegSte
         </Column>
         <Choices even label="Status" options={STATUSES} value={status} onChange={choose} />
         {leg.notedScu > 0 && (
-          <Txt kind="small" tone="muted">{`${scu(leg.notedScu)} is in Cargo Notes.`}</Txt>
+          <Text variant="small" tone="muted">{`${scu(leg.notedScu)} is in Cargo Notes.`}</Text>
         )}
         <Row wrap>
           {status === 'bought' && (
-            <Action look="tinted" label="Other buyers" onPress={() => onBuyers(leg)} />
+            <Button mode="contained-tonal" label="Other buyers" onPress={() => onBuyers(leg)} />
           )}
           {deferred && (
-            <Action
-              look="tinted"
+            <Button
+              mode="contained-tonal"
               label="Resume"
               onPress={() => changeLeg(leg, `${commodityName} resumed`, resumed)}
             />
           )}
           {leftOver > 0 && (
-            <Action
-              look="tinted"
+            <Button
+              mode="contained-tonal"
               label={`Add ${scu(leftOver)} to Cargo Notes`}
               onPress={() => changeLeg(leg, 'Added to Cargo Notes', withCargoNoted)}
             />

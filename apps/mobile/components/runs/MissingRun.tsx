@@ -1,9 +1,9 @@
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { goInstead } from '@/lib/navigation/go';
 
 export function MissingRun() {
   return (
-    <Blank
+    <EmptyView
       icon="trail-sign-outline"
       title="This run is not here"
       message="It may have been deleted."

@@ -4,10 +4,10 @@ import { auec, dotted, signed } from '@companion/shared/format';
 import type { Leg, RunWithLegs } from '@companion/shared/runs';
 import { useState } from 'react';
 import { PriceAge } from '@/components/market/PriceAge';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { useQuotesOf } from '@/lib/cargo/hooks';
 import { useAtlas } from '@/lib/market/hooks';
 import { actionLabel, gainTone } from '@/lib/runs/wording';
@@ -29,9 +29,9 @@ function Boxes({ leg, maxBoxScu }: { leg: Leg; maxBoxScu: number | null }) {
   );
   const [boxes, warning] = [boxesLabel(plan), boxWarning(plan)];
   return (
-    <Txt kind="small" tone={warning ? 'warn' : 'muted'}>
+    <Text variant="small" tone={warning ? 'warn' : 'muted'}>
       {dotted(boxes && `In ${boxes}`, warning)}
-    </Txt>
+    </Text>
   );
 }
 
@@ -50,10 +50,10 @@ export function NextStepCard({ run, onDeal }: NextStepCardProps) {
     return (
       <Card>
         <Column gap="none">
-          <Txt kind="overline" tone="muted">
+          <Text variant="overline" tone="muted">
             Run done
-          </Txt>
-          <Txt kind="display" tone={gainTone(real)}>{`${signed(real)} aUEC`}</Txt>
+          </Text>
+          <Text variant="display" tone={gainTone(real)}>{`${signed(real)} aUEC`}</Text>
         </Column>
       </Card>
     );
@@ -74,34 +74,34 @@ export function NextStepCard({ run, onDeal }: NextStepCardProps) {
   return (
     <Card>
       <Column gap="xs">
-        <Txt kind="overline" tone="good">
+        <Text variant="overline" tone="good">
           Next
-        </Txt>
-        <Txt kind="title" role="heading" aria-level={2}>
+        </Text>
+        <Text variant="title" role="heading" aria-level={2}>
           {actionLabel(next)}
-        </Txt>
-        {!!where && <Txt tone="muted">{where}</Txt>}
+        </Text>
+        {!!where && <Text tone="muted">{where}</Text>}
         <Row wrap>
-          <Txt>{`${priceLabel(price)} each, ${auec(price * leg.scu)}`}</Txt>
+          <Text>{`${priceLabel(price)} each, ${auec(price * leg.scu)}`}</Text>
           <PriceAge observedAt={observedAt} />
         </Row>
         {shortBy > 0 && (
-          <Txt
-            kind="small"
+          <Text
+            variant="small"
             tone="warn"
-          >{`That is ${auec(shortBy)} more than this run’s cash.`}</Txt>
+          >{`That is ${auec(shortBy)} more than this run’s cash.`}</Text>
         )}
         {buying && <Boxes leg={leg} maxBoxScu={run.maxBoxScu} />}
       </Column>
       <Row align="stretch">
-        <Action
+        <Button
           grow
           label={`${buying ? 'Bought' : 'Sold'} ${terms}`}
           disabled={settling}
           onPress={asShown}
         />
-        <Action
-          look="tinted"
+        <Button
+          mode="contained-tonal"
           icon="create-outline"
           label="Adjust"
           onPress={() => onDeal({ ...next, price })}

@@ -6,7 +6,7 @@ import Svg, { Line, Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { useNow } from '@/lib/hooks/useNow';
 import { useProfitSince } from '@/lib/runs/hooks';
 import { gainTone } from '@/lib/runs/wording';
@@ -38,8 +38,8 @@ export function ProfitChart() {
     <Card>
       <Column gap="xs">
         <Row justify="space-between" wrap>
-          <Txt kind="heading" tone={gainTone(total)}>{`${signed(total)} in ${label}`}</Txt>
-          {top > 0 && <Txt kind="tiny" tone="muted">{`Best ${bar} ${compact(top)}`}</Txt>}
+          <Text variant="heading" tone={gainTone(total)}>{`${signed(total)} in ${label}`}</Text>
+          {top > 0 && <Text variant="tiny" tone="muted">{`Best ${bar} ${compact(top)}`}</Text>}
         </Row>
         <Svg width="100%" height={HEIGHT} role="img" aria-label={`Profit by the ${bar}`}>
           <Line x1="0" x2="100%" y1={zero} y2={zero} stroke={colors.outline} />
@@ -57,9 +57,9 @@ export function ProfitChart() {
         </Svg>
         <Row justify="space-between">
           {[0, starts.length >> 1, starts.length - 1].map((at) => (
-            <Txt key={at} kind="tiny" tone="muted">
+            <Text key={at} variant="tiny" tone="muted">
               {format(starts[at]!, tick)}
-            </Txt>
+            </Text>
           ))}
         </Row>
         <Choices label="Period" options={PERIODS} value={period} onChange={setPeriod} />

@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ItemList } from '@/components/data/ItemList';
 import { Panes } from '@/components/layout/Panes';
 import { Scroller } from '@/components/layout/Scroller';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Choices } from '@/components/ui/Chip';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -39,7 +39,7 @@ export function RunList({ header, split }: RunListProps) {
       <Scroller wide>
         {header}
         {totals ? (
-          <Blank
+          <EmptyView
             icon="trail-sign-outline"
             title="No runs yet"
             message={message}
@@ -87,7 +87,9 @@ export function RunList({ header, split }: RunListProps) {
           <Choices label="Runs to show" options={options} value={status} onChange={setChosen} />
         </>
       }
-      empty={<Blank icon="trail-sign-outline" title={`No ${status} runs`} action={FIND_A_ROUTE} />}
+      empty={
+        <EmptyView icon="trail-sign-outline" title={`No ${status} runs`} action={FIND_A_ROUTE} />
+      }
     />
   );
   return <Panes left={split && <Scroller>{summary}</Scroller>} right={list} />;

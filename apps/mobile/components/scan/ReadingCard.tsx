@@ -1,10 +1,10 @@
 import type { ScanPicture } from '@companion/shared/scan';
 import { Image, StyleSheet } from 'react-native';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import { Meter } from '@/components/ui/Meter';
-import { Txt } from '@/components/ui/Txt';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
 import { corner } from '@/lib/theme/tokens';
 
 interface ReadingCardProps {
@@ -18,15 +18,15 @@ export function ReadingCard({ picture, progress, onCancel }: ReadingCardProps) {
   return (
     <Card>
       <Row>
-        <Txt kind="heading" grow>
+        <Text variant="heading" grow>
           Reading the contract
-        </Txt>
-        <Txt kind="label" tone="muted">
+        </Text>
+        <Text variant="label" tone="muted">
           {Math.round(progress * 100)}%
-        </Txt>
+        </Text>
       </Row>
-      <Meter label="Reading the contract" value={progress} max={1} />
-      <Action label="Cancel" look="tinted" tone="neutral" onPress={onCancel} />
+      <ProgressBar label="Reading the contract" value={progress} max={1} />
+      <Button label="Cancel" mode="contained-tonal" tone="neutral" onPress={onCancel} />
       {/* Shown only once the reader has accepted it, since drawing a huge picture could crash. */}
       {progress > 0 && (
         <Image

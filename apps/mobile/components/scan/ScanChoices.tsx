@@ -1,7 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import { ItemRow } from '@/components/data/ItemRow';
 import { Notice } from '@/components/ui/Notice';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import type { CameraState } from '@/lib/scan/useCamera';
 
 interface ScanChoicesProps {
@@ -49,10 +49,10 @@ export function ScanChoices({ camera, problem, onCamera, onPick, onType }: ScanC
         chevron
         onPress={onType}
       />
-      <Txt kind="small" tone="muted">
+      <Text variant="small" tone="muted">
         Open the contract in your mobiGlas and wait until all its objectives show. The text is read
         on this device, and the picture is not kept.
-      </Txt>
+      </Text>
     </>
   );
 }

@@ -2,9 +2,9 @@ import type { ScanPicture } from '@companion/shared/scan';
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { corner, space } from '@/lib/theme/tokens';
 
 interface ViewfinderProps {
@@ -34,12 +34,12 @@ export function Viewfinder({ onPhoto, onClose, onUnavailable }: ViewfinderProps)
           style={StyleSheet.absoluteFill}
         />
       </Column>
-      <Txt kind="small" tone="muted" center>
+      <Text variant="small" tone="muted" center>
         Fill the frame with the contract, from its title to its last objective.
-      </Txt>
+      </Text>
       <Row gap="md">
-        <Action label="Cancel" look="tinted" tone="neutral" onPress={onClose} />
-        <Action label="Take photo" icon="camera-outline" grow disabled={!ready} onPress={shoot} />
+        <Button label="Cancel" mode="contained-tonal" tone="neutral" onPress={onClose} />
+        <Button label="Take photo" icon="camera-outline" grow disabled={!ready} onPress={shoot} />
       </Row>
     </Column>
   );

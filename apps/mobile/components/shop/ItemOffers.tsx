@@ -4,8 +4,8 @@ import { ItemList } from '@/components/data/ItemList';
 import { ItemRow } from '@/components/data/ItemRow';
 import { Section } from '@/components/layout/Section';
 import { PriceAge } from '@/components/market/PriceAge';
-import { IconAction } from '@/components/ui/Action';
-import { Blank } from '@/components/ui/Blank';
+import { IconButton } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { useAtlas } from '@/lib/market/hooks';
 import { flyTo } from '@/lib/nav/flyTo';
@@ -48,7 +48,7 @@ export function ItemOffers({ entry, titled }: { entry: CatalogueEntry; titled?: 
             detail={atlas?.where(terminalId)}
             figure={figure(price)}
             trailing={
-              <IconAction
+              <IconButton
                 icon="navigate-outline"
                 tone="good"
                 label={`Fly to ${name}`}
@@ -62,9 +62,9 @@ export function ItemOffers({ entry, titled }: { entry: CatalogueEntry; titled?: 
       }}
       empty={
         rarity.index === null ? (
-          <Blank icon="help-circle-outline" title="Its stock could not be loaded" />
+          <EmptyView icon="help-circle-outline" title="Its stock could not be loaded" />
         ) : (
-          <Blank
+          <EmptyView
             icon="storefront-outline"
             title="Not stocked"
             message="No known terminal sells it."

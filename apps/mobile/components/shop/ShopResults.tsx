@@ -7,7 +7,7 @@ import { SearchField } from '@/components/forms/SearchField';
 import { Inset } from '@/components/layout/Inset';
 import { PriceAge } from '@/components/market/PriceAge';
 import { UexCredit } from '@/components/market/UexCredit';
-import { NoMatches } from '@/components/ui/Blank';
+import { NoMatches } from '@/components/ui/EmptyView';
 import { Choices } from '@/components/ui/Chip';
 import type { Catalogue } from '@/lib/shop/useCatalogue';
 import { itemSummary, rarityFigure, rarityTone, stockSummary } from '@/lib/shop/words';

@@ -10,7 +10,7 @@ import { Toggle } from '@/components/forms/Toggle';
 import { LocationField } from '@/components/market/LocationField';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { usePreference } from '@/lib/db/preferences';
 import { chainRoute } from '@/lib/runs/actions';
 import { chainLegsPreference } from '@/lib/trade/preferences';
@@ -54,9 +54,9 @@ export function ChainFinder({ run, sold }: { run: RunWithLegs; sold: Leg }) {
             />
           )}
           {replaced > 0 && (
-            <Txt kind="small" tone="muted">
+            <Text variant="small" tone="muted">
               {`The route that you pick replaces ${counted(replaced, 'planned leg')}.`}
-            </Txt>
+            </Text>
           )}
         </Column>
       </Card>

@@ -6,7 +6,7 @@ import { Toggle } from '@/components/forms/Toggle';
 import { Sheet } from '@/components/layout/Sheet';
 import { CommodityPicker } from '@/components/market/CommodityPicker';
 import { LocationPicker } from '@/components/market/LocationPicker';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Chip, Chips, Choices } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Flex';
 import { usePreference } from '@/lib/db/preferences';
@@ -56,8 +56,12 @@ export function FilterSheet({ active, routeCount, onClose }: FilterSheetProps) {
   const [avoiding, setAvoiding] = useState<AvoidList | null>(null);
   const footer = (
     <>
-      <Action label="Reset" look="tinted" onPress={() => changeOptions(DEFAULT_ROUTE_OPTIONS)} />
-      <Action
+      <Button
+        label="Reset"
+        mode="contained-tonal"
+        onPress={() => changeOptions(DEFAULT_ROUTE_OPTIONS)}
+      />
+      <Button
         grow
         label={routeCount === undefined ? 'Done' : `Show ${counted(routeCount, 'route')}`}
         onPress={onClose}

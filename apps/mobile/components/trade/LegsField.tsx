@@ -1,9 +1,9 @@
 import { MAX_LEGS } from '@companion/rules/trade';
 import { StyleSheet } from 'react-native';
 import { Labelled, useFieldBox } from '@/components/forms/Labelled';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { Box } from '@/components/ui/Flex';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { usePreference, type Preference } from '@/lib/db/preferences';
 
 const notes = { label: 'Max legs' };
@@ -14,17 +14,17 @@ export function LegsField({ preference }: { preference: Preference<number> }) {
   return (
     <Labelled {...notes}>
       <Box style={[useFieldBox(notes), styles.box]}>
-        <IconAction
+        <IconButton
           icon="remove"
           label="Fewer legs"
           disabled={legs <= 1}
           onPress={step(-1)}
           style={styles.button}
         />
-        <Txt kind="strong" grow center role="status" aria-label={`Max legs: ${legs}`}>
+        <Text variant="strong" grow center role="status" aria-label={`Max legs: ${legs}`}>
           {legs}
-        </Txt>
-        <IconAction
+        </Text>
+        <IconButton
           icon="add"
           label="More legs"
           disabled={legs >= MAX_LEGS}

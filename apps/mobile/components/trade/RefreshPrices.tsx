@@ -1,11 +1,11 @@
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { usePrices } from '@/lib/market/hooks';
 
 export function RefreshPrices() {
   const { data, refreshing, refresh } = usePrices();
   if (!data) return null;
   return (
-    <IconAction
+    <IconButton
       icon="refresh-outline"
       label="Refresh prices"
       disabled={refreshing}

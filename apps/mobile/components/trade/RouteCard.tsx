@@ -3,13 +3,14 @@ import { compact, dotted, figure, scu, signed } from '@companion/shared/format';
 import { Fragment, memo } from 'react';
 import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
 import { PriceAge } from '@/components/market/PriceAge';
-import { Action, useSinglePress } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Box } from '@/components/ui/Flex';
-import { Line } from '@/components/ui/Line';
+import { FigureLine } from '@/components/ui/FigureLine';
 import { Pill } from '@/components/ui/Pill';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Touchable } from '@/components/ui/Touchable';
+import { Text } from '@/components/ui/Text';
+import { useSinglePress } from '@/lib/hooks/useSinglePress';
 import { space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 import { changeOptions } from '@/lib/trade/filters';
@@ -29,10 +30,10 @@ const Stop = memo(function Stop({ id, market: { atlas } }: { id: string; market:
   return (
     <Box style={styles.stop}>
       <Box style={styles.dot} />
-      <Txt kind="strong">
+      <Text variant="strong">
         {atlas.name(id)}
-        <Txt kind="small" tone="muted">{`  ${atlas.where(id)}`}</Txt>
-      </Txt>
+        <Text variant="small" tone="muted">{`  ${atlas.where(id)}`}</Text>
+      </Text>
     </Box>
   );
 });
@@ -42,14 +43,16 @@ function Load({ leg, market }: { leg: RouteLeg; market: NamedMarket }) {
   const warning = boxWarning(leg.boxPlan);
   return (
     <Box style={styles.load}>
-      <Line
-        words={<Txt kind="label">{`${scu(leg.scu)} ${market.commodityName(leg.commodityId)}`}</Txt>}
+      <FigureLine
+        words={
+          <Text variant="label">{`${scu(leg.scu)} ${market.commodityName(leg.commodityId)}`}</Text>
+        }
       >
         {leg.illegal && <Pill {...ILLEGAL_PILL} />}
-        <Txt kind="label" tone="good">
+        <Text variant="label" tone="good">
           {signed(leg.profit)}
-        </Txt>
-      </Line>
+        </Text>
+      </FigureLine>
       <Box style={styles.prices}>
         <PriceAge price={`Buy ${priceLabel(leg.buyPrice)}`} observedAt={leg.buyQuote.observedAt} />
         <PriceAge
@@ -57,13 +60,13 @@ function Load({ leg, market }: { leg: RouteLeg; market: NamedMarket }) {
           observedAt={leg.sellQuote.observedAt}
         />
       </Box>
-      <Txt kind="tiny" tone="muted">
+      <Text variant="tiny" tone="muted">
         {dotted(LIMIT_LABELS[leg.limitedBy], demandLabel(leg.sellQuote), boxesLabel(leg.boxPlan))}
-      </Txt>
+      </Text>
       {warning && (
-        <Txt kind="tiny" tone="warn">
+        <Text variant="tiny" tone="warn">
           {warning}
-        </Txt>
+        </Text>
       )}
     </Box>
   );
@@ -86,17 +89,17 @@ export const RouteCard = memo(function RouteCard(props: RouteCardProps) {
   const spareScu = Math.max(...route.hops.map((hop) => hop.spareScu));
   return (
     <Card flush testID="route">
-      <Tap onPress={useSinglePress(() => onPick(route))} style={styles.body}>
+      <Touchable onPress={useSinglePress(() => onPick(route))} style={styles.body}>
         <Box style={styles.top}>
-          <Txt kind="figure" tone="good">{`${signed(route.profit)} aUEC`}</Txt>
-          <Txt kind={perHour ? 'strong' : 'label'} tone={perHour ? 'good' : 'muted'}>
+          <Text variant="figure" tone="good">{`${signed(route.profit)} aUEC`}</Text>
+          <Text variant={perHour ? 'strong' : 'label'} tone={perHour ? 'good' : 'muted'}>
             {hourly}
-          </Txt>
+          </Text>
         </Box>
-        <Txt kind="small" tone="muted" style={styles.summary}>
+        <Text variant="small" tone="muted" style={styles.summary}>
           {`Route ${rank + 1} · ${figure(route.profitPerScu)} per SCU · invest ${figure(route.investment)}\n`}
           {`About ${minutesLabel(route.minutes)} · ${distanceLabel({ ...route, guessed: route.distanceGuessed })}`}
-        </Txt>
+        </Text>
         <Stop id={route.hops[0]!.fromTerminalId} market={market} />
         {route.hops.map((hop, at) => (
           <Fragment key={at}>
@@ -106,10 +109,10 @@ export const RouteCard = memo(function RouteCard(props: RouteCardProps) {
             <Stop id={hop.toTerminalId} market={market} />
           </Fragment>
         ))}
-      </Tap>
+      </Touchable>
       {route.couldFill && (
-        <Action
-          look="plain"
+        <Button
+          mode="text"
           icon="layers-outline"
           label={`Fill spare hold (${scu(spareScu)} free)`}
           onPress={() => changeOptions({ fill: true })}

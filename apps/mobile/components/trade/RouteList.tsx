@@ -7,7 +7,7 @@ import { Panes } from '@/components/layout/Panes';
 import { Scroller } from '@/components/layout/Scroller';
 import { UexCredit } from '@/components/market/UexCredit';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { usePrices } from '@/lib/market/hooks';
 import type { Found } from '@/lib/trade/search';
@@ -22,10 +22,10 @@ function Footnote({ found }: { found: Found | undefined }) {
   return (
     <>
       {!!found?.routes.length && (
-        <Txt kind="tiny" tone="muted" center>
+        <Text variant="tiny" tone="muted" center>
           {found.exact ? '' : 'These are good routes, though not proven the best. '}
           Times and distances are estimates.
-        </Txt>
+        </Text>
       )}
       <UexCredit list={usePrices()} />
     </>

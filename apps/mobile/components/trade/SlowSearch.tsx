@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/lib/theme/tokens';
 
 /** Most searches end sooner, and a notice would only flicker. */
@@ -18,9 +18,9 @@ function LateNotice() {
   if (!slow) return null;
   return (
     <View style={styles.place}>
-      <Card selected role="status" style={styles.card}>
+      <Card role="status" style={styles.card}>
         <Icon name="hourglass-outline" tone="good" />
-        <Txt kind="label">Still searching. Fewer legs are quicker.</Txt>
+        <Text variant="label">Still searching. Fewer legs are quicker.</Text>
       </Card>
     </View>
   );

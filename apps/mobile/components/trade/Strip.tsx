@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Flex';
-import { IconSquare, type IconName } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { useCardStyle } from '@/components/ui/Card';
+import { Box, Column } from '@/components/ui/Flex';
+import { IconSquare } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { IconName } from '@/lib/theme/parts';
 import { space, TOUCH_TARGET } from '@/lib/theme/tokens';
 
 interface StripProps {
@@ -15,23 +17,24 @@ interface StripProps {
 
 /** A slim card above the routes. Its height never changes, so they do not move under a finger. */
 export function Strip({ icon, label, title, action, onPress }: StripProps) {
+  const Ground = onPress ? Touchable : Box;
   return (
-    <Card flush onPress={onPress} style={styles.strip}>
+    <Ground onPress={onPress} style={[useCardStyle(), styles.strip]}>
       <IconSquare name={icon} size={32} />
       <Column grow gap="none">
-        <Txt kind="tiny" tone="muted" numberOfLines={1}>
+        <Text variant="tiny" tone="muted" numberOfLines={1}>
           {label}
-        </Txt>
-        <Txt kind="label" numberOfLines={1}>
+        </Text>
+        <Text variant="label" numberOfLines={1}>
           {title}
-        </Txt>
+        </Text>
       </Column>
       {action && (
-        <Txt kind="label" tone="good">
+        <Text variant="label" tone="good">
           {action}
-        </Txt>
+        </Text>
       )}
-    </Card>
+    </Ground>
   );
 }
 

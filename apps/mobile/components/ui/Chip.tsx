@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { corner, space } from '@/lib/theme/tokens';
+import { Chip as PaperChip } from 'react-native-paper';
+import type { IconName } from '@/lib/theme/parts';
+import { scaled } from '@/lib/theme/textScale';
+import { corner, LARGE_TEXT_SCALE, space, textVariants } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 import { Box } from './Flex';
-import { Icon, type IconName } from './Icon';
-import { Tap, type TapProps } from './Tap';
-import { Txt } from './Txt';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Omit<TapProps, 'children'> {
+interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
   /** Given either way, it makes the chip a checkbox, or a radio button with `role="radio"`. */
@@ -18,28 +20,32 @@ interface ChipProps extends Omit<TapProps, 'children'> {
   even?: boolean;
 }
 
-export function Chip({ label, icon, selected, removable, even, ...tap }: ChipProps) {
+/** Paper's chip is too low for a thumb and cannot say that it is checked, so a target holds it. */
+export function Chip({ label, icon, selected, removable, even, ...target }: ChipProps) {
   const styles = useStyles();
   const { colors } = useScheme();
   const filled = selected || removable;
   const ink = filled ? colors.onPrimary : colors.text;
-  const leading = selected && !even ? 'checkmark' : icon;
+  const mark = removable ? 'close' : selected && !even ? 'checkmark' : icon;
   return (
-    <Tap
+    <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       aria-label={removable ? `Remove ${label}` : undefined}
-      {...tap}
-      style={[styles.target, even && styles.even, tap.style]}
+      {...target}
+      style={[styles.target, even && styles.even, target.style]}
     >
-      <Box style={[styles.chip, even && styles.narrow, filled && styles.filled]}>
-        {leading && <Icon name={leading} size={16} color={ink} />}
-        <Txt kind="label" color={ink}>
-          {label}
-        </Txt>
-        {removable && <Icon name="close" size={16} color={ink} />}
-      </Box>
-    </Tap>
+      <PaperChip
+        compact
+        accessibilityRole="none"
+        icon={mark && (() => <Icon name={mark} size={16} color={ink} />)}
+        maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+        style={[styles.chip, filled && styles.filled]}
+        textStyle={[styles.label, even && styles.centred, { color: ink }]}
+      >
+        {label}
+      </PaperChip>
+    </Touchable>
   );
 }
 
@@ -105,21 +111,15 @@ export function Choices<Value>({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { maxWidth: '100%' },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    minHeight: 36,
-    paddingHorizontal: space.md,
-    borderRadius: corner.pill,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
+  target: { maxWidth: '100%', pointerEvents: 'box-only' },
+  chip: { borderRadius: corner.pill, borderColor: colors.line, backgroundColor: colors.card },
+  label: {
+    ...textVariants.label,
+    ...scaled(textVariants.label, LARGE_TEXT_SCALE),
+    marginVertical: 7.5,
   },
   even: { flexGrow: 1 },
-  narrow: { paddingHorizontal: space.xs },
+  centred: { flexGrow: 1, marginLeft: space.xs, marginRight: space.xs, textAlign: 'center' },
   filled: { backgroundColor: colors.primary, borderColor: colors.primary },
   chips: { flexDirection: 'row', columnGap: space.sm },
   wrapping: { flexWrap: 'wrap' },

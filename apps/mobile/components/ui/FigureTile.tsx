@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { useTextScale } from '@/lib/theme/textScale';
 import { space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { Card } from './Card';
 import { Row } from './Flex';
-import { IconSquare, type IconName } from './Icon';
-import { Txt } from './Txt';
+import { IconSquare } from './Icon';
+import { Text } from './Text';
 
 interface FigureTileProps {
   label: string;
@@ -31,16 +32,16 @@ export function FigureTile({ label, value, icon, tone = 'good', note }: FigureTi
       style={[styles.tile, { flexBasis: 136 * fontScale }]}
     >
       <Row justify="space-between">
-        <Txt kind="overline" tone="muted">
+        <Text variant="overline" tone="muted">
           {label}
-        </Txt>
+        </Text>
         <IconSquare name={icon} tone={tone} size={28} />
       </Row>
-      <Txt kind={value.length > 12 ? 'heading' : 'figure'}>{value}</Txt>
+      <Text variant={value.length > 12 ? 'heading' : 'figure'}>{value}</Text>
       {!!note && (
-        <Txt kind="tiny" tone="muted">
+        <Text variant="tiny" tone="muted">
           {note}
-        </Txt>
+        </Text>
       )}
       <View style={[styles.strip, { backgroundColor: tones[tone].solid }]} />
     </Card>

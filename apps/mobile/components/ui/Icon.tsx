@@ -2,12 +2,11 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { Text } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
+import type { IconName } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { Box } from './Flex';
-
-export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
   name: IconName;

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import type { IconName, NextStep } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
-import { Action } from './Action';
-import { Icon, type IconName } from './Icon';
-import { Txt } from './Txt';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -13,11 +14,6 @@ const ICONS: Record<Tone, IconName> = {
   warn: 'warning-outline',
   bad: 'alert-circle-outline',
 };
-
-export interface NextStep {
-  label: string;
-  onPress: () => unknown;
-}
 
 interface NoticeProps {
   title: string;
@@ -38,16 +34,16 @@ export function Notice({ title, message, tone = 'info', icon, action }: NoticePr
     >
       <Icon name={icon ?? ICONS[tone]} tone={tone} />
       <View style={styles.words}>
-        <Txt kind="label" tone={tone}>
+        <Text variant="label" tone={tone}>
           {title}
-        </Txt>
+        </Text>
         {!!message && (
-          <Txt kind="small" tone={tone}>
+          <Text variant="small" tone={tone}>
             {message}
-          </Txt>
+          </Text>
         )}
       </View>
-      {action && <Action {...action} look="plain" tone={tone} style={styles.action} />}
+      {action && <Button {...action} mode="text" tone={tone} style={styles.action} />}
     </View>
   );
 }
@@ -55,11 +51,12 @@ export function Notice({ title, message, tone = 'info', icon, action }: NoticePr
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: corner.md,
   },
-  words: { flex: 1, paddingVertical: space.sm },
-  action: { maxWidth: '45%', paddingHorizontal: space.xs },
+  words: { flex: 1, minWidth: '40%', paddingVertical: space.sm },
+  action: { marginLeft: 'auto', marginRight: -space.md },
 });

@@ -1,17 +1,12 @@
 import { memo } from 'react';
 import { keptStyle } from '@/lib/theme/keptStyle';
+import type { PillProps } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { Row } from './Flex';
-import { Icon, type IconName } from './Icon';
-import { Txt } from './Txt';
-
-export interface PillProps {
-  label: string;
-  tone?: Tone;
-  icon?: IconName;
-}
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 /** A badge that states something in a word or two. */
 export const Pill = memo(function Pill({ label, tone = 'neutral', icon }: PillProps) {
@@ -25,9 +20,9 @@ export const Pill = memo(function Pill({ label, tone = 'neutral', icon }: PillPr
     backgroundColor: wash,
   }));
   const words = (
-    <Txt kind="tiny" tone={tone} style={icon ? undefined : ground}>
+    <Text variant="tiny" tone={tone} style={icon ? undefined : ground}>
       {label}
-    </Txt>
+    </Text>
   );
   if (!icon) return words;
   return (

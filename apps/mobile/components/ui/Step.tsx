@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import type { IconName } from '@/lib/theme/parts';
 import { space } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 import { Box, Column, Row } from './Flex';
-import { Icon, type IconName } from './Icon';
-import { Txt } from './Txt';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 interface StepProps {
   state: 'done' | 'current' | 'ahead';
@@ -27,9 +28,9 @@ export function Step({ state, number, icon, last, children }: StepProps) {
           {mark ? (
             <Icon name={mark} size={16} color={ink} />
           ) : (
-            <Txt kind="label" color={ink} maxFontSizeMultiplier={1.2}>
+            <Text variant="label" color={ink} maxFontSizeMultiplier={1.2}>
               {number}
-            </Txt>
+            </Text>
           )}
         </Box>
         {!last && <Box style={[styles.rail, state === 'done' && styles.done]} />}

@@ -8,7 +8,8 @@ export interface Toast {
   failure?: boolean;
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+/** `clearance` is the height of what the page in front has at its foot, which a toast must not cover. */
+export const useToast = create(() => ({ toast: null as Toast | null, clearance: 0 }));
 
 let lastId = 0;
 

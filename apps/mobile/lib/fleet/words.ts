@@ -1,7 +1,7 @@
 import type { Hold, ShipFigures, ShipRecord } from '@companion/shared/fleet';
 import { figure, orUnknown } from '@companion/shared/format';
 import type { Hull } from '@companion/shared/market';
-import type { PillProps } from '@/components/ui/Pill';
+import type { PillProps } from '@/lib/theme/parts';
 
 /** "2", "1–3" or "unknown". */
 export function crewRange(least: number | null, most: number | null): string {

@@ -1,7 +1,7 @@
 import { contractTitle, scuOf, stopsDone, totalScu, type HaulPlan } from '@companion/rules/hauling';
 import type { ContractStatus, ContractStop, ContractWithStops } from '@companion/shared/contracts';
 import { auec, counted, figure, scu } from '@companion/shared/format';
-import type { PillProps } from '@/components/ui/Pill';
+import type { PillProps } from '@/lib/theme/parts';
 
 export const STATUS_PILLS: Record<ContractStatus, PillProps> = {
   accepted: { label: 'Accepted', tone: 'info' },

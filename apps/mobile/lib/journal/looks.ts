@@ -2,9 +2,9 @@ import { TOPICS, type Topic } from '@companion/rules/follow';
 import type { FollowStatus, JournalEvent, JournalKind } from '@companion/shared/journal';
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
-import type { IconName } from '@/components/ui/Icon';
 import { useBridgeStatus } from '@/lib/bridge/status';
 import { go } from '@/lib/navigation/go';
+import type { IconName } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { useJournal } from './feed';
 

@@ -44,9 +44,6 @@ export const NO_SUGGESTIONS: Suggestions = { offer: null, outcomes: [], fresh: n
 
 export const useSuggestions = create<Suggestions>(() => NO_SUGGESTIONS);
 
-/** How tall the bar is, or 0 when there is none, so that a toast can keep clear of it. */
-export const useBarHeight = create<number>(() => 0);
-
 const narrowed = (change: Change, contractId?: string): Change | null => {
   if (change.kind !== 'contract') return change;
   const choices = change.choices.filter(({ id }) => id === (contractId ?? id));

@@ -1,6 +1,6 @@
 import type { MarketProblem } from '@companion/market/problem';
-import type { NextStep } from '@/components/ui/Notice';
 import { useSampleMode } from '@/lib/settings/sampleMode';
+import type { NextStep } from '@/lib/theme/parts';
 import { useOffline } from './connection';
 import type { MarketList } from './hooks';
 import { useKeyState } from './key';

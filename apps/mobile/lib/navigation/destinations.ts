@@ -1,4 +1,4 @@
-import type { IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/lib/theme/parts';
 
 interface Destination {
   label: string;

@@ -2,12 +2,21 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { configureFonts, DefaultTheme, ThemeProvider } from 'react-native-paper';
-import { useReducedMotion } from '@/components/layout/Device';
+import { useReducedMotion } from '@/lib/device';
 import { usePreference } from '@/lib/db/preferences';
 import { appearancePreference } from '@/lib/settings/general';
 import { darkScheme, lightScheme, type Scheme } from './schemes';
-import { typeface } from './tokens';
+import { scaled } from './textScale';
+import { LARGE_TEXT_SCALE, textVariants, typeface } from './tokens';
 import { SchemeContext } from './useScheme';
+
+/** Each weight of Poppins is a family of its own. Paper keeps a label to one line, so it grows less. */
+const BUTTON_FONT = {
+  ...textVariants.strong,
+  ...scaled(textVariants.strong, LARGE_TEXT_SCALE),
+  fontWeight: 'normal',
+  letterSpacing: 0,
+} as const;
 
 function paperThemeOf({ dark, colors, tones }: Scheme, still: boolean) {
   return {
@@ -15,13 +24,20 @@ function paperThemeOf({ dark, colors, tones }: Scheme, still: boolean) {
     dark,
     animation: { scale: still ? 0 : 1 },
     roundness: 12,
-    fonts: configureFonts({ config: { fontFamily: typeface.regular } }),
+    fonts: {
+      ...configureFonts({ config: { fontFamily: typeface.regular, letterSpacing: 0 } }),
+      labelLarge: BUTTON_FONT,
+    },
     colors: {
       ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.card,
       surface: colors.card,
+      surfaceVariant: colors.line,
+      surfaceDisabled: colors.pressed,
+      onSurfaceDisabled: colors.outline,
+      backdrop: colors.scrim,
       onSurface: colors.text,
       onSurfaceVariant: colors.muted,
       outline: colors.outline,

@@ -26,7 +26,7 @@ export const MAX_TEXT_SCALE = 2;
 /** From this scale on, what shares a line with words goes under them. */
 export const LARGE_TEXT_SCALE = 1.4;
 
-export const textKinds = {
+export const textVariants = {
   display: { fontFamily: typeface.bold, fontSize: 30, lineHeight: 40 },
   title: { fontFamily: typeface.bold, fontSize: 24, lineHeight: 32 },
   figure: { fontFamily: typeface.bold, fontSize: 20, lineHeight: 28 },
@@ -44,4 +44,4 @@ export const textKinds = {
     textTransform: 'uppercase',
   },
 } as const;
-export type TextKind = keyof typeof textKinds;
+export type TextVariant = keyof typeof textVariants;

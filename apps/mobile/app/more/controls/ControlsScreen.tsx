@@ -3,7 +3,7 @@ import { ButtonBox } from '@/components/controls/ButtonBox';
 import { JournalPane } from '@/components/journal/JournalPane';
 import { JournalStrip } from '@/components/journal/JournalStrip';
 import { Page } from '@/components/layout/Page';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { usePaired } from '@/lib/bridge/status';
 import { journalBesidePreference } from '@/lib/controls/settings';
@@ -26,15 +26,15 @@ export function ControlsScreen() {
   const actions = (
     <>
       {twoPanes && paired && (
-        <IconAction
+        <IconButton
           icon="pulse-outline"
           label={journal ? 'Hide the journal' : 'Show the journal'}
-          look={journal ? 'tinted' : 'plain'}
+          mode={journal ? 'contained-tonal' : 'text'}
           tone={journal ? 'good' : 'neutral'}
           onPress={() => setJournal(!journal)}
         />
       )}
-      <IconAction icon="create-outline" label="Edit layout" onPress={() => go('LayoutEditor')} />
+      <IconButton icon="create-outline" label="Edit layout" onPress={() => go('LayoutEditor')} />
     </>
   );
   return (

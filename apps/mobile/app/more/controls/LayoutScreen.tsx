@@ -9,8 +9,8 @@ import { TileSorter } from '@/components/lazyGestures';
 import { Inset } from '@/components/layout/Inset';
 import { Page } from '@/components/layout/Page';
 import { Panes } from '@/components/layout/Panes';
-import { Action } from '@/components/ui/Action';
-import { Blank } from '@/components/ui/Blank';
+import { Button } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Choices } from '@/components/ui/Chip';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { offerAllChangesAgain, useBindings } from '@/lib/controls/bindings';
@@ -49,7 +49,7 @@ function Editor({ tiles }: { tiles: Tile[] }) {
     <Suspense>
       <TileSorter tiles={listed} onEdit={(tile) => setEditing({ tile })}>
         {listed.length === 0 && (
-          <Blank
+          <EmptyView
             icon="grid-outline"
             title="No tiles here yet"
             message="Add a tile for any key that you use in the game."
@@ -67,8 +67,8 @@ function Editor({ tiles }: { tiles: Tile[] }) {
       fill
       footer={
         <>
-          <Action label="Reset" look="tinted" tone="neutral" onPress={confirmAndReset} />
-          <Action label="Add a tile" icon="add" onPress={add} grow={!twoPanes} />
+          <Button label="Reset" mode="contained-tonal" tone="neutral" onPress={confirmAndReset} />
+          <Button label="Add a tile" icon="add" onPress={add} grow={!twoPanes} />
         </>
       }
     >

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { AddressSheet } from '@/components/bridge/AddressSheet';
 import { ConnectionSummary } from '@/components/bridge/ConnectionSummary';
-import { ForgetAction } from '@/components/bridge/ForgetAction';
+import { ForgetButton } from '@/components/bridge/ForgetButton';
 import { PairingForm } from '@/components/bridge/PairingForm';
 import { PairingSteps } from '@/components/bridge/PairingSteps';
 import { Page } from '@/components/layout/Page';
 import { Section } from '@/components/layout/Section';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { pairingPreference } from '@/lib/bridge/pairing';
@@ -37,15 +37,15 @@ export function PairingScreen({ route }: ScreenProps<PairingLinkParams | undefin
       <Card>
         <ConnectionSummary />
         {connected && !pairing && (
-          <Action label="Open Controls" icon="game-controller" onPress={() => go('Controls')} />
+          <Button label="Open Controls" icon="game-controller" onPress={() => go('Controls')} />
         )}
         {pc && (
           <Row wrap>
-            <Action label="Change address" look="tinted" onPress={() => setTask('move')} />
+            <Button label="Change address" mode="contained-tonal" onPress={() => setTask('move')} />
             {!pairing && (
-              <Action label="Pair again" look="tinted" onPress={() => setTask('pair')} />
+              <Button label="Pair again" mode="contained-tonal" onPress={() => setTask('pair')} />
             )}
-            <ForgetAction />
+            <ForgetButton />
           </Row>
         )}
       </Card>

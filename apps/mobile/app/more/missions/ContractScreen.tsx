@@ -2,7 +2,7 @@ import { contractTitle } from '@companion/rules/hauling';
 import { ContractView } from '@/components/hauling/ContractView';
 import { MissingContract } from '@/components/hauling/MissingContract';
 import { Page } from '@/components/layout/Page';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { removeContract } from '@/lib/hauling/actions';
 import { useContract } from '@/lib/hauling/hooks';
 import { go, goBack } from '@/lib/navigation/go';
@@ -22,12 +22,12 @@ export function ContractScreen({ route }: ScreenProps<{ contractId: string }>) {
       subtitle={contractTitle(contract)}
       actions={
         <>
-          <IconAction
+          <IconButton
             icon="create-outline"
             label="Edit"
             onPress={() => go('EditContract', { contractId })}
           />
-          <IconAction icon="trash-outline" tone="bad" label="Delete" onPress={remove} />
+          <IconButton icon="trash-outline" tone="bad" label="Delete" onPress={remove} />
         </>
       }
     >

@@ -5,7 +5,7 @@ import { Page } from '@/components/layout/Page';
 import { Section } from '@/components/layout/Section';
 import { SwitchedPanes } from '@/components/layout/SwitchedPanes';
 import { RunList } from '@/components/runs/RunList';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { useContracts } from '@/lib/hauling/hooks';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { go } from '@/lib/navigation/go';
@@ -22,9 +22,9 @@ export function MissionsScreen() {
       title="Missions"
       subtitle={contracts && counted(contracts.length, 'contract')}
       actions={
-        <IconAction
+        <IconButton
           icon="add"
-          look="tinted"
+          mode="contained-tonal"
           tone="good"
           label="Add a contract"
           onPress={() => go('HaulingScan')}

@@ -1,7 +1,7 @@
 import { Page } from '@/components/layout/Page';
 import { MarketGate } from '@/components/market/MarketGate';
 import { ItemOffers } from '@/components/shop/ItemOffers';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import type { ScreenProps } from '@/lib/navigation/screen';
 import { useCatalogue } from '@/lib/shop/useCatalogue';
 import { itemSummary } from '@/lib/shop/words';
@@ -19,7 +19,7 @@ export function ShopItemScreen({ route }: ScreenProps<{ itemId: string }>) {
         {entry ? (
           <ItemOffers entry={entry} />
         ) : (
-          <Blank icon="help-circle-outline" title="This item is not in the shop list" />
+          <EmptyView icon="help-circle-outline" title="This item is not in the shop list" />
         )}
       </MarketGate>
     </Page>

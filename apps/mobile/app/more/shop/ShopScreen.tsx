@@ -4,7 +4,7 @@ import { Panes } from '@/components/layout/Panes';
 import { MarketGate } from '@/components/market/MarketGate';
 import { ItemOffers } from '@/components/shop/ItemOffers';
 import { ShopResults } from '@/components/shop/ShopResults';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { go } from '@/lib/navigation/go';
 import { useCatalogue, type Catalogue } from '@/lib/shop/useCatalogue';
@@ -17,7 +17,7 @@ function Browser({ catalogue }: { catalogue: Catalogue }) {
   const offers = entry ? (
     <ItemOffers entry={entry} titled />
   ) : (
-    <Blank icon="storefront-outline" title="Pick an item to see where it is sold" />
+    <EmptyView icon="storefront-outline" title="Pick an item to see where it is sold" />
   );
   return (
     <Panes

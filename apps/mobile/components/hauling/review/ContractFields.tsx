@@ -1,7 +1,7 @@
 import { blankLoad, standingDoubt } from '@companion/rules/hauling';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { FormText } from '@/components/forms/TextField';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { ReviewForm } from '@/lib/hauling/reviewForm';
 import { LoadFields } from './LoadFields';
@@ -44,8 +44,8 @@ export function ContractFields({ form }: { form: ReviewForm }) {
           onRemove={fields.length > 1 ? () => remove(load) : undefined}
         />
       ))}
-      <Action
-        look="tinted"
+      <Button
+        mode="contained-tonal"
         icon="add"
         label="Add a load"
         onPress={() => append(blankLoad(), { shouldFocus: false })}

@@ -6,7 +6,7 @@ import { Divider } from 'react-native-paper';
 import { FormText } from '@/components/forms/TextField';
 import { Section } from '@/components/layout/Section';
 import { CommodityPicker } from '@/components/market/CommodityPicker';
-import { Action, IconAction } from '@/components/ui/Action';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
@@ -68,7 +68,7 @@ export function LoadFields({ form, load, onRemove }: LoadFieldsProps) {
       title={`Load ${load + 1}`}
       aside={
         onRemove && (
-          <IconAction icon="trash-outline" label={`Remove load ${load + 1}`} onPress={removeLoad} />
+          <IconButton icon="trash-outline" label={`Remove load ${load + 1}`} onPress={removeLoad} />
         )
       }
     >
@@ -80,14 +80,12 @@ export function LoadFields({ form, load, onRemove }: LoadFieldsProps) {
           autoCapitalize="words"
           warning={standingDoubt(values.commodityDoubt, commodityName)}
           onChangeText={() => setValue(`${at}.commodityId`, null)}
-          trailing={
-            commodities && (
-              <IconAction
-                icon="search-outline"
-                label="Find the commodity"
-                onPress={() => setPicking(true)}
-              />
-            )
+          button={
+            commodities && {
+              icon: 'search-outline',
+              label: 'Find the commodity',
+              onPress: () => setPicking(true),
+            }
           }
         />
         {fields.map(({ id }, index) => (
@@ -104,15 +102,15 @@ export function LoadFields({ form, load, onRemove }: LoadFieldsProps) {
         ))}
         {imbalance && <Notice tone="warn" title={imbalance} />}
         <Row wrap gap="none">
-          <Action
-            look="plain"
+          <Button
+            mode="text"
             icon="add"
             label="Pickup"
             aria-label="Add a pickup"
             onPress={() => add('pickup')}
           />
-          <Action
-            look="plain"
+          <Button
+            mode="text"
             icon="add"
             label="Drop"
             aria-label="Add a drop"

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
@@ -58,14 +58,14 @@ export function PictureViewer({ picture }: { picture: ScanPicture }) {
         </View>
       </GestureDetector>
       <Row style={styles.buttons}>
-        <IconAction
-          look="tinted"
+        <IconButton
+          mode="contained-tonal"
           icon="remove"
           label="Zoom out"
           onPress={() => move(1 / ZOOM_STEP, 0, 0)}
         />
-        <IconAction
-          look="tinted"
+        <IconButton
+          mode="contained-tonal"
           icon="add"
           label="Zoom in"
           onPress={() => move(ZOOM_STEP, 0, 0)}

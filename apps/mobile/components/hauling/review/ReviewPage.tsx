@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { PictureViewer } from '@/components/lazyGestures';
 import { Page } from '@/components/layout/Page';
 import { Scroller } from '@/components/layout/Scroller';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { askToDiscard } from '@/lib/feedback/question';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
@@ -48,9 +48,9 @@ export function ReviewPage({ title, initial, scan, contractId, onConfirm }: Revi
       title={title}
       actions={
         scan && (
-          <IconAction
+          <IconButton
             icon="image-outline"
-            look={pictured ? 'tinted' : 'plain'}
+            mode={pictured ? 'contained-tonal' : 'text'}
             tone="good"
             label={pictured ? 'Hide the picture' : 'Show the picture'}
             onPress={() => setPictured(!pictured)}

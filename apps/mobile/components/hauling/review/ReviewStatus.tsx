@@ -2,10 +2,10 @@ import { contractTitle, sameContractAmong, standingDoubts } from '@companion/rul
 import { contractFormSchema, type ContractForm } from '@companion/shared/contracts';
 import { counted } from '@companion/shared/format';
 import { useWatch } from 'react-hook-form';
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { useContracts } from '@/lib/hauling/hooks';
 import type { ReviewForm } from '@/lib/hauling/reviewForm';
 import { problemLine, STATUS_PILLS } from '@/lib/hauling/words';
@@ -35,15 +35,15 @@ export function ReviewStatus({ form, contractId, onDiscard, onConfirm }: ReviewS
         />
       )}
       {(error || doubts > 0) && (
-        <Txt kind="small" tone={error ? 'muted' : 'warn'}>
+        <Text variant="small" tone={error ? 'muted' : 'warn'}>
           {error
             ? problemLine(error.issues[0]!)
             : `${counted(doubts, 'highlighted field')} to check.`}
-        </Txt>
+        </Text>
       )}
       <Row gap="md" align="stretch">
-        <Action grow look="tinted" tone="neutral" label="Discard" onPress={onDiscard} />
-        <Action grow label="Confirm" disabled={!data} onPress={onConfirm} />
+        <Button grow mode="contained-tonal" tone="neutral" label="Discard" onPress={onDiscard} />
+        <Button grow label="Confirm" disabled={!data} onPress={onConfirm} />
       </Row>
     </Column>
   );

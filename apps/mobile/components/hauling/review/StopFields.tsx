@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { FormText } from '@/components/forms/TextField';
 import { LocationPicker } from '@/components/market/LocationPicker';
-import { IconAction } from '@/components/ui/Action';
+import { IconButton } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { AS_TYPED, proposeShares, type ReviewForm } from '@/lib/hauling/reviewForm';
@@ -51,7 +51,7 @@ export function StopFields({ form, load, index, estimated, onRemove }: StopField
             proposeShares(form, load);
           }}
         />
-        {onRemove && <IconAction icon="close" label="Remove this stop" onPress={onRemove} />}
+        {onRemove && <IconButton icon="close" label="Remove this stop" onPress={onRemove} />}
       </Row>
       <FormText
         control={control}
@@ -61,14 +61,12 @@ export function StopFields({ form, load, index, estimated, onRemove }: StopField
         warning={standingDoubt(stop.locationDoubt, stop.locationName)}
         hint={stop.locationId ? atlas?.where(stop.locationId) : undefined}
         onChangeText={() => setValue(`${at}.locationId`, null)}
-        trailing={
-          atlas && (
-            <IconAction
-              icon="search-outline"
-              label="Find the location"
-              onPress={() => setPicking(true)}
-            />
-          )
+        button={
+          atlas && {
+            icon: 'search-outline',
+            label: 'Find the location',
+            onPress: () => setPicking(true),
+          }
         }
       />
       <FieldRow>

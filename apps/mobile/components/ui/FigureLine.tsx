@@ -4,7 +4,7 @@ import { LARGE_TEXT_SCALE } from '@/lib/theme/tokens';
 import { Column, Row } from './Flex';
 
 /** Words with their figures at the right, or beneath them when text is large. */
-export function Line({ words, children }: { words: ReactNode; children: ReactNode }) {
+export function FigureLine({ words, children }: { words: ReactNode; children: ReactNode }) {
   if (useTextScale() < LARGE_TEXT_SCALE) {
     return (
       <Row>

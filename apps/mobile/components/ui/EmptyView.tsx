@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { IconName, NextStep } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { space } from '@/lib/theme/tokens';
-import { Action } from './Action';
+import { Button } from './Button';
 import { Column } from './Flex';
-import { IconSquare, type IconName } from './Icon';
-import type { NextStep } from './Notice';
-import { Txt } from './Txt';
+import { IconSquare } from './Icon';
+import { Text } from './Text';
 
-interface BlankProps {
+interface EmptyViewProps {
   icon: IconName;
   title: string;
   message?: string;
@@ -18,26 +18,26 @@ interface BlankProps {
 }
 
 /** Stands where there is nothing to show, and says what to do next. */
-export function Blank({ icon, title, message, tone, action, children }: BlankProps) {
+export function EmptyView({ icon, title, message, tone, action, children }: EmptyViewProps) {
   return (
     <Column align="center" style={styles.blank}>
       <IconSquare name={icon} tone={tone} size={64} />
-      <Txt kind="heading" center>
+      <Text variant="heading" center>
         {title}
-      </Txt>
+      </Text>
       {!!message && (
-        <Txt tone="muted" center>
+        <Text tone="muted" center>
           {message}
-        </Txt>
+        </Text>
       )}
-      {action && <Action {...action} />}
+      {action && <Button {...action} />}
       {children}
     </Column>
   );
 }
 
 export function NoMatches() {
-  return <Blank icon="search-outline" title="Nothing matches" message="Try fewer letters." />;
+  return <EmptyView icon="search-outline" title="Nothing matches" message="Try fewer letters." />;
 }
 
 const styles = StyleSheet.create({

@@ -1,15 +1,15 @@
 import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { IN_FLOW } from '@/lib/theme/inFlow';
 import { PRESSED_OPACITY, TOUCH_TARGET } from '@/lib/theme/tokens';
-import { spaceKeyProps } from './spaceKey';
+import { spaceKeyProps } from './keyboard';
 
-export interface TapProps extends ViewProps {
+export interface TouchableProps extends ViewProps {
   disabled?: boolean;
   onPress?: () => unknown;
 }
 
-/** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Tap({ style, onPress, role = 'button', ...rest }: TapProps) {
+/** A row, tab or choice that can be tapped: large enough for a thumb, and dimmed while pressed. */
+export function Touchable({ style, onPress, role = 'button', ...rest }: TouchableProps) {
   const press = () => onPress?.();
   return (
     <Pressable

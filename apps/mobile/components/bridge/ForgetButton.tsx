@@ -1,4 +1,4 @@
-import { Action } from '@/components/ui/Action';
+import { Button } from '@/components/ui/Button';
 import { forgetPairing } from '@/lib/bridge/pairing';
 import { ask } from '@/lib/feedback/question';
 
@@ -12,6 +12,6 @@ async function confirmAndForget() {
   if (sure) await forgetPairing();
 }
 
-export function ForgetAction() {
-  return <Action label="Forget this PC" look="plain" tone="bad" onPress={confirmAndForget} />;
+export function ForgetButton() {
+  return <Button label="Forget this PC" mode="text" tone="bad" onPress={confirmAndForget} />;
 }

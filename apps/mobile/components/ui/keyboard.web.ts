@@ -1,0 +1,23 @@
+import type { KeyboardEvent } from 'react';
+
+/** react-native-web takes Space only on a button. Tabs, checkboxes and radio buttons need it too. */
+export const spaceKeyProps = (press: () => unknown): object => ({
+  onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) press();
+  },
+});
+
+/** Gives a dialog the focus and the Escape key, until the function that it returns is called. */
+export function holdFocus(view: HTMLElement, onEscape: () => void): () => void {
+  const opener = document.activeElement as HTMLElement | null;
+  const listener = ({ key }: globalThis.KeyboardEvent) => key === 'Escape' && onEscape();
+  if (!view.contains(opener)) view.focus();
+  document.addEventListener('keyup', listener);
+  return () => {
+    document.removeEventListener('keyup', listener);
+    // The page beneath is inert until its next draw.
+    setTimeout(() => document.activeElement === document.body && opener?.focus());
+  };
+}

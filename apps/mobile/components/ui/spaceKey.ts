@@ -1,2 +1,0 @@
-/** Phones turn the keyboard's Space into a press by themselves. */
-export const spaceKeyProps = (_press: () => unknown): object => ({});
