@@ -26,23 +26,25 @@ function asDecimal(text: string): string | null {
  * Reads a number as people type it: "1,250,000", "1.250.000", "1 250 000", "2m", "1,5k", "96 SCU".
  * "1.250" is 1250 where three decimals make no sense; elsewhere it could be either, and is refused.
  */
-export function parseAmount(typed: string, { whole, cents }: AmountRule): ParsedAmount {
+export function parseAmount(typed: string, { whole, cents, small }: AmountRule): ParsedAmount {
   if (typed.length > MAX_LENGTH) return refusal('That is too long to be a number.');
   const text = typed.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim().replace(UNIT, '');
   const [, sign, body, suffix] = SHAPE.exec(text) ?? [];
-  const grouped = body === undefined ? null : ungrouped(body.trim());
   const decimal = body === undefined ? null : asDecimal(body.trim());
+  const grouped = body === undefined || (small && decimal) ? null : ungrouped(body.trim());
   if (grouped === null && decimal === null) return refusal(`“${typed.trim()}” is not a number.`);
 
   const valueOf = (digits: string) => Number(`${digits}e${SCALES[suffix ?? ''] ?? 0}`);
   if (grouped !== null && decimal !== null && (suffix || !(whole || cents))) {
-    const [small, large] = [valueOf(decimal), valueOf(grouped)];
+    const [lesser, large] = [valueOf(decimal), valueOf(grouped)];
     return refusal(
-      `“${typed.trim()}” could be ${large} or ${small}. Type ${large}, or add a 0 to the decimals.`,
+      `“${typed.trim()}” could be ${large} or ${lesser}. Type ${large}, or add a 0 to the decimals.`,
     );
   }
   const value = valueOf((grouped ?? decimal)!);
-  if (whole && !Number.isInteger(value)) return refusal('Enter a whole number.');
+  // "250,0000" is a slip in the grouping, not 250 with four decimals.
+  const slip = grouped === null && !suffix && /[.,]\d{3,}$/.test(text);
+  if (whole && (slip || !Number.isInteger(value))) return refusal('Enter a whole number.');
   return { ok: true, value: sign && sign !== '+' && value !== 0 ? -value : value };
 }
 
@@ -53,10 +55,12 @@ export function amountText(value: number | null): string {
   return /[1-9].*\.\d{3}$/.test(text) ? `${text}0` : text;
 }
 
-interface AmountRule {
+export interface AmountRule {
   whole: boolean;
   /** Nobody gives this figure more than two decimals, as with a price. */
   cents?: boolean;
+  /** Nobody groups this figure's digits, as with a percentage, so a lone mark is a decimal one. */
+  small?: boolean;
   min?: number;
   max?: number;
 }

@@ -4,8 +4,8 @@ import { cargoNoteForm, type CargoNote } from '@companion/shared/runs';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { FormNumber } from '@/components/forms/NumberField';
 import { SelectField } from '@/components/forms/SelectField';
-import { FormText } from '@/components/forms/TextField';
 import { Sheet } from '@/components/layout/Sheet';
 import { CommodityPicker } from '@/components/market/CommodityPicker';
 import { Button } from '@/components/ui/Button';
@@ -47,12 +47,12 @@ export function CargoSheet({ note, notes, onClose }: CargoSheetProps) {
         hint={other && `This adds to the ${scu(other.scu)} already noted.`}
         onPress={() => setPicking(true)}
       />
-      <FormText
+      <FormNumber
         control={control}
         name="scu"
         label="Amount"
         unit="SCU"
-        inputMode="decimal"
+        decimal
         selectTextOnFocus
       />
       {picking && (

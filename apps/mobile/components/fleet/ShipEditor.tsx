@@ -2,6 +2,7 @@ import { hullFigures } from '@companion/rules/fleet';
 import type { OwnedShip, ShipFigures } from '@companion/shared/fleet';
 import { figure, orUnknown } from '@companion/shared/format';
 import { FieldRow } from '@/components/forms/FieldRow';
+import { FormNumber } from '@/components/forms/NumberField';
 import { FormText } from '@/components/forms/TextField';
 import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
@@ -49,12 +50,12 @@ export function ShipEditor({ ship, form }: { ship: OwnedShip; form: ShipForm }) 
           </Text>
           {FIELD_ROWS.map((fields) => (
             <FieldRow key={fields[0]!.name}>
-              {fields.map(({ decimal, ...field }) => (
-                <FormText
+              {fields.map((field) => (
+                <FormNumber
                   key={field.name}
                   {...shared}
                   {...field}
-                  inputMode={decimal ? 'decimal' : 'numeric'}
+
                   placeholder={orUnknown(stock[field.name], (value) => `Hull: ${figure(value, 6)}`)}
                 />
               ))}

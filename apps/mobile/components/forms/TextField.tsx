@@ -64,34 +64,38 @@ export function TextField(props: TextFieldProps) {
   );
 }
 
-interface FormTextProps<Values extends FieldValues, Output> extends TextFieldProps {
+export interface FormBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
 
-/** A text field that belongs to a react-hook-form form. */
-export function FormText<Values extends FieldValues, Output>({
+/** A field's props, joined to its place in a react-hook-form form. */
+export function useFormBinding<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: FormTextProps<Values, Output>) {
+}: TextFieldProps & FormBinding<Values, Output>): TextFieldProps {
   const { field, fieldState } = useController({ control, name });
-  return (
-    <TextField
-      error={fieldState.error?.message}
-      {...props}
-      ref={field.ref}
-      value={field.value}
-      onChangeText={(text) => {
-        field.onChange(text);
-        props.onChangeText?.(text);
-      }}
-      onBlur={(event) => {
-        field.onBlur();
-        props.onBlur?.(event);
-      }}
-    />
-  );
+  return {
+    error: fieldState.error?.message,
+    ...props,
+    ref: field.ref,
+    value: field.value,
+    onChangeText(text) {
+      field.onChange(text);
+      props.onChangeText?.(text);
+    },
+    onBlur(event) {
+      field.onBlur();
+      props.onBlur?.(event);
+    },
+  };
+}
+
+export function FormText<Values extends FieldValues, Output>(
+  props: TextFieldProps & FormBinding<Values, Output>,
+) {
+  return <TextField {...useFormBinding(props)} />;
 }
 
 const styles = StyleSheet.create({

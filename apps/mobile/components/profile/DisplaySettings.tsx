@@ -1,7 +1,6 @@
-import { amountText, requiredAmount } from '@companion/shared/amount';
-import { useState } from 'react';
+import { requiredAmount } from '@companion/shared/amount';
 import { Labelled } from '@/components/forms/Labelled';
-import { TextField } from '@/components/forms/TextField';
+import { NumberSetting } from '@/components/forms/NumberField';
 import { Section } from '@/components/layout/Section';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Chip';
@@ -20,37 +19,21 @@ const APPEARANCES = [
 
 const hoursField = requiredAmount(STALE_HOURS_RULE);
 
-function StaleHoursField() {
-  const [hours, setHours] = usePreference(staleHoursPreference);
-  const [typed, setTyped] = useState<string>();
-  const error = typed === undefined ? undefined : hoursField.safeParse(typed).error;
-
-  function change(text: string) {
-    setTyped(text);
-    const parsed = hoursField.safeParse(text);
-    if (parsed.success) void setHours(parsed.data);
-  }
-
-  return (
-    <TextField
-      label="Prices are stale after"
-      unit="hours"
-      inputMode="decimal"
-      hint="Older prices get a badge, and lose ties to fresh ones."
-      value={typed ?? amountText(hours)}
-      error={error?.issues[0]?.message}
-      onChangeText={change}
-      onBlur={() => !error && setTyped(undefined)}
-    />
-  );
-}
-
 export function DisplaySettings() {
+  const [hours, setHours] = usePreference(staleHoursPreference);
   const [appearance, setAppearance] = usePreference(appearancePreference);
   return (
     <Section title="Display">
       <Card>
-        <StaleHoursField />
+        <NumberSetting
+          label="Prices are stale after"
+          unit="hours"
+          hint="Older prices get a badge, and lose ties to fresh ones."
+          decimal
+          schema={hoursField}
+          value={hours}
+          onChange={setHours}
+        />
         <Labelled label="Appearance">
           <Choices
             label="Appearance"

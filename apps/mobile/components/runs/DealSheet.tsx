@@ -12,7 +12,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { Fact } from '@/components/data/Fact';
 import { FieldRow } from '@/components/forms/FieldRow';
-import { FormText } from '@/components/forms/TextField';
+import { FormNumber } from '@/components/forms/NumberField';
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -54,7 +54,7 @@ export function DealSheet({ onClose, ...request }: DealRequest & { onClose: () =
   const typed = dealForm.safeParse(useWatch({ control })).data;
   const save = handleSubmit(async (deal) => (await recordDeal(request, deal)) && onClose());
   const selling = kind === 'sell';
-  const input = { control, inputMode: 'decimal', selectTextOnFocus: true } as const;
+  const input = { control, decimal: true, selectTextOnFocus: true } as const;
   const moreThanBought = selling && leg.boughtAt !== null && !!typed && typed.scu > leg.scu;
 
   return (
@@ -66,14 +66,14 @@ export function DealSheet({ onClose, ...request }: DealRequest & { onClose: () =
     >
       <Text tone="muted">{`At ${selling ? leg.toName : leg.fromName}`}</Text>
       <FieldRow>
-        <FormText
+        <FormNumber
           {...input}
           name="scu"
           label="Amount"
           unit="SCU"
           warning={moreThanBought ? `This raises the ${scu(leg.scu)} bought.` : undefined}
         />
-        <FormText
+        <FormNumber
           {...input}
           name="price"
           label="Price per SCU"

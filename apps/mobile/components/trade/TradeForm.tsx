@@ -15,12 +15,12 @@ interface TradeFormProps {
 export const TradeForm = memo(function TradeForm({ shipChoice, onShip }: TradeFormProps) {
   return (
     <Column gap="sm">
-      <FieldRow lead>
+      <FieldRow>
         <ShipField value={shipChoice} onChange={onShip} allowWholeFleet />
-        <BudgetField />
+        <StartField />
       </FieldRow>
       <FieldRow lead>
-        <StartField />
+        <BudgetField />
         <LegsField preference={maxLegsPreference} />
       </FieldRow>
     </Column>

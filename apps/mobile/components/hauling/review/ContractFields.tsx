@@ -1,5 +1,6 @@
 import { blankLoad, standingDoubt } from '@companion/rules/hauling';
 import { useFieldArray, useWatch } from 'react-hook-form';
+import { FormNumber } from '@/components/forms/NumberField';
 import { FormText } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -19,12 +20,12 @@ function Heading({ form: { control } }: { form: ReviewForm }) {
         label="Title"
         warning={standingDoubt(titleDoubt, title)}
       />
-      <FormText
+      <FormNumber
         control={control}
         name="payout"
         label="Payout"
         unit="aUEC"
-        inputMode="numeric"
+        scales
         warning={standingDoubt(payoutDoubt, payout)}
       />
     </Card>

@@ -3,6 +3,7 @@ import type { StopKind } from '@companion/shared/contracts';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '@/components/forms/FieldRow';
+import { FormNumber } from '@/components/forms/NumberField';
 import { FormText } from '@/components/forms/TextField';
 import { LocationPicker } from '@/components/market/LocationPicker';
 import { IconButton } from '@/components/ui/Button';
@@ -70,21 +71,21 @@ export function StopFields({ form, load, index, estimated, onRemove }: StopField
         }
       />
       <FieldRow>
-        <FormText
+        <FormNumber
           control={control}
           name={`${at}.boxes`}
           label="Boxes"
-          inputMode="numeric"
+
           selectTextOnFocus
           warning={standingDoubt(stop.boxesDoubt, stop.boxes)}
           hint={estimated ? 'Estimated share' : undefined}
           onChangeText={amountTyped}
         />
-        <FormText
+        <FormNumber
           control={control}
           name={`${at}.scuPerBox`}
           label="SCU per box"
-          inputMode="decimal"
+          decimal
           selectTextOnFocus
           onChangeText={amountTyped}
         />
