@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { projectRoot } from '@companion/testing/needs';
 import { largeBackup } from '@companion/testing/player-backup';
@@ -23,11 +23,9 @@ const PARAMS: Record<string, string> = {
 
 /** Read from the source, so that a new screen joins the tour by itself. */
 function everyScreen(): string[] {
-  const folder = join(projectRoot, 'apps/mobile/app');
+  const source = readFileSync(join(projectRoot, 'apps/mobile/app/screens.ts'), 'utf8');
   return (
-    readdirSync(folder, { recursive: true, encoding: 'utf8' })
-      .filter((file) => file.endsWith('screens.ts'))
-      .flatMap((file) => [...readFileSync(join(folder, file), 'utf8').matchAll(/path: '(.+?)'/g)])
+    [...source.matchAll(/screen\(\s*'(.+?)'/g)]
       // Chain needs a run with a sold leg.
       .map(([, path]) => path!.replace(':runId/chain', 'run1/chain'))
       .map((path) => path.replace(/:(\w+)\??/g, (_, name) => encodeURIComponent(PARAMS[name]!)))

@@ -13,24 +13,24 @@ import { useSavedPreference } from '@/lib/db/preferences';
 import { queries } from '@/lib/queries';
 import { onboardedPreference } from '@/lib/settings/general';
 import { Themed } from '@/lib/theme/Themed';
-import { Navigation } from './Navigation';
+import { Navigation, type NavigationProps } from './Navigation';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
 import { Startup } from './Startup';
 
-function Screens() {
+function Screens(props: NavigationProps) {
   const onboarded = useSavedPreference(onboardedPreference);
   // A newcomer's next step is to add a ship.
   const [firstTab] = useState(onboarded ? ('Trade' as const) : ('Fleet' as const));
   if (!onboarded) return <OnboardingScreen />;
   return (
     <BridgeProvider>
-      <Navigation firstTab={firstTab} />
+      <Navigation {...props} firstTab={firstTab} />
       <JournalFollower />
     </BridgeProvider>
   );
 }
 
-export function App() {
+export function App(props: NavigationProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -41,7 +41,7 @@ export function App() {
                 <OverlayHost>
                   <Startup>
                     <MarketProvider>
-                      <Screens />
+                      <Screens {...props} />
                     </MarketProvider>
                   </Startup>
                   <QuestionDialog />

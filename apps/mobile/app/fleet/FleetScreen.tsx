@@ -1,4 +1,5 @@
 import type { OwnedShip } from '@companion/shared/fleet';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ItemList } from '@/components/data/ItemList';
 import { EmptyFleet } from '@/components/fleet/EmptyFleet';
@@ -14,15 +15,16 @@ import { UexCredit } from '@/components/market/UexCredit';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { askToDiscard } from '@/lib/feedback/question';
-import { enlistShip } from '@/lib/fleet/actions';
+import { useAddShip } from '@/lib/fleet/mutations';
 import { useFleet } from '@/lib/fleet/hooks';
 import { setActiveShip } from '@/lib/fleet/store';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { useHulls } from '@/lib/market/hooks';
-import { go } from '@/lib/navigation/go';
 
 export function FleetScreen() {
+  const navigation = useNavigation();
   const fleet = useFleet();
+  const addShip = useAddShip();
   const hulls = useHulls();
   const [adding, setAdding] = useState(false);
   // A form with unsaved input keeps its pane, even if the active ship or the width changes.
@@ -36,7 +38,7 @@ export function FleetScreen() {
       setEditingId(null);
     }
     void setActiveShip(ship.id);
-    if (!twoPanes) go('Ship', { shipId: ship.id });
+    if (!twoPanes) navigation.navigate('Ship', { shipId: ship.id });
   }
 
   const list = (
@@ -85,7 +87,7 @@ export function FleetScreen() {
           <EmptyFleet onAdd={() => setAdding(true)} />
         </Scroller>
       )}
-      {adding && <HullPicker onPick={enlistShip} onClose={() => setAdding(false)} />}
+      {adding && <HullPicker onPick={addShip} onClose={() => setAdding(false)} />}
     </Page>
   );
 }

@@ -3,31 +3,31 @@ import { useIsFocused } from '@react-navigation/native';
 import { ShipButtons, ShipEditor } from '@/components/fleet/ShipEditor';
 import { Page } from '@/components/layout/Page';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { removeShip } from '@/lib/fleet/actions';
+import { useRemoveShip } from '@/lib/fleet/mutations';
 import { useFleet } from '@/lib/fleet/hooks';
 import { useShipForm } from '@/lib/fleet/useShipForm';
 import { shipSubtitle } from '@/lib/fleet/words';
 import { useLeaveGuard } from '@/lib/hooks/useLeaveGuard';
-import { go } from '@/lib/navigation/go';
-import type { ScreenProps } from '@/lib/navigation/screen';
+import type { ScreenProps } from '@/lib/navigation/routes';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 
 function ShipPage({ ship, active }: { ship: OwnedShip; active: boolean }) {
+  const remove = useRemoveShip(ship);
   const form = useShipForm(ship, () => leave());
   const leave: () => void = useLeaveGuard(form.unsaved);
   return (
     <Page
       title={ship.name}
       subtitle={(active ? 'Active ship · ' : '') + shipSubtitle(ship)}
-      footer={
-        <ShipButtons form={form} onDelete={async () => (await removeShip(ship)) && leave()} />
-      }
+      footer={<ShipButtons form={form} onDelete={async () => (await remove()) && leave()} />}
     >
       <ShipEditor ship={ship} form={form} />
     </Page>
   );
 }
 
-export function ShipScreen({ route }: ScreenProps<{ shipId: string }>) {
+export function ShipScreen({ route }: ScreenProps<'Ship'>) {
+  const openTab = useOpenTab();
   const { ships, active, loaded } = useFleet();
   const focused = useIsFocused();
   const ship = ships.find(({ id }) => id === route.params.shipId);
@@ -38,7 +38,7 @@ export function ShipScreen({ route }: ScreenProps<{ shipId: string }>) {
         <EmptyView
           icon="rocket-outline"
           title="This ship is not in your fleet"
-          action={{ label: 'Open Fleet', onPress: () => go('Fleet') }}
+          action={{ label: 'Open Fleet', onPress: () => openTab('Fleet') }}
         />
       )}
     </Page>

@@ -10,7 +10,7 @@ import { forgetMarket } from '@/lib/market/cache';
 import { cachedList } from '@/lib/market/fetching';
 import { queries } from '@/lib/queries';
 import { activeRunsOfShip } from '@/lib/runs/hooks';
-import { launchApp, visit } from '@/test/launch';
+import { launchApp, visit, write } from '@/test/launch';
 
 // The in-memory market stands in for the provider, and accepts one key.
 jest.mock('@companion/market/uex/live', () => ({
@@ -53,8 +53,10 @@ test('a key goes from onboarding to secure storage, and a ship into the totals',
 
 test('a damaged cache is replaced, and the refresh spares a correction', async () => {
   await openRecords();
-  const { value: ship } = await addShip({ ...raft, cargoScu: 96, hardpoints: 9 });
-  await editShip(ship.id, { nickname: 'Mule', corrections: { hardpoints: 4 } });
+  const ship = await write((sql) => addShip(sql, { ...raft, cargoScu: 96, hardpoints: 9 }));
+  await write((sql) =>
+    editShip(sql, ship.id, { nickname: 'Mule', corrections: { hardpoints: 4 } }),
+  );
   await AsyncStorage.setItem('market.hulls', '{"fields":{"buster"');
   secrets.set('marketKey', 'good');
   // The persister logs what it discards.
@@ -75,7 +77,7 @@ test('a damaged cache is replaced, and the refresh spares a correction', async (
 
 test('deleting a ship that is flying a run asks first', async () => {
   await launchApp();
-  await act(() => addShip(raft));
+  await act(() => write((sql) => addShip(sql, raft)));
   await visit('Fleet');
   activeRunsOfShip.mockResolvedValue([{ id: 'run' }]);
   await press(/^RAFT/);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { ShipField } from '@/components/fleet/ShipField';
 import { AddContract, NoContracts } from '@/components/hauling/AddContract';
 import { ContractChoices } from '@/components/hauling/ContractChoices';
@@ -13,9 +14,9 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useShipChoice } from '@/lib/fleet/hooks';
 import { useHaul } from '@/lib/hauling/useHaul';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
-import { go } from '@/lib/navigation/go';
 
 export function HaulingScreen() {
+  const navigation = useNavigation();
   const { twoPanes } = useFormFactor();
   const [ship, chooseShip] = useShipChoice();
   const haul = useHaul();
@@ -33,7 +34,7 @@ export function HaulingScreen() {
           <Button
             icon="git-branch-outline"
             label={haul.reached ? 'Continue the route' : 'Optimize route'}
-            onPress={() => go('HaulRoute', ship ? { ship } : undefined)}
+            onPress={() => navigation.navigate('HaulRoute', ship ? { ship } : undefined)}
           />
         )}
       </Card>

@@ -4,13 +4,11 @@ import { MissingContract } from '@/components/hauling/MissingContract';
 import { ReviewPage } from '@/components/hauling/review/ReviewPage';
 import { saveEdit, saveNewContract } from '@/lib/hauling/actions';
 import { useContract } from '@/lib/hauling/hooks';
-import type { ScreenProps } from '@/lib/navigation/screen';
+import type { ScreenProps } from '@/lib/navigation/routes';
 import { forgetScan, useScanned } from '@/lib/scan/scanned';
 
-export type ReviewParams = { from: 'scan' | 'manual' } | undefined;
-
 /** A link or a reload can ask for a scan that is gone, which leaves the form for manual entry. */
-export function ScanReviewScreen({ route }: ScreenProps<ReviewParams>) {
+export function ScanReviewScreen({ route }: ScreenProps<'ScanReview'>) {
   const held = useScanned();
   const [scan] = useState(route.params?.from === 'scan' ? held : null);
   const [initial] = useState(() => (scan ? formFromDraft(scan.draft) : blankContract()));
@@ -25,7 +23,7 @@ export function ScanReviewScreen({ route }: ScreenProps<ReviewParams>) {
   );
 }
 
-export function EditContractScreen({ route }: ScreenProps<{ contractId: string }>) {
+export function EditContractScreen({ route }: ScreenProps<'EditContract'>) {
   const contract = useContract(route.params.contractId);
   if (!contract) return <MissingContract loading={contract === undefined} />;
   return (

@@ -2,9 +2,10 @@ import { ItemRow } from '@/components/data/ItemRow';
 import { Page } from '@/components/layout/Page';
 import { Column } from '@/components/ui/Flex';
 import { MORE_TABS, namesOf } from '@/lib/navigation/destinations';
-import { go } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 
 export function MoreScreen() {
+  const openTab = useOpenTab();
   return (
     <Page title="More">
       <Column gap="sm">
@@ -17,7 +18,7 @@ export function MoreScreen() {
               detail={about}
               icon={icon}
               chevron
-              onPress={() => go(name)}
+              onPress={() => openTab(name)}
             />
           );
         })}

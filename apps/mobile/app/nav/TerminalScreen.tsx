@@ -6,18 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { setPreference } from '@/lib/db/preferences';
 import { useAtlas, useLocations, usePrices } from '@/lib/market/hooks';
-import { flyTo } from '@/lib/nav/flyTo';
+import { useFlyTo } from '@/lib/nav/useFlyTo';
 import { kindLabel } from '@/lib/nav/words';
-import { go } from '@/lib/navigation/go';
-import type { ScreenProps } from '@/lib/navigation/screen';
+import type { ScreenProps } from '@/lib/navigation/routes';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { tradeStartPreference } from '@/lib/trade/preferences';
 
-function tradeFrom(locationId: string): void {
-  void setPreference(tradeStartPreference, locationId);
-  go('Trade');
-}
-
-export function TerminalScreen({ route }: ScreenProps<{ terminalId: string }>) {
+export function TerminalScreen({ route }: ScreenProps<'Terminal'>) {
+  const openTab = useOpenTab();
+  const flyTo = useFlyTo();
   const { terminalId } = route.params;
   const locations = useLocations();
   const prices = usePrices();
@@ -25,6 +22,10 @@ export function TerminalScreen({ route }: ScreenProps<{ terminalId: string }>) {
   const terminal = atlas?.byId(terminalId);
   // A shop or a pump trades no commodities, so the search starts from its place instead.
   const startId = terminal?.terminal?.service === 'commodity' ? terminalId : terminal?.parentId;
+  function tradeFrom(locationId: string): void {
+    void setPreference(tradeStartPreference, locationId);
+    openTab('Trade');
+  }
   return (
     <Page
       title={terminal?.name ?? 'Terminal'}

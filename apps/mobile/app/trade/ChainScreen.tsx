@@ -6,13 +6,12 @@ import { RefreshPrices } from '@/components/trade/RefreshPrices';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useLocations, usePrices } from '@/lib/market/hooks';
-import { goInstead } from '@/lib/navigation/go';
-import type { ScreenProps } from '@/lib/navigation/screen';
+import type { ScreenProps } from '@/lib/navigation/routes';
 import { useRun } from '@/lib/runs/hooks';
 
 const TITLE = 'Chain next leg';
 
-export function ChainScreen({ route }: ScreenProps<{ runId: string; legId: string }>) {
+export function ChainScreen({ route, navigation }: ScreenProps<'Chain'>) {
   const { runId, legId } = route.params;
   const lists = [usePrices(), useLocations()];
   const run = useRun(runId).data;
@@ -25,7 +24,10 @@ export function ChainScreen({ route }: ScreenProps<{ runId: string; legId: strin
           icon="link-outline"
           title="That leg is not sold"
           message="Chain continues a run from where its cargo was sold."
-          action={{ label: 'Open the run', onPress: () => goInstead('RunDetail', { runId }) }}
+          action={{
+            label: 'Open the run',
+            onPress: () => navigation.replace('RunDetail', { runId }),
+          }}
         />
       </Page>
     );

@@ -6,12 +6,11 @@ import { RunView } from '@/components/runs/RunView';
 import { RefreshPrices } from '@/components/trade/RefreshPrices';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { go } from '@/lib/navigation/go';
-import type { ScreenProps } from '@/lib/navigation/screen';
+import type { ScreenProps } from '@/lib/navigation/routes';
 import { deleteRun } from '@/lib/runs/actions';
 import { useRun } from '@/lib/runs/hooks';
 
-export function RunScreen({ route }: ScreenProps<{ runId: string }>) {
+export function RunScreen({ route, navigation }: ScreenProps<'RunDetail'>) {
   const { runId } = route.params;
   const run = useRun(runId).data;
   if (!run) return <Page title="Run">{run === null ? <MissingRun /> : <Skeleton />}</Page>;
@@ -24,7 +23,11 @@ export function RunScreen({ route }: ScreenProps<{ runId: string }>) {
       actions={
         <>
           <RefreshPrices />
-          <IconButton icon="trash-outline" label="Delete run" onPress={() => deleteRun(runId)} />
+          <IconButton
+            icon="trash-outline"
+            label="Delete run"
+            onPress={() => deleteRun(runId, navigation.goBack)}
+          />
         </>
       }
       footer={
@@ -35,7 +38,7 @@ export function RunScreen({ route }: ScreenProps<{ runId: string }>) {
             label="Chain next leg from here"
             mode={run.status === 'done' ? 'contained' : 'contained-tonal'}
             accessibilityHint={`Finds routes from ${sold.toName}`}
-            onPress={() => go('Chain', { runId, legId: sold.id })}
+            onPress={() => navigation.navigate('Chain', { runId, legId: sold.id })}
           />
         )
       }

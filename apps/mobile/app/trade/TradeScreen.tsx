@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Page } from '@/components/layout/Page';
 import { Scroller } from '@/components/layout/Scroller';
 import { MarketGate } from '@/components/market/MarketGate';
@@ -7,26 +8,30 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { Chip } from '@/components/ui/Chip';
 import { useFleet } from '@/lib/fleet/hooks';
 import { useLocations, usePrices } from '@/lib/market/hooks';
-import { go } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 
-const actions = (
-  <>
-    <RefreshPrices />
-    <Chip label="Runs" icon="trail-sign-outline" onPress={() => go('Runs')} />
-    <Chip
-      label="Cargo"
-      icon="cube-outline"
-      aria-label="Cargo Notes"
-      onPress={() => go('CargoNotes')}
-    />
-  </>
-);
+function Links() {
+  const navigation = useNavigation();
+  return (
+    <>
+      <RefreshPrices />
+      <Chip label="Runs" icon="trail-sign-outline" onPress={() => navigation.navigate('Runs')} />
+      <Chip
+        label="Cargo"
+        icon="cube-outline"
+        aria-label="Cargo Notes"
+        onPress={() => navigation.navigate('CargoNotes')}
+      />
+    </>
+  );
+}
 
 export function TradeScreen() {
+  const openTab = useOpenTab();
   const lists = [usePrices(), useLocations()];
   const { loaded, active } = useFleet();
   return (
-    <Page title="Trade" fill actions={actions}>
+    <Page title="Trade" fill actions={<Links />}>
       <MarketGate lists={lists} fill>
         {active && <TradeFinder />}
         {loaded && !active && (
@@ -35,7 +40,7 @@ export function TradeScreen() {
               icon="rocket-outline"
               title="Routes are sized to your ship"
               message="Add one, and the best routes for its hold appear here."
-              action={{ label: 'Open Fleet', onPress: () => go('Fleet') }}
+              action={{ label: 'Open Fleet', onPress: () => openTab('Fleet') }}
             />
           </Scroller>
         )}

@@ -4,7 +4,7 @@ import { databaseOf } from '@/lib/db/databases';
 import { addShip } from '@/lib/fleet/store';
 import { cachedList } from '@/lib/market/fetching';
 import { readRuns, readRunTotals } from '@/lib/runs/store';
-import { launchApp } from '@/test/launch';
+import { launchApp, write } from '@/test/launch';
 
 const read = (work) => databaseOf().read(work);
 const tap = (element) => act(async () => fireEvent.press(element));
@@ -20,7 +20,14 @@ async function takeTopRoute() {
 test('a route becomes a run, which records real figures and chains from its buyer', async () => {
   await launchApp();
   const hulls = await cachedList('hulls');
-  await act(() => addShip(hulls.find(({ name }) => name === 'Constellation Andromeda')));
+  await act(() =>
+    write((sql) =>
+      addShip(
+        sql,
+        hulls.find(({ name }) => name === 'Constellation Andromeda'),
+      ),
+    ),
+  );
   await takeTopRoute();
 
   await press('Adjust');

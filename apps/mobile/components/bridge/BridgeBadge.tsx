@@ -1,14 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Text } from '@/components/ui/Text';
 import { STATUS_LOOKS, useBridgeStatus } from '@/lib/bridge/status';
-import { go } from '@/lib/navigation/go';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 
 /** The live connection's state, at the foot of the sidebar. */
-export function BridgeBadge({ folded }: { folded: boolean }) {
+export function BridgeBadge() {
+  const navigation = useNavigation();
+  const { folded } = useFormFactor();
   const styles = useStyles();
   const { colors } = useScheme();
   const status = useBridgeStatus();
@@ -17,7 +20,7 @@ export function BridgeBadge({ folded }: { folded: boolean }) {
   return (
     <Touchable
       aria-label={`Bridge: ${label}`}
-      onPress={() => go('BridgePairing')}
+      onPress={() => navigation.navigate('BridgePairing')}
       style={[styles.badge, status === 'connected' && styles.live]}
     >
       <Icon name={icon} size={22} color={colors.sidebarText} />

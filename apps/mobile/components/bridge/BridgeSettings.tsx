@@ -1,13 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { usePaired } from '@/lib/bridge/status';
-import { go } from '@/lib/navigation/go';
 import { ConnectionSummary } from './ConnectionSummary';
 import { ForgetButton } from './ForgetButton';
 
 export function BridgeSettings() {
+  const navigation = useNavigation();
   const paired = usePaired();
   return (
     <Section title="Bridge">
@@ -17,7 +18,7 @@ export function BridgeSettings() {
           <Button
             label={paired ? 'Manage pairing' : 'Pair with your PC'}
             mode="contained-tonal"
-            onPress={() => go('BridgePairing')}
+            onPress={() => navigation.navigate('BridgePairing')}
           />
           {paired && <ForgetButton />}
         </Row>

@@ -1,4 +1,5 @@
 import { withGuards, type Tile } from '@companion/rules/controls';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -6,13 +7,13 @@ import { Column } from '@/components/ui/Flex';
 import { useBridgeStatus } from '@/lib/bridge/status';
 import { useBindingChanges, useBindings } from '@/lib/controls/bindings';
 import { useDeck } from '@/lib/controls/useDeck';
-import { go } from '@/lib/navigation/go';
 import { space } from '@/lib/theme/tokens';
 import { BindingsSheet } from './BindingsSheet';
 import { DeckStrip } from './DeckStrip';
 import { TileBoard } from './TileBoard';
 
 export function ButtonBox({ tiles }: { tiles: readonly Tile[] }) {
+  const navigation = useNavigation();
   const connected = useBridgeStatus() === 'connected';
   const deck = useDeck(tiles, connected);
   const bindings = useBindings();
@@ -32,7 +33,7 @@ export function ButtonBox({ tiles }: { tiles: readonly Tile[] }) {
         <EmptyView
           icon="eye-off-outline"
           title="Every tile is hidden"
-          action={{ label: 'Choose tiles', onPress: () => go('LayoutEditor') }}
+          action={{ label: 'Choose tiles', onPress: () => navigation.navigate('LayoutEditor') }}
         />
       )}
       {reviewing && <BindingsSheet tiles={tiles} onClose={() => setReviewing(false)} />}

@@ -1,5 +1,6 @@
 import type { LinkState } from '@companion/link/types';
 import { failureText } from '@companion/link/wording';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { millisecondsText, useLinkState, usePaired } from '@/lib/bridge/status';
 import type { Deck } from '@/lib/controls/deck';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
-import { go } from '@/lib/navigation/go';
 import type { IconName, NextStep } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { useTextScale } from '@/lib/theme/textScale';
@@ -36,6 +36,7 @@ const NOTICE_LOOKS = {
 } as const;
 
 function offlineLine(link: LinkState, paired: boolean): Line {
+  const navigation = useNavigation();
   const waiting = paired ? 'Looking for the bridge.' : 'Pair with the bridge on your gaming PC.';
   return {
     tone: 'warn',
@@ -43,7 +44,7 @@ function offlineLine(link: LinkState, paired: boolean): Line {
     title: 'Controls disabled – bridge offline',
     // Only the cause fits here. Bridge pairing has the advice that goes with it.
     detail: link.status === 'offline' ? failureText(link.failure).replace(/\. .*/, '.') : waiting,
-    action: { label: paired ? 'Fix' : 'Pair', onPress: () => go('BridgePairing') },
+    action: { label: paired ? 'Fix' : 'Pair', onPress: () => navigation.navigate('BridgePairing') },
   };
 }
 

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/layout/Sheet';
 import { Column } from '@/components/ui/Flex';
 import { useFleet, useHold } from '@/lib/fleet/hooks';
 import { hullPills, leftOutNote, shipSubtitle } from '@/lib/fleet/words';
-import { go } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 
 interface ShipFieldProps extends Partial<FieldNotes>, Pick<SelectFieldProps, 'icon'> {
   /** A ship's id, `WHOLE_FLEET`, or null for the active ship. See `useShipChoice`. */
@@ -20,6 +20,7 @@ interface ShipFieldProps extends Partial<FieldNotes>, Pick<SelectFieldProps, 'ic
 
 /** With no ships yet, it leads to Fleet instead. */
 export function ShipField({ value, onChange, allowWholeFleet, ...notes }: ShipFieldProps) {
+  const openTab = useOpenTab();
   const [open, setOpen] = useState(false);
   const { ships, active } = useFleet();
   const hold = useHold(value);
@@ -37,7 +38,7 @@ export function ShipField({ value, onChange, allowWholeFleet, ...notes }: ShipFi
         {...notes}
         value={hold?.name}
         detail={hold ? scu(hold.cargoScu) : undefined}
-        onPress={() => (hold ? setOpen(true) : go('Fleet'))}
+        onPress={() => (hold ? setOpen(true) : openTab('Fleet'))}
       />
       {open && (
         <Sheet title="Choose a ship" onClose={() => setOpen(false)}>

@@ -3,7 +3,7 @@ import { scu } from '@companion/shared/format';
 import { Suspense, useRef } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
 import { SwipeToDelete } from '@/components/lazyGestures';
-import { removeShip } from '@/lib/fleet/actions';
+import { useRemoveShip } from '@/lib/fleet/mutations';
 import { crewAndHardpoints, hullPills, shipSubtitle } from '@/lib/fleet/words';
 
 interface ShipRowProps {
@@ -14,6 +14,7 @@ interface ShipRowProps {
 
 /** Swiping left deletes. Give it a `key`, so that a recycled row never starts half open. */
 export function ShipRow({ ship, active, onPress }: ShipRowProps) {
+  const remove = useRemoveShip(ship);
   // With a mouse, letting go of a swipe also counts as a click.
   const swiping = useRef(false);
   const row = {
@@ -26,7 +27,7 @@ export function ShipRow({ ship, active, onPress }: ShipRowProps) {
   };
   return (
     <Suspense fallback={<ItemRow {...row} />}>
-      <SwipeToDelete onDelete={() => removeShip(ship)} onSwiping={(now) => (swiping.current = now)}>
+      <SwipeToDelete onDelete={remove} onSwiping={(now) => (swiping.current = now)}>
         <ItemRow {...row} onPress={() => swiping.current || onPress()} />
       </SwipeToDelete>
     </Suspense>

@@ -1,12 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Row } from '@/components/ui/Flex';
-import { go } from '@/lib/navigation/go';
 
-const scan = () => go('HaulingScan');
-const enter = () => go('ScanReview', { from: 'manual' });
+function useWaysIn() {
+  const navigation = useNavigation();
+  return {
+    scan: () => navigation.navigate('HaulingScan'),
+    enter: () => navigation.navigate('ScanReview', { from: 'manual' }),
+  };
+}
 
 export function AddContract() {
+  const { scan, enter } = useWaysIn();
   return (
     <Row align="stretch">
       <Button
@@ -30,6 +36,7 @@ export function AddContract() {
 }
 
 export function NoContracts() {
+  const { scan, enter } = useWaysIn();
   return (
     <EmptyView
       icon="cube-outline"

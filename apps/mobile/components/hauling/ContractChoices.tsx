@@ -1,5 +1,6 @@
 import { contractTitle } from '@companion/rules/hauling';
 import { auec } from '@companion/shared/format';
+import { useNavigation } from '@react-navigation/native';
 import { Section } from '@/components/layout/Section';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,11 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { putOnRoute } from '@/lib/hauling/actions';
 import type { Haul } from '@/lib/hauling/useHaul';
 import { cargoLine } from '@/lib/hauling/words';
-import { go } from '@/lib/navigation/go';
 import { TickRow } from './TickRow';
 
 /** The open contracts, each on or off the route. */
 export function ContractChoices({ haul: { open, leftOut } }: { haul: Haul }) {
+  const navigation = useNavigation();
   const count = (
     <Text variant="small" tone="muted">
       {open.length - leftOut.length} of {open.length} on the route
@@ -34,7 +35,7 @@ export function ContractChoices({ haul: { open, leftOut } }: { haul: Haul }) {
             <IconButton
               icon="chevron-forward"
               label={`Open ${contractTitle(contract)}`}
-              onPress={() => go('Contract', { contractId: contract.id })}
+              onPress={() => navigation.navigate('Contract', { contractId: contract.id })}
             />
           </Row>
         ))}

@@ -1,6 +1,7 @@
 import { contractTitle, openFirst, payoutTotals } from '@companion/rules/hauling';
 import type { ContractWithStops } from '@companion/shared/contracts';
 import { auec, figure } from '@companion/shared/format';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { ItemList } from '@/components/data/ItemList';
 import { ItemRow } from '@/components/data/ItemRow';
@@ -8,7 +9,6 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { cargoLine, progressLine, STATUS_PILLS } from '@/lib/hauling/words';
-import { go } from '@/lib/navigation/go';
 
 interface ContractListProps {
   /** Undefined while they load. */
@@ -17,6 +17,7 @@ interface ContractListProps {
 }
 
 export function ContractList({ contracts, header }: ContractListProps) {
+  const navigation = useNavigation();
   const items = useMemo(() => openFirst(contracts ?? []), [contracts]);
   const { earned, pending } = payoutTotals(items);
   const totals = items.length > 0 && (
@@ -41,7 +42,7 @@ export function ContractList({ contracts, header }: ContractListProps) {
       icon="clipboard-outline"
       title="No contracts yet"
       message="Those that you scan or enter are tracked here."
-      action={{ label: 'Scan a contract', onPress: () => go('HaulingScan') }}
+      action={{ label: 'Scan a contract', onPress: () => navigation.navigate('HaulingScan') }}
     />
   );
   return (
@@ -62,7 +63,7 @@ export function ContractList({ contracts, header }: ContractListProps) {
           detail={progressLine(contract)}
           figure={auec(contract.payout)}
           pills={[STATUS_PILLS[contract.status]]}
-          onPress={() => go('Contract', { contractId: contract.id })}
+          onPress={() => navigation.navigate('Contract', { contractId: contract.id })}
         />
       )}
     />

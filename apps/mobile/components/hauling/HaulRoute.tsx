@@ -1,5 +1,6 @@
 import { contractTitle, planHaul, type HaulPlan } from '@companion/rules/hauling';
 import { counted, figure, scu } from '@companion/shared/format';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -13,13 +14,14 @@ import { useFleet, useHold } from '@/lib/fleet/hooks';
 import { putOnRoute, startFrom } from '@/lib/hauling/actions';
 import { useHaul, useHaulMap } from '@/lib/hauling/useHaul';
 import { cargoLine, routeNote } from '@/lib/hauling/words';
-import { go } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { VisitStep } from './VisitStep';
 
 /** Without a key there may be no ship, and the stops are still worth ordering. */
 const UNLIMITED_SCU = Infinity;
 
 function Shortfall({ exceedsBy, cause }: NonNullable<HaulPlan['shortfall']>) {
+  const navigation = useNavigation();
   const message = `${contractTitle(cause)} (${cargoLine(cause)}) does not fit in any order. Take a bigger ship, or edit the contract and split its load.`;
   return (
     <Card role="alert">
@@ -38,7 +40,7 @@ function Shortfall({ exceedsBy, cause }: NonNullable<HaulPlan['shortfall']>) {
           <Button
             mode="contained-tonal"
             label="Open it"
-            onPress={() => go('Contract', { contractId: cause.id })}
+            onPress={() => navigation.navigate('Contract', { contractId: cause.id })}
           />
         </Row>
       </EmptyView>
@@ -69,6 +71,7 @@ function Totals({ plan, holdScu }: { plan: HaulPlan; holdScu?: number }) {
 
 /** The chosen contracts' visits in order, for a ship picker's choice. */
 export function HaulRoute({ ship }: { ship: string | null }) {
+  const openTab = useOpenTab();
   const haul = useHaul();
   const map = useHaulMap();
   const hold = useHold(ship);
@@ -96,7 +99,7 @@ export function HaulRoute({ ship }: { ship: string | null }) {
         <Notice
           tone="warn"
           title="No ship yet, so capacity is not checked"
-          action={{ label: 'Add a ship', onPress: () => go('Fleet') }}
+          action={{ label: 'Add a ship', onPress: () => openTab('Fleet') }}
         />
       )}
       {shortfall ? <Shortfall {...shortfall} /> : <Totals plan={plan} holdScu={hold?.cargoScu} />}

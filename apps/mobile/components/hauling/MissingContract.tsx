@@ -1,10 +1,11 @@
 import { Page } from '@/components/layout/Page';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { go } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 
 export function MissingContract({ loading }: { loading: boolean }) {
-  const action = { label: 'Open Missions', onPress: () => go('Missions') };
+  const openTab = useOpenTab();
+  const action = { label: 'Open Missions', onPress: () => openTab('Missions') };
   return (
     <Page title="Contract">
       {loading ? (

@@ -1,4 +1,5 @@
 import { needsChoice, wordingOf, type Change } from '@companion/rules/follow';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
@@ -14,7 +15,6 @@ import {
   type Offer,
   type Outcome,
 } from '@/lib/journal/suggestions';
-import { go } from '@/lib/navigation/go';
 import type { IconName } from '@/lib/theme/parts';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
@@ -113,6 +113,7 @@ function OfferBar({ offer, slim }: BarProps & { offer: Offer }) {
 }
 
 function OutcomeBar({ outcome, slim }: BarProps & { outcome: Outcome }) {
+  const navigation = useNavigation();
   const { chain, text } = outcome;
   useEffect(() => {
     const shownUntil = outcome.madeAt + (outcome.chain ? CHAIN_OFFER_MS : OUTCOME_MS);
@@ -121,7 +122,7 @@ function OutcomeBar({ outcome, slim }: BarProps & { outcome: Outcome }) {
   }, [outcome]);
   const openChain = () => {
     putAway(outcome);
-    if (chain) go('Chain', chain);
+    if (chain) navigation.navigate('Chain', chain);
   };
   return (
     <Bar icon="checkmark-circle-outline" title={text} slim={slim}>

@@ -10,7 +10,7 @@ import { answeredEvents } from '@/lib/db/tables/journal';
 import { insertContract, listContracts } from '@/lib/hauling/contracts';
 import { markAnswered } from '@/lib/journal/store';
 import { accept, autoApplyPreference, useSuggestions } from '@/lib/journal/suggestions';
-import { launchApp, visit } from '@/test/launch';
+import { launchApp, visit, write as writeRecords } from '@/test/launch';
 
 const TIN = { side: 'buy', commodity: 'Tin', scu: 8, total: 24_000, place: null };
 
@@ -25,7 +25,7 @@ const event = (kind, text, data) => ({
 });
 
 const read = (work) => databaseOf().read(work);
-const write = (work) => act(() => databaseOf().write(work));
+const write = (work) => act(() => writeRecords(work));
 const noted = async () => (await read(readCargoNotes)).map(({ scu }) => scu);
 
 async function press(name) {

@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { explainFailure } from '@/lib/db/problems';
+import { RECORDS_KEY } from '@/lib/db/records';
 import { queries } from '@/lib/queries';
 import { Frame } from './Frame';
 
@@ -37,7 +38,7 @@ export class FaultBoundary extends Component<{ children: ReactNode }, { cause?: 
 
   private retry = () => {
     queries.removeQueries({
-      queryKey: ['records'],
+      queryKey: [RECORDS_KEY],
       predicate: ({ state }) => state.status === 'error',
     });
     this.setState({ cause: undefined });

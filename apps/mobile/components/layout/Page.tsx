@@ -1,13 +1,12 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
-import { SuggestionBar } from '@/components/journal/SuggestionBar';
-import { SampleLabel } from '@/components/market/SampleLabel';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Flex';
+import { Box, Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { useToast } from '@/lib/feedback/toast';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { isTab, MORE_TABS } from '@/lib/navigation/destinations';
-import { go, goBack, navigator } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { useTextScale } from '@/lib/theme/textScale';
 import { LARGE_TEXT_SCALE, space, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
@@ -26,25 +25,42 @@ interface PageProps {
   fill?: boolean;
   /** Buttons that stay at the foot of the page. */
   footer?: ReactNode;
-  /** Leave out the journal's suggestion bar, on a page that places it itself. */
+  /** Leave out the shell's bottom slot, on a page that places its content itself. */
   ownSuggestions?: boolean;
   children?: ReactNode;
 }
 
-function Suggestions() {
-  return useIsFocused() && <SuggestionBar />;
+/** What the shell puts on every page: under its title, and above its footer. */
+export const PageSlots = createContext<{ top?: ReactNode; bottom?: ReactNode }>({});
+
+function BottomSlot() {
+  const focused = useIsFocused();
+  const { bottom } = use(PageSlots);
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (focused) useToast.setState({ clearance: height });
+  }, [focused, height]);
+  return (
+    <Box onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {focused && bottom}
+    </Box>
+  );
 }
 
 export function Page(props: PageProps) {
   const { title, subtitle, actions, fill, footer, ownSuggestions, children } = props;
   const styles = useStyles();
   const { name } = useRoute();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { tablet, short } = useFormFactor();
   const titleWidth = LEAST_TITLE_WIDTH * Math.min(useTextScale(), LARGE_TEXT_SCALE);
   const stacked = !isTab(name);
-  const onBack = stacked ? goBack : !tablet && name in MORE_TABS ? () => go('More') : undefined;
-  // A tap is answered with the header, and the rest follows in a draw that can be interrupted.
-  const drawn = useDeferredValue(true, !navigator.isReady());
+  const onBack = stacked
+    ? navigation.goBack
+    : !tablet && name in MORE_TABS
+      ? () => openTab('More')
+      : undefined;
   return (
     <Frame except={{ left: tablet, bottom: !tablet && !stacked }}>
       <Row wrap gap="xs" style={[styles.header, onBack && styles.withBack, !short && styles.roomy]}>
@@ -67,13 +83,13 @@ export function Page(props: PageProps) {
         </Column>
         {!!actions && <Row gap="xs">{actions}</Row>}
       </Row>
-      <SampleLabel />
+      {use(PageSlots).top}
       <Column grow gap="none">
-        {drawn && (fill ? children : <Scroller>{children}</Scroller>)}
+        {fill ? children : <Scroller>{children}</Scroller>}
       </Column>
-      {drawn && !ownSuggestions && <Suggestions />}
+      {!ownSuggestions && <BottomSlot />}
       {!!footer && (
-        <Row gap="md" style={styles.footer}>
+        <Row wrap gap="md" style={styles.footer}>
           {footer}
         </Row>
       )}

@@ -1,21 +1,27 @@
+import { memo, use, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BridgeBadge } from '@/components/bridge/BridgeBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Text } from '@/components/ui/Text';
 import { setPreference } from '@/lib/db/preferences';
-import { SIDEBAR_WIDTH, useFormFactor } from '@/lib/hooks/useFormFactor';
-import { MAIN_TABS, MORE_TABS, namesOf, TABS, type TabName } from '@/lib/navigation/destinations';
-import { go, useWhereabouts } from '@/lib/navigation/go';
+import { SIDEBAR_WIDTH, SidebarFolded, useFormFactor } from '@/lib/hooks/useFormFactor';
+import { MAIN_TABS, MORE_TABS, namesOf, TABS } from '@/lib/navigation/destinations';
+import type { TabName } from '@/lib/navigation/routes';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { sidebarFoldedPreference } from '@/lib/settings/general';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 
-function SidebarTab({ name, folded }: { name: TabName; folded: boolean }) {
+const SidebarTab = memo(function SidebarTab(props: {
+  name: TabName;
+  folded: boolean;
+  selected: boolean;
+}) {
+  const openTab = useOpenTab();
+  const { name, folded, selected } = props;
   const styles = useStyles();
   const { colors } = useScheme();
-  const selected = useWhereabouts(({ tab }) => tab === name);
   const { label, icon } = TABS[name];
   const ink = selected ? colors.sidebarText : colors.sidebarMuted;
   return (
@@ -23,7 +29,7 @@ function SidebarTab({ name, folded }: { name: TabName; folded: boolean }) {
       role="tab"
       aria-label={label}
       aria-selected={selected}
-      onPress={() => go(name)}
+      onPress={() => openTab(name)}
       style={[styles.item, selected && styles.selected]}
     >
       <Icon name={icon} size={24} color={ink} />
@@ -34,16 +40,23 @@ function SidebarTab({ name, folded }: { name: TabName; folded: boolean }) {
       )}
     </Touchable>
   );
-}
+});
 
-export function Sidebar() {
+export function Sidebar({ current, foot }: { current: TabName; foot: ReactNode }) {
   const styles = useStyles();
   const { colors } = useScheme();
   const { top, bottom, left } = useSafeAreaInsets();
   const { folded } = useFormFactor();
   const width = SIDEBAR_WIDTH[folded ? 'folded' : 'open'] + left;
+  const list = useRef<ScrollView>(null);
+  const [room, setRoom] = useState(0);
+  const [needed, setNeeded] = useState(0);
+  const [offset, setOffset] = useState(0);
+  const atEnd = offset + room >= needed - 1;
   const tabs = (names: TabName[]) =>
-    names.map((name) => <SidebarTab key={name} name={name} folded={folded} />);
+    names.map((name) => (
+      <SidebarTab key={name} name={name} folded={folded} selected={name === current} />
+    ));
   return (
     <View
       role="navigation"
@@ -51,6 +64,7 @@ export function Sidebar() {
     >
       <Touchable
         aria-label={folded ? 'Open the sidebar' : 'Second Screen: fold the sidebar'}
+        disabled={use(SidebarFolded)}
         onPress={() => setPreference(sidebarFoldedPreference, !folded)}
         style={[styles.item, styles.brand]}
       >
@@ -61,16 +75,29 @@ export function Sidebar() {
           </Text>
         )}
       </Touchable>
-      <ScrollView>
+      <ScrollView
+        ref={list}
+        scrollEventThrottle={100}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setNeeded(height)}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.y)}
+      >
         <View role="tablist" style={styles.list}>
           {tabs(namesOf(MAIN_TABS))}
           <View style={styles.divider} />
           {tabs(namesOf(MORE_TABS))}
         </View>
       </ScrollView>
-      <View style={styles.foot}>
-        <BridgeBadge folded={folded} />
-      </View>
+      {room > 0 && needed > room && (
+        <Touchable
+          aria-label={atEnd ? 'Show the first entries' : 'Show further entries'}
+          onPress={() => list.current?.scrollTo({ y: atEnd ? 0 : needed })}
+          style={styles.more}
+        >
+          <Icon name={atEnd ? 'chevron-up' : 'chevron-down'} color={colors.sidebarText} />
+        </Touchable>
+      )}
+      <View style={styles.foot}>{foot}</View>
     </View>
   );
 }
@@ -88,5 +115,6 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   selected: { backgroundColor: colors.sidebarActive },
   divider: { height: 1, margin: space.sm, backgroundColor: colors.sidebarActive },
+  more: { alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.sidebarActive },
   foot: { padding: space.md },
 }));

@@ -6,15 +6,15 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Text } from '@/components/ui/Text';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { MAIN_TABS, namesOf } from '@/lib/navigation/destinations';
-import { go, useWhereabouts } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 
-export const TabBar = memo(function TabBar() {
+export const TabBar = memo(function TabBar({ current }: { current: string }) {
+  const openTab = useOpenTab();
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const { short } = useFormFactor();
-  const current = useWhereabouts(({ tab }) => (tab in MAIN_TABS ? tab : 'More'));
   return (
     <Box
       role="tablist"
@@ -22,13 +22,13 @@ export const TabBar = memo(function TabBar() {
     >
       {namesOf(MAIN_TABS).map((name) => {
         const { label, icon } = MAIN_TABS[name];
-        const selected = name === current;
+        const selected = name === (current in MAIN_TABS ? current : 'More');
         return (
           <Touchable
             key={name}
             role="tab"
             aria-selected={selected}
-            onPress={() => go(name)}
+            onPress={() => openTab(name)}
             style={[styles.tab, short ? styles.inline : styles.stacked]}
           >
             <Box style={[styles.icon, selected && styles.selected]}>

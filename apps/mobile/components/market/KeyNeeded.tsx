@@ -1,11 +1,14 @@
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { go } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { setSampleMode } from '@/lib/settings/sampleMode';
 
 export const KEY_NEEDED = { title: 'Key needed', icon: 'key-outline' } as const;
 
-export const OPEN_SETTINGS = { label: 'Open Settings', onPress: () => go('Profile') };
+export function useSettingsLink() {
+  const openTab = useOpenTab();
+  return { label: 'Open Settings', onPress: () => openTab('Profile') };
+}
 
 interface KeyNeededProps {
   rejected: boolean;
@@ -15,6 +18,7 @@ interface KeyNeededProps {
 }
 
 export function KeyNeeded({ rejected, message, onLeave }: KeyNeededProps) {
+  const settings = useSettingsLink();
   const leaving = (next: () => unknown) => () => {
     onLeave?.();
     return next();
@@ -28,7 +32,7 @@ export function KeyNeeded({ rejected, message, onLeave }: KeyNeededProps) {
           ? 'UEX rejected your key. Test it again or replace it.'
           : (message ?? 'Prices, ships and places come from UEX, with a free key of your own.')
       }
-      action={{ ...OPEN_SETTINGS, onPress: leaving(OPEN_SETTINGS.onPress) }}
+      action={{ ...settings, onPress: leaving(settings.onPress) }}
     >
       {!onLeave && (
         <Button mode="text" label="Try with sample data" onPress={() => setSampleMode(true)} />

@@ -8,9 +8,10 @@ import { useUnsavedLists } from '@/lib/market/cache';
 import { oldestFetch, useObstacle, type MarketLists, type Obstacle } from '@/lib/market/status';
 import { useSampleMode } from '@/lib/settings/sampleMode';
 import { space } from '@/lib/theme/tokens';
-import { KEY_NEEDED, OPEN_SETTINGS } from './KeyNeeded';
+import { KEY_NEEDED, useSettingsLink } from './KeyNeeded';
 
 function ObstacleNotice({ obstacle, fetchedAt }: { obstacle: Obstacle; fetchedAt: number | null }) {
+  const settings = useSettingsLink();
   const now = useNow();
   const saved = fetchedAt === null ? '' : `Showing data from ${ageLabel(fetchedAt, now)} ago.`;
   const after = (cause: string) => `${cause} ${saved}`.trim();
@@ -21,7 +22,7 @@ function ObstacleNotice({ obstacle, fetchedAt }: { obstacle: Obstacle; fetchedAt
           tone="warn"
           {...KEY_NEEDED}
           message={after(obstacle.rejected ? 'UEX rejected your key.' : 'Add yours for live data.')}
-          action={OPEN_SETTINGS}
+          action={settings}
         />
       );
     case 'offline':

@@ -9,6 +9,7 @@ import { figure } from '@companion/shared/format';
 import { loadoutFormSchema, type Consumable } from '@companion/shared/mining';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '@/components/forms/FieldRow';
+import { FormNumber } from '@/components/forms/NumberField';
 import { FormText } from '@/components/forms/TextField';
 import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
@@ -16,7 +17,7 @@ import { Card } from '@/components/ui/Card';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { saveLoadout, useLoadouts } from '@/lib/mining/loadouts';
+import { useSaveLoadout } from '@/lib/mining/loadouts';
 import { BLANK_LOADOUT, type LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
 import { ConsumableChooser } from './ConsumableChooser';
 
@@ -52,7 +53,7 @@ function Result({ of: { name, mod, icon }, typed, chosen }: ResultProps) {
 export function Calculator({ form }: { form: LoadoutFormApi }) {
   const { control } = form;
   const values = { ...BLANK_LOADOUT, ...useWatch({ control }) };
-  const saved = useLoadouts();
+  const saveLoadout = useSaveLoadout();
   const chosen = consumablesOf(values.consumableIds);
   const dangerous = tooManyGadgets(chosen);
   const clear = <Button label="Clear" mode="text" onPress={() => form.reset(BLANK_LOADOUT)} />;
@@ -61,13 +62,13 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
       <Card>
         <FieldRow>
           {FIGURES.map(({ name }) => (
-            <FormText
+            <FormNumber
               key={name}
               control={control}
               name={name}
               label={`Base ${name}`}
               unit="%"
-              inputMode="decimal"
+              decimal
             />
           ))}
         </FieldRow>
@@ -97,7 +98,7 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
         <Button
           label="Save"
           disabled={dangerous || !loadoutFormSchema.safeParse(values).success}
-          onPress={form.handleSubmit((loadout) => saveLoadout(loadout, saved))}
+          onPress={form.handleSubmit((loadout) => saveLoadout(loadout))}
         />
         <Text variant="small" tone="muted">
           Enter what the scanner shows. Game {CONSUMABLES_VERSION} figures from QuantumWake.

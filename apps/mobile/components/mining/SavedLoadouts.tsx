@@ -6,11 +6,12 @@ import { Section } from '@/components/layout/Section';
 import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { announceWithUndo } from '@/lib/feedback/toast';
-import { deleteLoadout, useLoadouts } from '@/lib/mining/loadouts';
+import { useDeleteLoadout, useLoadouts } from '@/lib/mining/loadouts';
 import type { LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
 
 export function SavedLoadouts({ form }: { form: LoadoutFormApi }) {
   const saved = useLoadouts();
+  const deleteLoadout = useDeleteLoadout();
 
   function open({ name, resistance, instability, consumableIds }: Loadout) {
     const before = form.getValues();

@@ -1,6 +1,7 @@
 import type { Atlas } from '@companion/market/atlas';
 import type { TreeRow } from '@companion/rules/nav';
 import { counted, dotted } from '@companion/shared/format';
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { ItemList } from '@/components/data/ItemList';
@@ -12,13 +13,14 @@ import { UexCredit } from '@/components/market/UexCredit';
 import { IconButton } from '@/components/ui/Button';
 import { NoMatches } from '@/components/ui/EmptyView';
 import { Box } from '@/components/ui/Flex';
-import { flyTo } from '@/lib/nav/flyTo';
+import { useFlyTo } from '@/lib/nav/useFlyTo';
 import type { TreeState } from '@/lib/nav/useLocationTree';
 import { kindLabel } from '@/lib/nav/words';
-import { go } from '@/lib/navigation/go';
 import { space } from '@/lib/theme/tokens';
 
 export function LocationTree({ atlas, tree }: { atlas: Atlas; tree: TreeState }) {
+  const navigation = useNavigation();
+  const flyTo = useFlyTo();
   const list = useRef<FlashListRef<TreeRow>>(null);
 
   function reveal(id: string) {
@@ -34,7 +36,7 @@ export function LocationTree({ atlas, tree }: { atlas: Atlas; tree: TreeState })
       ? atlas.where(id)
       : inside > 0 && counted(inside, 'entry', 'entries');
     const onPress = () => {
-      if (kind === 'terminal') go('Terminal', { terminalId: id });
+      if (kind === 'terminal') navigation.navigate('Terminal', { terminalId: id });
       else if (tree.searching) reveal(id);
       else tree.toggle(id);
     };

@@ -1,5 +1,6 @@
 import type { Atlas } from '@companion/market/atlas';
 import type { OwnedShip } from '@companion/shared/fleet';
+import { useNavigation } from '@react-navigation/native';
 import { ShipField } from '@/components/fleet/ShipField';
 import { LocationField } from '@/components/market/LocationField';
 import { MarketGate } from '@/components/market/MarketGate';
@@ -11,7 +12,7 @@ import { usePreference } from '@/lib/db/preferences';
 import { useShip, type useShipChoice } from '@/lib/fleet/hooks';
 import { useTravelTable } from '@/lib/market/hooks';
 import { destinationPreference, originPreference } from '@/lib/nav/preferences';
-import { go } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { FlightSummary } from './FlightSummary';
 
 const ENDS = ['station', 'planet', 'moon', 'terminal'] as const;
@@ -24,13 +25,15 @@ interface OutcomeProps {
 }
 
 function Outcome({ atlas, ship, fromId, toId }: OutcomeProps) {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
   if (!ship) {
     return (
       <EmptyView
         icon="rocket-outline"
         title="Add a ship first"
         message="The plan draws fuel from your ship’s own tank."
-        action={{ label: 'Go to Fleet', onPress: () => go('Fleet') }}
+        action={{ label: 'Go to Fleet', onPress: () => openTab('Fleet') }}
       />
     );
   }
@@ -43,7 +46,10 @@ function Outcome({ atlas, ship, fromId, toId }: OutcomeProps) {
         tone="warn"
         title={`Unknown ${missing.filter(Boolean).join(' and ')}`}
         message={`Enter what the game shows for ${ship.name} to plan its fuel.`}
-        action={{ label: 'Enter figures', onPress: () => go('Ship', { shipId: ship.id }) }}
+        action={{
+          label: 'Enter figures',
+          onPress: () => navigation.navigate('Ship', { shipId: ship.id }),
+        }}
       />
     );
   }

@@ -14,7 +14,7 @@ export function RestoreSheet({ plan, onClose }: { plan: RestorePlan; onClose: ()
   const { backup, present } = plan;
 
   async function restore() {
-    await restoreRecords(backup.records);
+    if (!(await restoreRecords(backup.records))) return;
     onClose();
     announce('Backup restored');
   }

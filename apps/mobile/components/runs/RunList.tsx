@@ -8,14 +8,13 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { Choices } from '@/components/ui/Chip';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { go } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { useRunTotals } from '@/lib/runs/hooks';
 import { gainTone } from '@/lib/runs/wording';
 import { ProfitChart } from './ProfitChart';
 import { RunRow } from './RunRow';
 
 const LABELS: Record<RunStatus, string> = { active: 'Active', done: 'Done' };
-const FIND_A_ROUTE = { label: 'Find a route', onPress: () => go('Trade') };
 
 interface RunListProps {
   /** Scrolls with the list. */
@@ -26,6 +25,8 @@ interface RunListProps {
 
 /** Every run, with totals and a chart. It fills its parent. */
 export function RunList({ header, split }: RunListProps) {
+  const openTab = useOpenTab();
+  const findRoute = { label: 'Find a route', onPress: () => openTab('Trade') };
   const totals = useRunTotals().data;
   const [chosen, setChosen] = useState<RunStatus>();
   const status = chosen ?? (totals?.active ? 'active' : 'done');
@@ -43,7 +44,7 @@ export function RunList({ header, split }: RunListProps) {
             icon="trail-sign-outline"
             title="No runs yet"
             message={message}
-            action={FIND_A_ROUTE}
+            action={findRoute}
           />
         ) : (
           <Skeleton />
@@ -87,9 +88,7 @@ export function RunList({ header, split }: RunListProps) {
           <Choices label="Runs to show" options={options} value={status} onChange={setChosen} />
         </>
       }
-      empty={
-        <EmptyView icon="trail-sign-outline" title={`No ${status} runs`} action={FIND_A_ROUTE} />
-      }
+      empty={<EmptyView icon="trail-sign-outline" title={`No ${status} runs`} action={findRoute} />}
     />
   );
   return <Panes left={split && <Scroller>{summary}</Scroller>} right={list} />;

@@ -1,10 +1,10 @@
 import { nextAction, runFigures } from '@companion/rules/runs';
 import { dotted, signed } from '@companion/shared/format';
 import type { RunStatus } from '@companion/shared/runs';
+import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { memo } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
-import { go } from '@/lib/navigation/go';
 import { useRunAt } from '@/lib/runs/hooks';
 import { actionLabel, courseLabel, gainTone } from '@/lib/runs/wording';
 
@@ -16,6 +16,7 @@ export const RunRow = memo(function RunRow({
   status: RunStatus;
   index: number;
 }) {
+  const navigation = useNavigation();
   const run = useRunAt(status, index);
   if (!run) return <ItemRow title="Loading" subtitle=" " detail=" " />;
   const { legs } = run;
@@ -32,7 +33,7 @@ export const RunRow = memo(function RunRow({
       figure={sold > 0 ? signed(real) : undefined}
       figureTone={gainTone(real)}
       pills={[{ label: `${sold} of ${legs.length} sold`, tone: next ? 'info' : 'good' }]}
-      onPress={() => go('RunDetail', { runId: run.id })}
+      onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     />
   );
 });

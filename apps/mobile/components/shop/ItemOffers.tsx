@@ -8,11 +8,12 @@ import { IconButton } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { useAtlas } from '@/lib/market/hooks';
-import { flyTo } from '@/lib/nav/flyTo';
+import { useFlyTo } from '@/lib/nav/useFlyTo';
 import { rarityFigure, rarityTone, stockSummary } from '@/lib/shop/words';
 
 /** Where an item is sold, cheapest first. */
 export function ItemOffers({ entry, titled }: { entry: CatalogueEntry; titled?: boolean }) {
+  const flyTo = useFlyTo();
   const atlas = useAtlas();
   const { item, offers, rarity } = entry;
   const tiles = (

@@ -1,12 +1,13 @@
 import { nextAction } from '@companion/rules/runs';
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { go } from '@/lib/navigation/go';
 import { useRunAt } from '@/lib/runs/hooks';
 import { actionLabel } from '@/lib/runs/wording';
 import { Strip } from './Strip';
 
 /** The way back into the newest active run. */
 export const RunInHand = memo(function RunInHand() {
+  const navigation = useNavigation();
   const run = useRunAt('active', 0);
   const next = run && nextAction(run.legs);
   if (!next) return null;
@@ -16,7 +17,7 @@ export const RunInHand = memo(function RunInHand() {
       label={`Active run · ${run.shipName}`}
       title={actionLabel(next)}
       action="Open"
-      onPress={() => go('RunDetail', { runId: run.id })}
+      onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     />
   );
 });

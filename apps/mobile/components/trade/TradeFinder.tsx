@@ -1,9 +1,11 @@
 import type { TradeRoute } from '@companion/rules/trade';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { Column } from '@/components/ui/Flex';
 import { setPreference } from '@/lib/db/preferences';
 import { useShipChoice } from '@/lib/fleet/hooks';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { startRun } from '@/lib/runs/actions';
 import { tradeStartPreference } from '@/lib/trade/preferences';
 import { useRouteSearch } from '@/lib/trade/search';
@@ -18,10 +20,20 @@ const setStart = (id: string) => setPreference(tradeStartPreference, id);
 
 /** The form, and the routes that follow it. */
 export function TradeFinder() {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { twoPanes } = useFormFactor();
   const [shipChoice, chooseShip] = useShipChoice();
   const { found, searching } = useRouteSearch(useTradeWish(shipChoice));
-  const onPick = useCallback((route: TradeRoute) => found && startRun(route, found), [found]);
+  const onPick = useCallback(
+    (route: TradeRoute) =>
+      found &&
+      startRun(route, found, {
+        open: (runId) => navigation.navigate('RunDetail', { runId }),
+        close: () => openTab('Trade'),
+      }),
+    [found, navigation, openTab],
+  );
 
   const controls = useMemo(
     () => (

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { backedUp, type Records, type Row } from './tables';
+import type { Row } from './subjects/subject';
+import { backedUp, type Records } from './tables';
 
 const APP = 'second-screen';
 /** Raise it when a table changes, and have `parseBackup` bring the older rows up to date. */

@@ -1,5 +1,6 @@
 import { inArray, sql as raw } from 'drizzle-orm';
-import type { Sql } from '@/lib/db/connection';
+import { saveRecords } from '@/lib/db/records';
+import type { Sql } from '@/lib/db/sql';
 import { databaseOf } from '@/lib/db/databases';
 import { explainFailure } from '@/lib/db/problems';
 import { preferences } from '@/lib/db/tables/preferences';
@@ -51,5 +52,7 @@ export async function checkRecords(records: Records): Promise<void> {
 }
 
 /** Replaces the player's records in one transaction. */
-export const restoreRecords = (records: Records): Promise<void> =>
-  databaseOf('device').write((sql) => replaceAll(sql, records));
+export async function restoreRecords(records: Records): Promise<boolean> {
+  const tables = backedUp.map(([, { table }]) => table);
+  return (await saveRecords({ tables, scope: 'device' }, (sql) => replaceAll(sql, records))).ok;
+}

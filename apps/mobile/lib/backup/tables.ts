@@ -1,24 +1,15 @@
-import { tileSchema } from '@companion/rules/controls';
 import { correctionsSchema, hullSchema } from '@companion/shared/fleet';
 import { loadoutFormSchema } from '@companion/shared/mining';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { createSelectSchema } from 'drizzle-zod';
 import { z } from 'zod';
-import { contracts, contractStops } from '@/lib/db/tables/contracts';
 import { ships } from '@/lib/db/tables/fleet';
 import { loadouts } from '@/lib/db/tables/loadouts';
 import { preferences } from '@/lib/db/tables/preferences';
 import { cargoNotes, legs, runs } from '@/lib/db/tables/runs';
-import { tiles } from '@/lib/db/tables/tiles';
-
-export type Row = Record<string, unknown>;
-
-interface BackedUp {
-  table: SQLiteTable;
-  row: z.ZodType<Row>;
-  /** What the player calls these, if they are worth counting before a restore. */
-  label?: string;
-}
+import { CONTRACT_LISTS } from './subjects/contracts';
+import type { BackedUp, Row } from './subjects/subject';
+import { TILE_LISTS } from './subjects/tiles';
 
 /** The settings that a backup carries. The rest describe this device, its pairing or a form. */
 export const BACKED_UP_SETTINGS = ['activeShipId', 'staleHours', 'appearance'];
@@ -42,8 +33,7 @@ export const BACKUP_TABLES = {
   runs: { table: runs, row: createSelectSchema(runs), label: 'Runs' },
   legs: { table: legs, row: createSelectSchema(legs) },
   cargoNotes: { table: cargoNotes, row: createSelectSchema(cargoNotes), label: 'Cargo notes' },
-  contracts: { table: contracts, row: createSelectSchema(contracts), label: 'Contracts' },
-  contractStops: { table: contractStops, row: createSelectSchema(contractStops) },
+  ...CONTRACT_LISTS,
   loadouts: {
     table: loadouts,
     row: createSelectSchema(loadouts).extend({
@@ -51,7 +41,7 @@ export const BACKUP_TABLES = {
     }),
     label: 'Mining loadouts',
   },
-  tiles: { table: tiles, row: tileSchema, label: 'Added or changed tiles' },
+  ...TILE_LISTS,
   settings: {
     table: preferences,
     row: z.object({

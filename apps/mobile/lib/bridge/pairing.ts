@@ -3,10 +3,9 @@ import { z } from 'zod';
 import {
   definePreference,
   preferenceValue,
+  savePreference,
   setPreference,
-  writePreference,
 } from '@/lib/db/preferences';
-import { saveRecords } from '@/lib/db/records';
 import { eraseSecret, readSecret, writeSecret } from '@/lib/storage/secrets';
 import { bridgeClient } from './client';
 
@@ -28,7 +27,7 @@ export async function pairWithPc(
   bridgeClient.unpair();
   // Not setPreference, which would show "Connected" before the pairing is safely stored.
   const pc = { host, port, pairedAt: Date.now() };
-  await saveRecords((sql) => writePreference(sql, pairingPreference, pc), 'device');
+  await savePreference(pairingPreference, pc);
   return null;
 }
 

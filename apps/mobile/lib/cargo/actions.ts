@@ -1,8 +1,8 @@
 import { scu } from '@companion/shared/format';
 import type { CargoNote } from '@companion/shared/runs';
 import { saveRecords } from '@/lib/db/records';
-import { offerUndo } from '@/lib/runs/actions';
-import { adjustCargo, readCargoNote, type Goods } from './store';
+import { announceWithUndo } from '@/lib/feedback/toast';
+import { adjustCargo, readCargoNote, TRADING, type Goods } from './store';
 
 /**
  * Takes one note away, adds an amount, or both, which is an edit. Undo makes the opposite changes
@@ -13,7 +13,7 @@ async function changeCargo(
   out: Goods | null,
   added: (Goods & { scu: number }) | null,
 ) {
-  const saved = await saveRecords(async (sql) => {
+  const saved = await saveRecords(TRADING, async (sql) => {
     const taken = out && (await readCargoNote(sql, out.commodityId));
     if (added) await adjustCargo(sql, added, added.scu);
     if (taken) await adjustCargo(sql, taken, -taken.scu);
@@ -21,10 +21,12 @@ async function changeCargo(
   });
   if (!saved.ok) return false;
   const taken = saved.value;
-  offerUndo(message, async (sql) => {
-    if (taken) await adjustCargo(sql, taken, taken.scu);
-    if (added) await adjustCargo(sql, added, -added.scu);
-  });
+  announceWithUndo(message, () =>
+    saveRecords(TRADING, async (sql) => {
+      if (taken) await adjustCargo(sql, taken, taken.scu);
+      if (added) await adjustCargo(sql, added, -added.scu);
+    }),
+  );
   return true;
 }
 

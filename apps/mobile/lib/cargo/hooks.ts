@@ -1,13 +1,13 @@
 import { quotesByCommodity } from '@companion/rules/cargo';
 import type { PriceList, PriceQuote } from '@companion/shared/market';
 import { useCallback } from 'react';
-import { useRecords } from '@/lib/db/records';
+import { useRecordsQuery } from '@/lib/db/records';
 import { cargoNotes } from '@/lib/db/tables/runs';
 import { oncePer, usePrices } from '@/lib/market/hooks';
 import { readCargoNotes } from './store';
 
 export const useCargoNotes = () =>
-  useRecords({ key: ['cargoNotes'], tables: [cargoNotes], read: readCargoNotes });
+  useRecordsQuery({ key: ['cargoNotes'], tables: [cargoNotes], read: readCargoNotes });
 
 export type QuotesOf = (commodityId: string) => readonly PriceQuote[];
 

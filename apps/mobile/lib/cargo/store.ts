@@ -1,9 +1,9 @@
 import { adjustedScu } from '@companion/rules/cargo';
 import type { CargoNote } from '@companion/shared/runs';
 import { asc, eq } from 'drizzle-orm';
-import type { Sql } from '@/lib/db/connection';
+import type { Sql } from '@/lib/db/sql';
 import { newId } from '@/lib/db/records';
-import { cargoNotes } from '@/lib/db/tables/runs';
+import { cargoNotes, legs, runs } from '@/lib/db/tables/runs';
 
 /** There is one note for each commodity. */
 export type Goods = Pick<CargoNote, 'commodityId' | 'commodityName'>;
@@ -48,3 +48,6 @@ export async function adjustCargo(
   await putCargoNote(sql, commodityId, scu > 0 ? note : null);
   return scu - held;
 }
+
+/** Cargo Notes follow the legs, so a change to either names both. */
+export const TRADING = { tables: [runs, legs, cargoNotes] };

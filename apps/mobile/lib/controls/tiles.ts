@@ -7,18 +7,18 @@ import {
 } from '@companion/rules/controls';
 import { MAX_TILES } from '@companion/shared/controls';
 import { eq } from 'drizzle-orm';
-import type { Sql } from '@/lib/db/connection';
-import { newId, saveRecords, useRecords } from '@/lib/db/records';
+import type { Sql } from '@/lib/db/sql';
+import { newId, saveRecords, useRecordsQuery } from '@/lib/db/records';
 import { tiles } from '@/lib/db/tables/tiles';
 
 const readTiles = async (sql: Sql) => withBuiltIns(await sql.select().from(tiles));
 
 /** Every tile, hidden ones too. Undefined while loading. */
 export const useTiles = (): Tile[] | undefined =>
-  useRecords({ key: ['tiles'], tables: [tiles], read: readTiles, scope: 'device' }).data;
+  useRecordsQuery({ key: ['tiles'], tables: [tiles], read: readTiles, scope: 'device' }).data;
 
 const saved = async (work: (sql: Sql) => PromiseLike<unknown>) =>
-  (await saveRecords(work, 'device')).ok;
+  (await saveRecords({ tables: [tiles], scope: 'device' }, work)).ok;
 
 /** Stores the tiles that `change` makes from the stored ones, so that quick edits add up. */
 const changeTiles = (change: (all: Tile[]) => Tile[]): Promise<boolean> =>

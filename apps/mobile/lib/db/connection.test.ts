@@ -7,6 +7,7 @@ import { explainFailure } from './problems';
 import { saveRecords } from './records';
 import { preferences } from './tables/preferences';
 
+const save = (work) => saveRecords({ tables: [preferences] }, work);
 const put = (sql, key, value = '1') => sql.insert(preferences).values({ key, value });
 const keys = async () =>
   (await databaseOf().read((sql) => sql.select().from(preferences))).map(({ key }) => key);
@@ -14,7 +15,7 @@ const keys = async () =>
 test('overlapping writes take turns, and a failed one leaves nothing behind', async () => {
   await openRecords();
   const pair = (first, second) =>
-    saveRecords(async (sql) => {
+    save(async (sql) => {
       await put(sql, first);
       await put(sql, second);
     });
@@ -25,22 +26,22 @@ test('overlapping writes take turns, and a failed one leaves nothing behind', as
 
 test('a full disk is said to be so, and loses nothing', async () => {
   await openRecords();
-  await saveRecords((sql) => put(sql, 'kept'));
+  await save((sql) => put(sql, 'kept'));
   const file = files.get(pathOf('player'));
   file.run(`PRAGMA max_page_count = ${query(file, 'PRAGMA page_count')[0].page_count}`);
 
   const large = JSON.stringify('x'.repeat(100_000));
-  expect(await saveRecords((sql) => put(sql, 'large', large))).toEqual({ ok: false });
+  expect(await save((sql) => put(sql, 'large', large))).toEqual({ ok: false });
   expect(useToast.getState().toast.message).toMatch(/storage is full/);
 
   file.run('PRAGMA max_page_count = 100000');
-  await saveRecords((sql) => put(sql, 'later'));
+  await save((sql) => put(sql, 'later'));
   expect(await keys()).toEqual(['kept', 'later']);
 });
 
 describe('a file that cannot be trusted is explained and never changed', () => {
   const healthy = async (version) =>
-    (await newFile()).run(`${MIGRATIONS.join('')}; PRAGMA user_version = ${version}`).export();
+    (await newFile()).run(`${MIGRATIONS[0].join('')}; PRAGMA user_version = ${version}`).export();
 
   // sql.js gives out the bytes of databases only, so anything else must stay unreadable.
   function contents() {

@@ -1,7 +1,6 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import type { z } from 'zod';
-import { create } from 'zustand';
-import type { Sql } from './connection';
+import type { Sql } from './sql';
 import { openedIn, useDatabases, type Databases, type Scope } from './databases';
 import { saveRecords } from './records';
 import { preferences } from './tables/preferences';
@@ -34,16 +33,14 @@ export function definePreference<Value>(
   };
 }
 
-/** Values on their way to disk, shown meanwhile so that a control answers at once. */
-const useUnsaved = create<Record<string, string | undefined>>(() => ({}));
-
 const savedJson = (state: Databases, { key, scope }: Preference<unknown>) =>
   openedIn(state, scope)?.saved[key];
 
+const shownJson = (state: Databases, preference: Preference<unknown>) =>
+  state.unsaved?.[preference.key] ?? savedJson(state, preference);
+
 export const preferenceValue = <Value>(preference: Preference<Value>): Value =>
-  preference.decode(
-    useUnsaved.getState()[preference.key] ?? savedJson(useDatabases.getState(), preference),
-  );
+  preference.decode(shownJson(useDatabases.getState(), preference));
 
 /** Sets a preference as part of a larger transaction on the database of its scope. */
 export async function writePreference<Value>(
@@ -58,16 +55,27 @@ export async function writePreference<Value>(
     .onConflictDoUpdate({ target: preferences.key, set: row });
 }
 
-/** Resolves to false if it could not be saved, which the player has then been told. */
+/** Shows only once it is on disk. False if it could not be saved, which the player has then been told. */
+export async function savePreference<Value>(
+  preference: Preference<Value>,
+  value: NoInfer<Value>,
+): Promise<boolean> {
+  const resource = { tables: [preferences], scope: preference.scope };
+  return (await saveRecords(resource, (sql) => writePreference(sql, preference, value))).ok;
+}
+
+/** Shows at once, and goes back if it cannot be saved. */
 export async function setPreference<Value>(
   preference: Preference<Value>,
   value: NoInfer<Value>,
 ): Promise<boolean> {
-  const { key, scope } = preference;
+  const { key } = preference;
   const json = JSON.stringify(value);
-  useUnsaved.setState({ [key]: json });
-  const { ok } = await saveRecords((sql) => writePreference(sql, preference, value), scope);
-  if (useUnsaved.getState()[key] === json) useUnsaved.setState({ [key]: undefined });
+  const show = (text?: string) =>
+    useDatabases.setState(({ unsaved }) => ({ unsaved: { ...unsaved, [key]: text } }));
+  show(json);
+  const ok = await savePreference(preference, value);
+  if (useDatabases.getState().unsaved?.[key] === json) show();
   return ok;
 }
 
@@ -75,17 +83,10 @@ export async function setPreference<Value>(
 export const useSavedPreference = <Value>(preference: Preference<Value>): Value =>
   preference.decode(useDatabases((state) => savedJson(state, preference)));
 
-function onAnyPreference(listener: () => void): () => void {
-  const undos = [useUnsaved.subscribe(listener), useDatabases.subscribe(listener)];
-  return () => undos.forEach((undo) => undo());
-}
-
 export function usePreference<Value>(
   preference: Preference<Value>,
 ): [Value, (value: Value) => Promise<boolean>] {
-  const [get, set] = useMemo(
-    () => [() => preferenceValue(preference), (value: Value) => setPreference(preference, value)],
-    [preference],
-  );
-  return [useSyncExternalStore(onAnyPreference, get), set];
+  const json = useDatabases((state) => shownJson(state, preference));
+  const set = useCallback((value: Value) => setPreference(preference, value), [preference]);
+  return [preference.decode(json), set];
 }

@@ -8,9 +8,8 @@ import {
 import { WHOLE_FLEET, type Hold, type OwnedShip } from '@companion/shared/fleet';
 import { useCallback, useMemo, useState } from 'react';
 import { usePreference } from '@/lib/db/preferences';
-import { preloadRecords, useRecords } from '@/lib/db/records';
-import { ships as shipsTable } from '@/lib/db/tables/fleet';
-import { activeShipPreference, readShips } from './store';
+import { preloadRecords, useRecordsQuery } from '@/lib/db/records';
+import { activeShipPreference, readShips, SHIPS } from './store';
 
 export interface Fleet {
   /** False for the moment before the records are read, when `ships` is still empty. */
@@ -21,12 +20,12 @@ export interface Fleet {
   totals: FleetTotals;
 }
 
-const SHIPS = { key: ['ships'], tables: [shipsTable], read: readShips };
+const FLEET = { ...SHIPS, key: ['ships'], read: readShips };
 
-export const preloadFleet = (): Promise<void> => preloadRecords(SHIPS);
+export const preloadFleet = (): Promise<void> => preloadRecords(FLEET);
 
 export function useFleet(): Fleet {
-  const { data } = useRecords(SHIPS);
+  const { data } = useRecordsQuery(FLEET);
   const [activeId] = usePreference(activeShipPreference);
   return useMemo(() => {
     const ships = data ?? [];

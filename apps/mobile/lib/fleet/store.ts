@@ -3,7 +3,7 @@ import type { OwnedShip, ShipRecord } from '@companion/shared/fleet';
 import type { Hull } from '@companion/shared/market';
 import { eq, sql as raw } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Sql } from '@/lib/db/connection';
+import type { Sql, Work } from '@/lib/db/sql';
 import {
   definePreference,
   preferenceValue,
@@ -17,8 +17,10 @@ export const activeShipPreference = definePreference(
   'activeShipId',
   z.string().nullable(),
   null,
-  'market',
+  'records',
 );
+
+export const SHIPS = { tables: [ships] };
 
 /** Oldest first. */
 export async function readShips(sql: Sql): Promise<OwnedShip[]> {
@@ -38,44 +40,41 @@ async function settleActiveShip(sql: Sql): Promise<void> {
   await writePreference(sql, activeShipPreference, active?.id ?? null);
 }
 
-export const addShip = (hull: Hull) =>
-  saveRecords(async (sql) => {
-    const ship: ShipRecord = {
-      id: newId(),
-      hullId: hull.id,
-      nickname: '',
-      hull,
-      corrections: {},
-      createdAt: Date.now(),
-    };
-    await sql.insert(ships).values(ship);
-    await settleActiveShip(sql);
-    return ship;
-  });
+export async function addShip(sql: Sql, hull: Hull): Promise<ShipRecord> {
+  const ship = {
+    id: newId(),
+    hullId: hull.id,
+    nickname: '',
+    hull,
+    corrections: {},
+    createdAt: Date.now(),
+  };
+  await sql.insert(ships).values(ship);
+  await settleActiveShip(sql);
+  return ship;
+}
 
-export const editShip = (shipId: string, edit: ShipEdit) =>
-  saveRecords((sql) => sql.update(ships).set(edit).where(eq(ships.id, shipId)));
+export const editShip = (sql: Sql, shipId: string, edit: ShipEdit) =>
+  sql.update(ships).set(edit).where(eq(ships.id, shipId));
 
 /** Gives the way to undo it. */
-export const deleteShip = (ship: OwnedShip) =>
-  saveRecords(async (sql) => {
-    const wasActive = preferenceValue(activeShipPreference) === ship.id;
-    await sql.delete(ships).where(eq(ships.id, ship.id));
-    await settleActiveShip(sql);
-    return () =>
-      saveRecords(async (sql) => {
-        await sql.insert(ships).values(ship);
-        if (wasActive) await writePreference(sql, activeShipPreference, ship.id);
-      });
-  });
+export async function deleteShip(sql: Sql, ship: OwnedShip): Promise<Work<void>> {
+  const wasActive = preferenceValue(activeShipPreference) === ship.id;
+  await sql.delete(ships).where(eq(ships.id, ship.id));
+  await settleActiveShip(sql);
+  return async (later) => {
+    await later.insert(ships).values(ship);
+    if (wasActive) await writePreference(later, activeShipPreference, ship.id);
+  };
+}
 
 /** Brings the player's own ships up to date with the provider. Corrections are stored apart. */
 export const followHulls = (hulls: readonly Hull[]) =>
-  saveRecords(async (sql) => {
+  saveRecords({ ...SHIPS, scope: 'device' }, async (sql) => {
     const latest = new Map(hulls.map((hull) => [hull.id, hull]));
     for (const ship of await readShips(sql)) {
       const hull = latest.get(ship.hullId);
       if (!hull || JSON.stringify(hull) === JSON.stringify(ship.hull)) continue;
       await sql.update(ships).set({ hull }).where(eq(ships.id, ship.id));
     }
-  }, 'device');
+  });

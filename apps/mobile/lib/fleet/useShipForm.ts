@@ -3,10 +3,11 @@ import type { OwnedShip } from '@companion/shared/fleet';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { announce } from '@/lib/feedback/toast';
-import { editShip } from './store';
+import { useEditShip } from './mutations';
 
 /** The form of one ship, so key its component by the ship's id. */
 export function useShipForm(ship: OwnedShip, onSaved?: () => void) {
+  const editShip = useEditShip();
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(shipForm(ship.hull)),
     defaultValues: shipFormValues(ship),

@@ -7,7 +7,7 @@ import type {
   ContractWithStops,
 } from '@companion/shared/contracts';
 import { desc, eq, inArray, isNotNull, max, or, type SQL } from 'drizzle-orm';
-import type { Sql } from '@/lib/db/connection';
+import type { Sql } from '@/lib/db/sql';
 import { newId } from '@/lib/db/records';
 import { contracts, contractStops } from '@/lib/db/tables/contracts';
 

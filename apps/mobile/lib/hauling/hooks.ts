@@ -1,13 +1,16 @@
-import { useRecords } from '@/lib/db/records';
+import { useRecordsQuery } from '@/lib/db/records';
 import { CONTRACT_TABLES, findContract, listContracts } from './contracts';
 
 /** Each is undefined while it loads. */
 export const useContracts = () =>
-  useRecords({ key: ['contracts'], tables: CONTRACT_TABLES, read: (sql) => listContracts(sql) })
-    .data;
+  useRecordsQuery({
+    key: ['contracts'],
+    tables: CONTRACT_TABLES,
+    read: (sql) => listContracts(sql),
+  }).data;
 
 export const useContract = (id: string) =>
-  useRecords({
+  useRecordsQuery({
     key: ['contract', id],
     tables: CONTRACT_TABLES,
     read: (sql) => findContract(sql, id),

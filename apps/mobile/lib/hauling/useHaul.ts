@@ -12,7 +12,7 @@ import type { ContractWithStops } from '@companion/shared/contracts';
 import type { Location } from '@companion/shared/market';
 import { useMemo } from 'react';
 import { usePreference } from '@/lib/db/preferences';
-import { useRecords } from '@/lib/db/records';
+import { useRecordsQuery } from '@/lib/db/records';
 import { oncePer, useAtlas, useTravelModel } from '@/lib/market/hooks';
 import { CONTRACT_TABLES, listHaulContracts } from './contracts';
 import { leftOutPreference, startPreference } from './preferences';
@@ -29,7 +29,7 @@ export interface Haul {
 
 /** Undefined while it loads. */
 export function useHaul(): Haul | undefined {
-  const { data } = useRecords({
+  const { data } = useRecordsQuery({
     key: ['contracts', 'haul'],
     tables: CONTRACT_TABLES,
     read: listHaulContracts,

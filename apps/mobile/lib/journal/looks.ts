@@ -1,10 +1,10 @@
 import { TOPICS, type Topic } from '@companion/rules/follow';
 import type { FollowStatus, JournalEvent, JournalKind } from '@companion/shared/journal';
+import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import { useBridgeStatus } from '@/lib/bridge/status';
-import { go } from '@/lib/navigation/go';
-import type { IconName } from '@/lib/theme/parts';
+import type { IconName, NextStep } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { useJournal } from './feed';
 
@@ -47,18 +47,18 @@ export interface Standing {
   trouble?: Look & {
     title: string;
     message: string;
-    action?: { label: string; onPress: () => unknown };
+    action?: NextStep;
   };
 }
 
-const noBridge = (summary: string, message: string, label: string): Standing => ({
+const noBridge = (summary: string, message: string, action: NextStep): Standing => ({
   summary,
   trouble: {
     icon: 'cloud-offline-outline',
     tone: 'warn',
     title: 'Bridge not connected',
     message,
-    action: { label, onPress: () => go('BridgePairing') },
+    action,
   },
 });
 
@@ -67,12 +67,8 @@ const noLog = (title: string, message: string, tone: Tone = 'warn'): Standing =>
   trouble: { icon: 'document-outline', tone, title, message },
 });
 
-const UNPAIRED = noBridge(
-  'Not paired',
-  'Start the bridge on your gaming PC and pair with it, to see your game as it happens.',
-  'Pair the bridge',
-);
-const OFFLINE = noBridge('Offline', 'What you miss is filled in when it is back.', 'Connection');
+const HOW_TO_PAIR =
+  'Start the bridge on your gaming PC and pair with it, to see your game as it happens.';
 const CONNECTING: Standing = { summary: 'Connecting' };
 
 const LOG_STANDINGS: Record<FollowStatus['state'], (log: string) => Standing> = {
@@ -94,11 +90,22 @@ const LOG_STANDINGS: Record<FollowStatus['state'], (log: string) => Standing> = 
 };
 
 export function useStanding(): Standing {
+  const navigation = useNavigation();
   const bridge = useBridgeStatus();
   const state = useJournal(({ status }) => status?.state);
   const channel = useJournal(({ status }) => status?.channel);
-  if (bridge === 'unpaired') return UNPAIRED;
-  if (bridge === 'offline') return OFFLINE;
+  const pairing = (label: string) => ({
+    label,
+    onPress: () => navigation.navigate('BridgePairing'),
+  });
+  if (bridge === 'unpaired') return noBridge('Not paired', HOW_TO_PAIR, pairing('Pair the bridge'));
+  if (bridge === 'offline') {
+    return noBridge(
+      'Offline',
+      'What you miss is filled in when it is back.',
+      pairing('Connection'),
+    );
+  }
   if (bridge === 'connecting' || !state) return CONNECTING;
   return LOG_STANDINGS[state](`${channel ?? 'game'} log`);
 }

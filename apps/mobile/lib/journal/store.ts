@@ -2,7 +2,7 @@ import type { Change, Situation, Suggestion } from '@companion/rules/follow';
 import type { Leg } from '@companion/shared/runs';
 import { lte, sql as raw } from 'drizzle-orm';
 import { adjustCargo, readCargoNotes } from '@/lib/cargo/store';
-import type { Sql } from '@/lib/db/connection';
+import type { Sql } from '@/lib/db/sql';
 import { writePreference, type Preference } from '@/lib/db/preferences';
 import { answeredEvents } from '@/lib/db/tables/journal';
 import { cargoNotes, legs, runs } from '@/lib/db/tables/runs';

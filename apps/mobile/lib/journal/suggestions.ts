@@ -10,7 +10,14 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { definePreference } from '@/lib/db/preferences';
 import { saveRecords } from '@/lib/db/records';
-import { answersTo, makeChange, markAnswered, readFollowed, type Undo } from './store';
+import {
+  answersTo,
+  FOLLOWED_TABLES,
+  makeChange,
+  markAnswered,
+  readFollowed,
+  type Undo,
+} from './store';
 
 const OUTCOMES_KEPT = 50;
 
@@ -52,20 +59,23 @@ const narrowed = (change: Change, contractId?: string): Change | null => {
 
 /** The change and the mark that its events are answered are one transaction: both, or neither. */
 export async function accept(offer: Offer, contractId?: string): Promise<void> {
-  const saved = await saveRecords(async (sql): Promise<Outcome | null> => {
-    // The records may have moved on since the offer was shown, so it is worked out again.
-    const situation = { ...offer.situation, ...(await readFollowed(sql)) };
-    const events = offer.events.filter((event) => offer.eventIds.includes(eventId(event)));
-    const { suggestion } = review(events, situation);
-    const change = suggestion && narrowed(suggestion.change, contractId);
-    if (change?.kind !== offer.change.kind || !suggestion) return null;
-    const undo = await makeChange(sql, change, suggestion.at, situation);
-    await markAnswered(sql, answersTo(suggestion));
-    const sold = change.kind === 'leg' && change.side === 'sell' ? change.after : undefined;
-    const chain = sold && { runId: sold.runId, legId: sold.id };
-    const { eventIds } = suggestion;
-    return { eventIds, text: wordingOf(change).done, madeAt: Date.now(), chain, undo };
-  });
+  const saved = await saveRecords(
+    { tables: FOLLOWED_TABLES },
+    async (sql): Promise<Outcome | null> => {
+      // The records may have moved on since the offer was shown, so it is worked out again.
+      const situation = { ...offer.situation, ...(await readFollowed(sql)) };
+      const events = offer.events.filter((event) => offer.eventIds.includes(eventId(event)));
+      const { suggestion } = review(events, situation);
+      const change = suggestion && narrowed(suggestion.change, contractId);
+      if (change?.kind !== offer.change.kind || !suggestion) return null;
+      const undo = await makeChange(sql, change, suggestion.at, situation);
+      await markAnswered(sql, answersTo(suggestion));
+      const sold = change.kind === 'leg' && change.side === 'sell' ? change.after : undefined;
+      const chain = sold && { runId: sold.runId, legId: sold.id };
+      const { eventIds } = suggestion;
+      return { eventIds, text: wordingOf(change).done, madeAt: Date.now(), chain, undo };
+    },
+  );
   const outcome = saved.ok && saved.value;
   if (!outcome) return;
   useSuggestions.setState(({ outcomes, fresh }) => ({
@@ -74,7 +84,8 @@ export async function accept(offer: Offer, contractId?: string): Promise<void> {
   }));
 }
 
-export const dismiss = (offer: Offer) => saveRecords((sql) => markAnswered(sql, answersTo(offer)));
+export const dismiss = (offer: Offer) =>
+  saveRecords({ tables: FOLLOWED_TABLES }, (sql) => markAnswered(sql, answersTo(offer)));
 
 const undoing = new Set<Outcome>();
 
@@ -83,7 +94,7 @@ export async function undo(outcome: Outcome): Promise<void> {
   // The bar and the journal's row both offer it.
   if (undoing.has(outcome) || !useSuggestions.getState().outcomes.includes(outcome)) return;
   undoing.add(outcome);
-  const { ok } = await saveRecords(outcome.undo);
+  const { ok } = await saveRecords({ tables: FOLLOWED_TABLES }, outcome.undo);
   undoing.delete(outcome);
   if (!ok) return;
   useSuggestions.setState(({ outcomes }) => ({

@@ -2,7 +2,7 @@ import { needsChoice, placeFinder, review, timeOf, type Situation } from '@compa
 import { eventId, type JournalEvent } from '@companion/shared/journal';
 import { useEffect, useMemo, useState } from 'react';
 import { usePreference } from '@/lib/db/preferences';
-import { saveRecords, useRecords } from '@/lib/db/records';
+import { saveRecords, useRecordsQuery } from '@/lib/db/records';
 import { useFleet } from '@/lib/fleet/hooks';
 import { useLocations, usePrices, type MarketList } from '@/lib/market/hooks';
 import { useSampleMode } from '@/lib/settings/sampleMode';
@@ -16,7 +16,7 @@ const isComing = ({ data, restoring, refreshing }: MarketList<unknown>) =>
 
 /** Null until everything has loaded. With no market at all, legs and contracts still match. */
 function useSituation(): Situation | null {
-  const { data: records } = useRecords({
+  const { data: records } = useRecordsQuery({
     key: ['followed'],
     tables: FOLLOWED_TABLES,
     read: readFollowed,
@@ -59,7 +59,9 @@ export function useFollowing(events: readonly JournalEvent[]): void {
 
       const answers = passed.map((event) => ({ id: eventId(event), at: timeOf(event, situation) }));
       writer.busy = true;
-      const written = applying ? accept(offer) : saveRecords((sql) => markAnswered(sql, answers));
+      const written = applying
+        ? accept(offer)
+        : saveRecords({ tables: FOLLOWED_TABLES }, (sql) => markAnswered(sql, answers));
       void written.then(() => {
         const { next } = writer;
         Object.assign(writer, { busy: false, next: undefined });

@@ -1,42 +1,41 @@
 import { consumablesOf, defaultLoadoutName } from '@companion/rules/mining';
 import type { Loadout, LoadoutValues } from '@companion/shared/mining';
 import { desc, eq } from 'drizzle-orm';
-import { newId, saveRecords, useRecords } from '@/lib/db/records';
+import { newId, useRecordsMutation, useRecordsQuery, type Resource } from '@/lib/db/records';
+import type { Sql } from '@/lib/db/sql';
 import { loadouts } from '@/lib/db/tables/loadouts';
+import { removeWithUndo } from '@/lib/feedback/removal';
 import { announce, announceWithUndo } from '@/lib/feedback/toast';
 
-export const useLoadouts = (): Loadout[] =>
-  useRecords({
-    key: ['loadouts'],
-    tables: [loadouts],
-    read: (sql) => sql.select().from(loadouts).orderBy(desc(loadouts.createdAt)),
-    scope: 'device',
-  }).data ?? [];
+const LOADOUTS: Resource = { tables: [loadouts], scope: 'device' };
 
-const putLoadout = (loadout: Loadout) =>
-  saveRecords(
-    (sql) =>
-      sql
-        .insert(loadouts)
-        .values(loadout)
-        .onConflictDoUpdate({ target: loadouts.id, set: loadout }),
-    'device',
-  );
+const readLoadouts = (sql: Sql) => sql.select().from(loadouts).orderBy(desc(loadouts.createdAt));
+
+const putLoadout = (sql: Sql, loadout: Loadout) =>
+  sql.insert(loadouts).values(loadout).onConflictDoUpdate({ target: loadouts.id, set: loadout });
+
+export const useLoadouts = (): Loadout[] =>
+  useRecordsQuery({ ...LOADOUTS, key: ['loadouts'], read: readLoadouts }).data ?? [];
 
 /** Saving under a name that is taken replaces that loadout, with Undo. */
-export async function saveLoadout(values: LoadoutValues, saved: readonly Loadout[]): Promise<void> {
-  const name = values.name || defaultLoadoutName(consumablesOf(values.consumableIds));
-  const replaced = saved.find((each) => each.name.toLowerCase() === name.toLowerCase());
-  const loadout = { ...values, name, id: replaced?.id ?? newId(), createdAt: Date.now() };
-  if (!(await putLoadout(loadout)).ok) return;
-  if (replaced) announceWithUndo(`Replaced “${name}”`, () => putLoadout(replaced));
-  else announce(`Saved “${name}”`);
+export function useSaveLoadout() {
+  const save = useRecordsMutation(LOADOUTS);
+  const saved = useLoadouts();
+  return async (values: LoadoutValues) => {
+    const name = values.name || defaultLoadoutName(consumablesOf(values.consumableIds));
+    const replaced = saved.find((each) => each.name.toLowerCase() === name.toLowerCase());
+    const loadout = { ...values, name, id: replaced?.id ?? newId(), createdAt: Date.now() };
+    if (!(await save((sql) => putLoadout(sql, loadout))).ok) return;
+    if (!replaced) announce(`Saved “${name}”`);
+    else announceWithUndo(`Replaced “${name}”`, () => save((sql) => putLoadout(sql, replaced)));
+  };
 }
 
-export async function deleteLoadout(loadout: Loadout): Promise<void> {
-  const { ok } = await saveRecords(
-    (sql) => sql.delete(loadouts).where(eq(loadouts.id, loadout.id)),
-    'device',
-  );
-  if (ok) announceWithUndo(`Deleted “${loadout.name}”`, () => putLoadout(loadout));
+export function useDeleteLoadout() {
+  const save = useRecordsMutation(LOADOUTS);
+  return (loadout: Loadout) =>
+    removeWithUndo(`Deleted “${loadout.name}”`, async () => {
+      const { ok } = await save((sql) => sql.delete(loadouts).where(eq(loadouts.id, loadout.id)));
+      return ok && (() => save((sql) => putLoadout(sql, loadout)));
+    });
 }

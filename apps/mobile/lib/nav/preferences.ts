@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { definePreference } from '@/lib/db/preferences';
 
 const locationPreference = (key: string) =>
-  definePreference(key, z.string().nullable(), null, 'market');
+  definePreference(key, z.string().nullable(), null, 'records');
 
 export const originPreference = locationPreference('nav.origin');
 export const destinationPreference = locationPreference('nav.destination');

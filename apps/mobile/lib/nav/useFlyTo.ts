@@ -1,10 +1,13 @@
 import { setPreference } from '@/lib/db/preferences';
-import { go } from '@/lib/navigation/go';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { destinationPreference, navViewPreference } from './preferences';
 
-/** Opens the route planner with this destination. */
-export function flyTo(locationId: string): void {
-  void setPreference(destinationPreference, locationId);
-  void setPreference(navViewPreference, 'planner');
-  go('Nav');
+/** Opens the route planner with a destination. */
+export function useFlyTo(): (locationId: string) => void {
+  const openTab = useOpenTab();
+  return (locationId) => {
+    void setPreference(destinationPreference, locationId);
+    void setPreference(navViewPreference, 'planner');
+    openTab('Nav');
+  };
 }

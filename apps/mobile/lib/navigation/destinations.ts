@@ -1,4 +1,5 @@
 import type { IconName } from '@/lib/theme/parts';
+import type { TabName } from './routes';
 
 interface Destination {
   label: string;
@@ -24,8 +25,7 @@ export const MORE_TABS = {
   Profile: { label: 'Profile', icon: 'settings-outline', about: 'Key, bridge, settings, backup' },
 } as const satisfies Record<string, Destination>;
 
-export const TABS = { ...MAIN_TABS, ...MORE_TABS };
-export type TabName = keyof typeof TABS;
+export const TABS: Record<TabName, Destination> = { ...MAIN_TABS, ...MORE_TABS };
 
 export const namesOf = <Name extends string>(tabs: Record<Name, unknown>) =>
   Object.keys(tabs) as Name[];

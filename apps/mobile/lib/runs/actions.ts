@@ -2,25 +2,25 @@ import { chained, isUntouchedRunOf, runFromRoute, type Planning } from '@compani
 import type { TradeRoute } from '@companion/rules/trade';
 import type { Hold } from '@companion/shared/fleet';
 import type { Leg } from '@companion/shared/runs';
-import type { Sql } from '@/lib/db/connection';
+import { TRADING } from '@/lib/cargo/store';
+import type { Sql } from '@/lib/db/sql';
 import { newId, saveRecords } from '@/lib/db/records';
 import { announceWithUndo } from '@/lib/feedback/toast';
-import { go, goBack, useWhereabouts } from '@/lib/navigation/go';
 import type { Found } from '@/lib/trade/search';
 import { putRun, readActiveRunsOfRoute, readLeg, readRun, removeRun, saveLeg } from './store';
 
 export const offerUndo = (message: string, undo: (sql: Sql) => PromiseLike<unknown>): void =>
-  announceWithUndo(message, () => saveRecords(undo));
-
-function leaveRun(): void {
-  if (useWhereabouts.getState().screen === 'RunDetail') goBack();
-}
+  announceWithUndo(message, () => saveRecords(TRADING, undo));
 
 /** Opens a route as a run. An untouched run of the same route and ship is reused, at today's prices. */
-export async function startRun(route: TradeRoute, { query, market }: Found<Hold>): Promise<void> {
+export async function startRun(
+  route: TradeRoute,
+  { query, market }: Found<Hold>,
+  screen: { open(runId: string): void; close(): void },
+): Promise<void> {
   const { shipId, name: shipName, cargoScu, maxBoxScu, needsLoadingDock } = query.ship;
   const setup = { shipId, shipName, cargoScu, maxBoxScu, needsLoadingDock, budget: query.budget };
-  const saved = await saveRecords(async (sql) => {
+  const saved = await saveRecords(TRADING, async (sql) => {
     const same = (await readActiveRunsOfRoute(sql, route.key)).find(
       (run) => run.shipId === shipId && isUntouchedRunOf(route, run),
     );
@@ -31,10 +31,10 @@ export async function startRun(route: TradeRoute, { query, market }: Found<Hold>
   });
   if (!saved.ok) return;
   const { runId, isNew } = saved.value;
-  go('RunDetail', { runId });
+  screen.open(runId);
   if (!isNew) return;
   offerUndo('Run started', (sql) => {
-    leaveRun();
+    screen.close();
     return removeRun(sql, runId);
   });
 }
@@ -45,7 +45,7 @@ export async function changeLeg(
   message: string,
   change: (leg: Leg, now: number) => Leg,
 ): Promise<boolean> {
-  const saved = await saveRecords(async (sql) => {
+  const saved = await saveRecords(TRADING, async (sql) => {
     const before = await readLeg(sql, id);
     if (before) await saveLeg(sql, change(before, Date.now()));
     return before;
@@ -56,7 +56,7 @@ export async function changeLeg(
 }
 
 export async function chainRoute(sold: Leg, route: TradeRoute, names: Planning): Promise<boolean> {
-  const saved = await saveRecords(async (sql) => {
+  const saved = await saveRecords(TRADING, async (sql) => {
     const before = await readRun(sql, sold.runId);
     if (before) await putRun(sql, chained(before, sold, route, names));
     return before;
@@ -66,14 +66,14 @@ export async function chainRoute(sold: Leg, route: TradeRoute, names: Planning):
   return saved.ok;
 }
 
-export async function deleteRun(id: string): Promise<void> {
-  const saved = await saveRecords(async (sql) => {
+export async function deleteRun(id: string, close: () => void): Promise<void> {
+  const saved = await saveRecords(TRADING, async (sql) => {
     const before = await readRun(sql, id);
     await removeRun(sql, id);
     return before;
   });
   const before = saved.ok && saved.value;
   if (!before) return;
-  leaveRun();
+  close();
   offerUndo('Run deleted', (sql) => putRun(sql, before));
 }

@@ -3,7 +3,7 @@ import type { Leg, RunStatus, RunWithLegs } from '@companion/shared/runs';
 import { and, count, desc, eq, gte, inArray, sql as raw, type SQL } from 'drizzle-orm';
 import type { SQLiteSelect } from 'drizzle-orm/sqlite-core';
 import { adjustCargo } from '@/lib/cargo/store';
-import type { Sql } from '@/lib/db/connection';
+import type { Sql } from '@/lib/db/sql';
 import { legs, runs } from '@/lib/db/tables/runs';
 
 interface Slice {

@@ -3,10 +3,9 @@ import { SAMPLE_MODE_KEY } from '@/lib/db/databases';
 import {
   definePreference,
   preferenceValue,
+  savePreference,
   useSavedPreference,
-  writePreference,
 } from '@/lib/db/preferences';
-import { saveRecords } from '@/lib/db/records';
 import { clearToast } from '@/lib/feedback/toast';
 
 const preference = definePreference(SAMPLE_MODE_KEY, z.boolean(), false);
@@ -16,7 +15,7 @@ export const useSampleMode = (): boolean => useSavedPreference(preference);
 
 export const inSampleMode = (): boolean => preferenceValue(preference);
 
-export async function setSampleMode(on: boolean): Promise<boolean> {
+export function setSampleMode(on: boolean): Promise<boolean> {
   clearToast();
-  return (await saveRecords((sql) => writePreference(sql, preference, on), 'device')).ok;
+  return savePreference(preference, on);
 }

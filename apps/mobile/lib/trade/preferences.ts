@@ -7,7 +7,7 @@ export const tradeStartPreference = definePreference(
   'trade.start',
   z.string().nullable(),
   null,
-  'market',
+  'records',
 );
 
 /** Null is unlimited. */
@@ -15,14 +15,14 @@ export const budgetPreference = definePreference(
   'trade.budget',
   z.number().min(0).nullable(),
   null,
-  'market',
+  'records',
 );
 
 const legCount = z.int().min(1).max(MAX_LEGS);
 
-export const maxLegsPreference = definePreference('trade.maxLegs', legCount, 2, 'market');
+export const maxLegsPreference = definePreference('trade.maxLegs', legCount, 2, 'records');
 
-export const chainLegsPreference = definePreference('trade.chainLegs', legCount, 1, 'market');
+export const chainLegsPreference = definePreference('trade.chainLegs', legCount, 1, 'records');
 
 export const routeOptionsPreference = definePreference<RouteOptions>(
   'trade.options',
@@ -44,5 +44,5 @@ export const routeOptionsPreference = definePreference<RouteOptions>(
     .partial()
     .transform((saved) => ({ ...DEFAULT_ROUTE_OPTIONS, ...saved })),
   DEFAULT_ROUTE_OPTIONS,
-  'market',
+  'records',
 );

@@ -3,18 +3,18 @@ import { ReaderPage } from '@/components/scan/ReaderPage';
 import { ReadingCard } from '@/components/scan/ReadingCard';
 import { ScanChoices } from '@/components/scan/ScanChoices';
 import { Viewfinder } from '@/components/scan/Viewfinder';
-import { goInstead } from '@/lib/navigation/go';
+import type { ScreenProps } from '@/lib/navigation/routes';
 import { holdScan } from '@/lib/scan/scanned';
 import { useCamera } from '@/lib/scan/useCamera';
 import { usePageReader } from '@/lib/scan/usePageReader';
 import { useScan } from '@/lib/scan/useScan';
 
-export function ScanScreen() {
+export function ScanScreen({ navigation }: ScreenProps<'HaulingScan'>) {
   const { reader, key, page } = usePageReader();
   const camera = useCamera();
   const { state, pick, readPhoto, cancel } = useScan(reader, (result) => {
     holdScan(result);
-    goInstead('ScanReview', { from: 'scan' });
+    navigation.replace('ScanReview', { from: 'scan' });
   });
 
   return (
@@ -37,7 +37,7 @@ export function ScanScreen() {
             problem={state.problem}
             onCamera={camera.open}
             onPick={pick}
-            onType={() => goInstead('ScanReview', { from: 'manual' })}
+            onType={() => navigation.replace('ScanReview', { from: 'manual' })}
           />
         )}
       </Page>

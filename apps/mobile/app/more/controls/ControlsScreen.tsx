@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ButtonBox } from '@/components/controls/ButtonBox';
 import { JournalPane } from '@/components/journal/JournalPane';
@@ -10,7 +11,6 @@ import { journalBesidePreference } from '@/lib/controls/settings';
 import { useTiles } from '@/lib/controls/tiles';
 import { usePreference } from '@/lib/db/preferences';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
-import { go } from '@/lib/navigation/go';
 import { space } from '@/lib/theme/tokens';
 
 function Tiles() {
@@ -19,6 +19,7 @@ function Tiles() {
 }
 
 export function ControlsScreen() {
+  const navigation = useNavigation();
   const { twoPanes, short } = useFormFactor();
   const [journal, setJournal] = usePreference(journalBesidePreference);
   const paired = usePaired();
@@ -34,7 +35,11 @@ export function ControlsScreen() {
           onPress={() => setJournal(!journal)}
         />
       )}
-      <IconButton icon="create-outline" label="Edit layout" onPress={() => go('LayoutEditor')} />
+      <IconButton
+        icon="create-outline"
+        label="Edit layout"
+        onPress={() => navigation.navigate('LayoutEditor')}
+      />
     </>
   );
   return (

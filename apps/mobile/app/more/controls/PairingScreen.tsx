@@ -10,13 +10,14 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { pairingPreference } from '@/lib/bridge/pairing';
-import { startingFields, type PairingLinkParams } from '@/lib/bridge/pairingForm';
+import { startingFields } from '@/lib/bridge/pairingForm';
 import { useBridgeStatus, useLinkState } from '@/lib/bridge/status';
 import { usePreference } from '@/lib/db/preferences';
-import { go, navigator } from '@/lib/navigation/go';
-import type { ScreenProps } from '@/lib/navigation/screen';
+import type { ScreenProps } from '@/lib/navigation/routes';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
 
-export function PairingScreen({ route }: ScreenProps<PairingLinkParams | undefined>) {
+export function PairingScreen({ route, navigation }: ScreenProps<'BridgePairing'>) {
+  const openTab = useOpenTab();
   const [pc] = usePreference(pairingPreference);
   const connected = useBridgeStatus() === 'connected';
   const forgotten = useLinkState(
@@ -29,7 +30,7 @@ export function PairingScreen({ route }: ScreenProps<PairingLinkParams | undefin
   function finish() {
     setTask(null);
     // The link's code is used up, and should not come back with a reload.
-    navigator.setParams({ host: undefined, port: undefined, code: undefined });
+    navigation.setParams({ host: undefined, port: undefined, code: undefined });
   }
 
   return (
@@ -37,7 +38,11 @@ export function PairingScreen({ route }: ScreenProps<PairingLinkParams | undefin
       <Card>
         <ConnectionSummary />
         {connected && !pairing && (
-          <Button label="Open Controls" icon="game-controller" onPress={() => go('Controls')} />
+          <Button
+            label="Open Controls"
+            icon="game-controller"
+            onPress={() => openTab('Controls')}
+          />
         )}
         {pc && (
           <Row wrap>

@@ -5,15 +5,14 @@ import { Page } from '@/components/layout/Page';
 import { IconButton } from '@/components/ui/Button';
 import { removeContract } from '@/lib/hauling/actions';
 import { useContract } from '@/lib/hauling/hooks';
-import { go, goBack } from '@/lib/navigation/go';
-import type { ScreenProps } from '@/lib/navigation/screen';
+import type { ScreenProps } from '@/lib/navigation/routes';
 
-export function ContractScreen({ route }: ScreenProps<{ contractId: string }>) {
+export function ContractScreen({ route, navigation }: ScreenProps<'Contract'>) {
   const { contractId } = route.params;
   const contract = useContract(contractId);
   if (!contract) return <MissingContract loading={contract === undefined} />;
   const remove = () => {
-    goBack();
+    navigation.goBack();
     return removeContract(contractId);
   };
   return (
@@ -25,7 +24,7 @@ export function ContractScreen({ route }: ScreenProps<{ contractId: string }>) {
           <IconButton
             icon="create-outline"
             label="Edit"
-            onPress={() => go('EditContract', { contractId })}
+            onPress={() => navigation.navigate('EditContract', { contractId })}
           />
           <IconButton icon="trash-outline" tone="bad" label="Delete" onPress={remove} />
         </>

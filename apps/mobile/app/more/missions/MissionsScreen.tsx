@@ -1,4 +1,5 @@
 import { counted } from '@companion/shared/format';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ContractList } from '@/components/hauling/ContractList';
 import { Page } from '@/components/layout/Page';
@@ -8,11 +9,11 @@ import { RunList } from '@/components/runs/RunList';
 import { IconButton } from '@/components/ui/Button';
 import { useContracts } from '@/lib/hauling/hooks';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
-import { go } from '@/lib/navigation/go';
 
 const LISTS = ['Contracts', 'Runs'].map((label) => ({ value: label, label }));
 
 export function MissionsScreen() {
+  const navigation = useNavigation();
   const { twoPanes } = useFormFactor();
   const [list, setList] = useState('Contracts');
   const contracts = useContracts();
@@ -27,7 +28,7 @@ export function MissionsScreen() {
           mode="contained-tonal"
           tone="good"
           label="Add a contract"
-          onPress={() => go('HaulingScan')}
+          onPress={() => navigation.navigate('HaulingScan')}
         />
       }
     >

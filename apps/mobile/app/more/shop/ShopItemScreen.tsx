@@ -2,11 +2,11 @@ import { Page } from '@/components/layout/Page';
 import { MarketGate } from '@/components/market/MarketGate';
 import { ItemOffers } from '@/components/shop/ItemOffers';
 import { EmptyView } from '@/components/ui/EmptyView';
-import type { ScreenProps } from '@/lib/navigation/screen';
+import type { ScreenProps } from '@/lib/navigation/routes';
 import { useCatalogue } from '@/lib/shop/useCatalogue';
 import { itemSummary } from '@/lib/shop/words';
 
-export function ShopItemScreen({ route }: ScreenProps<{ itemId: string }>) {
+export function ShopItemScreen({ route }: ScreenProps<'ShopItem'>) {
   const { list, catalogue } = useCatalogue();
   const entry = catalogue?.byId(route.params.itemId);
   return (

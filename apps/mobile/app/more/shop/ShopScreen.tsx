@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Page } from '@/components/layout/Page';
 import { Panes } from '@/components/layout/Panes';
@@ -6,14 +7,16 @@ import { ItemOffers } from '@/components/shop/ItemOffers';
 import { ShopResults } from '@/components/shop/ShopResults';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
-import { go } from '@/lib/navigation/go';
 import { useCatalogue, type Catalogue } from '@/lib/shop/useCatalogue';
 
 function Browser({ catalogue }: { catalogue: Catalogue }) {
+  const navigation = useNavigation();
   const { twoPanes } = useFormFactor();
   const [selectedId, setSelectedId] = useState<string>();
   const entry = twoPanes ? catalogue.byId(selectedId) : undefined;
-  const open = twoPanes ? setSelectedId : (itemId: string) => go('ShopItem', { itemId });
+  const open = twoPanes
+    ? setSelectedId
+    : (itemId: string) => navigation.navigate('ShopItem', { itemId });
   const offers = entry ? (
     <ItemOffers entry={entry} titled />
   ) : (

@@ -1,0 +1,3 @@
+import type { MigrationStep } from '../../sql';
+
+export const journalSteps: MigrationStep[] = [];

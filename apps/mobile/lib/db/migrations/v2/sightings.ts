@@ -1,0 +1,3 @@
+import type { MigrationStep } from '../../sql';
+
+export const sightingsSteps: MigrationStep[] = [];
