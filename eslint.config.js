@@ -1,1 +1,1 @@
-export { default } from '@companion/config/eslint';
+export { default } from './packages/config/eslint/index.js';

@@ -25,9 +25,15 @@ test('a phone has five tabs, and a tablet lists what More holds as well', async 
   await page.setViewportSize(DEVICES.tablet);
   await page.getByRole('tab', { name: 'Controls' }).click();
   await expect(page).toHaveURL(/\/controls$/);
+  await expect(shown(page, /^Second Screen$/)).toHaveCount(0);
+  await openTab(page, 'Nav');
   await button(page, /fold the sidebar/).click();
   await expect(shown(page, /^Second Screen$/)).toHaveCount(0);
   await expect(page.getByRole('tab')).toHaveCount(11);
+
+  await page.setViewportSize({ width: 960, height: 600 });
+  await button(page, 'Show further entries').click();
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a link to a screen opens it over its own tab', async ({ page }) => {
