@@ -18,7 +18,7 @@ import { useFormFactor } from '@/lib/hooks/useFormFactor';
 export function HaulingScreen() {
   const navigation = useNavigation();
   const { twoPanes } = useFormFactor();
-  const [ship, chooseShip] = useShipChoice();
+  const [ship, chooseShip] = useShipChoice('haul');
   const haul = useHaul();
   if (!haul || (haul.open.length === 0 && !(twoPanes && haul.chosen.length > 0))) {
     return <Page title="Hauling">{haul ? <NoContracts /> : <Skeleton />}</Page>;

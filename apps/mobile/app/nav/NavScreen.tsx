@@ -19,7 +19,7 @@ const VIEWS = [
 function MapAndPlanner({ atlas }: { atlas: Atlas }) {
   const [view, setView] = usePreference(navViewPreference);
   // Held here, so that both survive a change of view or of orientation.
-  const shipChoice = useShipChoice();
+  const shipChoice = useShipChoice('nav');
   const tree = useLocationTree(atlas);
   return (
     <SwitchedPanes

@@ -23,7 +23,7 @@ export function TradeFinder() {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { twoPanes } = useFormFactor();
-  const [shipChoice, chooseShip] = useShipChoice();
+  const [shipChoice, chooseShip] = useShipChoice('trade');
   const { found, searching } = useRouteSearch(useTradeWish(shipChoice));
   const onPick = useCallback(
     (route: TradeRoute) =>

@@ -6,8 +6,9 @@ import {
   type FleetTotals,
 } from '@companion/rules/fleet';
 import { WHOLE_FLEET, type Hold, type OwnedShip } from '@companion/shared/fleet';
-import { useCallback, useMemo, useState } from 'react';
-import { usePreference } from '@/lib/db/preferences';
+import { useEffect, useMemo } from 'react';
+import { z } from 'zod';
+import { definePreference, usePreference } from '@/lib/db/preferences';
 import { preloadRecords, useRecordsQuery } from '@/lib/db/records';
 import { activeShipPreference, readShips, SHIPS } from './store';
 
@@ -48,17 +49,27 @@ export function useHold(choice: string | null): Hold | null {
   return useMemo(() => ship && (fleet ? holdOfFleet(fleet) : holdOfShip(ship)), [ship, fleet]);
 }
 
+const pickedShip = z.object({ choice: z.string(), whileActive: z.string() }).nullable();
+
+const PICKED = {
+  trade: definePreference('trade.ship', pickedShip, null, 'records'),
+  haul: definePreference('haul.ship', pickedShip, null, 'records'),
+  nav: definePreference('nav.ship', pickedShip, null, 'records'),
+};
+
 /**
- * State for a ship picker. It starts at the active ship, and goes back to it whenever another
- * ship becomes active, so that every tool follows Fleet at once.
+ * A tool's ship, kept across restarts. It starts at the active ship, and goes back to it whenever
+ * another ship becomes active, so that every tool follows Fleet at once.
  */
-export function useShipChoice(): [choice: string | null, choose: (choice: string) => void] {
+export function useShipChoice(
+  tool: keyof typeof PICKED,
+): [choice: string | null, choose: (choice: string) => void] {
   const activeId = useFleet().active?.id;
-  const [picked, setPicked] = useState<{ choice: string; whileActive?: string }>();
-  if (picked && picked.whileActive !== activeId) setPicked(undefined);
-  const choose = useCallback(
-    (choice: string) => setPicked({ choice, whileActive: activeId }),
-    [activeId],
-  );
-  return [picked?.choice ?? null, choose];
+  const [picked, setPicked] = usePreference(PICKED[tool]);
+  const overtaken = !!activeId && !!picked && picked.whileActive !== activeId;
+  useEffect(() => {
+    if (overtaken) void setPicked(null);
+  }, [overtaken, setPicked]);
+  const choose = (choice: string) => void setPicked({ choice, whileActive: activeId ?? '' });
+  return [picked && !overtaken ? picked.choice : null, choose];
 }

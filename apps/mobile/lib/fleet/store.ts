@@ -1,4 +1,4 @@
-import { activeShipIn, ownedShip, type ShipEdit } from '@companion/rules/fleet';
+import { activeShipIn, ownedShips, type ShipEdit } from '@companion/rules/fleet';
 import type { OwnedShip, ShipRecord } from '@companion/shared/fleet';
 import type { Hull } from '@companion/shared/market';
 import { eq, sql as raw } from 'drizzle-orm';
@@ -28,7 +28,7 @@ export async function readShips(sql: Sql): Promise<OwnedShip[]> {
     .select()
     .from(ships)
     .orderBy(ships.createdAt, raw`rowid`);
-  return records.map(ownedShip);
+  return ownedShips(records);
 }
 
 export const setActiveShip = (shipId: string): Promise<boolean> =>
