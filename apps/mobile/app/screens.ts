@@ -23,6 +23,7 @@ import { CargoNotesScreen } from './trade/CargoNotesScreen';
 import { ChainScreen } from './trade/ChainScreen';
 import { RunScreen } from './trade/RunScreen';
 import { RunsScreen } from './trade/RunsScreen';
+import { SightingsScreen } from './trade/SightingsScreen';
 import { TradeScreen } from './trade/TradeScreen';
 
 export type StackedName = Exclude<keyof StackParams, 'Tabs'>;
@@ -48,6 +49,7 @@ export const SCREENS: Screens = {
   RunDetail: screen('runs/:runId', 'Run', 'Trade', () => RunScreen),
   Chain: screen('runs/:runId/chain/:legId', 'Chain', 'Trade', () => ChainScreen),
   CargoNotes: screen('cargo', 'Cargo Notes', 'Trade', () => CargoNotesScreen),
+  Sightings: screen('sightings', 'Sightings', 'Trade', () => SightingsScreen),
   Fleet: screen('fleet', 'Fleet', 'Fleet', () => FleetScreen),
   Ship: screen('fleet/:shipId', 'Ship', 'Fleet', () => ShipScreen),
   Hauling: screen('hauling', 'Hauling', 'Hauling', () => HaulingScreen),

@@ -1,37 +1,47 @@
-import { ageLabel, staleBefore } from '@companion/shared/format';
-import { memo } from 'react';
+import { ageLabel } from '@companion/shared/format';
+import { freshnessOf, type Freshness } from '@companion/shared/market';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Flex';
-import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { usePreference } from '@/lib/db/preferences';
 import { useNow } from '@/lib/hooks/useNow';
 import { staleHoursPreference } from '@/lib/settings/general';
+import type { PillProps } from '@/lib/theme/parts';
+
+/** Most real prices are stale, so that badge is quiet and the one for a week or more is not. */
+const BADGES: Record<Freshness, PillProps | null> = {
+  fresh: null,
+  stale: { label: 'Stale' },
+  veryOld: { label: 'Very stale', tone: 'warn' },
+};
 
 interface PriceAgeProps {
-  observedAt: number;
+  /** A leg gives both of its prices' times. The badge is then the older one's. */
+  observedAt: number | readonly number[];
   /** The price itself, to stand before its age. */
   price?: string;
+  /** It is the player's own sighting. */
+  seen?: boolean;
 }
 
-/** How old a price is. Most real prices are stale, so the badge is clear but quiet. */
-export const PriceAge = memo(function PriceAge({ observedAt, price }: PriceAgeProps) {
+export function PriceAge({ observedAt, price, seen }: PriceAgeProps) {
   const now = useNow();
   const [staleHours] = usePreference(staleHoursPreference);
-  const stale = observedAt < staleBefore(now, staleHours);
+  const times = [observedAt].flat();
+  const badge = BADGES[freshnessOf(Math.min(...times), now, staleHours)];
   // The provider gives 0 for a date that it does not know.
-  const age = observedAt > 0 ? ageLabel(observedAt, now) : 'age unknown';
+  const ages = times.map((time) => (time > 0 ? ageLabel(time, now) : 'age unknown'));
   return (
     <Row gap="xs" wrap style={styles.row}>
       {!!price && <Text variant="small">{price}</Text>}
-      <Icon name="time-outline" size={13} />
       <Text variant="small" tone="muted">
-        {age}
+        {ages.join(' / ')}
       </Text>
-      {stale && <Pill label="Stale" tone="warn" />}
+      {seen && <Pill label="Seen by you" tone="good" />}
+      {badge && <Pill {...badge} />}
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({ row: { maxWidth: '100%' } });

@@ -6,6 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { queries } from '@/lib/queries';
 import { useSampleMode } from '@/lib/settings/sampleMode';
+import { useSeenPrices } from '@/lib/sightings/hooks';
 import { restoration } from './cache';
 import { listQuery } from './fetching';
 import { useKeyState } from './key';
@@ -64,9 +65,15 @@ const useListData = <Name extends ListName>(name: Name): ListOf<Name> | undefine
 
 export const useHulls = () => useList('hulls');
 export const useLocations = () => useList('locations');
-export const usePrices = () => useList('prices');
+export const useReportedPrices = () => useList('prices');
 export const useTravelTable = () => useList('travel');
 export const useShopList = () => useList('shopStock');
+
+/** With the player's sightings in place of the reports that they correct. */
+export function usePrices(): MarketList<PriceList> {
+  const reported = useReportedPrices();
+  return { ...reported, data: useSeenPrices(reported.data) };
+}
 
 /** Builds once for each list, however many screens ask. */
 export function oncePer<List extends object, Built>(build: (list: List) => Built) {

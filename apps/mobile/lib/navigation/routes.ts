@@ -29,6 +29,8 @@ export type StackParams = {
   ScanReview: { from: 'scan' | 'manual' } | undefined;
   Contract: { contractId: string };
   EditContract: { contractId: string };
+  Commodity: { commodityId: string };
+  Sightings: undefined;
   Terminal: { terminalId: string };
   ShopItem: { itemId: string };
   LayoutEditor: undefined;

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, Text } from 'react-native';
+
+type NameLinkProps = ({ commodityId: string } | { terminalId: string }) & { children: string };
+
+/** A name inside a line of text, which opens its prices. It cannot stand inside a button. */
+export function NameLink({ children, ...target }: NameLinkProps) {
+  const navigation = useNavigation();
+  const open = () =>
+    'commodityId' in target
+      ? navigation.navigate('Commodity', target)
+      : navigation.navigate('Terminal', target);
+  return (
+    <Text role="link" onPress={open} style={styles.link}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+});
