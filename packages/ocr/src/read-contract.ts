@@ -23,8 +23,9 @@ const LEAST_SLENDERNESS = 1.5;
 const QUANTITY =
   /.{0,5}\/.{1,6}(S ?[CG] ?U|Cargo ?Box)|[^/]{1,9}(S ?[CG] ?U|Cargo ?Box)|.{0,5}\/.{1,7}/i;
 const REWARD = /^.*\d.*\d.*\d.*$/;
-/** Grouped as the game prints it, and not after a 1, 4 or 8, which could be the currency sign. */
-const PLAIN_REWARD = /^(\D+\d{2,3}|\d\d|[^148]\d\d), ?\d{3}$/;
+const GROUPED = /\d[,.] ?\d{3}$/;
+/** The first of these figures could be the currency sign. */
+const AMBIGUOUS = /^[148] ?\d{2,3}[,.]/;
 
 const shorterThan = (most: number) => (line: OpenLine) => slenderness(line) < most;
 
@@ -74,7 +75,9 @@ async function readReward({ reward, list }: Panels<OpenLine>, reader: LineReader
   for (const line of likeliest.slice(0, PANEL_LINES)) {
     await reader.readCarefully(line);
     await reader.reread(line, REWARD);
-    if (line.rereadings.length === 1 && PLAIN_REWARD.test(line.text)) return;
+    if (!GROUPED.test(line.text)) continue;
+    if (line.rereadings.length > 1 || AMBIGUOUS.test(line.text)) break;
+    return;
   }
   await eachOf(list.filter(shorterThan(3.2)), reader.read);
 }
