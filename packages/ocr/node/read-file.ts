@@ -4,15 +4,20 @@ import { checkPicture } from '../src/check-picture';
 import { greyOf, type Grey } from '../src/grey';
 import { UNREADABLE, workingSize } from '../src/limits';
 import { alphabetOf, type Models } from '../src/models';
-import { loadNetworks } from '../src/networks';
+import { loadNetwork } from '../src/networks';
 import { readContract } from '../src/read-contract';
 import { engineFiles } from './engine-files';
 
 let models: Promise<Models> | undefined;
 
 async function loadModels(): Promise<Models> {
-  const files = engineFiles();
-  return { ...(await loadNetworks(files)), alphabet: alphabetOf(files.alphabet), lanes: 1 };
+  const { runtime, detector, recogniser, alphabet } = engineFiles();
+  return {
+    detector: await loadNetwork(runtime, detector),
+    recogniser: await loadNetwork(runtime, recogniser),
+    alphabet: alphabetOf(alphabet),
+    lanes: 1,
+  };
 }
 
 async function decode(file: Uint8Array): Promise<Grey> {

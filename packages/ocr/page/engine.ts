@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { alphabetOf, type EngineFiles, type Models, type Network } from '../src/models';
+import { alphabetOf, type EngineFiles, type Models } from '../src/models';
 import type { WorkerJob, WorkerResult } from './worker';
 
 /** Each lane holds its own copy of the engine, and a phone or tablet has the memory for only one. */
@@ -16,7 +16,7 @@ export function bytesOf(base64: string): Uint8Array<ArrayBuffer> {
 async function unpacked(name: keyof EngineFiles | 'worker'): Promise<Uint8Array<ArrayBuffer>> {
   const holder = document.getElementById(name)!;
   holder.remove();
-  const packed = new Blob([bytesOf(holder.textContent)]).stream();
+  const packed = new Response(bytesOf(holder.textContent)).body!;
   const file = new Response(packed.pipeThrough(new DecompressionStream('gzip')));
   return new Uint8Array(await file.arrayBuffer());
 }
@@ -48,18 +48,19 @@ export async function startEngine(): Promise<Models> {
   ]);
   const script = URL.createObjectURL(new Blob([worker], { type: 'text/javascript' }));
   const lanes = Array.from({ length: LANES }, () => startLane(script));
-  const files = { runtime, detector, recogniser, alphabet };
-  await Promise.all(lanes.map((lane) => lane.run({ files })));
+  // A picture's two detections follow one another, so one lane does both.
+  const first = lanes[0]!;
+  await Promise.all([
+    first.run({ network: 'detector', runtime, model: detector }),
+    ...lanes.map((lane) => lane.run({ network: 'recogniser', runtime, model: recogniser })),
+  ]);
 
-  const onFreestLane =
-    (network: 'detector' | 'recogniser'): Network =>
-    (plane, width, height) =>
-      lanes
-        .reduce((freest, lane) => (lane.backlog() < freest.backlog() ? lane : freest))
-        .run({ network, plane, width, height });
+  const freest = () =>
+    lanes.reduce((best, lane) => (lane.backlog() < best.backlog() ? lane : best));
   return {
-    detector: onFreestLane('detector'),
-    recogniser: onFreestLane('recogniser'),
+    detector: (plane, width, height) => first.run({ network: 'detector', plane, width, height }),
+    recogniser: (plane, width, height) =>
+      freest().run({ network: 'recogniser', plane, width, height }),
     alphabet: alphabetOf(alphabet),
     lanes: LANES,
   };

@@ -1,16 +1,16 @@
-import type { EngineFiles, Networks } from '../src/models';
-import { loadNetworks } from '../src/networks';
+import type { Networks } from '../src/models';
+import { loadNetwork } from '../src/networks';
 
 export type WorkerJob =
-  | { files: EngineFiles }
+  | { network: keyof Networks; runtime: Uint8Array; model: Uint8Array }
   | { network: keyof Networks; plane: Float32Array; width: number; height: number };
 export type WorkerResult = { output: Float32Array } | { failure: string };
 
-let networks: Networks;
+const networks: Partial<Networks> = {};
 
 async function outputOf(job: WorkerJob): Promise<Float32Array> {
-  if ('network' in job) return networks[job.network](job.plane, job.width, job.height);
-  networks = await loadNetworks(job.files);
+  if ('plane' in job) return networks[job.network]!(job.plane, job.width, job.height);
+  networks[job.network] = await loadNetwork(job.runtime, job.model);
   return new Float32Array();
 }
 

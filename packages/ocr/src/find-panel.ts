@@ -1,3 +1,4 @@
+import type { Box } from '@companion/shared/scan';
 import {
   HEADING_WIDTH,
   heightOf,
@@ -21,13 +22,20 @@ const PANEL = { left: -1.3, right: 1.02, top: -0.38, bottom: 0.95 };
 
 export const slenderness = ({ box }: OpenLine): number => widthOf(box) / heightOf(box);
 
+const isJustAbove = (upper: Box, lower: Box) =>
+  upper.left < lower.right &&
+  upper.right > lower.left &&
+  Math.abs(lower.top - upper.bottom) < heightOf(lower) / 2;
+
 async function headingAmong(lines: OpenLine[], reader: LineReader) {
-  // The heading is in the right-most column, and above the other lines there.
+  // The heading is in the right-most column, high up, and has more room above it than a row has.
   const rank = ({ box }: OpenLine) => box.top - box.left;
   const likeliest = lines
     .filter((line) => slenderness(line) > 7 && slenderness(line) < 18)
-    .sort((a, b) => rank(a) - rank(b));
-  for (const line of likeliest.slice(0, HEADING_TRIES)) {
+    .sort((a, b) => rank(a) - rank(b))
+    .slice(0, HEADING_TRIES);
+  const isRow = (line: OpenLine) => Number(lines.some((other) => isJustAbove(other.box, line.box)));
+  for (const line of likeliest.sort((a, b) => isRow(a) - isRow(b))) {
     await reader.read(line);
     if (isObjectivesHeading(line.text)) return line;
   }

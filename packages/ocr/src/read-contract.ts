@@ -68,6 +68,15 @@ async function readPlaceList(letter: OpenLine[], reader: LineReader): Promise<vo
   );
 }
 
+/** The list of contracts shows 510,500 as "510k". */
+async function seekShortReward(reward: string, list: OpenLine[], reader: LineReader) {
+  const short = `${reward.replace(/\D/g, '').slice(0, -3)}k`;
+  for (const line of list.filter(shorterThan(3.2)).slice(0, PANEL_LINES)) {
+    await reader.read(line);
+    if (line.text === short) return;
+  }
+}
+
 /** The reward is the top right line of its box. The list's short rewards can bear it out. */
 async function readReward({ reward, list }: Panels<OpenLine>, reader: LineReader): Promise<void> {
   const rank = ({ box }: OpenLine) => 2 * box.top - box.right;
@@ -76,10 +85,11 @@ async function readReward({ reward, list }: Panels<OpenLine>, reader: LineReader
     await reader.readCarefully(line);
     await reader.reread(line, REWARD);
     if (!GROUPED.test(line.text)) continue;
-    if (line.rereadings.length > 1 || AMBIGUOUS.test(line.text)) break;
+    if (line.rereadings.length > 1 || AMBIGUOUS.test(line.text)) {
+      await seekShortReward(line.text, list, reader);
+    }
     return;
   }
-  await eachOf(list.filter(shorterThan(3.2)), reader.read);
 }
 
 /** The letter's list of places is the check on objectives that are blurred or unfinished. */
