@@ -1,3 +1,11 @@
 import type { MigrationStep } from '../../sql';
 
-export const draftsSteps: MigrationStep[] = [];
+const table = `
+CREATE TABLE drafts (
+  mission TEXT PRIMARY KEY NOT NULL,
+  title TEXT,
+  haul TEXT NOT NULL,
+  waiting INTEGER NOT NULL CHECK (waiting IN (0, 1))
+) STRICT;`;
+
+export const draftsSteps: MigrationStep[] = [table];
