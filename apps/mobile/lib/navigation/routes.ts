@@ -25,8 +25,8 @@ export type StackParams = {
   CargoNotes: undefined;
   Ship: { shipId: string };
   HaulRoute: { ship: string } | undefined;
-  HaulingScan: undefined;
-  ScanReview: { from: 'scan' | 'manual' } | undefined;
+  HaulingScan: { from: 'pc' } | undefined;
+  ScanReview: { from: 'scan' | 'log' | 'manual' } | undefined;
   Contract: { contractId: string };
   EditContract: { contractId: string };
   Commodity: { commodityId: string };

@@ -67,7 +67,7 @@ function* find<Ship extends TradeShip>(
   return { ...found, reason, nearby: yield* findNearbyStarts(index, query, NEARBY_STARTS) };
 }
 
-function useNamedMarket(): NamedMarket | null {
+export function useNamedMarket(): NamedMarket | null {
   const atlas = useAtlas();
   const prices = usePrices().data;
   const commodities = useCommodities();
