@@ -81,7 +81,18 @@ test('a tile of one’s own is checked, edited, deleted and brought back', async
   await button(page, 'Undo').click();
   await expect(tileRow(page, '<b>Out</b>')).toBeVisible();
 
-  await button(page, 'Back').click();
+  await draftTile(page, 'Saved view', ['F3', 'F4']);
+  await button(page, 'Keys: F4').click();
+  await page.getByRole('switch', { name: 'Hold one key' }).click();
+  for (const name of ['Num 2', 'Num 1']) await page.getByRole('checkbox', { name }).click();
+  await button(page, 'Done').click();
+  await page.getByRole('switch', { name: 'Double tap' }).click();
+  await photograph(page, 'controls-double-tap');
+  await button(page, 'Save tile').click();
+  await expect(tileRow(page, 'Saved view')).toBeVisible();
+
+  await restart(page, '/controls');
   await turnTo(page, 'My tiles');
+  await expect(tile(page, 'Saved view')).toContainText('F4 + Num 1 twice');
   await expect(tile(page, '<b>Out</b>')).toContainText('Hold Right Alt + Y');
 });

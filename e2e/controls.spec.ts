@@ -207,28 +207,35 @@ test('guards, the keyboard and a screen reader', async ({ page, bridge }) => {
 
 test('the player’s bindings are shown first, then applied', async ({ page, bridge }) => {
   await takeSeat(page, bridge);
-  const rebind = (map, action, input) =>
-    `<actionmap name="${map}"><action name="${action}"><rebind input="${input}"/></action></actionmap>`;
+  const rebind = (map, action, input, more = '') =>
+    `<actionmap name="${map}"><action name="${action}"><rebind input="${input}" ${more}/></action></actionmap>`;
   writeActionMaps(
     bridge,
     `<ActionMaps><ActionProfiles profileName="default">
       ${rebind('spaceship_general', 'v_flightready', 'kb1_ ')}
       ${rebind('spaceship_power', 'v_power_toggle', 'kb1_lctrl+np_1')}
+      ${rebind('spaceship_power', 'v_power_toggle_shields', 'kb1_o', 'multiTap="2"')}
+      ${rebind('spaceship_power', 'v_power_toggle_weapons', 'kb1_f4+p')}
       ${rebind('spaceship_defensive', 'v_weapon_countermeasure_decoy_launch', 'kb1_mouse4')}
     </ActionProfiles></ActionMaps>`,
   );
   await button(page, 'Review').click();
   await expect(shown(page, 'U → Left Ctrl + Num 1')).toBeVisible();
+  await expect(shown(page, 'O → O twice')).toBeVisible();
   await photograph(page, 'controls-bindings');
   await page.getByRole('switch', { name: 'Decoy' }).click();
-  await button(page, 'Update 2 tiles').click();
+  await button(page, 'Update 4 tiles').click();
   await expect(shown(page, /^Connected to/)).toBeVisible();
 
   await expect(tile(page, 'Flight ready')).toContainText('Bind this in the game first');
   await tile(page, 'Flight ready').click();
   await expect(shown(page, 'Flight ready has no key')).toBeVisible();
-  await tile(page, 'All power').click();
-  await expectKeys(bridge, ['Pressed Left Ctrl + Num 1 (All power)']);
+  for (const label of ['All power', 'Shields', 'Weapons']) await tile(page, label).click();
+  await expectKeys(bridge, [
+    'Pressed Left Ctrl + Num 1 (All power)',
+    'Pressed O twice (Shields)',
+    'Pressed F4 + P (Weapons)',
+  ]);
 
   await button(page, 'Edit layout').click();
   await expect(shown(page, 'Your game uses other keys for 1 tile')).toBeVisible();

@@ -103,7 +103,7 @@ export const DANGEROUS_ACTIONS: readonly { action: string; keys: KeyName[]; effe
 
 export const MAX_TILES = 150;
 export const MAX_LABEL_LENGTH = 32;
-export const MAX_KEYS = 4;
+const MAX_KEYS = 4;
 
 /** How long the PC keeps a tap down, to outlast the game's 0, 0.25, 0.5 and 1.5 s thresholds. */
 export const PRESS_MS = { short: 60, delayed: 400, medium: 650, long: 1650 } as const;
@@ -145,6 +145,8 @@ export const controlTileSchema = z.object({
   mode: tileModeSchema,
   /** The length of a tap. A hold ignores it. */
   pressMs: z.int().min(PRESS_MS.short).max(PRESS_MS.long),
+  /** A short tap of the last key comes before the tap or hold. */
+  doubleTap: z.boolean(),
   order: z.int().min(0),
   hidden: z.boolean(),
   builtIn: z.boolean(),

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { settleChanges, useBindingChanges } from '@/lib/controls/bindings';
+import { useBindingChanges, useSettleChanges } from '@/lib/controls/bindings';
 
 const PROBLEMS = {
   unbound: 'no key. Bind this in the game first.',
@@ -21,6 +21,7 @@ function changeText({ before, after, problem }: BindingChange): string {
 /** Shows how the built-in tiles would change to match the game, and applies the chosen changes. */
 export function BindingsSheet({ tiles, onClose }: { tiles: readonly Tile[]; onClose: () => void }) {
   const current = useBindingChanges(tiles);
+  const settleChanges = useSettleChanges();
   // What is applied is what was shown, even if the game's file changes meanwhile.
   const [changes] = useState(current.changes);
   const [declined, setDeclined] = useState(() => changes.filter(current.isDeclined));

@@ -17,6 +17,11 @@ const MODE_HINTS = {
   hold: 'The keys stay down for as long as your finger does.',
 };
 
+const DOUBLE_TAP_HINTS = {
+  tap: 'One touch presses the key twice.',
+  hold: 'One touch taps the key, and then holds it.',
+};
+
 const LENGTHS = Object.values(PRESS_MS).map((value): { value: number; label: string } => ({
   value,
   label: value === PRESS_MS.short ? 'Quick' : `${value / 1000} s`,
@@ -56,6 +61,12 @@ export function TileFields({ tile, danger, onChange }: TileFieldsProps) {
           />
         </Labelled>
       )}
+      <Toggle
+        label="Double tap"
+        hint={DOUBLE_TAP_HINTS[tile.mode]}
+        value={tile.doubleTap}
+        onChange={(doubleTap) => onChange({ doubleTap })}
+      />
       {danger ? (
         <Notice tone="warn" title="Always guarded" message={`These keys can ${danger}.`} />
       ) : (

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Text } from '@/components/ui/Text';
-import { editTiles, moveTile } from '@/lib/controls/tiles';
+import { useEditTiles, useMoveTile } from '@/lib/controls/tiles';
 import { space, TOUCH_TARGET } from '@/lib/theme/tokens';
 
 interface TileRowProps {
@@ -20,6 +20,8 @@ interface TileRowProps {
 /** A tile in the Layout editor: drag it by its handle, or move it with the arrows. */
 export function TileRow({ tile, position, last, onEdit }: TileRowProps) {
   const { id, label, hidden } = tile;
+  const editTiles = useEditTiles();
+  const moveTile = useMoveTile();
   return (
     <Card flush style={styles.row}>
       <Sortable.Handle>

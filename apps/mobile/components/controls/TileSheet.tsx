@@ -10,15 +10,14 @@ import {
 import { combinationText } from '@companion/shared/controls';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { SelectField } from '@/components/forms/SelectField';
 import { FormText } from '@/components/forms/TextField';
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { useBindings } from '@/lib/controls/bindings';
-import { addTile, deleteTile, editTiles, restoreTile } from '@/lib/controls/tiles';
-import { announceWithUndo } from '@/lib/feedback/toast';
+import { useAddTile, useDeleteTile, useEditTiles } from '@/lib/controls/tiles';
 import { KeyPicker } from './KeyPicker';
 import { TileFace } from './TileFace';
 import { TileFields } from './TileFields';
@@ -35,13 +34,16 @@ interface TileSheetProps {
 }
 
 export function TileSheet({ tiles, tile, group, onSaved, onClose }: TileSheetProps) {
+  const addTile = useAddTile();
+  const editTiles = useEditTiles();
+  const deleteTile = useDeleteTile();
   const form = useForm<TileForm>({
     resolver: zodResolver(tile?.builtIn ? builtInFormSchema : tileFormSchema),
     defaultValues: tile ?? { ...BLANK_TILE, group },
   });
-  const { errors, isDirty, isSubmitted } = form.formState;
+  const { errors, isDirty, isSubmitted } = useFormState({ control: form.control });
   const [picking, setPicking] = useState(false);
-  const draft = form.watch();
+  const draft = useWatch({ control: form.control }) as TileForm;
   const danger = dangerOf(tiles, useBindings())(draft.keys);
 
   function change(values: Partial<TileForm>) {
@@ -59,9 +61,7 @@ export function TileSheet({ tiles, tile, group, onSaved, onClose }: TileSheetPro
   });
 
   async function remove(own: Tile) {
-    if (!(await deleteTile(own.id))) return;
-    onClose();
-    announceWithUndo(`Deleted “${own.label}”`, () => restoreTile(own));
+    if (await deleteTile(own)) onClose();
   }
 
   return (

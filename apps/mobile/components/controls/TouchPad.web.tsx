@@ -7,8 +7,16 @@ const STYLE: CSSProperties = {
   touchAction: 'none',
   userSelect: 'none',
   WebkitUserSelect: 'none',
+  WebkitTouchCallout: 'none',
   WebkitTapHighlightColor: 'transparent',
 };
+
+/** Safari would take two fingers on two tiles for a pinch, whatever `touch-action` says. */
+function stopPinching(element: HTMLElement | null) {
+  const prevent = (event: Event) => event.preventDefault();
+  element?.addEventListener('gesturestart', prevent);
+  return () => element?.removeEventListener('gesturestart', prevent);
+}
 
 /**
  * Pointer events tell fingers apart by themselves. Gesture Handler's web twin is not used, since it
@@ -34,6 +42,7 @@ export function TouchPad(props: TouchPadProps) {
 
   return (
     <div
+      ref={stopPinching}
       role="button"
       tabIndex={0}
       data-testid={testID}

@@ -5,11 +5,10 @@ import {
   type Tile,
 } from '@companion/rules/controls';
 import type { Binding, BindingsReport } from '@companion/shared/controls';
-import { useMemo } from 'react';
 import { z } from 'zod';
 import { useLinkState } from '@/lib/bridge/status';
 import { definePreference, setPreference, usePreference } from '@/lib/db/preferences';
-import { editTiles } from './tiles';
+import { useEditTiles } from './tiles';
 
 const NONE: Binding[] = [];
 
@@ -28,26 +27,21 @@ export function useBindings(): readonly Binding[] {
 export function useBindingChanges(tiles: readonly Tile[]) {
   const report = useBindingsReport();
   const [declined] = usePreference(declinedPreference);
-  const changes = useMemo(
-    () => (report?.status === 'read' ? bindingChanges(tiles, report.bindings) : []),
-    [tiles, report],
-  );
+  const changes = report?.status === 'read' ? bindingChanges(tiles, report.bindings) : [];
   const isDeclined = (change: BindingChange) => declined.includes(changeKey(change));
   return { changes, isDeclined, news: !changes.every(isDeclined) };
 }
 
 /** Applies the accepted changes. The declined ones are not offered again on Controls. */
-export async function settleChanges(
-  accepted: readonly BindingChange[],
-  declined: readonly BindingChange[],
-): Promise<boolean> {
-  const edits = accepted.map(({ after: { id, keys, mode, pressMs } }) => ({
-    id,
-    keys,
-    mode,
-    pressMs,
-  }));
-  return (await editTiles(edits)) && setPreference(declinedPreference, declined.map(changeKey));
+export function useSettleChanges() {
+  const editTiles = useEditTiles();
+  return async (accepted: readonly BindingChange[], declined: readonly BindingChange[]) => {
+    const edits = accepted.map(({ after }) => {
+      const { id, keys, mode, pressMs, doubleTap } = after;
+      return { id, keys, mode, pressMs, doubleTap };
+    });
+    return (await editTiles(edits)) && setPreference(declinedPreference, declined.map(changeKey));
+  };
 }
 
 export const offerAllChangesAgain = (): Promise<boolean> => setPreference(declinedPreference, []);

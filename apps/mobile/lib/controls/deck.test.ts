@@ -61,6 +61,29 @@ test('a refusal is felt and explained, and leaves no hold behind', async () => {
   expect(signalOf('boost')).toBe('held');
 });
 
+test('a tile says so itself when the game runs as administrator', async () => {
+  bridge.refusal = { cause: 'elevated' };
+  await tap('lights');
+  expect(signalOf('lights')).toBe('elevated');
+  expect(notice().detail).toMatch('Run the bridge as administrator');
+});
+
+test('a double tap is not sent to a bridge that would press it once', async () => {
+  const twice = { ...tile('lights'), doubleTap: true };
+  client.setTiles([twice]);
+  deck.touchDown(twice);
+  await pass();
+  expect(notice().detail).toMatch('L twice');
+
+  bridge.understands = [];
+  bridge.drop();
+  await pass(200);
+  deck.touchDown(twice);
+  await pass();
+  expect([signalOf('lights'), pressed()]).toEqual(['outdated', ['lights']]);
+  expect(notice().detail).toMatch('update the bridge');
+});
+
 test('a press with no answer does not claim that it was not sent', async () => {
   bridge.network = 'silent';
   await tap('lights', 1100);

@@ -1,5 +1,5 @@
 import { holdEndText, refusalText } from '@companion/link/wording';
-import type { BridgeClient } from '@companion/link/types';
+import type { BridgeClient, PressRefusal } from '@companion/link/types';
 import {
   GUARD_OPEN_MS,
   NO_KEY_TEXT,
@@ -7,12 +7,19 @@ import {
   type Armed,
   type Tile,
 } from '@companion/rules/controls';
-import { combinationText } from '@companion/shared/controls';
+import { strokeText } from '@companion/shared/controls';
 import { createStore } from 'zustand/vanilla';
 import { millisecondsText } from '@/lib/bridge/status';
 
 /** What a tile shows. A tile at rest has none. */
-export type TileSignal = 'armed' | 'pressing' | 'sent' | 'held' | 'refused';
+export type TileSignal =
+  'armed' | 'pressing' | 'sent' | 'held' | 'refused' | 'elevated' | 'outdated';
+
+/** Refusals that last until the player changes something on the PC, so the tile itself names them. */
+const REFUSAL_SIGNALS: Partial<Record<PressRefusal['cause'], TileSignal>> = {
+  elevated: 'elevated',
+  'update-bridge': 'outdated',
+};
 
 export interface DeckNotice {
   tone: 'sent' | 'armed' | 'refused';
@@ -36,6 +43,8 @@ const SIGNAL_MS: Partial<Record<TileSignal, number>> = {
   armed: GUARD_OPEN_MS,
   sent: 700,
   refused: 1500,
+  elevated: 4000,
+  outdated: 4000,
 };
 const NOTICE_MS = { sent: 4000, armed: GUARD_OPEN_MS, refused: 8000 };
 
@@ -65,10 +74,10 @@ export function createDeck({ client, now, feel }: DeckOptions) {
     store.setState({ notice });
   }
 
-  function refuse(tile: Tile, title: string, detail: string) {
+  function refuse(tile: Tile, title: string, detail: string, shown: TileSignal = 'refused') {
     holds.delete(tile.id);
     feel('refused');
-    signal(tile.id, 'refused');
+    signal(tile.id, shown);
     tell({ tone: 'refused', title, detail });
   }
 
@@ -88,11 +97,17 @@ export function createDeck({ client, now, feel }: DeckOptions) {
     const result = await answer;
     if (latest.get(tile.id) !== answer) return;
     if (!result.ok) {
-      const outcome = result.refusal.cause === 'no-answer' ? 'not confirmed' : 'not sent';
-      return refuse(tile, `${tile.label} ${outcome}`, refusalText(result.refusal));
+      const { refusal } = result;
+      const outcome = refusal.cause === 'no-answer' ? 'not confirmed' : 'not sent';
+      return refuse(
+        tile,
+        `${tile.label} ${outcome}`,
+        refusalText(refusal),
+        REFUSAL_SIGNALS[refusal.cause],
+      );
     }
     signal(tile.id, holds.has(tile.id) ? 'held' : 'sent');
-    const detail = `${combinationText(tile.keys)} · ${millisecondsText(result.ms)}`;
+    const detail = `${strokeText(tile)} · ${millisecondsText(result.ms)}`;
     tell({ tone: 'sent', title: `${tile.label} sent`, detail });
   }
 
@@ -117,7 +132,7 @@ export function createDeck({ client, now, feel }: DeckOptions) {
     if (store.getState().signals[tileId] === 'held') signal(tileId, 'sent');
   }
 
-  /** Ends every hold and closes every guard. */
+  /** Ends every hold and closes every guard. A tap runs to its end on the PC. */
   function letGo() {
     disarm();
     [...holds.keys()].forEach(touchUp);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { BUILT_INS, WATCHED_ACTIONS, bindingChanges, changeKey, withBuiltIns } from '.';
+import { BUILT_INS, WATCHED_ACTIONS, bindingChanges, changeKey, pressText, withBuiltIns } from '.';
 import { STANDARD, binding, ownTile, standard } from './test/tiles';
 
 const GEAR = 'spaceship_movement/v_toggle_landing_system';
@@ -40,6 +40,23 @@ test('a changed way of pressing is a change, and a different one to decline', ()
   const [[first], [second]] = [held, long].map((each) => bindingChanges(STANDARD, [each]));
   expect([first.after.mode, second.after.pressMs]).toEqual(['hold', 1650]);
   expect(changeKey(first)).not.toBe(changeKey(second));
+});
+
+test('a double tap and a held key are taken over, and keep the way of pressing that the action needs', () => {
+  const changes = bindingChanges(STANDARD, [
+    binding(GEAR, ['n'], { doubleTap: true }),
+    binding('spaceship_movement/v_afterburner', ['w'], { doubleTap: true }),
+    binding('lights_controller/v_lights', ['f4', 'l']),
+  ]);
+  expect(changes.map(({ after }) => pressText(after))).toEqual([
+    'Hold W twice',
+    'N twice',
+    'F4 + L',
+  ]);
+  expect(changes.slice(1).map(changeKey)).toEqual([
+    'landing-gear n tap 60 twice',
+    'lights f4+l tap 60',
+  ]);
 });
 
 test('the same action name in another map is another action', () => {

@@ -1,6 +1,6 @@
-import { DANGEROUS_ACTIONS, sameKeys, type Binding } from '@companion/shared/controls';
+import { DANGEROUS_ACTIONS, type Binding } from '@companion/shared/controls';
 import { BUILT_INS } from './built-in';
-import type { Tile } from './tile';
+import { pressText, type Tile } from './tile';
 
 /** The game actions whose bindings matter: those of the tiles, and those that need a guard. */
 export const WATCHED_ACTIONS: readonly string[] = [
@@ -13,10 +13,6 @@ export interface BindingChange {
   /** Why `after` has no keys, if it has none. */
   problem: Binding['problem'];
 }
-
-const pressesAlike = (a: Tile, b: Tile) =>
-  sameKeys(a.keys, b.keys) &&
-  (a.keys.length === 0 || (a.mode === b.mode && (a.mode === 'hold' || a.pressMs === b.pressMs)));
 
 /**
  * The built-in tiles that do not press what the game expects. The game lists only departures from
@@ -32,12 +28,13 @@ export function bindingChanges(
     const binding = bindings.find((each) => each.action === action);
     const { keys } = binding ?? standard;
     const { mode, pressMs } = binding?.activation ?? standard;
-    const after = { ...before, keys, mode, pressMs };
+    const after = { ...before, keys, mode, pressMs, doubleTap: binding?.doubleTap ?? false };
     const problem = keys.length > 0 ? null : (binding?.problem ?? 'unbound');
-    return pressesAlike(before, after) ? [] : { before, after, problem };
+    return pressText(before) === pressText(after) ? [] : { before, after, problem };
   });
 }
 
 /** Names a change, so that one which the player has declined is not offered again. */
 export const changeKey = ({ after }: BindingChange): string =>
-  [after.id, after.keys.join('+'), after.mode, after.pressMs].join(' ');
+  [after.id, after.keys.join('+'), after.mode, after.pressMs].join(' ') +
+  (after.doubleTap ? ' twice' : '');

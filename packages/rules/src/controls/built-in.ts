@@ -77,6 +77,7 @@ export const BUILT_INS: readonly { action: string; tile: Tile }[] = TILE_GROUPS.
       order,
       mode: 'tap',
       pressMs: PRESS_MS.short,
+      doubleTap: false,
       guarded: false,
       hidden: false,
       builtIn: true,

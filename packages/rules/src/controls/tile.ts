@@ -1,7 +1,7 @@
 import {
   PRESS_MS,
-  combinationText,
   controlTileSchema,
+  strokeText,
   tileDraftSchema,
 } from '@companion/shared/controls';
 import { z } from 'zod';
@@ -32,7 +32,7 @@ export type Tile = z.infer<typeof tileSchema>;
 
 /** What the Layout editor asks about a tile. */
 export const tileFormSchema = tileSchema
-  .pick({ group: true, icon: true, guarded: true, pressMs: true })
+  .pick({ group: true, icon: true, guarded: true, pressMs: true, doubleTap: true })
   .extend(tileDraftSchema.shape);
 export type TileForm = z.infer<typeof tileFormSchema>;
 
@@ -44,6 +44,7 @@ export const BLANK_TILE: TileForm = {
   keys: [],
   mode: 'tap',
   pressMs: PRESS_MS.short,
+  doubleTap: false,
   group: 'custom',
   icon: 'star',
   guarded: false,
@@ -53,10 +54,10 @@ export const NO_KEY_TEXT = 'Bind this in the game first';
 
 export const isPressable = (tile: Tile): boolean => !tile.hidden && tile.keys.length > 0;
 
-/** "Hold Left Shift", or "N, 0.4 s" for a tap that outlasts one of the game's thresholds. */
-export function pressText({ keys, mode, pressMs }: TileForm): string {
+/** "Hold Left Shift", "Y twice", or "N, 0.4 s" for a tap that outlasts a threshold of the game's. */
+export function pressText({ keys, mode, pressMs, doubleTap }: TileForm): string {
   if (keys.length === 0) return NO_KEY_TEXT;
-  const combination = combinationText(keys);
+  const combination = strokeText({ keys, doubleTap });
   if (mode === 'hold') return `Hold ${combination}`;
   return pressMs > PRESS_MS.short ? `${combination}, ${pressMs / 1000} s` : combination;
 }

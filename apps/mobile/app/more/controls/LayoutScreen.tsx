@@ -1,6 +1,6 @@
 import { inGroups, withGuards, type Tile, type TileGroup } from '@companion/rules/controls';
 import { MAX_TILES } from '@companion/shared/controls';
-import { Suspense, useMemo, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { BindingsStatus } from '@/components/controls/BindingsStatus';
 import { GroupPreview } from '@/components/controls/GroupPreview';
 import { GROUP_CHOICES } from '@/components/controls/TileFields';
@@ -14,14 +14,14 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { Choices } from '@/components/ui/Chip';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { offerAllChangesAgain, useBindings } from '@/lib/controls/bindings';
-import { NO_ROOM_TEXT, resetBuiltInTiles, useTiles } from '@/lib/controls/tiles';
+import { NO_ROOM_TEXT, useResetBuiltInTiles, useTiles } from '@/lib/controls/tiles';
 import { ask } from '@/lib/feedback/question';
 import { announce } from '@/lib/feedback/toast';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 
 const TITLE = 'Layout editor';
 
-async function confirmAndReset() {
+async function confirmAndReset(reset: () => Promise<boolean>) {
   const sure = await ask({
     title: 'Reset the built-in tiles?',
     message:
@@ -29,19 +29,18 @@ async function confirmAndReset() {
     yes: 'Reset tiles',
     destructive: true,
   });
-  if (sure && (await resetBuiltInTiles())) await offerAllChangesAgain();
+  if (sure && (await reset())) await offerAllChangesAgain();
 }
 
 function Editor({ tiles }: { tiles: Tile[] }) {
   const { twoPanes, short } = useFormFactor();
   const bindings = useBindings();
+  const reset = useResetBuiltInTiles();
   const [chosen, setGroup] = useState<TileGroup>();
   const group = chosen ?? 'power';
   const [editing, setEditing] = useState<{ tile?: Tile } | null>(null);
-  const listed = useMemo(
-    () => inGroups(withGuards(tiles, bindings)).find((each) => each.group === group)?.tiles ?? [],
-    [tiles, bindings, group],
-  );
+  const listed =
+    inGroups(withGuards(tiles, bindings)).find((each) => each.group === group)?.tiles ?? [];
   const add = () =>
     tiles.length < MAX_TILES ? setEditing({}) : announce(NO_ROOM_TEXT, { failure: true });
 
@@ -67,7 +66,12 @@ function Editor({ tiles }: { tiles: Tile[] }) {
       fill
       footer={
         <>
-          <Button label="Reset" mode="contained-tonal" tone="neutral" onPress={confirmAndReset} />
+          <Button
+            label="Reset"
+            mode="contained-tonal"
+            tone="neutral"
+            onPress={() => confirmAndReset(reset)}
+          />
           <Button label="Add a tile" icon="add" onPress={add} grow={!twoPanes} />
         </>
       }

@@ -1,16 +1,18 @@
 import { BLANK_TILE } from '@companion/rules/controls';
 import { MAX_TILES } from '@companion/shared/controls';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { secrets } from 'expo-secure-store';
 import { AppState, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { fakeBridge, pairedBridge } from '@/lib/bridge/test/fakeBridge';
-import { addTile, deleteTile, resetBuiltInTiles } from '@/lib/controls/tiles';
+import { useAddTile, useDeleteTile, useResetBuiltInTiles } from '@/lib/controls/tiles';
 import { openRecords, useDatabases } from '@/lib/db/databases';
 import { tiles } from '@/lib/db/tables/tiles';
 import { useToast } from '@/lib/feedback/toast';
+import { queries } from '@/lib/queries';
 import { setSampleMode } from '@/lib/settings/sampleMode';
 import { launchApp, visit } from '@/test/launch';
 
@@ -110,16 +112,21 @@ test('Controls follows two fingers, and lets go whenever it stops getting touche
 test('own tiles belong to the device, survive a reset, and stop at the limit', async () => {
   const database = await openRecords();
   const stored = () => database.read((sql) => sql.select().from(tiles));
+  const wrapper = (props) => <QueryClientProvider client={queries} {...props} />;
+  const useChanges = () => [useAddTile(), useDeleteTile(), useResetBuiltInTiles()];
+  const [addTile, deleteTile, resetBuiltInTiles] = renderHook(useChanges, { wrapper }).result
+    .current;
   const add = () => addTile({ ...BLANK_TILE, label: 'Ramp', keys: ['f13'] });
   await setSampleMode(true);
 
-  const results = await Promise.all(Array.from({ length: MAX_TILES - 36 + 1 }, add));
+  const results = await act(() => Promise.all(Array.from({ length: MAX_TILES - 36 + 1 }, add)));
   expect(results.indexOf(false)).toBe(MAX_TILES - 36);
   expect(useToast.getState().toast.message).toMatch('at most 150 tiles');
-  await resetBuiltInTiles();
+  await act(resetBuiltInTiles);
   const rows = await stored();
   expect(new Set(rows.map(({ order }) => order)).size).toBe(MAX_TILES - 36);
 
-  await deleteTile(rows[0].id);
-  expect(await add()).toBe(true);
+  // A removal right after another counts as a double tap.
+  await waitFor(async () => expect(await deleteTile(rows[0])).toBe(true));
+  expect(await act(add)).toBe(true);
 });

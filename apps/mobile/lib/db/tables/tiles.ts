@@ -11,6 +11,7 @@ export const tiles = sqliteTable('tiles', {
   keys: text('keys', { mode: 'json' }).$type<KeyName[]>().notNull(),
   mode: text('mode', { enum: ['tap', 'hold'] }).notNull(),
   pressMs: integer('press_ms').notNull(),
+  doubleTap: flag('double_tap'),
   group: text('tile_group', { enum: TILE_GROUPS }).notNull(),
   order: integer('position').notNull(),
   icon: text('icon', { enum: TILE_ICONS }).notNull(),
