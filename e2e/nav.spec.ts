@@ -53,6 +53,10 @@ test.describe('on the recorded market', () => {
     await expect(shown(page, /^(Fly|Jump) to/)).toHaveText([/Pyro Gate/, /Stanton Gate/, /Ruin/]);
     await expect(shown(page, /^3\.6\d? SCU of 20\.9 SCU$/)).toBeVisible();
     await expect(shown(page, 'as in game 4.10.2')).toBeVisible();
+    await expect(page.getByRole('img', { name: /^Map of/ })).toHaveAccessibleName(
+      'Map of Stanton and Pyro. Stop 1, Area 18. Stop 2, Ruin Station',
+    );
+    await expect(shown(page, 'Little fuel to spare')).toBeHidden();
 
     await planWith('C1 Spirit');
     await expect(shown(page, 'Refuel here').first()).toBeVisible();
@@ -65,5 +69,9 @@ test.describe('on the recorded market', () => {
     await field(page, 'Fuel per Gm').fill('0,5');
     await button(page, 'Save').click();
     await expect(page.getByRole('alert').getByText('Not enough fuel')).toBeVisible();
+
+    // The Mustang's 103 Gm only just cover the 100 Gm.
+    await planWith('Mustang Alpha');
+    await expect(shown(page, 'reach Ruin Station with under 10% of the tank')).toBeVisible();
   });
 });

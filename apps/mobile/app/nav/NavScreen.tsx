@@ -12,11 +12,11 @@ import { navViewPreference } from '@/lib/nav/preferences';
 import { useLocationTree } from '@/lib/nav/useLocationTree';
 
 const VIEWS = [
-  { value: 'map', label: 'Map', icon: 'planet-outline' },
+  { value: 'map', label: 'Places', icon: 'planet-outline' },
   { value: 'planner', label: 'Route planner', icon: 'navigate-outline' },
 ] as const;
 
-function MapAndPlanner({ atlas }: { atlas: Atlas }) {
+function PlacesAndPlanner({ atlas }: { atlas: Atlas }) {
   const [view, setView] = usePreference(navViewPreference);
   // Held here, so that both survive a change of view or of orientation.
   const shipChoice = useShipChoice('nav');
@@ -42,7 +42,7 @@ export function NavScreen() {
   return (
     <Page title="Nav" fill>
       <MarketGate lists={[locations]} fill>
-        {locations.data && <MapAndPlanner atlas={atlasOf(locations.data)} />}
+        {locations.data && <PlacesAndPlanner atlas={atlasOf(locations.data)} />}
       </MarketGate>
     </Page>
   );

@@ -2,11 +2,11 @@ import { PANEL_GAP, pageTabs, paginate, type Size, type Tile } from '@companion/
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Deck } from '@/lib/controls/deck';
+import { useMeasured } from '@/lib/hooks/useMeasured';
 import { space } from '@/lib/theme/tokens';
 import { LiveTile } from './LiveTile';
 import { PAGE_TABS_HEIGHT, PageTabs } from './PageTabs';
 import { TilePanel } from './TilePanel';
-import { useMeasured } from './useMeasured';
 
 interface TileBoardProps {
   tiles: readonly Tile[];

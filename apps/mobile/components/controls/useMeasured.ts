@@ -1,14 +1,1 @@
-import type { Size } from '@companion/rules/controls';
-import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
-
-/** A view's size once it is known. A hidden screen measures nothing on web, which is ignored. */
-export function useMeasured(): [Size | undefined, (event: LayoutChangeEvent) => void] {
-  const [size, setSize] = useState<Size>();
-  return [
-    size,
-    ({ nativeEvent: { layout } }) => {
-      if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
-    },
-  ];
-}
+export { useMeasured } from '@/lib/hooks/useMeasured';

@@ -1,8 +1,9 @@
 import type { Atlas } from '@companion/market/atlas';
-import type { FlightStage, QuantumDrive } from '@companion/rules/nav';
+import { FUEL_RESERVE, type FlightStage, type QuantumDrive } from '@companion/rules/nav';
 import type { OwnedShip } from '@companion/shared/fleet';
 import { counted, figure } from '@companion/shared/format';
 import { Fact } from '@/components/data/Fact';
+import { SystemMap } from '@/components/map/SystemMap';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Card } from '@/components/ui/Card';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
@@ -14,6 +15,8 @@ import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
 import { useFlightPlan } from '@/lib/nav/useFlightPlan';
 import { driveSource, fuel } from '@/lib/nav/words';
+
+const endOf = ({ steps }: FlightStage) => steps[steps.length - 1]!.toId;
 
 interface StageProps {
   atlas: Atlas;
@@ -38,7 +41,7 @@ function StageSteps({ atlas, stage, last }: StageProps) {
           </Text>
           {end && !last && <Pill label="Refuel here" tone="info" icon="water-outline" />}
         </Row>
-        <Text variant="small" tone={leftScu < 0 ? 'bad' : 'muted'}>
+        <Text variant="small" tone={leftScu < 0 ? 'bad' : end && stage.low ? 'warn' : 'muted'}>
           {kind === 'jump'
             ? `Into ${atlas.path(toId)[0]?.name ?? 'the next system'}`
             : `${figure(gm, 2)} Gm${guessed ? ' (a guess)' : ''} · ${fuel(fuelScu)} · ${left}`}
@@ -59,6 +62,7 @@ export function FlightSummary({ atlas, ship, flight }: FlightSummaryProps) {
   if (!plan) return null;
   const { stages, fits } = plan;
   const { tankScu } = flight;
+  const low = stages.find((stage) => stage.low);
   if (stages[0]?.steps.length === 0) {
     return <EmptyView icon="walk-outline" title="Both are at the same place" />;
   }
@@ -71,6 +75,14 @@ export function FlightSummary({ atlas, ship, flight }: FlightSummaryProps) {
           message={`This takes ${fuel(plan.fuelScu)}, the tank holds ${fuel(tankScu)}, and the refuel stops on the way are too far apart.`}
         />
       )}
+      {fits && low && (
+        <Notice
+          tone="warn"
+          title="Little fuel to spare"
+          message={`You would reach ${atlas.name(endOf(low))} with under ${FUEL_RESERVE * 100}% of the tank. Fuel is an estimate, so refuel on the way if you can.`}
+        />
+      )}
+      <SystemMap stopIds={[flight.fromId, ...stages.map(endOf)]} />
       <FigureTiles>
         <FigureTile
           label="Distance"
@@ -81,13 +93,13 @@ export function FlightSummary({ atlas, ship, flight }: FlightSummaryProps) {
         <FigureTile
           label="Estimated fuel"
           icon="water-outline"
-          tone={fits ? 'info' : 'bad'}
+          tone={!fits ? 'bad' : low ? 'warn' : 'info'}
           value={fuel(plan.fuelScu)}
           note={`${counted(stages.length - 1, 'refuel stop')} · about ${figure(plan.minutes)} min`}
         />
       </FigureTiles>
       <Card>
-        {stages.map(({ fuelScu }, index) => (
+        {stages.map(({ fuelScu, low }, index) => (
           <Column key={index} gap="xs">
             <Fact
               label={stages.length > 1 ? `Tank ${index + 1}` : 'Tank'}
@@ -97,7 +109,7 @@ export function FlightSummary({ atlas, ship, flight }: FlightSummaryProps) {
               label="Fuel used"
               value={fuelScu}
               max={tankScu}
-              tone={fits ? 'good' : 'bad'}
+              tone={!fits ? 'bad' : low ? 'warn' : 'good'}
             />
           </Column>
         ))}

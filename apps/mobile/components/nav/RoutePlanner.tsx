@@ -2,6 +2,7 @@ import type { Atlas } from '@companion/market/atlas';
 import type { OwnedShip } from '@companion/shared/fleet';
 import { useNavigation } from '@react-navigation/native';
 import { ShipField } from '@/components/fleet/ShipField';
+import { SystemMap } from '@/components/map/SystemMap';
 import { LocationField } from '@/components/market/LocationField';
 import { MarketGate } from '@/components/market/MarketGate';
 import { IconButton } from '@/components/ui/Button';
@@ -54,7 +55,12 @@ function Outcome({ atlas, ship, fromId, toId }: OutcomeProps) {
     );
   }
   if (!fromId || !toId || !atlas.byId(fromId) || !atlas.byId(toId)) {
-    return <EmptyView icon="navigate-outline" title="Choose an origin and a destination" />;
+    return (
+      <>
+        <SystemMap stopIds={[fromId, toId].filter((id) => id !== null)} />
+        <EmptyView icon="navigate-outline" title="Choose an origin and a destination" />
+      </>
+    );
   }
   return <FlightSummary atlas={atlas} ship={ship} flight={{ fromId, toId, tankScu, scuPerGm }} />;
 }
