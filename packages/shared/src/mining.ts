@@ -31,12 +31,13 @@ export interface Loadout {
 }
 
 export const MAX_CONSUMABLES = 12;
+export const MAX_LOADOUT_NAME = 60;
 
 /** The scanner shows instability far above 100, so a base value may lie outside the clamp. */
 export const loadoutFormSchema = z.object({
-  name: z.string().trim().max(60, 'Keep the name to 60 characters.'),
-  resistance: optionalAmount({ whole: false, min: -100, max: 1000 }),
-  instability: optionalAmount({ whole: false, cents: true, max: 100_000 }),
+  name: z.string().trim().max(MAX_LOADOUT_NAME, `Keep the name to ${MAX_LOADOUT_NAME} characters.`),
+  resistance: optionalAmount({ whole: false, small: true, min: -100, max: 1000 }),
+  instability: optionalAmount({ whole: false, small: true, max: 100_000 }),
   consumableIds: z.array(z.string()).max(MAX_CONSUMABLES),
 });
 

@@ -6,7 +6,7 @@ import {
   tooManyGadgets,
 } from '@companion/rules/mining';
 import { figure } from '@companion/shared/format';
-import { loadoutFormSchema, type Consumable } from '@companion/shared/mining';
+import { loadoutFormSchema, MAX_LOADOUT_NAME, type Consumable } from '@companion/shared/mining';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { FormNumber } from '@/components/forms/NumberField';
@@ -17,7 +17,7 @@ import { Card } from '@/components/ui/Card';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useSaveLoadout } from '@/lib/mining/loadouts';
+import { useLoadouts, useSaveLoadout } from '@/lib/mining/loadouts';
 import { BLANK_LOADOUT, type LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
 import { ConsumableChooser } from './ConsumableChooser';
 
@@ -54,6 +54,7 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
   const { control } = form;
   const values = { ...BLANK_LOADOUT, ...useWatch({ control }) };
   const saveLoadout = useSaveLoadout();
+  const saved = useLoadouts();
   const chosen = consumablesOf(values.consumableIds);
   const dangerous = tooManyGadgets(chosen);
   const clear = <Button label="Clear" mode="text" onPress={() => form.reset(BLANK_LOADOUT)} />;
@@ -92,8 +93,8 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
           control={control}
           name="name"
           label="Loadout name"
-          placeholder={defaultLoadoutName(chosen)}
-          maxLength={60}
+          placeholder={defaultLoadoutName(chosen, saved)}
+          maxLength={MAX_LOADOUT_NAME}
         />
         <Button
           label="Save"

@@ -1,4 +1,4 @@
-import { consumablesOf, defaultLoadoutName } from '@companion/rules/mining';
+import { consumablesOf, itemsLabel } from '@companion/rules/mining';
 import { amountText } from '@companion/shared/amount';
 import type { Loadout } from '@companion/shared/mining';
 import { ItemRow } from '@/components/data/ItemRow';
@@ -27,7 +27,7 @@ export function SavedLoadouts({ form }: { form: LoadoutFormApi }) {
         <ItemRow
           key={loadout.id}
           title={loadout.name}
-          detail={defaultLoadoutName(consumablesOf(loadout.consumableIds))}
+          detail={itemsLabel(consumablesOf(loadout.consumableIds))}
           onPress={() => open(loadout)}
           trailing={
             <IconButton

@@ -1,4 +1,4 @@
-import { consumablesOf, defaultLoadoutName } from '@companion/rules/mining';
+import { consumablesOf, defaultLoadoutName, loadoutNamed } from '@companion/rules/mining';
 import type { Loadout, LoadoutValues } from '@companion/shared/mining';
 import { desc, eq } from 'drizzle-orm';
 import { newId, useRecordsMutation, useRecordsQuery, type Resource } from '@/lib/db/records';
@@ -22,8 +22,8 @@ export function useSaveLoadout() {
   const save = useRecordsMutation(LOADOUTS);
   const saved = useLoadouts();
   return async (values: LoadoutValues) => {
-    const name = values.name || defaultLoadoutName(consumablesOf(values.consumableIds));
-    const replaced = saved.find((each) => each.name.toLowerCase() === name.toLowerCase());
+    const name = values.name || defaultLoadoutName(consumablesOf(values.consumableIds), saved);
+    const replaced = loadoutNamed(saved, name);
     const loadout = { ...values, name, id: replaced?.id ?? newId(), createdAt: Date.now() };
     if (!(await save((sql) => putLoadout(sql, loadout))).ok) return;
     if (!replaced) announce(`Saved “${name}”`);

@@ -1,4 +1,4 @@
-import type { Consumable } from '@companion/shared/mining';
+import { MAX_LOADOUT_NAME, type Consumable, type Loadout } from '@companion/shared/mining';
 
 export interface Modified {
   /** From 0 to 100. */
@@ -16,8 +16,21 @@ export function applyMods(base: number, mods: readonly number[]): Modified {
 export const tooManyGadgets = (chosen: readonly Consumable[]): boolean =>
   chosen.filter(({ kind }) => kind === 'gadget').length > 1;
 
-export const defaultLoadoutName = (chosen: readonly Consumable[]): string =>
-  chosen
-    .map(({ name }) => name)
-    .join(' + ')
-    .slice(0, 60) || 'Bare laser';
+export const loadoutNamed = (saved: readonly Loadout[], name: string): Loadout | undefined =>
+  saved.find((each) => each.name.toLowerCase() === name.toLowerCase());
+
+export const itemsLabel = (chosen: readonly Consumable[]): string =>
+  chosen.map(({ name }) => name).join(' + ') || 'Bare laser';
+
+/** Its items, numbered if that name is taken: only a name that was typed replaces a loadout. */
+export function defaultLoadoutName(
+  chosen: readonly Consumable[],
+  saved: readonly Loadout[],
+): string {
+  const items = itemsLabel(chosen);
+  for (let count = 1; ; count++) {
+    const number = count === 1 ? '' : ` (${count})`;
+    const name = items.slice(0, MAX_LOADOUT_NAME - number.length).trimEnd() + number;
+    if (!loadoutNamed(saved, name)) return name;
+  }
+}

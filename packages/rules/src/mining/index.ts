@@ -1,3 +1,10 @@
-export { applyMods, defaultLoadoutName, tooManyGadgets, type Modified } from './calculator';
+export {
+  applyMods,
+  defaultLoadoutName,
+  itemsLabel,
+  loadoutNamed,
+  tooManyGadgets,
+  type Modified,
+} from './calculator';
 export { CONSUMABLES, CONSUMABLES_VERSION, consumablesOf } from './consumables';
 export { ROCK_PRICES_DATE, ROCK_TYPES, ROCKS_VERSION } from './rocks';

@@ -1,6 +1,14 @@
+import { loadoutFormSchema } from '@companion/shared/mining';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { applyMods, CONSUMABLES, consumablesOf, ROCK_TYPES, tooManyGadgets } from '.';
+import {
+  applyMods,
+  CONSUMABLES,
+  consumablesOf,
+  defaultLoadoutName,
+  ROCK_TYPES,
+  tooManyGadgets,
+} from '.';
 
 const resistanceWith = (base, ...ids) =>
   applyMods(
@@ -44,4 +52,19 @@ test('a rock is worth its minerals, which never exceed the whole', () => {
   for (const { composition } of ROCK_TYPES) {
     expect(composition.reduce((sum, { maxPct }) => sum + maxPct, 0)).toBeLessThanOrEqual(100);
   }
+});
+
+test('an unnamed loadout never takes the name of a saved one, however long', () => {
+  for (const chosen of [[], CONSUMABLES.slice(0, 12)]) {
+    const saved = [];
+    while (saved.length < 12) saved.push({ name: defaultLoadoutName(chosen, saved).toUpperCase() });
+    expect(new Set(saved.map(({ name }) => loadoutFormSchema.shape.name.parse(name))).size).toBe(
+      12,
+    );
+  }
+});
+
+test.each(['12.345', '12,345', '12.345%'])('%s is a decimal in both fields', (typed) => {
+  const form = { name: '', resistance: typed, instability: typed, consumableIds: [] };
+  expect(loadoutFormSchema.parse(form)).toMatchObject({ resistance: 12.345, instability: 12.345 });
 });
