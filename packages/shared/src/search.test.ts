@@ -23,6 +23,9 @@ test.each([
   ['santokyai', ["San'tok.yāi"]],
   ['hercueles', ['C2 Hercules Starlifter']],
   ['mecrury', ['Mercury Star Runner']],
+  ['hulls', ['Hull C']],
+  ['runners crusader', ['Mercury Star Runner']],
+  ['mercuries', ['Mercury Star Runner']],
   ['zzzz', []],
 ])('%j finds %j', (query, names) => {
   expect(search(query).map(({ name }) => name)).toEqual(names);

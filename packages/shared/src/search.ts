@@ -2,6 +2,11 @@ import { distance } from 'fastest-levenshtein';
 
 const MAX_QUERY_LENGTH = 80;
 const MIN_TYPO_LENGTH = 4;
+const PLURALS = [
+  [/^(\D{3,})s$/, ''],
+  [/^(\D{3,})es$/, ''],
+  [/^(\D{3,})ies$/, 'y'],
+] as const;
 
 /** Lower-case words with accents and punctuation gone, so that "Grey’s" matches "greys". */
 export const plainWords = (text: string): string =>
@@ -20,8 +25,8 @@ export interface SearchText {
 }
 
 /**
- * Indexes rows for search-as-you-type. Every typed word must occur, in any order. When nothing
- * matches, each word is allowed one slip. Equal matches keep the order given.
+ * Indexes rows for search-as-you-type. Every typed word must occur, or its singular, in any order.
+ * When nothing matches, each word is allowed one slip. Equal matches keep the order given.
  */
 export function searchOver<Row>(
   rows: readonly Row[],
@@ -35,12 +40,23 @@ export function searchOver<Row>(
   });
   let vocabulary: string[] | undefined;
 
+  /** What a plural and its singular both begin with, if some row has the singular as a word. */
+  function stemOf(word: string): string {
+    for (const [plural, ending] of PLURALS) {
+      const stem = plural.exec(word)?.[1];
+      const singular = ` ${stem}${ending} `;
+      if (stem && entries.some(({ all }) => all.includes(singular))) return stem;
+    }
+    return word;
+  }
+
   function matching(words: string[]): Row[] {
     const starts = words.map((word) => ` ${word}`);
+    const stems = words.map(stemOf);
     const phrase = starts.join('');
     const ranks: Row[][] = [[], [], [], [], []];
     for (const { row, name, all } of entries) {
-      if (!containsEvery(all, words)) continue;
+      if (!containsEvery(all, stems)) continue;
       let rank = 4;
       if (name.startsWith(phrase)) rank = name === phrase ? 0 : 1;
       else if (containsEvery(name, starts)) rank = 2;

@@ -1,5 +1,5 @@
 import type { ShopItem, ShopList, ShopStock } from '@companion/shared/market';
-import { searchOver } from '@companion/shared/search';
+import { plainWords, searchOver } from '@companion/shared/search';
 import { rarityOf, type Rarity } from './rarity';
 
 export interface CatalogueEntry {
@@ -23,8 +23,22 @@ export function catalogueOf({ items, stock }: ShopList): CatalogueEntry[] {
   });
 }
 
-export const catalogueSearch = (entries: readonly CatalogueEntry[]) =>
-  searchOver(entries, ({ item: { name, maker, category, size } }) => ({
+const SIZE_TERM = /\b(?:s|size ?)(\d{1,2})\b/g;
+
+/** A size is a filter and not a word, which would also be the start of bigger sizes. */
+export function catalogueSearch(entries: readonly CatalogueEntry[]) {
+  const search = searchOver(entries, ({ item: { name, maker, category, size } }) => ({
     name,
-    also: `${maker ?? ''} ${category} ${size === null ? '' : `s${size} size${size}`}`,
+    also: `${maker ?? ''} ${category} ${size === null ? '' : 'size'}`,
   }));
+  const sizesIn = (text: string) =>
+    Array.from(plainWords(text).matchAll(SIZE_TERM), ([, digits]) => Number(digits));
+
+  return (query: string): readonly CatalogueEntry[] => {
+    const wanted = sizesIn(query);
+    if (wanted.length === 0) return search(query);
+    return search(plainWords(query).replace(SIZE_TERM, '')).filter(({ item: { size, name } }) =>
+      [size, ...sizesIn(name)].some((each) => each !== null && wanted.includes(each)),
+    );
+  };
+}

@@ -24,6 +24,26 @@ test('a search takes the category and the size', () => {
   expect(catalogueSearch(catalogue)('S2 cooler')).toEqual([catalogue[1]]);
 });
 
+test.each([
+  ['guns', ['Gunship', 'Slayer', 'Badger']],
+  ['s1', ['Badger', 'Klein-S1']],
+  ['size 1 guns', ['Badger']],
+  ['Size10', ['Slayer']],
+  ['s1 s12 gun', ['Badger']],
+  ['klein-s1', ['Klein-S1']],
+  ['coolers s12', ['Mark 1']],
+])('%j finds %j', (query, names) => {
+  const items = [
+    { ...part('Slayer', 10), category: 'Gun' },
+    { ...part('Badger', 1), category: 'Gun' },
+    { ...part('Gunship', null), category: 'Ship' },
+    part('Klein-S1', null),
+    part('Mark 1', 12),
+  ];
+  const found = catalogueSearch(catalogueOf({ items, stock: [] }))(query);
+  expect(found.map(({ item }) => item.name)).toEqual(names);
+});
+
 test('rarity follows the formula, and is 100 only when nothing is stocked', () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 2000 }), fc.nat(), (known, pick) => {

@@ -5,6 +5,7 @@ import { Panes } from '@/components/layout/Panes';
 import { MarketGate } from '@/components/market/MarketGate';
 import { ItemOffers } from '@/components/shop/ItemOffers';
 import { ShopResults } from '@/components/shop/ShopResults';
+import { IconButton } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { useCatalogue, type Catalogue } from '@/lib/shop/useCatalogue';
@@ -31,19 +32,21 @@ function Browser({ catalogue }: { catalogue: Catalogue }) {
   );
 }
 
-function Stock() {
-  const { list, catalogue } = useCatalogue();
-  return (
-    <MarketGate lists={[list]} fill>
-      {catalogue && <Browser catalogue={catalogue} />}
-    </MarketGate>
-  );
-}
-
 export function ShopScreen() {
+  const { list, catalogue } = useCatalogue();
+  const refresh = catalogue && (
+    <IconButton
+      icon="refresh-outline"
+      label="Refresh stock"
+      disabled={list.refreshing}
+      onPress={list.refresh}
+    />
+  );
   return (
-    <Page title="Shop" fill>
-      <Stock />
+    <Page title="Shop" fill actions={refresh}>
+      <MarketGate lists={[list]} fill>
+        {catalogue && <Browser catalogue={catalogue} />}
+      </MarketGate>
     </Page>
   );
 }
