@@ -29,7 +29,7 @@ test('gives an order or a shortfall for each query', async () => {
       { scu: 96, stops },
       { scu: 0, stops: [] },
     ]),
-  ).toEqual([{ order: [7, 8, 'unload'] }, { exceedsBy: 4 }, { order: [] }]);
+  ).toEqual([{ order: [7, 8, 'unload'], gm: 0 }, { exceedsBy: 4 }, { order: [], gm: 0 }]);
 });
 
 test.each([

@@ -6,7 +6,6 @@ import { HaulRoute } from '@/components/hauling/HaulRoute';
 import { StartField } from '@/components/hauling/StartField';
 import { Page } from '@/components/layout/Page';
 import { Panes } from '@/components/layout/Panes';
-import { Scroller } from '@/components/layout/Scroller';
 import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -25,7 +24,7 @@ export function HaulingScreen() {
   }
 
   const setUp = (
-    <Scroller>
+    <ContractChoices haul={haul}>
       <AddContract />
       <Card>
         <ShipField value={ship} onChange={chooseShip} allowWholeFleet />
@@ -34,20 +33,13 @@ export function HaulingScreen() {
           <Button
             icon="git-branch-outline"
             label={haul.reached ? 'Continue the route' : 'Optimize route'}
-            onPress={() => navigation.navigate('HaulRoute', ship ? { ship } : undefined)}
+            onPress={() => navigation.navigate('HaulRoute')}
           />
         )}
       </Card>
-      {haul.open.length > 0 && <ContractChoices haul={haul} />}
-    </Scroller>
+    </ContractChoices>
   );
-  const route = (
-    <Scroller>
-      <Section title="Haul route">
-        <HaulRoute ship={ship} />
-      </Section>
-    </Scroller>
-  );
+  const route = <HaulRoute header={<Section title="Haul route" />} />;
   return (
     <Page title="Hauling" fill>
       <Panes left={setUp} right={twoPanes && route} />

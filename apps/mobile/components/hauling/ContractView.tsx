@@ -1,4 +1,4 @@
-import { groupedBy, isOpenContract, reopenedStatus, stopsDone } from '@companion/rules/hauling';
+import { groupedBy, stopsDone } from '@companion/rules/hauling';
 import type { ContractWithStops } from '@companion/shared/contracts';
 import { auec } from '@companion/shared/format';
 import { Section } from '@/components/layout/Section';
@@ -8,21 +8,25 @@ import { Row } from '@/components/ui/Flex';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { changeStatus, tick } from '@/lib/hauling/actions';
+import { useChangeStatus, useToggleStop } from '@/lib/hauling/mutations';
 import { progressLine, STATUS_PILLS, stopLine } from '@/lib/hauling/words';
 import { TickRow } from './TickRow';
 
 function StatusActions({ contract }: { contract: ContractWithStops }) {
-  const reopened = reopenedStatus(contract);
-  if (!isOpenContract(contract)) {
+  const changeStatus = useChangeStatus();
+  if (contract.status === 'done')
     return (
-      reopened && (
-        <Button
-          mode="contained-tonal"
-          label="Reopen"
-          onPress={() => changeStatus(contract, reopened)}
-        />
-      )
+      <Text variant="small" tone="muted">
+        Untick a stop to reopen this contract.
+      </Text>
+    );
+  if (contract.status === 'abandoned') {
+    return (
+      <Button
+        mode="contained-tonal"
+        label="Reopen"
+        onPress={() => changeStatus(contract.id, 'open')}
+      />
     );
   }
   return (
@@ -31,20 +35,21 @@ function StatusActions({ contract }: { contract: ContractWithStops }) {
         grow
         mode="contained-tonal"
         label="Mark done"
-        onPress={() => changeStatus(contract, 'done')}
+        onPress={() => changeStatus(contract.id, 'done')}
       />
       <Button
         grow
         mode="contained-tonal"
         tone="neutral"
         label="Abandon"
-        onPress={() => changeStatus(contract, 'abandoned')}
+        onPress={() => changeStatus(contract.id, 'abandoned')}
       />
     </Row>
   );
 }
 
 export function ContractView({ contract }: { contract: ContractWithStops }) {
+  const toggleStop = useToggleStop();
   const { payout, status, stops } = contract;
   return (
     <>
@@ -66,7 +71,7 @@ export function ContractView({ contract }: { contract: ContractWithStops }) {
                 detail={stopLine(stop)}
                 ticked={stop.done}
                 faded={stop.done}
-                onPress={() => tick(stop)}
+                onPress={() => toggleStop(stop)}
               />
             ))}
           </Card>

@@ -1,27 +1,25 @@
 import type { NamedPlace } from '@companion/rules/hauling';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { SelectField } from '@/components/forms/SelectField';
 import { LocationPicker } from '@/components/market/LocationPicker';
-import { startFrom } from '@/lib/hauling/actions';
+import { useStartFrom } from '@/lib/hauling/mutations';
 import type { Haul } from '@/lib/hauling/useHaul';
 import { useAtlas } from '@/lib/market/hooks';
 
 const ANYWHERE = 'At the first stop';
 const nameOf = ({ locationName }: NamedPlace) => locationName;
 const textOf = (place: NamedPlace) => ({ name: nameOf(place) });
+const placesIn = (contracts: Haul['open']) => [
+  ...new Map(contracts.flatMap(({ stops }) => stops.map((stop) => [nameOf(stop), stop]))).values(),
+];
 
 /** With no market at hand, it offers the contracts' own places. */
 export function StartField({ haul: { open, start, reached } }: { haul: Haul }) {
   const [picking, setPicking] = useState(false);
   const atlas = useAtlas();
-  const ownPlaces = useMemo(
-    () => [
-      ...new Map(open.flatMap(({ stops }) => stops.map((stop) => [nameOf(stop), stop]))).values(),
-    ],
-    [open],
-  );
+  const startFrom = useStartFrom();
   const here = reached ?? start;
   const onClose = () => setPicking(false);
   const clear = () => {
@@ -52,7 +50,7 @@ export function StartField({ haul: { open, start, reached } }: { haul: Haul }) {
       {picking && !atlas && (
         <PickerSheet<NamedPlace>
           {...sheet}
-          items={ownPlaces}
+          items={placesIn(open)}
           textOf={textOf}
           keyOf={nameOf}
           rowOf={(place) => ({ title: nameOf(place) })}

@@ -10,6 +10,7 @@ import { space } from '@/lib/theme/tokens';
 
 interface TickRowProps {
   title: string;
+  subtitle?: string;
   detail: string;
   ticked: boolean;
   /** Greys the words, for something that is over. */
@@ -19,7 +20,7 @@ interface TickRowProps {
 }
 
 /** A checkbox whose whole row is the target. */
-export function TickRow({ title, detail, ticked, faded, aside, onPress }: TickRowProps) {
+export function TickRow({ title, subtitle, detail, ticked, faded, aside, onPress }: TickRowProps) {
   return (
     <Touchable
       role="checkbox"
@@ -39,6 +40,11 @@ export function TickRow({ title, detail, ticked, faded, aside, onPress }: TickRo
               <Text variant="strong" tone={faded ? 'muted' : undefined}>
                 {title}
               </Text>
+              {!!subtitle && (
+                <Text variant="label" tone={faded ? 'muted' : undefined}>
+                  {subtitle}
+                </Text>
+              )}
               <Text variant="small" tone="muted" numberOfLines={2}>
                 {detail}
               </Text>

@@ -1,17 +1,38 @@
-import { groupedBy, statusWith, stopsFromEntry, withStopTicked } from '@companion/rules/hauling';
+import {
+  groupedBy,
+  lastTicked,
+  stopsFromEntry,
+  withLoadsSplit,
+  withStops,
+  withStopTicked,
+  withTicksRestored,
+  type NamedPlace,
+  type Split,
+} from '@companion/rules/hauling';
 import type {
   ContractEntry,
   ContractSource,
-  ContractStatus,
   ContractStop,
   ContractWithStops,
 } from '@companion/shared/contracts';
 import { desc, eq, inArray, isNotNull, max, or, type SQL } from 'drizzle-orm';
 import type { Sql } from '@/lib/db/sql';
+import { writePreference } from '@/lib/db/preferences';
 import { newId } from '@/lib/db/records';
 import { contracts, contractStops } from '@/lib/db/tables/contracts';
+import { marksPreference, startPreference } from './preferences';
 
 export const CONTRACT_TABLES = [contracts, contractStops];
+export const CONTRACTS = { tables: CONTRACT_TABLES };
+
+/** Takes a change back, in a later transaction. */
+export type Undo = (sql: Sql) => Promise<void>;
+
+const allOf =
+  (undos: readonly Undo[]): Undo =>
+  async (sql) => {
+    for (const undo of [...undos].reverse()) await undo(sql);
+  };
 
 /** Newest first. */
 export async function listContracts(sql: Sql, where?: SQL): Promise<ContractWithStops[]> {
@@ -49,17 +70,34 @@ async function existingContract(sql: Sql, id: string): Promise<ContractWithStops
   return contract;
 }
 
-/** Leaves the ticks alone, so that setting the old status again undoes it. */
-export async function setContractStatus(sql: Sql, id: string, status: ContractStatus) {
-  await sql.update(contracts).set({ status }).where(eq(contracts.id, id));
-}
-
 export async function insertContract(sql: Sql, { stops, ...contract }: ContractWithStops) {
   await sql.insert(contracts).values(contract);
   if (stops.length > 0) await sql.insert(contractStops).values([...stops]);
 }
 
-export async function addContract(sql: Sql, entry: ContractEntry, source: ContractSource) {
+/** Takes the done stops off the route, which then begins at `start`. They stay done. */
+export async function restartHaul(sql: Sql, start: NamedPlace | null) {
+  await sql.update(contractStops).set({ turn: null }).where(isNotNull(contractStops.turn));
+  const place = start && {
+    locationId: start.locationId,
+    locationName: start.locationName,
+    bodyName: start.bodyName,
+  };
+  await writePreference(sql, startPreference, place);
+}
+
+export async function addContract(
+  sql: Sql,
+  entry: ContractEntry,
+  source: ContractSource,
+  mission: string | null = null,
+) {
+  // The first contract after a finished haul begins a new one, where the old one ended.
+  if ((await sql.$count(contracts, OPEN)) === 0) {
+    const reached = lastTicked(await listHaulContracts(sql));
+    if (reached) await restartHaul(sql, reached);
+    await writePreference(sql, marksPreference, []);
+  }
   const id = newId();
   await insertContract(sql, {
     id,
@@ -67,40 +105,104 @@ export async function addContract(sql: Sql, entry: ContractEntry, source: Contra
     payout: entry.payout,
     status: 'accepted',
     source,
+    mission,
+    maxBoxScu: entry.maxBoxScu,
     createdAt: Date.now(),
+    finishedAt: null,
     stops: stopsFromEntry(entry, id, [], newId),
   });
 }
 
-/** Its stops go with it. Returns what `insertContract` needs to bring it back. */
-export async function deleteContract(sql: Sql, id: string): Promise<ContractWithStops> {
+async function putContract(sql: Sql, contract: ContractWithStops) {
+  await sql.delete(contracts).where(eq(contracts.id, contract.id));
+  await insertContract(sql, contract);
+}
+
+/** Its stops go with it. */
+export async function deleteContract(sql: Sql, id: string): Promise<Undo> {
   const contract = await existingContract(sql, id);
   await sql.delete(contracts).where(eq(contracts.id, id));
-  return contract;
+  return (later) => insertContract(later, contract);
 }
 
 export async function editContract(sql: Sql, id: string, entry: ContractEntry) {
-  const saved = await deleteContract(sql, id);
+  const saved = await existingContract(sql, id);
+  const { title, payout, maxBoxScu } = entry;
   const stops = stopsFromEntry(entry, id, saved.stops, newId);
-  const { title, payout } = entry;
-  await insertContract(sql, { ...saved, title, payout, stops, status: statusWith(saved, stops) });
+  const edited = withStops(saved, stops, Date.now(), saved.status === 'abandoned');
+  await putContract(sql, { ...edited, title, payout, maxBoxScu });
 }
 
-/** Tells whether the tick finished the contract. */
-export async function tickStop(sql: Sql, { id, contractId }: ContractStop, done: boolean) {
-  const before = await existingContract(sql, contractId);
-  const [last] = await sql.select({ turn: max(contractStops.turn) }).from(contractStops);
-  const stops = withStopTicked(before.stops, id, done, last?.turn ?? 0);
-  for (const stop of stops.filter((each) => !before.stops.includes(each))) {
-    const tick = { done: stop.done, turn: stop.turn };
-    await sql.update(contractStops).set(tick).where(eq(contractStops.id, stop.id));
+export async function setPayout(sql: Sql, id: string, payout: number): Promise<Undo> {
+  const before = await existingContract(sql, id);
+  await sql
+    .update(contracts)
+    .set({ payout: Math.round(payout) })
+    .where(eq(contracts.id, id));
+  return async (later) => void (await setPayout(later, id, before.payout));
+}
+
+export async function splitLoads(sql: Sql, split: Split): Promise<Undo> {
+  const undos: Undo[] = [];
+  for (const { id, loads } of split.contracts) {
+    const whole = await existingContract(sql, id);
+    const stops = withLoadsSplit(whole, loads, split.holdScu, newId);
+    if (!stops) throw new Error('That contract has changed, and can no longer be split.');
+    await putContract(sql, withStops(whole, stops, Date.now()));
+    undos.push((later) => putContract(later, whole));
   }
-  const status = statusWith(before, stops);
-  if (status !== before.status) await setContractStatus(sql, contractId, status);
-  return { contract: before, finished: status === 'done' && before.status !== 'done' };
+  return allOf(undos);
 }
 
-/** Takes the done stops off the haul's route. They stay done. */
-export async function clearTurns(sql: Sql) {
-  await sql.update(contractStops).set({ turn: null }).where(isNotNull(contractStops.turn));
+/** The one way to change a tick or a status, so that the two always agree. */
+async function setTicks(
+  sql: Sql,
+  before: ContractWithStops,
+  stops: readonly ContractStop[],
+  abandoned = false,
+): Promise<Undo> {
+  for (const { id, done, turn } of stops.filter((stop) => !before.stops.includes(stop))) {
+    await sql.update(contractStops).set({ done, turn }).where(eq(contractStops.id, id));
+  }
+  const { id, status, finishedAt } = withStops(before, stops, Date.now(), abandoned);
+  await sql.update(contracts).set({ status, finishedAt }).where(eq(contracts.id, id));
+
+  const earlier = before.stops.filter((stop) => !stops.includes(stop));
+  return async (later) => {
+    const present = await existingContract(later, id);
+    const restored = withTicksRestored(present.stops, earlier);
+    await setTicks(
+      later,
+      { ...before, stops: present.stops },
+      restored,
+      before.status === 'abandoned',
+    );
+  };
+}
+
+/** Ticks or unticks stops in the order given. That reopens an abandoned contract. */
+export async function tickStops(
+  sql: Sql,
+  stops: readonly ContractStop[],
+  done: boolean,
+): Promise<Undo> {
+  const undos: Undo[] = [];
+  for (const { id, contractId } of stops) {
+    const before = await existingContract(sql, contractId);
+    const [last] = await sql.select({ turn: max(contractStops.turn) }).from(contractStops);
+    undos.push(
+      await setTicks(sql, before, withStopTicked(before.stops, id, done, last?.turn ?? 0)),
+    );
+  }
+  return allOf(undos);
+}
+
+/** An open contract is accepted or in progress, as its ticks say. */
+export type ChosenStatus = 'done' | 'abandoned' | 'open';
+
+/** Marking a contract done ticks what is left of it. */
+export async function setContractStatus(sql: Sql, id: string, status: ChosenStatus): Promise<Undo> {
+  const contract = await existingContract(sql, id);
+  if (status === 'done') return tickStops(sql, contract.stops, true);
+  return setTicks(sql, contract, contract.stops, status === 'abandoned');
 }

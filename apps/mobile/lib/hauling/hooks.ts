@@ -1,17 +1,19 @@
+import { gte } from 'drizzle-orm';
 import { useRecordsQuery } from '@/lib/db/records';
-import { CONTRACT_TABLES, findContract, listContracts } from './contracts';
+import { contracts } from '@/lib/db/tables/contracts';
+import { CONTRACTS, findContract, listContracts } from './contracts';
 
 /** Each is undefined while it loads. */
 export const useContracts = () =>
-  useRecordsQuery({
-    key: ['contracts'],
-    tables: CONTRACT_TABLES,
-    read: (sql) => listContracts(sql),
-  }).data;
+  useRecordsQuery({ ...CONTRACTS, key: ['contracts'], read: (sql) => listContracts(sql) }).data;
 
 export const useContract = (id: string) =>
+  useRecordsQuery({ ...CONTRACTS, key: ['contract', id], read: (sql) => findContract(sql, id) })
+    .data;
+
+export const useContractsDoneSince = (time: number) =>
   useRecordsQuery({
-    key: ['contract', id],
-    tables: CONTRACT_TABLES,
-    read: (sql) => findContract(sql, id),
+    ...CONTRACTS,
+    key: ['contracts', 'done', time],
+    read: (sql) => listContracts(sql, gte(contracts.finishedAt, time)),
   }).data;

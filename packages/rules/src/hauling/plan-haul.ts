@@ -1,163 +1,107 @@
-import type { ContractStop, ContractWithStops } from '@companion/shared/contracts';
-import type { Trip } from '../travel';
-import { fromGrains, scuOf, toGrains } from './boxes';
-import { cargoesOf, grainsAboard, makeStop, type HaulStop } from './cargo';
-import type { HaulMap, NamedPlace } from './haul-map';
-import { orderStops, type Step } from './order-stops';
-import { isOpenContract, statusFromStops } from './progress';
-
-export interface PlannedStop {
-  stop: ContractStop;
-  contract: ContractWithStops;
-  /** Room in use after this stop. */
-  aboardScu: number;
-}
-
-export interface PlannedVisit {
-  name: string;
-  /** From the visit before. Null where there is no way to go, or either end is not on the map. */
-  trip: Trip | null;
-  onMap: boolean;
-  stops: PlannedStop[];
-}
+import type { ContractStop } from '@companion/shared/contracts';
+import { cargoMinutes } from '../travel';
+import { totalScu } from './boxes';
+import type { Entry } from './entries';
+import type { HaulMap } from './haul-map';
+import { haulOf, restOf, type Haul, type HaulRequest, type ShortestHaul } from './haul-order';
+import { loadingPlan, type PlannedVisit } from './loading-plan';
+import { withMarksFor, type Marks } from './marks';
+import { orderStops } from './order-stops';
+import { orderDespiteShortfall, shortfallOf, type Shortfall } from './shortfall';
+import { hullsTaking } from './stowage';
 
 export interface HaulPlan {
-  /** The stops ticked on this haul, then those to come. With a shortfall, none are to come. */
+  /** The visits ticked on this haul, then those to come. Loads that do not fit come last. */
   visits: PlannedVisit[];
-  shortfall: { exceedsBy: number; cause: ContractWithStops } | null;
+  /** The index of the first visit with a stop left, or the count of visits. */
+  next: number;
+  /** It follows the shortest order that it was given, and not the greedy one. */
+  isShortest: boolean;
+  shortfall: Shortfall | null;
+  /** Infinite with no ship. */
+  holdScu: number;
+  /** The size of a box that no hull takes. */
+  oversizeBoxScu: number | null;
+  marks: Marks;
   /** Cargo of stops that are done but no longer listed. */
   aboardAtStartScu: number;
   peakScu: number;
-  /** What is left to fly, over the trips that are known. */
-  gm: number;
   stopsLeft: number;
-  visitsLeft: number;
+  /** What is left to fly and to handle, without the `unmeasured` legs. */
+  gm: number;
+  minutes: number;
+  unmeasured: number;
   payout: number;
+  /** Over all the listed visits. Null if the length of a leg is not known. */
+  payoutPerHour: number | null;
   /** Room is reserved for loads whose split between pickups is not known. */
   reserves: boolean;
 }
 
-export interface HaulRequest {
-  contracts: readonly ContractWithStops[];
-  /** Open contracts that are not on the route. What was loaded for them still takes room. */
-  leftOut?: readonly ContractWithStops[];
-  holdScu: number;
-  start: NamedPlace | null;
+/** What earlier plans of this haul settled. */
+export interface HaulMemory {
+  shortest?: ShortestHaul | null;
+  marks?: Marks;
 }
 
-interface Entry extends HaulStop {
-  record: ContractStop;
-  contract: ContractWithStops;
+function greedy({ entries, setting }: Haul): { ahead: Entry[]; shortfall: Shortfall | null } {
+  const order = orderStops(entries, setting);
+  if (order.fits) return { ahead: order.steps.map(({ stop }) => stop), shortfall: null };
+  return {
+    ahead: orderDespiteShortfall(entries, setting),
+    shortfall: shortfallOf(entries, setting.holdScu),
+  };
 }
 
-/** A contract that was closed with stops left has no cargo and no place on the route. */
-export const isHauled = (contract: ContractWithStops) =>
-  isOpenContract(contract) ||
-  (contract.status === 'done' && statusFromStops(contract.stops) === 'done');
-
-const entriesOf = (contract: ContractWithStops, map: HaulMap): Entry[] =>
-  contract.stops.map((record) => ({
-    record,
-    contract,
-    load: `${contract.id} ${record.load}`,
-    place: map.placeOf(record),
-    kind: record.kind,
-    scu: scuOf(record),
-    estimated: record.estimated,
-    done: record.done,
-  }));
-
-/** A contract's cargo aboard, as one pickup that is done and never delivered. */
-function asBallast(entries: Entry[]): Entry[] {
-  const scu = fromGrains(grainsAboard([...cargoesOf(entries).values()]));
-  return entries.slice(0, 1).map((entry) => ({
-    ...entry,
-    record: { ...entry.record, turn: null },
-    kind: 'pickup',
-    scu,
-    done: true,
-  }));
-}
-
-const isListedDone = ({ record }: Entry) => record.done && record.turn !== null;
-
-/** The ticked stops in their turns, with the room that was in use after each. */
-function retrace(entries: readonly Entry[]): { aboardScu: number; steps: Step<Entry>[] } {
-  const cargoes = cargoesOf(
-    entries.map((entry) => (isListedDone(entry) ? { ...entry, done: false } : entry)),
-  );
-  const atStart = grainsAboard([...cargoes.values()]);
-  let aboard = atStart;
-  const steps = entries
-    .filter(isListedDone)
-    .sort((a, b) => a.record.turn! - b.record.turn!)
-    .map((stop) => {
-      aboard += makeStop(cargoes.get(stop.load)!, stop.kind, toGrains(stop.scu));
-      return { stop, aboardScu: fromGrains(Math.max(0, aboard)) };
-    });
-  return { aboardScu: fromGrains(atStart), steps };
-}
-
-function visitsOf(steps: Step<Entry>[], start: string | null, map: HaulMap): PlannedVisit[] {
-  const visits: PlannedVisit[] = [];
-  let here = start;
-  for (const { stop, aboardScu } of steps) {
-    const { place, record, contract } = stop;
-    if (place !== here || visits.length === 0) {
-      const onMap = map.isKnown(place);
-      const from = onMap && here !== null && here !== place && map.isKnown(here) ? here : null;
-      const trip = from === null ? null : map.travel.between(from, place);
-      visits.push({ name: record.locationName, trip, onMap, stops: [] });
-    }
-    visits[visits.length - 1]!.stops.push({ stop: record, contract, aboardScu });
-    here = place;
-  }
-  return visits;
-}
+/** `cargoMinutes` is for both ends of a cargo's way, and a visit is one. */
+const minutesOf = (visits: readonly PlannedVisit[]) =>
+  visits.reduce((sum, { trip, refuelling, stops }) => {
+    const handling = cargoMinutes(totalScu(stops.map(({ stop }) => stop))) / 2;
+    return sum + (trip?.minutes ?? 0) + (refuelling?.minutes ?? 0) + handling;
+  }, 0);
 
 /**
  * The visits that finish the given contracts, going on from the last ticked stop. Ticking them in
  * order leaves the plan as it was, so nothing moves on screen.
  */
-export function planHaul(request: HaulRequest, map: HaulMap): HaulPlan {
-  const { contracts, leftOut = [], holdScu, start } = request;
-  const hauled = contracts.filter(isHauled);
-  const entries = [
-    ...hauled.flatMap((contract) => entriesOf(contract, map)),
-    ...leftOut.flatMap((contract) => asBallast(entriesOf(contract, map))),
-  ];
-  const past = retrace(entries);
-  const first = start && map.placeOf(start);
-  const been = [...(first ? [first] : []), ...past.steps.map(({ stop }) => stop.place)].reverse();
-  const setting = { ...map, holdScu, start: been[0] ?? null, lastKnown: been.find(map.isKnown) };
-  const order = orderStops(entries, setting);
+export function planHaul(request: HaulRequest, map: HaulMap, memory: HaulMemory = {}): HaulPlan {
+  const { hulls, planFuel } = request;
+  const haul = haulOf(request, map);
+  const shortest = memory.shortest ? restOf(memory.shortest, haul) : null;
+  const { ahead, shortfall } = shortest ? { ahead: shortest, shortfall: null } : greedy(haul);
+  const order = [...haul.past, ...ahead];
 
-  const steps = order.fits ? [...past.steps, ...order.steps] : past.steps;
-  const visits = visitsOf(steps, first, map);
-  const ahead = visits.filter(({ stops }) => !stops[0]!.stop.done);
+  const resting = (request.leftOut ?? []).filter(({ status }) => status === 'inProgress');
+  const stops = [...order.map(({ record }) => record), ...resting.flatMap((each) => each.stops)];
+  const drops = stops.filter(({ kind }) => kind === 'drop');
+  const marks = withMarksFor(memory.marks ?? [], drops, map);
+  const marked = marks.map(map.placeOf);
+  const markOf = (drop: ContractStop) => marked.indexOf(map.placeOf(drop));
+
+  const { visits, aboardAtStartScu } = loadingPlan({ haul, order, hulls, planFuel, markOf });
+  const left = visits.filter((visit) => visit.stops.some(({ stop }) => !stop.done));
+  const toReach = left.filter((visit) => visit.stops.every(({ stop }) => !stop.done));
+  const payout = haul.hauled.reduce((sum, contract) => sum + contract.payout, 0);
+  const isTimed = visits.length > 0 && !visits.some(({ unmeasured }) => unmeasured);
+  const takesBoxes = hulls.length === 0 || hullsTaking(hulls, haul.largestBoxScu).length > 0;
   return {
     visits,
-    shortfall: order.fits
-      ? null
-      : {
-          exceedsBy: order.exceedsBy,
-          cause: entries.find(({ load }) => load === order.load)!.contract,
-        },
-    aboardAtStartScu: past.aboardScu,
-    peakScu: steps.reduce((peak, step) => Math.max(peak, step.aboardScu), past.aboardScu),
-    gm: ahead.reduce((sum, { trip }) => sum + (trip?.gm ?? 0), 0),
-    stopsLeft: entries.filter(({ done }) => !done).length,
-    visitsLeft: visits.filter(({ stops }) => stops.some(({ stop }) => !stop.done)).length,
-    payout: hauled.reduce((sum, { payout }) => sum + payout, 0),
-    reserves: steps.some(({ stop }) => stop.estimated),
+    next: visits.length - left.length,
+    isShortest: shortest !== null,
+    shortfall,
+    holdScu: haul.setting.holdScu,
+    oversizeBoxScu: takesBoxes ? null : haul.largestBoxScu,
+    marks,
+    aboardAtStartScu,
+    peakScu: visits
+      .flatMap((visit) => visit.stops)
+      .reduce((peak, { aboardScu }) => Math.max(peak, aboardScu), aboardAtStartScu),
+    stopsLeft: ahead.length,
+    gm: toReach.reduce((sum, { trip }) => sum + (trip?.gm ?? 0), 0),
+    minutes: minutesOf(toReach),
+    unmeasured: toReach.filter(({ unmeasured }) => unmeasured).length,
+    payout,
+    payoutPerHour: isTimed ? (60 * payout) / minutesOf(visits) : null,
+    reserves: order.some(({ estimated }) => estimated),
   };
 }
-
-/** The stop that was ticked last on the present haul. */
-export const lastTicked = (contracts: readonly ContractWithStops[]): ContractStop | null =>
-  contracts
-    .flatMap(({ stops }) => stops)
-    .reduce<ContractStop | null>(
-      (last, stop) => ((stop.turn ?? -1) > (last?.turn ?? -1) ? stop : last),
-      null,
-    );

@@ -10,6 +10,9 @@ type Ticked = Pick<ContractStop, 'done'>;
 export const isOpenContract = ({ status }: Pick<Contract, 'status'>): boolean =>
   status === 'accepted' || status === 'inProgress';
 
+/** An abandoned contract has no cargo and no place on the route. */
+export const isHauled = ({ status }: Pick<Contract, 'status'>): boolean => status !== 'abandoned';
+
 export const stopsDone = (stops: readonly Ticked[]): number =>
   stops.filter((stop) => stop.done).length;
 
@@ -20,14 +23,18 @@ export function statusFromStops(stops: readonly Ticked[]): ContractStatus {
   return done === stops.length ? 'done' : 'inProgress';
 }
 
-/** The status once the stops have changed. It follows the ticks, unless the player has set it. */
-export const statusWith = (
-  contract: ContractWithStops,
-  stops: readonly Ticked[],
-): ContractStatus =>
-  isOpenContract(contract) || contract.status === statusFromStops(contract.stops)
-    ? statusFromStops(stops)
-    : contract.status;
+/** A contract with these stops. Its status follows their ticks, unless it is `abandoned`. */
+export function withStops(
+  contract: Contract,
+  stops: readonly ContractStop[],
+  now: number,
+  abandoned = false,
+): ContractWithStops {
+  const ticked = statusFromStops(stops);
+  const status = abandoned && ticked !== 'done' ? 'abandoned' : ticked;
+  const finishedAt = contract.status === 'done' ? contract.finishedAt : now;
+  return { ...contract, stops, status, finishedAt: status === 'done' ? finishedAt : null };
+}
 
 /**
  * One contract's stops after a tick. A drop waits for its pickups, so ticking it ticks them, and
@@ -51,6 +58,26 @@ export function withStopTicked(
   });
 }
 
+/** Takes back the ticks of the stops that were once `earlier`, and keeps others made since. */
+export function withTicksRestored(
+  stops: readonly ContractStop[],
+  earlier: readonly ContractStop[],
+): ContractStop[] {
+  const turns = new Map(earlier.map(({ id, turn }) => [id, turn]));
+  return earlier
+    .reduce((all, { id, done, turn }) => withStopTicked(all, id, done, (turn ?? 0) - 1), stops)
+    .map((stop) => (turns.has(stop.id) ? { ...stop, turn: turns.get(stop.id) ?? null } : stop));
+}
+
+/** The stop that was ticked last on the present haul. */
+export const lastTicked = (contracts: readonly ContractWithStops[]): ContractStop | null =>
+  contracts
+    .flatMap(({ stops }) => stops)
+    .reduce<ContractStop | null>(
+      (last, stop) => ((stop.turn ?? -1) > (last?.turn ?? -1) ? stop : last),
+      null,
+    );
+
 export interface PayoutTotals {
   earned: number;
   pending: number;
@@ -72,9 +99,3 @@ export const openFirst = <Kept extends Contract>(contracts: readonly Kept[]): Ke
   ...contracts.filter(isOpenContract),
   ...contracts.filter((contract) => !isOpenContract(contract)),
 ];
-
-/** Null when every stop is ticked: such a contract is reopened by unticking one. */
-export function reopenedStatus({ stops }: ContractWithStops): ContractStatus | null {
-  const status = statusFromStops(stops);
-  return status === 'done' ? null : status;
-}

@@ -3,17 +3,18 @@ import { ContractView } from '@/components/hauling/ContractView';
 import { MissingContract } from '@/components/hauling/MissingContract';
 import { Page } from '@/components/layout/Page';
 import { IconButton } from '@/components/ui/Button';
-import { removeContract } from '@/lib/hauling/actions';
 import { useContract } from '@/lib/hauling/hooks';
+import { useDeleteContract } from '@/lib/hauling/mutations';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function ContractScreen({ route, navigation }: ScreenProps<'Contract'>) {
   const { contractId } = route.params;
   const contract = useContract(contractId);
+  const deleteContract = useDeleteContract();
   if (!contract) return <MissingContract loading={contract === undefined} />;
   const remove = () => {
     navigation.goBack();
-    return removeContract(contractId);
+    return deleteContract(contract);
   };
   return (
     <Page

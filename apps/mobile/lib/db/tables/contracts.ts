@@ -7,7 +7,10 @@ export const contracts = sqliteTable('contracts', {
   payout: integer('payout').notNull(),
   status: text('status', { enum: CONTRACT_STATUSES }).notNull(),
   source: text('source', { enum: CONTRACT_SOURCES }).notNull(),
+  mission: text('mission'),
+  maxBoxScu: integer('max_box_scu'),
   createdAt: integer('created_at').notNull(),
+  finishedAt: integer('finished_at'),
 });
 
 export const contractStops = sqliteTable('contract_stops', {
@@ -20,6 +23,7 @@ export const contractStops = sqliteTable('contract_stops', {
   kind: text('kind', { enum: STOP_KINDS }).notNull(),
   locationId: text('location_id'),
   locationName: text('location_name').notNull(),
+  bodyName: text('body_name'),
   commodityId: text('commodity_id'),
   commodityName: text('commodity_name').notNull(),
   boxes: integer('boxes').notNull(),

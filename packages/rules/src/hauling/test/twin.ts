@@ -72,8 +72,22 @@ function stopsOf({ pickups, drops, shape, done }, index) {
   }));
 }
 
-/** Up to ten stops: balanced or not, estimated or not, some already done. */
-export const smallHaul = fc
-  .array(load, { minLength: 1, maxLength: 4 })
-  .map((loads) => loads.flatMap(stopsOf))
-  .filter((stops) => stops.length <= 10);
+/** Loads that are balanced or not, estimated or not, with some stops already done. */
+export const haulOfLoads = (minLength, maxLength) =>
+  fc.array(load, { minLength, maxLength }).map((loads) => loads.flatMap(stopsOf));
+
+export const smallHaul = haulOfLoads(1, 4).filter((stops) => stops.length <= 10);
+
+/** The least distance over every order that fits, giving up on one only once it is no better. */
+export function shortestByTrying(stops, made, setting, here = setting.start, limit = Infinity) {
+  if (limit <= 0 || loadAfter(stops, made) > setting.holdScu) return Infinity;
+  if (made.size === stops.length) return 0;
+  let least = Infinity;
+  for (const stop of stops.filter((next) => !made.has(next) && isReady(stops, made, next))) {
+    const leg = here === null || here === stop.place ? 0 : setting.distance(here, stop.place);
+    const within = Math.min(limit, least) - leg;
+    const rest = shortestByTrying(stops, new Set([...made, stop]), setting, stop.place, within);
+    least = Math.min(least, leg + rest);
+  }
+  return least;
+}

@@ -1,0 +1,87 @@
+import {
+  planHaul,
+  shortestHaul,
+  type HaulPlan,
+  type HaulRequest,
+  type ShortestHaul,
+} from '@companion/rules/hauling';
+import type { Hold } from '@companion/shared/fleet';
+import { useEffect, useMemo, useRef } from 'react';
+import { usePreference } from '@/lib/db/preferences';
+import { useFleet, useHold, useShipChoice } from '@/lib/fleet/hooks';
+import { useTask } from '@/lib/trade/useTask';
+import { marksPreference, shortestPreference, wantsShortestPreference } from './preferences';
+import { useHaul, type Haul } from './useHaul';
+import { useFuelPlanner, useHaulMap } from './useHaulMap';
+
+export interface PlannedHaul {
+  haul: Haul;
+  /** Null with no ship. */
+  hold: Hold | null;
+  plan: HaulPlan;
+  /** The last search's result. Null where there is nothing to shorten. */
+  shortest: ShortestHaul | null | undefined;
+}
+
+export const useHaulHold = (): Hold | null => useHold(useShipChoice('haul')[0]);
+
+export function useHaulRequest(haul: Haul | undefined, hold: Hold | null): HaulRequest | undefined {
+  const { loaded, ships } = useFleet();
+  const hulls = useMemo(() => (hold ? (hold.hulls?.length ? hold.hulls : [hold]) : []), [hold]);
+  const flying = useMemo(
+    () => ships.filter(({ id }) => hulls.some(({ shipId }) => shipId === id)),
+    [ships, hulls],
+  );
+  const planFuel = useFuelPlanner(flying);
+  return useMemo(
+    () => (haul && loaded ? { ...haul, contracts: haul.chosen, hulls, planFuel } : undefined),
+    [haul, loaded, hulls, planFuel],
+  );
+}
+
+/**
+ * The present haul's plan, or undefined while it loads. The shortest order is sought in the
+ * background if the player has chosen it, or if the screen is `offering` it.
+ */
+export function useHaulPlan({ offering }: { offering: boolean }): PlannedHaul | undefined {
+  const haul = useHaul();
+  const hold = useHaulHold();
+  const map = useHaulMap();
+  const request = useHaulRequest(haul, hold);
+  const [wanted] = usePreference(wantsShortestPreference);
+  const [stored, store] = usePreference(shortestPreference);
+  const [marks, keepMarks] = usePreference(marksPreference);
+
+  const plan = useMemo(
+    () => request && planHaul(request, map, { shortest: wanted ? stored : null, marks }),
+    [request, map, wanted, stored, marks],
+  );
+  const newMarks = plan && plan.marks !== marks ? plan.marks : null;
+  useKeptOnce(newMarks, request, keepMarks);
+
+  const canShorten = !!plan && !plan.shortfall && plan.gm > 0;
+  const seeks = canShorten && !plan.isShortest && (wanted || offering);
+  const search = useMemo(
+    () => (request && seeks ? () => shortestHaul(request, map) : null),
+    [request, seeks, map],
+  );
+  const { result, working } = useTask(search);
+  useKeptOnce(wanted && seeks && !working ? result : null, request, store);
+
+  if (!haul || !plan) return undefined;
+  return { haul, hold, plan, shortest: plan.isShortest ? stored : canShorten ? result : null };
+}
+
+/** A failed save puts the old value back, so trying again for the same request would never end. */
+function useKeptOnce<Value>(
+  value: Value | null | undefined,
+  request: HaulRequest | undefined,
+  keep: (value: Value) => unknown,
+) {
+  const keptFor = useRef<HaulRequest>(undefined);
+  useEffect(() => {
+    if (!value || keptFor.current === request) return;
+    keptFor.current = request;
+    keep(value);
+  }, [value, request, keep]);
+}
