@@ -24,7 +24,7 @@ export type StackParams = {
   Chain: { runId: string; legId: string };
   CargoNotes: undefined;
   Ship: { shipId: string };
-  HaulRoute: { ship: string } | undefined;
+  HaulRoute: undefined;
   HaulingScan: { from: 'pc' } | undefined;
   ScanReview: { from: 'scan' | 'log' | 'manual' } | undefined;
   Contract: { contractId: string };
