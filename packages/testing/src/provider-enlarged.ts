@@ -12,7 +12,7 @@ const SPREADS: Record<string, number> = {
 };
 
 /** Park and Miller's generator: a repeatable stream of numbers from 0 to 1. */
-function seeded(seed: number): () => number {
+export function seeded(seed: number): () => number {
   let state = 1 + (Math.abs(Math.imul(seed, 69_069)) % 2_147_483_646);
   return () => (state = (state * 16_807) % 2_147_483_647) / 2_147_483_647;
 }

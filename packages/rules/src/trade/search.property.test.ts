@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { explainNoRoutes, planBoxes, runToEnd, searchRoutes } from '.';
+import { explainNoRoutes, lifted, planBoxes, runToEnd, searchRoutes } from '.';
 import { bruteForce, mostInBoxes } from './test/brute-force';
 import { expectFlyable } from './test/flyable';
 import { anyQuery, anyQuotes, indexOf } from './test/markets';
@@ -12,12 +12,16 @@ const scoreOf = (route, { options }) => route?.[options.rankBy] ?? 0;
 test('finds what trying every route finds, fresh before stale', SLOW, () => {
   fc.assert(
     fc.property(anyQuotes, anyQuery, fc.constantFrom(3, 25), (quotes, query, count) => {
-      const { routes, exact } = runToEnd(searchRoutes(indexOf(quotes), query, count));
+      const { routes, exact } = runToEnd(searchRoutes(indexOf(quotes), query, { count }));
       expect(exact).toBe(true);
-      expect(routes.map((route) => [scoreOf(route, query), route.stale])).toEqual(
+      expect(routes.map((route) => [scoreOf(route, query), route.stale, route.minutes])).toEqual(
         bruteForce(quotes, query)
           .slice(0, count)
-          .map(({ score, stale }) => [expect.closeTo(score, 5), stale]),
+          .map(({ score, stale, minutes }) => [
+            expect.closeTo(score, 5),
+            stale,
+            expect.closeTo(minutes),
+          ]),
       );
     }),
     RUNS,
@@ -47,9 +51,8 @@ test('lifting the filters named for an empty result gives routes', SLOW, () => {
       const reason = runToEnd(explainNoRoutes(index, query));
       if (reason.kind === 'budget') expect(reason.needed).toBeGreaterThan(query.budget ?? Infinity);
       if (reason.kind !== 'filters') return;
-      const off = Object.fromEntries(reason.filters.map((name) => [name, undefined]));
-      const lifted = { ...query, options: { ...query.options, ...off } };
-      expect(runToEnd(searchRoutes(index, lifted)).routes).not.toEqual([]);
+      const options = lifted(query.options, reason.filters);
+      expect(runToEnd(searchRoutes(index, { ...query, options })).routes).not.toEqual([]);
     }),
     { ...RUNS, numRuns: 300 },
   );

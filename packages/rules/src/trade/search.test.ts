@@ -11,6 +11,7 @@ import { bid, HOUR, indexOf, LOCATIONS, NOW, offer, queryOf, ship, terminal } fr
 
 const routesOf = (quotes, more) => runToEnd(searchRoutes(indexOf(quotes), queryOf(more))).routes;
 const ORE = [offer('A', 'ore', 10), bid('C', 'ore', 30)];
+const LOOSE = { options: { wholeBoxes: false } };
 
 describe('a route', () => {
   test.each([
@@ -47,18 +48,18 @@ describe('a route', () => {
   test('leaves no crumb of a leg behind a fractional hold', () => {
     const quotes = [offer('A', 'ore', 10, 1.6), bid('C', 'ore', 30)];
     const back = [offer('C', 'tea', 10), bid('A', 'tea', 11)];
-    const [route] = routesOf([...quotes, ...back], { ship: ship(0.8), maxLegs: 8 });
+    const [route] = routesOf([...quotes, ...back], { ship: ship(0.8), maxLegs: 8, ...LOOSE });
     expect(route.legs.map(({ scu }) => scu)).toEqual([0.8, 0.8, 0.8, 0.8]);
   });
 
-  test('flags a load that the boxes cannot make, or rounds it down when asked', () => {
+  test('rounds a load down to whole boxes, or flags it with that switched off', () => {
     const quotes = [offer('A', 'ore', 10, 53, { boxSizes: [8, 16, 32] }), bid('C', 'ore', 30)];
     const small = { ship: ship(96, { maxBoxScu: 16 }) };
     const boxes = [{ sizeScu: 16, count: 3 }];
-    expect(routesOf(quotes, small)[0].legs).toMatchObject([
+    expect(routesOf(quotes, { ...small, ...LOOSE })[0].legs).toMatchObject([
       { scu: 53, boxPlan: { boxes, looseScu: 5 } },
     ]);
-    expect(routesOf(quotes, { ...small, options: { wholeBoxes: true } })[0].legs).toMatchObject([
+    expect(routesOf(quotes, small)[0].legs).toMatchObject([
       { scu: 48, boxPlan: { boxes, looseScu: 0 } },
     ]);
   });

@@ -1,16 +1,21 @@
-/** Work that pauses every millisecond or so. Dropping it cancels it. */
+/** Work that pauses every few milliseconds. Dropping it cancels it. */
 export type Task<Result> = Generator<void, Result, void>;
 
-/** A step is about one trade looked at. A phone's interpreter does this many in a millisecond. */
-const STEPS_PER_PAUSE = 8_000;
+/** A step is about one bid looked at. A phone's interpreter does this many in a millisecond. */
+export const STEPS_PER_MS = 8_000;
+const STEPS_PER_PAUSE = 2 * STEPS_PER_MS;
 
 /** Counts work instead of reading a clock, so that results never depend on the device's speed. */
 export class Pacer {
   steps = 0;
-  pauseAt = STEPS_PER_PAUSE;
+  private pauseAt = STEPS_PER_PAUSE;
+
+  get overdue(): boolean {
+    return this.steps >= this.pauseAt;
+  }
 
   /** Adds the work just done. True means that the caller should yield now. */
-  due(steps: number): boolean {
+  due(steps = 0): boolean {
     this.steps += steps;
     if (this.steps < this.pauseAt) return false;
     this.pauseAt = this.steps + STEPS_PER_PAUSE;

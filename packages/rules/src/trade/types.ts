@@ -1,5 +1,7 @@
-import type { Location, PriceList, PriceQuote } from '@companion/shared/market';
+import type { Hold, HullHold } from '@companion/shared/fleet';
+import type { Location, MarketSide, PriceList, PriceQuote } from '@companion/shared/market';
 import type { TravelModel, Trip } from '../travel';
+import type { RouteOptions } from './options';
 
 export interface TradeMarket {
   locations: readonly Location[];
@@ -7,41 +9,16 @@ export interface TradeMarket {
   travel: TravelModel;
 }
 
-/** A ship, or a whole fleet flying together. */
-export interface TradeShip {
-  cargoScu: number;
-  /** Null when unknown, which rules out no box. */
-  maxBoxScu: number | null;
-  needsLoadingDock: boolean;
-}
-
-export interface RouteOptions {
-  legalOnly: boolean;
-  sameSystem: boolean;
-  /** Add further goods between the same two terminals. */
-  fill: boolean;
-  rankBy: 'profit' | 'profitPerHour';
-  /** End at the terminal where the route began. */
-  loop: boolean;
-  maxPriceAgeHours: number | null;
-  /** Locations of any kind. No route trades inside one, or flies through a system among them. */
-  avoidLocationIds: readonly string[];
-  avoidCommodityIds: readonly string[];
-  /** Trade at space stations only, with no landing on a planet or moon. */
-  stationsOnly: boolean;
-  /** Sell only where demand is a current report, neither unknown nor an average. */
-  reportedDemandOnly: boolean;
-  /** Round each load down to boxes that both terminals and the ship take. */
-  wholeBoxes: boolean;
-}
+/** A ship, or a whole fleet flying together. `cargoScu` is the room that is free, in all. */
+export type TradeShip = Pick<Hold, 'cargoScu' | 'maxBoxScu' | 'needsLoadingDock' | 'hulls'>;
 
 /** What a run already bought from, or sold to, one quote. Entries for one quote add up. */
 export interface LedgerEntry {
   terminalId: string;
   commodityId: string;
-  side: 'buy' | 'sell';
+  side: MarketSide;
   scu: number;
-  /** The entry lapses once the market has a quote that was observed after this time. */
+  /** The entry lapses once the market has an amount that was observed after this time. */
   takenAt: number;
 }
 
@@ -60,13 +37,21 @@ export interface RouteQuery {
 
 export type LoadLimit = 'hold' | 'stock' | 'demand' | 'cash';
 
+/** Largest first. */
+export type Boxes = { sizeScu: number; count: number }[];
+
 export interface BoxPlan {
-  /** Largest first. */
-  boxes: { sizeScu: number; count: number }[];
+  boxes: Boxes;
   /** What no mix of the usable sizes can make. Above 0, the load needs a flag. */
   looseScu: number;
   /** The sizes that both terminals and the ship take, ascending. */
   usableSizes: number[];
+}
+
+/** What one ship of a fleet carries of a load. */
+export interface HullLoad extends Pick<HullHold, 'shipId' | 'name'> {
+  scu: number;
+  boxes: Boxes;
 }
 
 /** One good carried over one hop. */
@@ -81,12 +66,17 @@ export interface RouteLeg {
   sellPrice: number;
   cost: number;
   profit: number;
+  likely: number;
   limitedBy: LoadLimit;
   buyQuote: PriceQuote;
   sellQuote: PriceQuote;
   stale: boolean;
   illegal: boolean;
   boxPlan: BoxPlan;
+  /** The hulls that carry it. Empty for a single ship. */
+  split: HullLoad[];
+  /** An estimate for the ends that have a loading service. No profit includes it. */
+  loadingFee: number;
 }
 
 export interface RouteHop {
@@ -99,15 +89,30 @@ export interface RouteHop {
   trip: Trip;
   /** The trip, with loading and unloading. */
   minutes: number;
+  /** It starts in, ends in or crosses a lawless system. */
+  lawless: boolean;
+  /** Its cargo costs over 80% of the cash in hand. */
+  highStake: boolean;
+}
+
+/** The flight with no cargo from the start to the first seller. */
+export interface EmptyHop {
+  fromId: string;
+  toTerminalId: string;
+  trip: Trip;
 }
 
 export interface TradeRoute {
   /** Equal for two routes that carry the same amounts of the same goods the same way. */
   key: string;
+  /** The route's distance and time include it. */
+  emptyHop: EmptyHop | null;
   hops: RouteHop[];
   /** Every hop's legs, in order. */
   legs: RouteLeg[];
   profit: number;
+  /** What it earns on average, once its prices and stock have drifted. */
+  likely: number;
   /** SCU moved over all legs. */
   scu: number;
   profitPerScu: number;
@@ -116,6 +121,7 @@ export interface TradeRoute {
   stale: boolean;
   oldestObservedAt: number;
   illegal: boolean;
+  lawless: boolean;
   gm: number;
   jumps: number;
   minutes: number;
@@ -128,33 +134,6 @@ export interface TradeRoute {
 export interface RouteResult {
   /** At most 25, best first, each with a different first leg. */
   routes: TradeRoute[];
-  /** False when the search settled for good routes without proving them the best. */
+  /** False when the routes are not proven the best. */
   exact: boolean;
-}
-
-/** An option that can hide routes. */
-export type RouteFilter = Exclude<keyof RouteOptions, 'fill' | 'rankBy'>;
-
-export type NoRouteReason =
-  /** The ship carries no cargo. */
-  | { kind: 'noHold' }
-  /** The start is unknown, or has no terminal with prices. */
-  | { kind: 'noTerminal' }
-  /** Nothing on sale at the start sells for more elsewhere. */
-  | { kind: 'nothingProfitable' }
-  /** The ship needs a loading dock, and the start or its buyers have none. */
-  | { kind: 'loadingDock' }
-  /** The run has already taken all the stock or demand. */
-  | { kind: 'ledger' }
-  /** `needed` buys the smallest load. */
-  | { kind: 'budget'; needed: number }
-  /** Switching these off gives routes. None can be left out. */
-  | { kind: 'filters'; filters: RouteFilter[] };
-
-export interface NearbyStart {
-  terminalId: string;
-  samePlace: boolean;
-  trip: Trip;
-  /** The best route from there, for the same query. */
-  best: TradeRoute;
 }

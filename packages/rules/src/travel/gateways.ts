@@ -1,12 +1,13 @@
 import type { Location, TravelTable } from '@companion/shared/market';
 import type { OrbitDistance } from './orbit-distances';
+import type { Spot } from './spots';
 import { cruiseMinutes } from './time';
 
 export interface Gateway {
   orbitId: string;
   systemId: string;
   /** The gateway's station, or its system where no station is known. */
-  locationId: string;
+  placeId: string;
 }
 
 export interface Jump {
@@ -14,11 +15,8 @@ export interface Jump {
   exit: Gateway;
 }
 
-/** The jumps that lead from an orbit to another system's, in order; null if none do. */
-export type JumpFinder = (
-  from: { systemId: string; orbitId: string | null },
-  to: { systemId: string; orbitId: string | null },
-) => Jump[] | null;
+/** The quickest way from an orbit to another system's; null if no jumps lead there. */
+export type JumpFinder = (from: Spot, to: Spot) => Chain | null;
 
 interface Chain {
   jumps: Jump[];
@@ -34,8 +32,8 @@ function jumpsBySystem(
   for (const { id, kind, orbitId, systemId } of locations) {
     if (orbitId === null) continue;
     const known = gateways.get(orbitId);
-    if (!known || (kind === 'station' && known.locationId === systemId)) {
-      gateways.set(orbitId, { orbitId, systemId, locationId: kind === 'station' ? id : systemId });
+    if (!known || (kind === 'station' && known.placeId === systemId)) {
+      gateways.set(orbitId, { orbitId, systemId, placeId: kind === 'station' ? id : systemId });
     }
   }
   const jumps = new Map<string, Jump[]>();
@@ -61,8 +59,8 @@ export function jumpFinder(
   avoided: readonly string[],
 ): JumpFinder {
   const leaving = jumpsBySystem(locations, pairs, avoided);
-  const minutesBetween = (from: string | null, to: string | null) =>
-    cruiseMinutes(distance(from, to).gm, 0);
+  const minutesBetween = (from: Spot | Gateway, to: Spot | Gateway) =>
+    from.placeId === to.placeId ? 0 : cruiseMinutes(distance(from.orbitId, to.orbitId).gm, 0);
   const chainsByFirstJump = new Map<Jump, Map<string, Chain[]>>();
 
   /** The quickest chain from one jump to every other, by the system that it ends in. */
@@ -72,7 +70,7 @@ export function jumpFinder(
     for (const last of open) {
       const chain = best.get(last)!;
       for (const next of leaving.get(last.exit.systemId) ?? []) {
-        const crossing = minutesBetween(last.exit.orbitId, next.entry.orbitId);
+        const crossing = minutesBetween(last.exit, next.entry);
         const minutes = chain.minutes + crossing + cruiseMinutes(0, 1);
         if (minutes >= (best.get(next)?.minutes ?? Infinity)) continue;
         best.set(next, { jumps: [...chain.jumps, next], minutes });
@@ -87,21 +85,33 @@ export function jumpFinder(
     return bySystem;
   }
 
-  return (from, to) => {
-    let quickest: Jump[] | null = null;
-    let least = Infinity;
-    for (const first of leaving.get(from.systemId) ?? []) {
-      const chains = (chainsByFirstJump.get(first) ?? chainsFrom(first)).get(to.systemId) ?? [];
+  const arrivalsBySpot = new Map<Spot, Map<string, Chain[]>>();
+
+  /** The quickest chain from a spot to each gateway of a system, with the flight to its first. */
+  function arrivals(from: Spot, systemId: string): Chain[] {
+    const byLastJump = new Map<Jump, Chain>();
+    for (const first of leaving.get(from.systemId ?? '') ?? []) {
+      const toGateway = minutesBetween(from, first.entry);
+      const chains = (chainsByFirstJump.get(first) ?? chainsFrom(first)).get(systemId) ?? [];
       for (const { jumps, minutes } of chains) {
-        const total =
-          minutesBetween(from.orbitId, first.entry.orbitId) +
-          minutes +
-          minutesBetween(jumps[jumps.length - 1]!.exit.orbitId, to.orbitId);
-        if (total < least) {
-          quickest = jumps;
-          least = total;
-        }
+        const last = jumps[jumps.length - 1]!;
+        if (toGateway + minutes >= (byLastJump.get(last)?.minutes ?? Infinity)) continue;
+        byLastJump.set(last, { jumps, minutes: toGateway + minutes });
       }
+    }
+    return [...byLastJump.values()];
+  }
+
+  return (from, to) => {
+    const { systemId } = to;
+    if (systemId === null) return null;
+    let known = arrivalsBySpot.get(from);
+    if (!known) arrivalsBySpot.set(from, (known = new Map()));
+    if (!known.has(systemId)) known.set(systemId, arrivals(from, systemId));
+    let quickest: Chain | null = null;
+    for (const { jumps, minutes: toGateway } of known.get(systemId)!) {
+      const minutes = toGateway + minutesBetween(jumps[jumps.length - 1]!.exit, to);
+      if (!quickest || minutes < quickest.minutes) quickest = { jumps, minutes };
     }
     return quickest;
   };

@@ -76,3 +76,11 @@ test('an avoided system can be left, but not entered or crossed', () => {
   expect(wary.between('b1', 'c2')).toEqual(travel.between('b1', 'c2'));
   expect(travel.avoiding(['shop'])).toBe(travel);
 });
+
+test('the quick table of minutes agrees with each trip', () => {
+  const ids = ['shop', 'admin', 'a1-mine', 'a2', 'a3', 'b1', 'b2', 'c2', 'd1', 'nowhere'];
+  const minutes = travel.minutesAmong(ids);
+  expect(ids.map((_, from) => ids.map((_, to) => minutes(from, to)))).toEqual(
+    ids.map((from) => ids.map((to) => expect.closeTo(travel.between(from, to).minutes, 9))),
+  );
+});

@@ -16,7 +16,16 @@ export function createTravelModel(
   const distance = orbitDistances(table.distances);
   const systemIds = new Set(locations.map(({ systemId }) => systemId));
   const finderAvoiding = (ids: string[]) => jumpFinder(locations, table.gateways, distance, ids);
-  const chart: Chart = { spotOf, distance, anyJumps: finderAvoiding([]), avoiding };
+  const gatewayOrbitIds = new Set(
+    table.gateways.flatMap((pair) => [pair.fromOrbitId, pair.toOrbitId]),
+  );
+  const chart: Chart = {
+    spotOf,
+    distance,
+    anyJumps: finderAvoiding([]),
+    gatewayOrbitIds,
+    avoiding,
+  };
   const whole = modelOver(chart, chart.anyJumps);
   let latest = { key: '', model: whole };
 
@@ -35,19 +44,18 @@ interface Chart {
   spotOf: (id: string) => Spot;
   distance: OrbitDistance;
   anyJumps: JumpFinder;
+  gatewayOrbitIds: Set<string | null>;
   avoiding: TravelModel['avoiding'];
 }
 
 function modelOver(chart: Chart, jumpsBetween: JumpFinder): TravelModel {
-  const { spotOf, distance, anyJumps, avoiding } = chart;
+  const { spotOf, distance, anyJumps, gatewayOrbitIds, avoiding } = chart;
 
   function joins(fromId: string, toId: string): boolean {
     if (jumpsBetween === anyJumps) return true;
-    const [from, to] = [spotOf(fromId).systemId, spotOf(toId).systemId];
-    if (from === null || to === null || from === to) return true;
-    const start = { systemId: from, orbitId: null };
-    const end = { systemId: to, orbitId: null };
-    return jumpsBetween(start, end) !== null || anyJumps(start, end) === null;
+    const [from, to] = [spotOf(fromId), spotOf(toId)];
+    if (from.systemId === to.systemId) return true;
+    return jumpsBetween(from, to) !== null || anyJumps(from, to) === null;
   }
 
   function path(fromId: string, toId: string): TravelStep[] {
@@ -57,22 +65,19 @@ function modelOver(chart: Chart, jumpsBetween: JumpFinder): TravelModel {
     if (from.systemId === null || to.systemId === null || from.systemId === to.systemId) {
       return [{ kind: 'flight', fromId, toId, ...distance(from.orbitId, to.orbitId) }];
     }
-    const jumps = jumpsBetween(
-      { systemId: from.systemId, orbitId: from.orbitId },
-      { systemId: to.systemId, orbitId: to.orbitId },
-    );
+    const jumps = jumpsBetween(from, to)?.jumps;
     if (!jumps) return unchartedPath([fromId, from.systemId, to.systemId, toId]);
 
     const steps: TravelStep[] = [];
-    let at = { locationId: fromId, orbitId: from.orbitId };
-    const flyTo = (locationId: string, orbitId: string | null) => {
-      if (spotOf(at.locationId).placeId === spotOf(locationId).placeId) return;
+    let at = { placeId: fromId, orbitId: from.orbitId };
+    const flyTo = (placeId: string, orbitId: string | null) => {
+      if (spotOf(at.placeId).placeId === spotOf(placeId).placeId) return;
       const stretch = distance(at.orbitId, orbitId);
-      steps.push({ kind: 'flight', fromId: at.locationId, toId: locationId, ...stretch });
+      steps.push({ kind: 'flight', fromId: at.placeId, toId: placeId, ...stretch });
     };
     for (const { entry, exit } of jumps) {
-      flyTo(entry.locationId, entry.orbitId);
-      const ends = { fromId: entry.locationId, toId: exit.locationId };
+      flyTo(entry.placeId, entry.orbitId);
+      const ends = { fromId: entry.placeId, toId: exit.placeId };
       steps.push({ kind: 'jump', ...ends, gm: 0, guessed: false });
       at = exit;
     }
@@ -98,8 +103,36 @@ function modelOver(chart: Chart, jumpsBetween: JumpFinder): TravelModel {
     return trip;
   }
 
+  function cruiseBetween(from: Spot, to: Spot): number {
+    if (from.systemId === null || to.systemId === null || from.systemId === to.systemId) {
+      return cruiseMinutes(distance(from.orbitId, to.orbitId).gm, 0);
+    }
+    return jumpsBetween(from, to)?.minutes ?? cruiseMinutes(2 * TYPICAL_CROSSING_GM, 1);
+  }
+
+  function minutesAmong(ids: readonly string[]) {
+    const orbits = new Map<string, { number: number; cruises: number[] }>();
+    const stops = ids.map(spotOf).map((spot) => {
+      // The spots of one orbit share their figures, unless one of them is the gateway itself.
+      const key = gatewayOrbitIds.has(spot.orbitId)
+        ? spot.placeId
+        : `${spot.systemId} ${spot.orbitId}`;
+      if (!orbits.has(key)) orbits.set(key, { number: orbits.size, cruises: [] });
+      const { number: orbit, cruises } = orbits.get(key)!;
+      return { spot, orbit, cruises, approach: approachMinutes(spot.inSpace) };
+    });
+    return (fromAt: number, toAt: number) => {
+      const from = stops[fromAt]!;
+      const to = stops[toAt]!;
+      if (from.spot.placeId === to.spot.placeId) return 0;
+      const cruise = (from.cruises[to.orbit] ??= cruiseBetween(from.spot, to.spot));
+      return from.approach + cruise + to.approach;
+    };
+  }
+
   return {
     path,
+    minutesAmong,
     between,
     avoiding,
     joins,

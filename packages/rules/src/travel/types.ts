@@ -36,6 +36,8 @@ export interface TravelModel {
   path(fromId: string, toId: string): TravelStep[];
   /** The candidates that can be reached, quickest first. */
   nearest(fromId: string, candidateIds: Iterable<string>): NearbyLocation[];
+  /** `between(...).minutes` by positions in `ids`, for a search that asks many thousand times. */
+  minutesAmong(ids: readonly string[]): (from: number, to: number) => number;
   /**
    * The same map for a pilot who enters none of these systems, so trips go round them. Ids of other
    * kinds are ignored. `nearest` then leaves out what is cut off, and other figures for it are guesses.

@@ -1,5 +1,7 @@
 import { cargoMinutes } from '../../travel';
-import { HOUR, LOCATIONS, travel } from './markets';
+import { EMPTY_HOP_MINUTES } from '..';
+import { Forecast } from '../market/likely';
+import { HOUR, indexOf, LOCATIONS, travel } from './markets';
 
 const placeOf = (quote) => LOCATIONS.find(({ id }) => id === quote.terminalId);
 const isWithin = (quote, id) =>
@@ -13,6 +15,8 @@ function isAllowed(quote, { options, ship, now }) {
   return !(
     (options.legalOnly && quote.commodityId === 'drug') ||
     (options.stationsOnly && site !== 'space') ||
+    (options.loadingServiceOnly && !'ADE'.includes(quote.terminalId)) ||
+    (options.freightElevatorOnly && quote.terminalId === 'B') ||
     (options.reportedDemandOnly && unreported) ||
     (ship.needsLoadingDock && !placeOf(quote).terminal.hasLoadingDock) ||
     now - quote.observedAt > (options.maxPriceAgeHours ?? Infinity) * HOUR ||
@@ -40,12 +44,12 @@ export function mostInBoxes(scu, sizes) {
   return Math.max(...made);
 }
 
-const sizesFor = (offer, bid, ship) =>
+export const sizesFor = (offer, bid, ship) =>
   [1, 2, 4, 8, 16, 24, 32]
     .filter((size) => size <= (ship.maxBoxScu ?? 32))
     .filter((size) => [offer, bid].every((q) => !q.boxSizes.length || q.boxSizes.includes(size)));
 
-/** Tries every route, and lists the score and staleness of the best for each first leg. */
+/** Tries every route, and lists the score, staleness and time of the best for each first leg. */
 export function bruteForce(quotes, query) {
   const { options, ship } = query;
   const left = new Map(quotes.map((quote) => [quote, availableScu(quote, query)]));
@@ -57,21 +61,32 @@ export function bruteForce(quotes, query) {
       .map((bid) => ({ offer, bid })),
   );
   const rank = (a, b) =>
-    Math.abs(b.score - a.score) > 1e-7 ? b.score - a.score : a.stale - b.stale;
+    Math.abs(b.score - a.score) > 1e-7
+      ? b.score - a.score
+      : a.stale - b.stale || a.minutes - b.minutes;
+  const { sides } = indexOf(quotes);
+  const likelyOf = (leg, scu, ...ends) =>
+    new Forecast(sides.length, query.now, leg).profitOf(
+      ...ends.map((end) => sides.find(({ quote }) => quote === end)),
+      scu,
+    );
 
   function routesVia({ offer, bid }, home, legs, before) {
     const cash = (query.budget ?? Infinity) + before.profit;
     let scu = Math.min(ship.cargoScu, left.get(offer), left.get(bid), Math.floor(cash / offer.buy));
     if (options.wholeBoxes) scu = mostInBoxes(scu, sizesFor(offer, bid, ship));
-    if (scu <= 0) return [];
-    const profit = before.profit + scu * (bid.sell - offer.buy);
     const trip = travel.between(offer.terminalId, bid.terminalId);
     const minutes = before.minutes + trip.minutes + cargoMinutes(scu);
+    if (scu <= 0 || minutes > (options.maxMinutes ?? Infinity) + 1e-9) return [];
+    const profit = before.profit + scu * (bid.sell - offer.buy);
+    const likely =
+      before.likely + likelyOf(legs === query.maxLegs ? 'first' : 'later', scu, offer, bid);
     const age = query.now - Math.min(offer.observedAt, bid.observedAt);
     const stale = before.stale || age > query.staleHours * HOUR;
-    const score = options.rankBy === 'profit' ? profit : (profit / minutes) * 60;
-    const route = { profit, minutes, stale, score };
-    const routes = !options.loop || bid.terminalId === home ? [route] : [];
+    const score = { profit, likely, profitPerHour: (profit / minutes) * 60 }[options.rankBy];
+    const route = { profit, likely, minutes, stale, score };
+    const ends = [options.loop && home, options.endId].every((id) => !id || isWithin(bid, id));
+    const routes = ends ? [route] : [];
     for (const quote of [offer, bid]) left.set(quote, left.get(quote) - scu);
     for (const next of legs > 1 ? trades : []) {
       if (next.offer.terminalId !== bid.terminalId) continue;
@@ -81,9 +96,19 @@ export function bruteForce(quotes, query) {
     return routes.sort(rank).slice(0, 1);
   }
 
-  const start = { profit: 0, minutes: 0, stale: false };
-  return trades
-    .filter(({ offer }) => query.startId === null || isWithin(offer, query.startId))
-    .flatMap((first) => routesVia(first, first.offer.terminalId, query.maxLegs, start))
-    .sort(rank);
+  function routesFrom(first) {
+    const { startId, maxLegs } = query;
+    const { terminalId } = first.offer;
+    const start = { profit: 0, likely: 0, minutes: 0, stale: false };
+    if (startId === null || isWithin(first.offer, startId)) {
+      return routesVia(first, terminalId, maxLegs, start);
+    }
+    const { minutes, jumps } = travel.between(startId, terminalId);
+    const near = minutes <= EMPTY_HOP_MINUTES && !(options.sameSystem && jumps > 0);
+    return options.emptyFirstHop && near
+      ? routesVia(first, startId, maxLegs, { ...start, minutes })
+      : [];
+  }
+
+  return trades.flatMap(routesFrom).sort(rank);
 }

@@ -21,5 +21,6 @@ export function expectFlyable(route, quotes, query) {
     at = hop.toTerminalId;
   }
   expect(route.profit).toBeCloseTo(profit);
-  if (query.options.loop) expect(at).toBe(route.hops[0].fromTerminalId);
+  expect(route.minutes).toBeLessThan((query.options.maxMinutes ?? Infinity) + 1e-3);
+  if (query.options.loop && !route.emptyHop) expect(at).toBe(route.hops[0].fromTerminalId);
 }

@@ -17,26 +17,28 @@ export const location = (id, kind, parentId, systemId, orbitId, more = {}): Loca
   ...more,
 });
 
-export const terminal = (id, placeId, systemId, orbitId, hasLoadingDock) =>
+export const terminal = (id, placeId, systemId, orbitId, hasLoadingDock, more = {}) =>
   location(id, 'terminal', placeId, systemId, orbitId, {
-    terminal: { shortName: id, service: 'commodity', maxBoxScu: null, hasLoadingDock },
+    terminal: { shortName: id, service: 'commodity', maxBoxScu: null, hasLoadingDock, ...more },
   });
 
-/** A and B share a station, C is on the ground, D is in another system, and E lies beyond it. */
+const SERVED = { hasLoadingService: true, hasFreightElevator: true };
+
+/** A and B share a station, C is on the ground, D is in a lawless system, and E lies beyond it. */
 export const LOCATIONS = [
   location('home', 'system', null, 'home', null),
-  location('far', 'system', null, 'far', null),
+  location('far', 'system', null, 'far', null, { name: 'Pyro' }),
   location('rim', 'system', null, 'rim', null),
   location('port', 'station', 'home', 'home', 'o1', { site: 'space' }),
   location('mine', 'station', 'home', 'home', 'o2', { site: 'outpost' }),
   location('gate', 'station', 'far', 'far', 'o3', { site: 'space' }),
   location('exit', 'station', 'far', 'far', 'o4', { site: 'space' }),
   location('city', 'station', 'rim', 'rim', 'o5', { site: 'city' }),
-  terminal('A', 'port', 'home', 'o1', true),
-  terminal('B', 'port', 'home', 'o1', true),
+  terminal('A', 'port', 'home', 'o1', true, SERVED),
+  terminal('B', 'port', 'home', 'o1', true, { hasFreightElevator: false }),
   terminal('C', 'mine', 'home', 'o2', false),
-  terminal('D', 'gate', 'far', 'o3', true),
-  terminal('E', 'city', 'rim', 'o5', true),
+  terminal('D', 'gate', 'far', 'o3', true, SERVED),
+  terminal('E', 'city', 'rim', 'o5', true, SERVED),
 ];
 
 export const TRAVEL_TABLE = {
@@ -83,6 +85,17 @@ export const ship = (cargoScu, more = {}) => ({
   ...more,
 });
 
+/** Takes each hull's SCU and largest box. */
+export const fleet = (...holds) => {
+  const hulls = holds.map(([cargoScu, maxBoxScu], at) => {
+    return { shipId: `hull ${at}`, name: `Hull ${at}`, cargoScu, maxBoxScu };
+  });
+  return ship(
+    holds.reduce((sum, [scu]) => sum + scu, 0),
+    { hulls },
+  );
+};
+
 export const queryOf = (more = {}): RouteQuery => ({
   startId: 'A',
   ship: ship(96),
@@ -108,7 +121,9 @@ export const anyQuotes = fc.tuple(
           price: oneOf(10, 20, 30, 45, 100, 102.5),
           scu: oneOf(null, 0, 3, 10, 10, 25, 200),
           demandEstimated: seldom,
-          boxSizes: oneOf([], [], [1, 2, 4, 8], [8, 16], [2]),
+          buyAverage: oneOf(undefined, 15, 40),
+          sellAverage: oneOf(undefined, 50, 150),
+          boxSizes: oneOf([], [], [1, 2, 4, 8], [8, 16], [2], [16, 24]),
           observedAt: oneOf(NOW, NOW, NOW - 6 * HOUR, NOW - 7 * HOUR, NOW - 99 * HOUR),
         })
         .map(({ sells, price, scu, ...more }) =>
@@ -132,13 +147,18 @@ export const anyQuery = fc
       legalOnly: seldom,
       sameSystem: seldom,
       loop: oneOf(false, false, true),
-      rankBy: oneOf('profit', 'profitPerHour'),
+      rankBy: oneOf('profit', 'likely', 'profitPerHour'),
+      maxMinutes: oneOf(null, null, 15, 40, 70),
+      endId: oneOf(null, null, null, null, 'port', 'far', 'C'),
+      emptyFirstHop: oneOf(false, false, true),
+      loadingServiceOnly: seldom,
+      freightElevatorOnly: seldom,
       maxPriceAgeHours: oneOf(null, null, null, 7),
       avoidLocationIds: seldomOne('far', 'mine', 'B'),
       avoidCommodityIds: seldomOne(...GOODS),
       stationsOnly: seldom,
       reportedDemandOnly: seldom,
-      wholeBoxes: seldom,
+      wholeBoxes: fc.boolean(),
     }),
     ledger: fc.array(
       fc.record({

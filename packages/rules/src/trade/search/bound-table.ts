@@ -1,0 +1,91 @@
+import type { SearchSpace } from './search-space';
+
+/** Cash is rounded up to levels at least this far apart. Finer ones cost more than they prune. */
+const CASH_STEP = 1.12;
+const TIME_LEVELS = 20;
+const MOST_CELLS = 640;
+
+const NOTHING_KNOWN = new Float64Array(MOST_CELLS).fill(Infinity);
+
+/** Upper bounds on the rest of a route, by the terminal, cash and time that it arrives with. */
+export class BoundTable {
+  /** For each bid of the graph: the highest `richest` of it and of those that pay less. */
+  readonly richestBelow: number[];
+  /** By terminal and cell: lower figures, where they have been worked out. */
+  readonly poorer: Float64Array[];
+  private readonly cashLevels: number;
+  private readonly logStep: number;
+  readonly minutesStep: number;
+  private readonly cells: number;
+  private readonly leastCash: number;
+
+  constructor(
+    { graph, budget, maxMinutes }: SearchSpace,
+    /** By terminal, for the richest possible arrival with no limit on time. */
+    readonly richest: number[],
+    /** No more than this can arrive, or be of use. */
+    mostCash = budget,
+  ) {
+    this.richestBelow = new Array(graph.bidCount).fill(-Infinity);
+    for (const { bids, offset } of graph.buyerLists) {
+      let most = -Infinity;
+      for (let at = bids.length - 1; at >= 0; at--) {
+        const there = richest[bids[at]!.terminal]!;
+        this.richestBelow[offset + at] = most = there > most ? there : most;
+      }
+    }
+    this.poorer = new Array(richest.length).fill(NOTHING_KNOWN);
+
+    const timeLevels = maxMinutes < Infinity ? TIME_LEVELS : 1;
+    this.minutesStep = maxMinutes / timeLevels;
+    this.leastCash = Math.max(budget, 1);
+    const range = mostCash > this.leastCash ? Math.log(mostCash / this.leastCash) : 0;
+    const wanted = Math.ceil(range / Math.log(CASH_STEP));
+    this.cashLevels = Math.max(1, Math.min(wanted, Math.floor(MOST_CELLS / timeLevels)));
+    this.logStep = range / this.cashLevels;
+    this.cells = timeLevels * this.cashLevels;
+  }
+
+  cellOf(cash: number, minutes: number): number {
+    const { cashLevels, minutesStep } = this;
+    const level = Math.log(cash / this.leastCash) / this.logStep;
+    const row = minutes > minutesStep ? Math.ceil(minutes / minutesStep) - 1 : 0;
+    return row * cashLevels + (level < cashLevels ? (level > 0 ? level | 0 : 0) : cashLevels - 1);
+  }
+
+  /** The most cash and time of any arrival in a cell. The top level has no limit on cash. */
+  limitsOf(cell: number): { cash: number; minutes: number } {
+    const { cashLevels } = this;
+    const level = (cell % cashLevels) + 1;
+    return {
+      cash:
+        level === cashLevels
+          ? Infinity
+          : Math.ceil(this.leastCash * Math.exp(level * this.logStep)),
+      minutes: (Math.floor(cell / cashLevels) + 1) * this.minutesStep,
+    };
+  }
+
+  at(terminal: number, cash: number, minutes: number): number {
+    if (minutes < 0) return -Infinity;
+    const richest = this.richest[terminal]!;
+    const known = this.poorer[terminal]!;
+    if (known === NOTHING_KNOWN) return richest;
+    const bound = known[this.cellOf(cash, minutes)]!;
+    return bound < richest ? bound : richest;
+  }
+
+  /** Less cash or time never earns more, so a bound holds for every poorer cell too. */
+  lower(terminal: number, cell: number, bound: number): void {
+    const { cashLevels } = this;
+    let known = this.poorer[terminal]!;
+    if (known === NOTHING_KNOWN) this.poorer[terminal] = known = known.slice(0, this.cells);
+    const level = cell % cashLevels;
+    for (let last = cell; last >= 0 && known[last]! > bound; last -= cashLevels) {
+      let first = last;
+      if (known[last - level]! > bound) first = last - level;
+      else while (known[first - 1]! > bound) first--;
+      known.fill(bound, first, last + 1);
+    }
+  }
+}

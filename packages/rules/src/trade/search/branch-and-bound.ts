@@ -1,0 +1,127 @@
+import { MINUTES_PER_SCU } from '../../travel';
+import { putBack, take, type Supply } from '../market/supply';
+import type { Task } from '../task';
+import type { Bounds } from './bounds';
+import { BoundsCache } from './bounds-cache';
+import type { Hop, HopFinder } from './hop-finder';
+import type { MostCash } from './most-cash';
+import { planAfter, planAt, type Plan } from './plan';
+import type { SearchSpace } from './search-space';
+import { TIE, type Shortlist } from './shortlist';
+
+const STEPS = { plan: 20, listing: 20, candidate: 6 };
+
+interface Candidate {
+  hop: Hop;
+  /** A bound on the worth of the hop and of all that follows. */
+  bound: number;
+}
+
+const bestBoundFirst = (a: Candidate, b: Candidate) => b.bound - a.bound;
+
+/** Depth first, best bound first, leaving every branch that cannot get on the shortlist. */
+export class BranchAndBound {
+  private readonly space: SearchSpace;
+  private readonly bounds: BoundsCache;
+  /** What the plan in hand has left of the market. */
+  private readonly supply: Supply;
+  private readonly provenFirstLegs = new Set<number>();
+  /** How many times a pass has left a hop out for lack of width. */
+  private cuts = 0;
+
+  constructor(
+    private readonly hops: HopFinder,
+    mostCash: MostCash,
+    private readonly shortlist: Shortlist,
+    /** It looks only for plans that would be among this many best. */
+    private readonly places: number,
+  ) {
+    this.space = hops.space;
+    this.bounds = new BoundsCache(hops, mostCash);
+    this.supply = hops.space.supply.slice();
+  }
+
+  /** Tries every first leg, then the best `width` hops of each stop. True if none was left out. */
+  *pass(width: number): Task<boolean> {
+    const { space, bounds } = this;
+    const starts = space.starts.map((start) => planAt(space, start));
+    this.cuts = 0;
+    if (starts.length === 1) yield* this.setOut(starts[0]!, width);
+    if (starts.length > 1) {
+      const { richest } = (yield* bounds.get(null, 0)).tables[space.maxLegs]!;
+      for (const start of starts.sort((a, b) => richest[b.terminal]! - richest[a.terminal]! || 0)) {
+        const toAnyEnd = yield* bounds.get(null, this.rateFor(start));
+        if (this.isPromising(start, toAnyEnd)) yield* this.setOut(start, width);
+        if (this.hops.pacer.due()) yield;
+      }
+    }
+    return this.cuts === 0;
+  }
+
+  private *setOut(start: Plan, width: number): Task<void> {
+    const { space, provenFirstLegs } = this;
+    const { homeId } = start.start;
+    const bounds = yield* this.bounds.get(homeId, this.rateFor(start));
+    for (const { hop, bound } of this.candidates(start, bounds, Infinity)) {
+      if (bound <= this.thresholdAfter(start)) break;
+      const plan = planAfter(space, start, hop);
+      if (provenFirstLegs.has(plan.firstLeg)) continue;
+      const { cuts } = this;
+      yield* this.explore(plan, yield* this.bounds.get(homeId, this.rateFor(plan)), width);
+      if (this.cuts === cuts && !space.options.fill) provenFirstLegs.add(plan.firstLeg);
+    }
+  }
+
+  private *explore(plan: Plan, bounds: Bounds, width: number): Task<void> {
+    const { space, supply } = this;
+    if (this.hops.pacer.due(STEPS.plan)) yield;
+    if (bounds.ends[plan.terminal]) this.shortlist.consider(plan, this.places);
+    if (plan.legsLeft === 0 || !this.isPromising(plan, bounds)) return;
+
+    take(supply, plan.hop!.loads);
+    for (const { hop, bound } of this.candidates(plan, bounds, width)) {
+      if (bound <= this.thresholdAfter(plan)) break;
+      yield* this.explore(planAfter(space, plan, hop), bounds, width);
+    }
+    putBack(supply, plan.hop!.loads);
+  }
+
+  /** The best `width` of the hops that could still lead onto the shortlist, best bound first. */
+  private candidates(plan: Plan, bounds: Bounds, width: number): Candidate[] {
+    const { terminal, cash } = plan;
+    const minutesLeft = this.space.maxMinutes - plan.minutes;
+    const { forecast, rate, rest } = bounds.outlooks[plan.legsLeft]!;
+    const outlook = { supply: this.supply, forecast, rate, rest };
+    const found: Candidate[] = [];
+    let threshold = this.thresholdAfter(plan);
+    this.hops.scan({ terminal, cash, minutesLeft }, outlook, threshold, (hop) => {
+      const minutes = minutesLeft - hop.fixedMinutes - hop.scu * MINUTES_PER_SCU;
+      const bound = hop.worth + rest.at(hop.to, cash + hop.profit, minutes);
+      if (bound > threshold && found.push({ hop, bound }) >= width) {
+        found.sort(bestBoundFirst).length = width;
+        threshold = found[width - 1]!.bound;
+      }
+      return threshold;
+    });
+    this.hops.pacer.steps += STEPS.listing + STEPS.candidate * found.length;
+    if (found.length === width) this.cuts++;
+    return found.sort(bestBoundFirst);
+  }
+
+  private isPromising(plan: Plan, bounds: Bounds): boolean {
+    const threshold = this.thresholdAfter(plan);
+    const minutes = this.space.maxMinutes - plan.minutes;
+    return bounds.tighten(plan.terminal, plan.legsLeft, plan.cash, minutes, threshold) > threshold;
+  }
+
+  /** What the rest of a route must be worth for the whole to tie with the score to beat. */
+  private thresholdAfter({ firstLeg, value, minutes }: Plan): number {
+    const score = this.shortlist.scoreToBeat(firstLeg, this.places);
+    return (this.shortlist.perMinute ? score * minutes : score) - value - TIE;
+  }
+
+  /** Beating a profit per minute is the same as making a profit after paying that for each. */
+  private rateFor({ firstLeg }: Plan): number {
+    return this.shortlist.perMinute ? this.shortlist.scoreToBeat(firstLeg, this.places) : 0;
+  }
+}

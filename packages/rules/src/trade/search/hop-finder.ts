@@ -1,0 +1,67 @@
+import { cargoMinutes, MINUTES_PER_SCU } from '../../travel';
+import type { CargoHold } from '../load/hold';
+import type { Forecast } from '../market/likely';
+import type { Load } from '../market/market-index';
+import type { Supply } from '../market/supply';
+import type { Pacer } from '../task';
+import type { BoundTable } from './bound-table';
+import type { SearchSpace } from './search-space';
+
+/** A cargo flown from one terminal to another. */
+export interface Hop {
+  to: number;
+  loads: Load[];
+  scu: number;
+  profit: number;
+  /** What the ranking counts: the profit, or the likely profit. */
+  value: number;
+  /** The flight and the two kiosks; 0 in a search that time plays no part in. */
+  fixedMinutes: number;
+  /** The value less the charge for time. */
+  worth: number;
+}
+
+/** Where a ship is, and what it has left. */
+export interface Position {
+  terminal: number;
+  cash: number;
+  minutesLeft: number;
+}
+
+/** What a hop is judged against. */
+export interface Outlook {
+  supply: Supply;
+  /** Null values a hop at its profit. */
+  forecast: Forecast | null;
+  /** The charge for each minute. */
+  rate: number;
+  /** Bounds on what the rest of the route is worth after the hop. */
+  rest: BoundTable;
+}
+
+/** Returns the threshold for the hops that follow. */
+export type Visit = (hop: Hop) => number;
+
+export const KIOSK_MINUTES = cargoMinutes(0);
+
+/** A smaller load is never worth more than this, even where handling costs more than it earns. */
+export function worthOf(value: number, scu: number, fixedMinutes: number, rate: number): number {
+  const handled = value - rate * scu * MINUTES_PER_SCU;
+  return (handled > 0 ? handled : 0) - rate * fixedMinutes;
+}
+
+/** Finds the hops from a terminal that are worth looking at, without listing the others. */
+export abstract class HopFinder {
+  protected readonly timed: boolean;
+
+  constructor(
+    readonly space: SearchSpace,
+    readonly pacer: Pacer,
+    protected readonly hold: CargoHold,
+  ) {
+    this.timed = space.maxMinutes < Infinity || space.options.rankBy === 'profitPerHour';
+  }
+
+  /** Visits at least the hops whose worth, with the bound on the rest, is over the threshold. */
+  abstract scan(from: Position, outlook: Outlook, threshold: number, visit: Visit): void;
+}

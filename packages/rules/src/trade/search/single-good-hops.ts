@@ -1,0 +1,70 @@
+import {
+  HopFinder,
+  KIOSK_MINUTES,
+  worthOf,
+  type Outlook,
+  type Position,
+  type Visit,
+} from './hop-finder';
+
+const STEPS = { scan: 10, offer: 5, load: 4, forecast: 3, flight: 4, hop: 8 };
+
+/** Goes down each good's bids by price, and stops where none that is left could be enough. */
+export class SingleGoodHops extends HopFinder {
+  scan(
+    { terminal: from, cash, minutesLeft }: Position,
+    outlook: Outlook,
+    threshold: number,
+    visit: Visit,
+  ): void {
+    const { hold, space, timed } = this;
+    const { supply, forecast, rate, rest } = outlook;
+    const { richest, richestBelow, poorer } = rest;
+    const offers = space.graph.offersAt[from]!;
+    const leastCharge = rate * KIOSK_MINUTES;
+    let steps = STEPS.scan + STEPS.offer * offers.length;
+    for (let each = 0; each < offers.length; each++) {
+      const { offer, buyers } = offers[each]!;
+      const { bids, offset } = buyers;
+      const { price } = offer;
+      let onOffer = supply[offer.at]!;
+      if (onOffer > hold.scu) onOffer = hold.scu;
+      if ((onOffer + 1) * price > cash) onOffer = Math.min(onOffer, Math.floor(cash / price));
+      if (onOffer <= 0) continue;
+      const weight = forecast ? onOffer * forecast.of(offer).share : onOffer;
+      let cell = -1;
+      let at = 0;
+      for (let bar = threshold + leastCharge; at < bids.length; at++) {
+        const bid = bids[at]!;
+        const margin = bid.price - price;
+        const restNeeded = bar - weight * margin;
+        if (margin <= 0 || richestBelow[offset + at]! <= restNeeded) break;
+        const to = bid.terminal;
+        if (richest[to]! <= restNeeded) continue;
+        // Later bids pay less, so the first one's cell serves for them too.
+        if (cell < 0) cell = rest.cellOf(cash + onOffer * margin, minutesLeft - KIOSK_MINUTES);
+        if (poorer[to]![cell]! <= restNeeded || to === from) continue;
+
+        steps += STEPS.load + (forecast ? STEPS.forecast : 0);
+        const demand = supply[bid.at]!;
+        const scu = hold.fit(demand < onOffer ? demand : onOffer, offer.boxes & bid.boxes);
+        const value = forecast ? forecast.profitOf(offer, bid, scu) : scu * margin;
+        if (scu === 0 || value + richest[to]! <= bar) continue;
+        let fixedMinutes = 0;
+        let worth = value;
+        if (timed) {
+          steps += STEPS.flight;
+          fixedMinutes = space.flightMinutes(from, to) + KIOSK_MINUTES;
+          worth = worthOf(value, scu, fixedMinutes, rate);
+          if (fixedMinutes > minutesLeft || worth + richest[to]! <= threshold) continue;
+        }
+        steps += STEPS.hop;
+        const loads = [{ offer, bid, scu }];
+        threshold = visit({ to, loads, scu, profit: scu * margin, value, fixedMinutes, worth });
+        bar = threshold + leastCharge;
+      }
+      steps += at;
+    }
+    this.pacer.steps += steps;
+  }
+}
