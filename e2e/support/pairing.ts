@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { button, expect, field, openTab, test as base } from './app';
-import { startBridge, type BridgeProcess } from './bridge';
+import { PACKAGED_BRIDGE, startBridge, type BridgeProcess } from './bridge';
+import { servedUrl } from './server';
 
 /** The app's `test`, with a real bridge of its own for each test that asks for `bridge`. */
 export const test = base.extend<{ bridge: BridgeProcess }>({
@@ -10,14 +11,18 @@ export const test = base.extend<{ bridge: BridgeProcess }>({
     await use(bridge);
     await bridge.stop();
   },
+  // A served page pairs only with the bridge that it came from.
+  ...(PACKAGED_BRIDGE && { baseURL: ({ bridge }, use) => use(servedUrl(bridge)) }),
 });
 
 /** Pairs an installed app by typing what the bridge shows. It ends on Bridge pairing, connected. */
 export async function pair(page: Page, bridge: BridgeProcess): Promise<void> {
   await openTab(page, 'Profile');
   await button(page, 'Pair with your PC').click();
-  await field(page, 'PC address').fill(bridge.host);
-  await field(page, 'Port').fill(`${bridge.port}`);
+  if (!PACKAGED_BRIDGE) {
+    await field(page, 'PC address').fill(bridge.host);
+    await field(page, 'Port').fill(`${bridge.port}`);
+  }
   await field(page, '6-digit code').fill(bridge.code);
   await button(page, 'Pair').click();
   await expect(button(page, 'Open Controls')).toBeVisible();

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import subsetFont from 'subset-font';
@@ -13,7 +13,9 @@ const between = (first, last) =>
 const LATIN_AND_SYMBOLS = between(0x20, 0x3ff) + between(0x1e00, 0x25ff);
 
 export const filesIn = (folder) =>
-  readdirSync(folder, { recursive: true }).map((name) => join(folder, name));
+  readdirSync(folder, { recursive: true })
+    .map((name) => join(folder, name))
+    .filter((path) => statSync(path).isFile());
 
 /** Every icon whose name is a word in the sources, both filled and outlined. */
 function iconsNamedIn(folders) {

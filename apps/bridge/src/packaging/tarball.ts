@@ -2,8 +2,7 @@ import { copyFileSync, cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } f
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import spawn from 'cross-spawn';
-import workspace from '../../../../package.json';
-import { dependencies, version } from '../../package.json';
+import workspace from '../../../../package.json' with { type: 'json' };
 import { appFolder } from '../app/folder';
 import { Problem } from '../problem';
 import { bundle, inSource } from './bundle';
@@ -11,6 +10,7 @@ import { carriedFiles } from './carried-app';
 
 export const NAME = 'second-screen-bridge';
 
+const { version } = workspace;
 const MANIFEST = {
   name: NAME,
   version,
@@ -18,8 +18,8 @@ const MANIFEST = {
   license: workspace.license,
   engines: workspace.engines,
   bin: { [NAME]: 'bridge.cjs' },
-  // Native, so npm picks the build for the PC that installs it.
-  dependencies: { koffi: dependencies.koffi },
+  // Only koffi. It is native, so npm picks the build for the PC that installs it.
+  dependencies: workspace.dependencies,
 };
 
 /** Fills `folder` with an npm package that needs nothing from this checkout. */

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -9,12 +9,13 @@ import { AddressFields } from './AddressFields';
 
 export function AddressSheet({ start, onClose }: { start: Fields; onClose: () => void }) {
   const form = useForm({ resolver: zodResolver(addressFormSchema), defaultValues: start });
+  const { isDirty } = useFormState({ control: form.control });
   const save = form.handleSubmit(async (address) => (await movePairing(address)) && onClose());
   return (
     <Sheet
       title="Change address"
       onClose={onClose}
-      unsaved={form.formState.isDirty}
+      unsaved={isDirty}
       footer={<Button label="Connect" onPress={save} grow />}
     >
       <Text tone="muted">

@@ -1,7 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { keepCopyOnPc } from '@/lib/backup/pcCopy';
 import { bridgeClient } from '@/lib/bridge/client';
 import { pairingPreference, stayConnected } from '@/lib/bridge/pairing';
+import { servedBy } from '@/lib/bridge/served';
 import { usePreference } from '@/lib/db/preferences';
 import { reportFailure } from '@/lib/feedback/toast';
 
@@ -20,6 +22,8 @@ export function BridgeProvider({ children }: { children: ReactNode }) {
       disconnect();
     };
   }, [pc]);
+
+  useEffect(() => (pc && servedBy ? keepCopyOnPc() : undefined), [pc]);
 
   return children;
 }

@@ -2,19 +2,21 @@ import type { LinkFailure } from '@companion/link/types';
 import { failureText } from '@companion/link/wording';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { FormText } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { pairWithPc } from '@/lib/bridge/pairing';
 import { pairingFormSchema, type PairingFields } from '@/lib/bridge/pairingForm';
+import { servedBy } from '@/lib/bridge/served';
 import { useLockCountdown } from '@/lib/bridge/useLockCountdown';
 import { useSinglePress } from '@/lib/hooks/useSinglePress';
 import { AddressFields } from './AddressFields';
 
 export function PairingForm({ start, onPaired }: { start: PairingFields; onPaired: () => void }) {
   const form = useForm({ resolver: zodResolver(pairingFormSchema), defaultValues: start });
+  const { isSubmitting } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<LinkFailure | null>(null);
   const [secondsLeft, lockFor] = useLockCountdown();
   const locked = secondsLeft > 0;
@@ -35,7 +37,7 @@ export function PairingForm({ start, onPaired }: { start: PairingFields; onPaire
   return (
     <FormProvider {...form}>
       <Card>
-        <AddressFields onSubmit={() => form.setFocus('code')} />
+        {!servedBy && <AddressFields onSubmit={() => form.setFocus('code')} />}
         <FormText
           control={form.control}
           name="code"
@@ -58,7 +60,7 @@ export function PairingForm({ start, onPaired }: { start: PairingFields; onPaire
         <Button
           label={locked ? `Try again in ${secondsLeft} s` : 'Pair'}
           icon="link"
-          loading={form.formState.isSubmitting}
+          loading={isSubmitting}
           disabled={locked}
           onPress={submit}
         />

@@ -2,8 +2,9 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
+import { servedBy } from '@/lib/bridge/served';
 
-const STEPS = [
+const INSTALLED_STEPS = [
   ['Start the bridge on your gaming PC', 'If Windows Firewall asks, allow private networks.'],
   ['Join the same network', 'Your home Wi-Fi will do, with or without internet.'],
   [
@@ -11,6 +12,13 @@ const STEPS = [
     'Or point this device’s camera app at its QR code, which fills in the form.',
   ],
 ];
+
+const SERVED_STEPS = [
+  ['Look at the bridge’s window on your PC', 'If it shows no code, type “pair” there.'],
+  ['Enter its code', 'Or point this device’s camera app at its QR code, which fills it in.'],
+];
+
+const STEPS = servedBy ? SERVED_STEPS : INSTALLED_STEPS;
 
 export function PairingSteps() {
   return (

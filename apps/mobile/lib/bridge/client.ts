@@ -1,7 +1,9 @@
 import { createBridgeClient } from '@companion/link/client';
 import { WATCHED_ACTIONS } from '@companion/rules/controls';
-import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { deviceName } from './deviceName';
+import { servedBy } from './served';
 
 /** The app's one connection to the PC. `BridgeProvider` keeps it pointed at the stored pairing. */
 export const bridgeClient = createBridgeClient({
@@ -9,6 +11,8 @@ export const bridgeClient = createBridgeClient({
   // Not getRandomBytes, which falls back to Math.random in development builds.
   randomBytes: (length) => getRandomValues(new Uint8Array(length)),
   now: () => performance.now(),
-  deviceName: Constants.deviceName ?? 'Second Screen',
+  deviceName,
+  servedFrom: servedBy?.host,
+  asksForLocalNetwork: Platform.OS === 'ios',
   actions: WATCHED_ACTIONS,
 });

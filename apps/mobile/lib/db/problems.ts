@@ -4,8 +4,8 @@ const MESSAGES = {
   damaged:
     'The file that holds your records is damaged, and was left as it is. To start again, clear this app’s data in the system or browser settings, then restore a backup.',
   otherTab: 'The app is open in another tab of this browser. Close that tab, then try again.',
-  insecurePage:
-    'A browser keeps records only for a page on localhost or https. Open the app there, or install it on this device.',
+  changedElsewhere:
+    'That was not saved, because another tab or the browser has changed your records. Reload this page.',
   full: 'This device’s storage is full, so that was not saved. Free some space and try again.',
 };
 
@@ -17,7 +17,6 @@ export class StorageProblem extends Error {
 
 const SIGNS: [RegExp, StorageProblem['kind']][] = [
   [/NoModificationAllowed|Invalid VFS state|Access Handle/i, 'otherTab'],
-  [/navigator\.storage/, 'insecurePage'],
   [/not a database|malformed/, 'damaged'],
   [/disk is full|disk I\/O|quota/i, 'full'],
 ];

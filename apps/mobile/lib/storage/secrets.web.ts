@@ -9,13 +9,15 @@ interface Sealed {
 }
 
 export async function readSecret(name: SecretName): Promise<string | null> {
-  const sealed = await get<Sealed>(name);
-  if (!sealed) return null;
+  const sealed = await get<Sealed | string>(name);
+  if (typeof sealed !== 'object') return sealed ?? null;
   const { key, iv, data } = sealed;
   return new TextDecoder().decode(await crypto.subtle.decrypt({ name: 'AES-GCM', iv }, key, data));
 }
 
 export async function writeSecret(name: SecretName, value: string): Promise<void> {
+  // A page on plain http has no WebCrypto. The bridge says so before it shares the app.
+  if (!isSecureContext) return set(name, value);
   const key = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, [
     'encrypt',
     'decrypt',

@@ -1,0 +1,3 @@
+export const enterFullScreen = document.fullscreenEnabled
+  ? () => document.documentElement.requestFullscreen({ navigationUI: 'hide' })
+  : null;
