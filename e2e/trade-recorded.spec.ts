@@ -26,7 +26,14 @@ test('an evening on the recorded market, from the route that replay finds', asyn
   await button(page, 'More legs').click();
   await button(page, 'More legs').click();
 
-  const best = replayed({ from: 8, scu: 696, budget: 2e6, maxLegs: 4 });
+  const best = replayed({
+    from: 8,
+    scu: 696,
+    budget: 2e6,
+    maxLegs: 4,
+    legalOnly: true,
+    sameSystem: true,
+  });
   expect(best.legs).toHaveLength(4);
   const loads = best.legs.map(({ scu }) => `${digits(scu)} SCU `).join('.*');
   await expect(routes(page).first()).toHaveText(
@@ -43,12 +50,12 @@ test('an evening on the recorded market, from the route that replay finds', asyn
   ];
   for (const [index, { scu, buy, sell }] of deals.entries()) {
     await mark(page, index + 1, 'Bought', { scu: `${scu}`, price: digits(buy) });
-    if (index === 1) await photograph(page, 'run');
+    if (index === 1) await photograph(page, 'run-recorded');
     await mark(page, index + 1, 'Sold', { scu: `${scu} SCU`, price: `${sell}` });
   }
   await mark(page, 4, 'Bought', { scu: '10', price: '1k' });
   await legAt(page, 4).getByRole('radio', { name: 'Deferred' }).click();
-  await button(page, 'Add 10 SCU to Cargo Notes').click();
+  await expect(shown(page, '10 SCU is in Cargo Notes.')).toBeVisible();
 
   await button(page, 'Chain next leg from here').click();
   await expect(shown(page, '2,355,000 aUEC')).toBeVisible();
@@ -71,7 +78,6 @@ test('an evening on the recorded market, from the route that replay finds', asyn
   await button(page, 'Runs').click();
   await expect(tile(page, 'Total profit', '+365,000')).toBeVisible();
   await expect(tile(page, 'SCU sold', '390')).toBeVisible();
-  await photograph(page, 'runs');
   await button(page, 'Back').click();
   await button(page, 'Cargo Notes').click();
   await expect(tile(page, 'Cargo', '10 SCU')).toBeVisible();

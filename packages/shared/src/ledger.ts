@@ -12,8 +12,8 @@ export type RunStatus = (typeof RUN_STATUSES)[number];
 export const LEG_STATUSES = ['planned', 'bought', 'sold', 'deferred'] as const;
 export type LegStatus = (typeof LEG_STATUSES)[number];
 
-export const MAX_SCU = 1_000_000;
-export const MAX_PRICE = 1_000_000_000;
+const MAX_SCU = 1_000_000;
+const MAX_PRICE = 1_000_000_000;
 
 export interface RunRecord {
   id: string;
@@ -112,17 +112,30 @@ export interface Deal extends Goods {
   eventId: string | null;
 }
 
-const cargoAmount = requiredAmount({ whole: false, cents: true, min: 0.01, max: MAX_SCU });
 const PRICE = { whole: false, cents: true, max: MAX_PRICE };
 const choice = z.string().nullable();
 
-/** Only a purchase or sale needs a price. It may be 0, for cargo that was found or given away. */
-export const dealForm = (kind: DealKind) =>
+/** The log counts loose gems in amounts smaller than anyone would type, and those stay valid. */
+export const amountForm = (presentScu: number) =>
   z.object({
+    scu: requiredAmount({
+      whole: false,
+      cents: true,
+      min: Math.min(0.01, presentScu || 1),
+      max: MAX_SCU,
+    }),
+  });
+
+/** Only a purchase or sale needs a price. It may be 0, for cargo that was found or given away. */
+export const dealForm = ({ kind, scu }: Pick<Deal, 'kind' | 'scu'>) =>
+  amountForm(scu).extend({
     commodityId: z.string().min(1, 'Choose a commodity.'),
-    scu: cargoAmount,
+    commodityName: z.string(),
     price: kind === 'buy' || kind === 'sell' ? requiredAmount(PRICE) : optionalAmount(PRICE),
     terminalId: choice,
+    terminalName: choice,
     shipId: choice,
     legId: choice,
   });
+
+export type DealForm = ReturnType<typeof dealForm>;

@@ -1,11 +1,14 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from '@/lib/device';
 import { Frame } from '@/components/layout/Frame';
 import { KeyForm } from '@/components/market/KeyForm';
 import { KeySteps } from '@/components/market/KeySteps';
+import { RestoreFromFile } from '@/components/profile/RestoreFromFile';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { setPreference } from '@/lib/db/preferences';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
@@ -22,6 +25,7 @@ async function trySample(): Promise<void> {
 
 export function OnboardingScreen() {
   const { twoPanes } = useFormFactor();
+  const [restored, setRestored] = useState(false);
   return (
     <Frame>
       <KeyboardAwareScrollView
@@ -41,10 +45,22 @@ export function OnboardingScreen() {
             <KeySteps />
             <KeyForm label="UEX API key" onAccepted={finish} />
           </Card>
-          <Row justify="center" wrap>
-            <Button mode="text" label="Try with sample data" onPress={trySample} />
-            <Button mode="text" tone="neutral" label="Skip" onPress={finish} />
-          </Row>
+          <RestoreFromFile onRestored={() => setRestored(true)}>
+            {(pickFile) => (
+              <Row justify="center" wrap>
+                <Button mode="text" label="Try with sample data" onPress={trySample} />
+                <Button mode="text" label="Restore a backup" onPress={pickFile} />
+                <Button mode="text" tone="neutral" label="Skip" onPress={finish} />
+              </Row>
+            )}
+          </RestoreFromFile>
+          {restored && (
+            <Notice
+              tone="good"
+              title="Your records are back"
+              message="A backup holds no key. Add yours, or skip."
+            />
+          )}
           <Text variant="tiny" tone="muted" center>
             No account, no tracking. Your key is sent only to UEX.
           </Text>

@@ -1,19 +1,22 @@
-import type { CargoNote } from '@companion/shared/runs';
+import { entryFor, type Entry } from '@companion/rules/ledger';
 import { useState } from 'react';
 import { CargoList } from '@/components/cargo/CargoList';
-import { CargoSheet } from '@/components/cargo/CargoSheet';
 import { Page } from '@/components/layout/Page';
+import { DealSheet } from '@/components/ledger/DealSheet';
 import { RefreshPrices } from '@/components/trade/RefreshPrices';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useCargoNotes } from '@/lib/cargo/hooks';
+import { useCargo } from '@/lib/cargo/hooks';
+import { useFleet } from '@/lib/fleet/hooks';
 
 export function CargoNotesScreen() {
-  const notes = useCargoNotes().data;
-  const [editing, setEditing] = useState<CargoNote | 'new' | null>(null);
-  const add = () => setEditing('new');
-  const any = !!notes?.length;
+  const cargo = useCargo();
+  const shipId = useFleet().active?.id ?? null;
+  const [note, setNote] = useState<Entry>();
+  const add = () =>
+    setNote(entryFor('note', { shipId, commodityId: '', commodityName: '', scu: 0 }));
+  const any = !!cargo?.length;
   return (
     <>
       <Page
@@ -28,24 +31,18 @@ export function CargoNotesScreen() {
           )
         }
       >
-        {!notes && <Skeleton />}
-        {any && <CargoList notes={notes} onEdit={setEditing} />}
-        {notes && !any && (
+        {!cargo && <Skeleton />}
+        {any && <CargoList cargo={cargo} />}
+        {cargo && !any && (
           <EmptyView
             icon="cube-outline"
             title="No cargo noted"
-            message="Note what you carry, and see who pays most for it."
+            message="What you buy on a run shows here. Note anything else that you carry, and see who pays most for it."
             action={{ label: 'Add cargo', onPress: add }}
           />
         )}
       </Page>
-      {editing && (
-        <CargoSheet
-          note={editing === 'new' ? null : editing}
-          notes={notes ?? []}
-          onClose={() => setEditing(null)}
-        />
-      )}
+      {note && <DealSheet deal={note} onClose={() => setNote(undefined)} />}
     </>
   );
 }

@@ -1,7 +1,8 @@
+import { destinationOf } from '@companion/rules/ledger';
 import { Page } from '@/components/layout/Page';
 import { MarketGate } from '@/components/market/MarketGate';
+import { ChainFinder } from '@/components/runs/ChainFinder';
 import { MissingRun } from '@/components/runs/MissingRun';
-import { ChainFinder } from '@/components/trade/ChainFinder';
 import { RefreshPrices } from '@/components/trade/RefreshPrices';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -14,7 +15,7 @@ const TITLE = 'Chain next leg';
 export function ChainScreen({ route, navigation }: ScreenProps<'Chain'>) {
   const { runId, legId } = route.params;
   const lists = [usePrices(), useLocations()];
-  const run = useRun(runId).data;
+  const run = useRun(runId);
   if (!run) return <Page title={TITLE}>{run === null ? <MissingRun /> : <Skeleton />}</Page>;
   const sold = run.legs.find(({ id, status }) => id === legId && status === 'sold');
   if (!sold) {
@@ -33,7 +34,12 @@ export function ChainScreen({ route, navigation }: ScreenProps<'Chain'>) {
     );
   }
   return (
-    <Page title={TITLE} subtitle={`From ${sold.toName}`} fill actions={<RefreshPrices />}>
+    <Page
+      title={TITLE}
+      subtitle={`From ${destinationOf(sold).terminalName}`}
+      fill
+      actions={<RefreshPrices />}
+    >
       <MarketGate lists={lists} fill>
         <ChainFinder key={legId} run={run} sold={sold} />
       </MarketGate>

@@ -1,4 +1,4 @@
-import { chainPoint } from '@companion/rules/runs';
+import { chainPoint, destinationOf } from '@companion/rules/ledger';
 import { scu } from '@companion/shared/format';
 import { Page } from '@/components/layout/Page';
 import { MissingRun } from '@/components/runs/MissingRun';
@@ -7,14 +7,15 @@ import { RefreshPrices } from '@/components/trade/RefreshPrices';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { ScreenProps } from '@/lib/navigation/routes';
-import { deleteRun } from '@/lib/runs/actions';
 import { useRun } from '@/lib/runs/hooks';
+import { useDeleteRun } from '@/lib/runs/mutations';
 
 export function RunScreen({ route, navigation }: ScreenProps<'RunDetail'>) {
   const { runId } = route.params;
-  const run = useRun(runId).data;
+  const run = useRun(runId);
+  const deleteRun = useDeleteRun();
   if (!run) return <Page title="Run">{run === null ? <MissingRun /> : <Skeleton />}</Page>;
-  const sold = chainPoint(run.legs);
+  const sold = chainPoint(run);
   return (
     <Page
       title="Run"
@@ -26,7 +27,7 @@ export function RunScreen({ route, navigation }: ScreenProps<'RunDetail'>) {
           <IconButton
             icon="trash-outline"
             label="Delete run"
-            onPress={() => deleteRun(runId, navigation.goBack)}
+            onPress={async () => (await deleteRun(runId)) && navigation.goBack()}
           />
         </>
       }
@@ -37,7 +38,7 @@ export function RunScreen({ route, navigation }: ScreenProps<'RunDetail'>) {
             icon="link-outline"
             label="Chain next leg from here"
             mode={run.status === 'done' ? 'contained' : 'contained-tonal'}
-            accessibilityHint={`Finds routes from ${sold.toName}`}
+            accessibilityHint={`Finds routes from ${destinationOf(sold).terminalName}`}
             onPress={() => navigation.navigate('Chain', { runId, legId: sold.id })}
           />
         )

@@ -1,48 +1,54 @@
-import type { Atlas } from '@companion/market/atlas';
 import type { Buyer } from '@companion/rules/cargo';
-import type { Trip } from '@companion/rules/travel';
 import { dotted, figure } from '@companion/shared/format';
+import { sideOf } from '@companion/shared/market';
 import { PriceAge } from '@/components/market/PriceAge';
-import { Column } from '@/components/ui/Flex';
 import { FigureLine } from '@/components/ui/FigureLine';
+import { Box } from '@/components/ui/Flex';
+import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { demandLabel, distanceLabel, priceLabel } from '@/lib/trade/wording';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Kiosk } from '@/lib/sightings/store';
+import { amountLabel } from '@/lib/sightings/words';
+import { priceLabel } from '@/lib/trade/wording';
 
 interface BuyerRowProps {
   buyer: Buyer;
+  title: string | undefined;
+  system?: string;
   /** The cargo on offer, which the buyer may not take all of. */
   scu: number;
-  atlas: Atlas | undefined;
-  /** Given where the row is a button that changes a leg's buyer. */
-  trip?: Trip;
+  onPrice: (kiosk: Kiosk) => void;
 }
 
-export function BuyerRow({
-  buyer: { quote, price, takesScu, value },
-  scu,
-  atlas,
-  trip,
-}: BuyerRowProps) {
-  const about = dotted(
-    atlas?.path(quote.terminalId)[0]?.name,
-    trip && distanceLabel(trip),
-    demandLabel(quote),
-  );
+export function BuyerRow({ buyer, title, system, scu, onPrice }: BuyerRowProps) {
+  const { quote, price, takesScu, value } = buyer;
+  const { terminalId, commodityId } = quote;
+  const bid = sideOf(quote, 'sell')!;
+  const full = takesScu === 0;
   return (
-    <Column gap="none" role={trip ? undefined : 'listitem'}>
-      <FigureLine words={<Text variant="label">{atlas?.name(quote.terminalId)}</Text>}>
-        <Text variant="label">{`${priceLabel(price)} each`}</Text>
-        <PriceAge observedAt={quote.observedAt} />
-      </FigureLine>
-      <FigureLine
-        words={
-          <Text variant="small" tone={takesScu < scu ? 'warn' : 'muted'}>
-            {about}
-          </Text>
-        }
+    <Box role="listitem">
+      <Touchable
+        accessibilityHint="Enter what the kiosk shows"
+        onPress={() => onPrice({ terminalId, commodityId, side: 'sell' })}
       >
-        <Text variant="small" tone="muted">{`pays ${figure(value)}`}</Text>
-      </FigureLine>
-    </Column>
+        <FigureLine words={<Text variant="label">{title}</Text>}>
+          <Text variant="label">{`${priceLabel(price)} each`}</Text>
+          <PriceAge observedAt={bid.observedAt} seen={bid.seen} />
+        </FigureLine>
+        <FigureLine
+          words={
+            <Text variant="small" tone={takesScu < scu && !full ? 'warn' : 'muted'}>
+              {dotted(system, !full && amountLabel(bid))}
+            </Text>
+          }
+        >
+          {full ? (
+            <Pill label="No room" tone="warn" />
+          ) : (
+            <Text variant="small" tone="muted">{`pays ${figure(value)}`}</Text>
+          )}
+        </FigureLine>
+      </Touchable>
+    </Box>
   );
 }

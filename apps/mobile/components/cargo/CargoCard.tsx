@@ -1,54 +1,73 @@
 import type { Atlas } from '@companion/market/atlas';
-import { cargoValue, topBuyers } from '@companion/rules/cargo';
-import { auec, scu } from '@companion/shared/format';
+import { bestBuyer, topBuyers } from '@companion/rules/cargo';
+import type { CargoLine } from '@companion/rules/ledger';
+import { auec, dotted, figure } from '@companion/shared/format';
 import type { PriceQuote } from '@companion/shared/market';
-import type { CargoNote } from '@companion/shared/runs';
-import { memo } from 'react';
 import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
+import { NameLink } from '@/components/lookup/NameLink';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { deleteCargoNote } from '@/lib/cargo/actions';
+import type { Kiosk } from '@/lib/sightings/store';
 import { BuyerRow } from './BuyerRow';
 
 interface CargoCardProps {
-  note: CargoNote;
+  line: CargoLine;
+  shipName: string;
   quotes: readonly PriceQuote[];
   illegal: boolean;
   atlas: Atlas | undefined;
-  onEdit: (note: CargoNote) => void;
+  onEdit: (line: CargoLine) => void;
+  onDelete: (line: CargoLine) => unknown;
+  onPrice: (kiosk: Kiosk) => void;
 }
 
-export const CargoCard = memo(function CargoCard(props: CargoCardProps) {
-  const { note, quotes, illegal, atlas, onEdit } = props;
-  const name = note.commodityName;
-  const value = cargoValue(quotes, note.scu);
+export function CargoCard(props: CargoCardProps) {
+  const { line, shipName, quotes, illegal, atlas, onEdit, onDelete, onPrice } = props;
+  const name = line.commodityName;
+  const best = bestBuyer(quotes, line.scu);
+  const where = best && atlas ? ` at ${atlas.name(best.quote.terminalId)}` : '';
   return (
     <Card role="group" aria-label={name}>
-      <Row gap="none">
-        <Column grow gap="none">
-          <Row wrap>
-            <Text variant="heading">{`${scu(note.scu)} ${name}`}</Text>
-            {illegal && <Pill {...ILLEGAL_PILL} />}
-          </Row>
-          <Text variant="label" tone={value === null ? 'muted' : 'good'}>
-            {value === null ? 'No buyer known' : `Worth up to ${auec(value)}`}
-          </Text>
-        </Column>
-        <IconButton icon="create-outline" label={`Edit ${name}`} onPress={() => onEdit(note)} />
-        <IconButton
-          icon="trash-outline"
-          label={`Delete ${name}`}
-          onPress={() => deleteCargoNote(note)}
-        />
-      </Row>
-      <Column role="list">
-        {topBuyers(quotes, note.scu).map((buyer, rank) => (
-          <BuyerRow key={rank} buyer={buyer} scu={note.scu} atlas={atlas} />
+      <Column gap="none">
+        <Row gap="none">
+          <Column grow gap="none">
+            <Row wrap>
+              <Text variant="heading">
+                {`${figure(line.scu, 2)} SCU `}
+                <NameLink commodityId={line.commodityId}>{name}</NameLink>
+              </Text>
+              {illegal && <Pill {...ILLEGAL_PILL} />}
+            </Row>
+            <Text variant="small" tone="muted">
+              {dotted(shipName, line.cost === null ? 'cost unknown' : `cost ${figure(line.cost)}`)}
+            </Text>
+          </Column>
+          <IconButton icon="create-outline" label={`Edit ${name}`} onPress={() => onEdit(line)} />
+          <IconButton
+            icon="trash-outline"
+            label={`Delete ${name}`}
+            onPress={() => onDelete(line)}
+          />
+        </Row>
+        <Text variant="label" tone={best ? 'good' : 'muted'}>
+          {best ? `Worth up to ${auec(best.value)}${where}` : 'No buyer with room is known'}
+        </Text>
+      </Column>
+      <Column role="list" gap="xs">
+        {topBuyers(quotes, line.scu).map((buyer, rank) => (
+          <BuyerRow
+            key={rank}
+            buyer={buyer}
+            title={atlas?.name(buyer.quote.terminalId)}
+            system={atlas?.path(buyer.quote.terminalId)[0]?.name}
+            scu={line.scu}
+            onPrice={onPrice}
+          />
         ))}
       </Column>
     </Card>
   );
-});
+}

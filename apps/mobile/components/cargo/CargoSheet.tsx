@@ -1,71 +1,70 @@
+import { entryFor, inOrder, type CargoLine, type Entry } from '@companion/rules/ledger';
 import { amountText } from '@companion/shared/amount';
-import { scu } from '@companion/shared/format';
-import { cargoNoteForm, type CargoNote } from '@companion/shared/runs';
+import { amountForm } from '@companion/shared/ledger';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { FormNumber } from '@/components/forms/NumberField';
-import { SelectField } from '@/components/forms/SelectField';
 import { Sheet } from '@/components/layout/Sheet';
-import { CommodityPicker } from '@/components/market/CommodityPicker';
+import { DealRow } from '@/components/ledger/DealRow';
+import { DealSheet } from '@/components/ledger/DealSheet';
 import { Button } from '@/components/ui/Button';
-import { saveCargoNote } from '@/lib/cargo/actions';
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { useDealsOf } from '@/lib/cargo/hooks';
+import { useCargoChanges } from '@/lib/cargo/mutations';
 
-interface CargoSheetProps {
-  /** Null adds a note. */
-  note: CargoNote | null;
-  notes: readonly CargoNote[];
-  onClose: () => void;
-}
-
-export function CargoSheet({ note, notes, onClose }: CargoSheetProps) {
-  const [picking, setPicking] = useState(false);
-  // Kept here rather than looked up, so that a note can be edited with no market at hand.
-  const [commodityName, setCommodityName] = useState(note?.commodityName ?? '');
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(cargoNoteForm),
-    defaultValues: { commodityId: note?.commodityId ?? '', scu: amountText(note?.scu ?? null) },
+/** One line of Cargo Notes: its amount, and the deals that it comes from. */
+export function CargoSheet({ line, onClose }: { line: CargoLine; onClose: () => void }) {
+  const deals = useDealsOf(line) ?? [];
+  const { recount, writeOff } = useCargoChanges();
+  const [deal, setDeal] = useState<Entry>();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(amountForm(line.scu)),
+    defaultValues: { scu: amountText(line.scu) },
   });
-  const { field, fieldState } = useController({ control, name: 'commodityId' });
-  const other = notes.find((each) => each.commodityId === field.value && each.id !== note?.id);
-  const save = handleSubmit(async ({ commodityId, scu: amount }) => {
-    if (await saveCargoNote({ commodityId, commodityName }, amount, note)) onClose();
-  });
+  const { isDirty } = useFormState({ control });
+  const save = () => handleSubmit(async ({ scu }) => (await recount(line, scu)) && onClose())();
 
+  if (deal) return <DealSheet deal={deal} onClose={onClose} />;
   return (
     <Sheet
-      title={note ? 'Edit cargo' : 'Add cargo'}
-      unsaved={formState.isDirty}
+      title={`Edit ${line.commodityName}`}
+      unsaved={isDirty}
       onClose={onClose}
       footer={<Button grow label="Save" onPress={save} />}
     >
-      <SelectField
-        label="Commodity"
-        icon="cube-outline"
-        value={commodityName}
-        error={fieldState.error?.message}
-        hint={other && `This adds to the ${scu(other.scu)} already noted.`}
-        onPress={() => setPicking(true)}
-      />
       <FormNumber
         control={control}
         name="scu"
         label="Amount"
         unit="SCU"
+        hint="Changing it moves no cash."
         decimal
         selectTextOnFocus
+        onSubmitEditing={save}
       />
-      {picking && (
-        <CommodityPicker
-          title="Commodity"
-          selectedId={field.value}
-          onPick={({ id, name }) => {
-            field.onChange(id);
-            setCommodityName(name);
-          }}
-          onClose={() => setPicking(false)}
+      <Row wrap>
+        <Button
+          mode="contained-tonal"
+          label="Record a sale"
+          onPress={() => setDeal(entryFor('sell', line))}
         />
-      )}
+        <Button
+          mode="text"
+          tone="bad"
+          label="Write off as lost"
+          onPress={async () => (await writeOff(line)) && onClose()}
+        />
+      </Row>
+      <Column gap="none">
+        <Text variant="small" tone="muted">
+          Tap a deal to change its ship, goods or cost.
+        </Text>
+        {inOrder(deals).map((each) => (
+          <DealRow key={each.id} deal={each} shipId={line.shipId} onPress={setDeal} />
+        ))}
+      </Column>
     </Sheet>
   );
 }

@@ -1,73 +1,58 @@
 import {
-  aboardScu,
+  actionOf,
+  asPlanned,
+  destinationOf,
   expectedProfit,
   plannedProfit,
-  realProfit,
-  resumed,
-  saleOf,
-  withCargoNoted,
-  withStatus,
-} from '@companion/rules/runs';
+  scuOf,
+  type Entry,
+  type Leg,
+} from '@companion/rules/ledger';
 import { scu, signed } from '@companion/shared/format';
-import { LEG_STATUSES, type Leg, type LegStatus } from '@companion/shared/runs';
+import { LEG_STATUSES, type LegStatus, type Side } from '@companion/shared/ledger';
+import { DealRow } from '@/components/ledger/DealRow';
+import { NameLink } from '@/components/lookup/NameLink';
 import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
-import { PriceAge } from '@/components/market/PriceAge';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
-import { Column, Row } from '@/components/ui/Flex';
-import { Icon } from '@/components/ui/Icon';
 import { FigureLine } from '@/components/ui/FigureLine';
+import { Column, Row } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { Step } from '@/components/ui/Step';
-import { Touchable } from '@/components/ui/Touchable';
 import { Text } from '@/components/ui/Text';
-import { changeLeg } from '@/lib/runs/actions';
-import { courseLabel, gainTone, loadLabel, STATUS_LABELS } from '@/lib/runs/wording';
-import { priceLabel } from '@/lib/trade/wording';
-import type { DealRequest } from './DealSheet';
+import { useQuotesOf } from '@/lib/cargo/hooks';
+import { useLegStatus } from '@/lib/runs/mutations';
+import { gainTone, STATUS_LABELS } from '@/lib/runs/wording';
+import { ActionPrice } from './ActionPrice';
+import { LegLoads } from './LegLoads';
 
 const STATUSES = LEG_STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }));
 
-function RealDeal({ text, plan, onPress }: { text: string; plan: string; onPress: () => void }) {
-  return (
-    <Touchable onPress={onPress} accessibilityHint="Corrects these figures">
-      <Row>
-        <Column grow gap="none">
-          <Text variant="small">{text}</Text>
-          <Text variant="tiny" tone="muted">
-            {plan}
-          </Text>
-        </Column>
-        <Icon name="create-outline" size={18} />
-      </Row>
-    </Touchable>
-  );
-}
-
 interface LegStepProps {
   leg: Leg;
-  number: number;
+  shipId: string | null;
+  /** What Cargo Notes has of it. */
+  aboardScu: number;
   current: boolean;
   last: boolean;
-  onDeal: (request: DealRequest) => void;
-  onBuyers: (leg: Leg) => void;
+  onDeal: (deal: Entry) => void;
+  onSell: () => void;
 }
 
-export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegStepProps) {
-  const { status, commodityName } = leg;
+export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell }: LegStepProps) {
+  const quotesOf = useQuotesOf();
+  const { set, resume } = useLegStatus(leg);
+  const { status, commodityName, number, real } = leg;
   const [sold, deferred] = [status === 'sold', status === 'deferred'];
-  const profit = sold ? realProfit(leg) : expectedProfit(leg);
-  const leftOver = sold || deferred ? aboardScu(leg) : 0;
-  const planOf = (price: number) => `Plan: ${scu(leg.plannedScu)} at ${priceLabel(price)}`;
+  const profit = expectedProfit(leg, quotesOf);
+  const { terminalId, terminalName } = destinationOf(leg);
+  const add = (side: Side) => onDeal(asPlanned(actionOf(leg, side, quotesOf)));
 
   function choose(next: LegStatus) {
-    if (next === 'bought' || next === 'sold') {
-      return onDeal({ kind: next === 'bought' ? 'buy' : 'sell', leg });
-    }
-    if (next === status) return;
-    return changeLeg(leg, `${commodityName} is ${next}`, (stored, now) =>
-      withStatus(stored, next, now),
-    );
+    if (next === 'bought' && real.loadedScu === 0 && !sold) return add('buy');
+    if (next === 'sold' && real.soldScu === 0 && (real.leftScu > 0 || leg.deals.length === 0))
+      return add('sell');
+    return next === status || set(next);
   }
 
   return (
@@ -78,7 +63,14 @@ export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegSte
       last={last}
     >
       <Column gap="xs" role="group" aria-label={`Leg ${number}: ${commodityName}`}>
-        <FigureLine words={<Text variant="strong">{loadLabel(leg)}</Text>}>
+        <FigureLine
+          words={
+            <Text variant="strong">
+              {`${scu(real.loadedScu || scuOf(leg.loads))} `}
+              <NameLink commodityId={leg.commodityId}>{commodityName}</NameLink>
+            </Text>
+          }
+        >
           {leg.illegal && <Pill {...ILLEGAL_PILL} />}
           {!deferred && (
             <Text
@@ -90,51 +82,47 @@ export function LegStep({ leg, number, current, last, onDeal, onBuyers }: LegSte
           )}
         </FigureLine>
         <Text variant="label" tone="muted">
-          {courseLabel([leg])}
+          <NameLink terminalId={leg.fromTerminalId}>{leg.fromName}</NameLink>
+          {' → '}
+          <NameLink terminalId={terminalId}>{terminalName}</NameLink>
         </Text>
-        <Column gap="none">
-          {leg.boughtAt === null ? (
-            <PriceAge price={`Buy at ${priceLabel(leg.buyPrice)}`} observedAt={leg.buyObservedAt} />
-          ) : (
-            <RealDeal
-              text={`Bought ${scu(leg.scu)} at ${priceLabel(leg.buyPrice)}`}
-              plan={planOf(leg.plannedBuyPrice)}
-              onPress={() => onDeal({ kind: 'correctPurchase', leg })}
-            />
-          )}
-          {sold ? (
-            <RealDeal
-              text={`Sold ${scu(saleOf(leg).scu)} at ${priceLabel(leg.sellPrice)}`}
-              plan={`${planOf(leg.plannedSellPrice)}, for ${signed(plannedProfit(leg))}`}
-              onPress={() => onDeal({ kind: 'sell', leg })}
-            />
-          ) : (
-            <PriceAge
-              price={`Sell at ${priceLabel(leg.sellPrice)}`}
-              observedAt={leg.sellObservedAt}
-            />
-          )}
-        </Column>
-        <Choices even label="Status" options={STATUSES} value={status} onChange={choose} />
-        {leg.notedScu > 0 && (
-          <Text variant="small" tone="muted">{`${scu(leg.notedScu)} is in Cargo Notes.`}</Text>
+        {status === 'planned' && <LegLoads leg={leg} />}
+        {leg.deals.map((deal) => (
+          <DealRow key={deal.id} deal={deal} shipId={shipId} onPress={onDeal} />
+        ))}
+        {sold ? (
+          <Text
+            variant="small"
+            tone="muted"
+          >{`The plan was ${scu(leg.scu)} for ${signed(plannedProfit(leg))}.`}</Text>
+        ) : (
+          <Row align="stretch" wrap>
+            {real.loadedScu === 0 && <ActionPrice action={actionOf(leg, 'buy', quotesOf)} />}
+            <ActionPrice action={actionOf(leg, 'sell', quotesOf)} />
+          </Row>
         )}
+        {real.leftScu < 0 && (
+          <Text variant="small" tone="warn">
+            {`${scu(-real.leftScu)} more has left than was bought. What was sold of that counts as cash, not as profit.`}
+          </Text>
+        )}
+        {aboardScu > 0 && status !== 'bought' && (
+          <Text variant="small" tone="info">{`${scu(aboardScu)} is in Cargo Notes.`}</Text>
+        )}
+        <Choices even label="Status" options={STATUSES} value={status} onChange={choose} />
         <Row wrap>
-          {status === 'bought' && (
-            <Button mode="contained-tonal" label="Other buyers" onPress={() => onBuyers(leg)} />
+          {deferred && <Button mode="contained-tonal" label="Resume" onPress={resume} />}
+          {(status === 'bought' || real.leftScu < 0) && (
+            <Button mode="contained-tonal" label="Bought more" onPress={() => add('buy')} />
           )}
-          {deferred && (
+          {sold && aboardScu > 0 && (
+            <Button mode="contained-tonal" label="Sold more" onPress={() => add('sell')} />
+          )}
+          {!deferred && aboardScu > 0 && (
             <Button
               mode="contained-tonal"
-              label="Resume"
-              onPress={() => changeLeg(leg, `${commodityName} resumed`, resumed)}
-            />
-          )}
-          {leftOver > 0 && (
-            <Button
-              mode="contained-tonal"
-              label={`Add ${scu(leftOver)} to Cargo Notes`}
-              onPress={() => changeLeg(leg, 'Added to Cargo Notes', withCargoNoted)}
+              label={sold ? 'Sell what is aboard' : 'Other buyers'}
+              onPress={onSell}
             />
           )}
         </Row>

@@ -1,51 +1,29 @@
-import { latestPrice, nextAction, runFigures } from '@companion/rules/runs';
-import { planBoxes } from '@companion/rules/trade';
-import { auec, dotted, signed } from '@companion/shared/format';
-import type { Leg, RunWithLegs } from '@companion/shared/runs';
+import { asPlanned, nextAction, runFigures, type Entry, type Run } from '@companion/rules/ledger';
+import { auec, dotted, scu, signed } from '@companion/shared/format';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { PriceAge } from '@/components/market/PriceAge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useQuotesOf } from '@/lib/cargo/hooks';
+import { announced } from '@/lib/ledger/useLedger';
+import { DEAL_VERBS } from '@/lib/ledger/wording';
 import { useAtlas } from '@/lib/market/hooks';
+import { useConfirmAction } from '@/lib/runs/mutations';
 import { actionLabel, gainTone } from '@/lib/runs/wording';
-import { boxesLabel, boxWarning, priceLabel } from '@/lib/trade/wording';
-import { recordDeal, type DealRequest } from './DealSheet';
+import { priceLabel } from '@/lib/trade/wording';
+import { ActionPrice } from './ActionPrice';
+import { LegLoads } from './LegLoads';
 
 /** The next action takes the button's place, where the second half of a double tap would land. */
 const DOUBLE_TAP_MS = 400;
 
-function Boxes({ leg, maxBoxScu }: { leg: Leg; maxBoxScu: number | null }) {
-  const quotes = useQuotesOf()(leg.commodityId);
-  const sizesAt = (id: string) =>
-    quotes.find(({ terminalId }) => terminalId === id)?.boxSizes ?? [];
-  const plan = planBoxes(
-    leg.scu,
-    sizesAt(leg.toTerminalId),
-    sizesAt(leg.fromTerminalId),
-    maxBoxScu,
-  );
-  const [boxes, warning] = [boxesLabel(plan), boxWarning(plan)];
-  return (
-    <Text variant="small" tone={warning ? 'warn' : 'muted'}>
-      {dotted(boxes && `In ${boxes}`, warning)}
-    </Text>
-  );
-}
-
-interface NextStepCardProps {
-  run: RunWithLegs;
-  onDeal: (request: DealRequest) => void;
-}
-
-export function NextStepCard({ run, onDeal }: NextStepCardProps) {
-  const atlas = useAtlas();
-  const quotesOf = useQuotesOf();
+export function NextStepCard({ run, onDeal }: { run: Run; onDeal: (deal: Entry) => void }) {
+  const [atlas, navigation, confirm] = [useAtlas(), useNavigation(), useConfirmAction()];
   const { real, cash } = runFigures(run);
   const [settling, setSettling] = useState(false);
-  const next = nextAction(run.legs);
+  const next = nextAction(run, useQuotesOf());
   if (!next) {
     return (
       <Card>
@@ -59,16 +37,13 @@ export function NextStepCard({ run, onDeal }: NextStepCardProps) {
     );
   }
 
-  const { kind, leg } = next;
+  const { kind, leg, price } = next;
   const buying = kind === 'buy';
-  const { price, observedAt } = latestPrice(next, quotesOf(leg.commodityId));
-  const terms =
-    price === (buying ? leg.buyPrice : leg.sellPrice) ? 'as planned' : `at ${priceLabel(price)}`;
-  const shortBy = buying && cash !== null ? Math.round(price * leg.scu - cash) : 0;
-  const where = atlas?.where(buying ? leg.fromTerminalId : leg.toTerminalId);
+  const terms = price === nextAction(run)?.price ? 'as planned' : `at ${priceLabel(price)}`;
+  const shortBy = buying && cash !== null ? Math.round(price * next.scu - cash) : 0;
   const asShown = async () => {
     setSettling(true);
-    await recordDeal(next, { scu: leg.scu, price });
+    await announced(`${DEAL_VERBS[kind]} ${scu(next.scu)} ${leg.commodityName}`, confirm(next));
     setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
   };
   return (
@@ -78,33 +53,36 @@ export function NextStepCard({ run, onDeal }: NextStepCardProps) {
           Next
         </Text>
         <Text variant="title" role="heading" aria-level={2}>
-          {actionLabel(next)}
+          {next.scu > 0 ? actionLabel(next) : `No room for ${leg.commodityName}`}
         </Text>
-        {!!where && <Text tone="muted">{where}</Text>}
-        <Row wrap>
-          <Text>{`${priceLabel(price)} each, ${auec(price * leg.scu)}`}</Text>
-          <PriceAge observedAt={observedAt} />
-        </Row>
+        <Text tone="muted">
+          {dotted(atlas?.where(next.terminalId), next.scu > 0 && auec(price * next.scu))}
+        </Text>
+        {buying && <LegLoads leg={leg} />}
         {shortBy > 0 && (
           <Text
             variant="small"
             tone="warn"
           >{`That is ${auec(shortBy)} more than this run’s cash.`}</Text>
         )}
-        {buying && <Boxes leg={leg} maxBoxScu={run.maxBoxScu} />}
+        <ActionPrice action={next} />
       </Column>
-      <Row align="stretch">
-        <Button
-          grow
-          label={`${buying ? 'Bought' : 'Sold'} ${terms}`}
-          disabled={settling}
-          onPress={asShown}
-        />
+      <Row align="stretch" wrap>
+        {next.scu > 0 ? (
+          <Button
+            grow
+            label={`${DEAL_VERBS[kind]} ${terms}`}
+            disabled={settling}
+            onPress={asShown}
+          />
+        ) : (
+          <Button grow label="Open Cargo Notes" onPress={() => navigation.navigate('CargoNotes')} />
+        )}
         <Button
           mode="contained-tonal"
           icon="create-outline"
           label="Adjust"
-          onPress={() => onDeal({ ...next, price })}
+          onPress={() => onDeal(asPlanned(next))}
         />
       </Row>
     </Card>

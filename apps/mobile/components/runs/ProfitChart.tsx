@@ -1,4 +1,4 @@
-import { barStarts, profitOverTime, type Period } from '@companion/rules/runs';
+import { barStarts, profitOverTime, type Period } from '@companion/rules/ledger';
 import { compact, signed } from '@companion/shared/format';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
@@ -26,7 +26,7 @@ export function ProfitChart() {
   const [period, setPeriod] = useState<Period>('week');
   const { label, tick, bar } = PERIODS.find(({ value }) => value === period)!;
   const starts = barStarts(period, useNow());
-  const bars = profitOverTime(useProfitSince(starts[0]!).data ?? [], starts);
+  const bars = profitOverTime(useProfitSince(starts[0]!) ?? [], starts);
   const profits = bars.map(({ profit }) => profit);
   const total = profits.reduce((sum, profit) => sum + profit, 0);
   const [top, bottom] = [Math.max(0, ...profits), Math.min(0, ...profits)];

@@ -1,9 +1,10 @@
 import { figure, signed } from '@companion/shared/format';
-import { RUN_STATUSES, type RunStatus } from '@companion/shared/runs';
-import { useMemo, useState, type ReactNode } from 'react';
+import type { Deal } from '@companion/shared/ledger';
+import { useState, type ReactNode } from 'react';
 import { ItemList } from '@/components/data/ItemList';
 import { Panes } from '@/components/layout/Panes';
 import { Scroller } from '@/components/layout/Scroller';
+import { DealSheet } from '@/components/ledger/DealSheet';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Choices } from '@/components/ui/Chip';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
@@ -11,10 +12,15 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { useRunTotals } from '@/lib/runs/hooks';
 import { gainTone } from '@/lib/runs/wording';
+import { DealItem } from './DealItem';
 import { ProfitChart } from './ProfitChart';
 import { RunRow } from './RunRow';
 
-const LABELS: Record<RunStatus, string> = { active: 'Active', done: 'Done' };
+const LISTS = [
+  { value: 'active', label: 'Active' },
+  { value: 'done', label: 'Done' },
+  { value: 'deals', label: 'Deals' },
+] as const;
 
 interface RunListProps {
   /** Scrolls with the list. */
@@ -23,18 +29,19 @@ interface RunListProps {
   split?: boolean;
 }
 
-/** Every run, with totals and a chart. It fills its parent. */
+/** Every run and deal, with totals and a chart. It fills its parent. */
 export function RunList({ header, split }: RunListProps) {
   const openTab = useOpenTab();
   const findRoute = { label: 'Find a route', onPress: () => openTab('Trade') };
-  const totals = useRunTotals().data;
-  const [chosen, setChosen] = useState<RunStatus>();
-  const status = chosen ?? (totals?.active ? 'active' : 'done');
+  const totals = useRunTotals();
+  const [chosen, setChosen] = useState<(typeof LISTS)[number]['value']>();
+  const [deal, setDeal] = useState<Deal>();
+  const status = chosen ?? (totals?.active ? 'active' : totals?.done ? 'done' : 'deals');
   const count = totals?.[status] ?? 0;
   // From 1, since the list takes a row of 0 for a missing one.
-  const positions = useMemo(() => Array.from({ length: count }, (_, at) => at + 1), [count]);
+  const positions = Array.from({ length: count }, (_, at) => at + 1);
 
-  if (!totals || totals.active + totals.done === 0) {
+  if (!totals || totals.active + totals.done + totals.deals === 0) {
     const message = 'Tap a route on Trade to start one.';
     return (
       <Scroller wide>
@@ -73,23 +80,40 @@ export function RunList({ header, split }: RunListProps) {
       {totals.soldScu > 0 && <ProfitChart />}
     </>
   );
-  const options = RUN_STATUSES.map((value) => ({
+  const options = LISTS.map(({ value, label }) => ({
     value,
-    label: `${LABELS[value]} (${figure(totals[value])})`,
+    label: `${label} (${figure(totals[value])})`,
   }));
   const list = (
     <ItemList
       items={positions}
       keyOf={String}
-      render={(_, index) => <RunRow status={status} index={index} />}
+      render={(_, index) =>
+        status === 'deals' ? (
+          <DealItem index={index} onPress={setDeal} />
+        ) : (
+          <RunRow status={status} index={index} />
+        )
+      }
       header={
         <>
           {!split && summary}
           <Choices label="Runs to show" options={options} value={status} onChange={setChosen} />
         </>
       }
-      empty={<EmptyView icon="trail-sign-outline" title={`No ${status} runs`} action={findRoute} />}
+      empty={
+        <EmptyView
+          icon="trail-sign-outline"
+          title={status === 'deals' ? 'No deals yet' : `No ${status} runs`}
+          action={findRoute}
+        />
+      }
     />
   );
-  return <Panes left={split && <Scroller>{summary}</Scroller>} right={list} />;
+  return (
+    <>
+      <Panes left={split && <Scroller>{summary}</Scroller>} right={list} />
+      {deal && <DealSheet deal={deal} onClose={() => setDeal(undefined)} />}
+    </>
+  );
 }

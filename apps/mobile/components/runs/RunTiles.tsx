@@ -1,11 +1,10 @@
-import { runFigures } from '@companion/rules/runs';
+import { runFigures, type Run } from '@companion/rules/ledger';
 import { figure, scu, signed } from '@companion/shared/format';
-import type { RunWithLegs } from '@companion/shared/runs';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { gainTone } from '@/lib/runs/wording';
 
-export function RunTiles({ run }: { run: RunWithLegs }) {
-  const { planned, real, aheadOfPlan, cash, aboardScu } = runFigures(run);
+export function RunTiles({ run, aboardScu }: { run: Run; aboardScu: number }) {
+  const { planned, real, aheadOfPlan, cash } = runFigures(run);
   const offPlan = Math.round(aheadOfPlan) !== 0;
   return (
     <FigureTiles>

@@ -1,56 +1,82 @@
-import { hopsOf, nextAction } from '@companion/rules/runs';
-import type { Leg, RunWithLegs } from '@companion/shared/runs';
+import { courseOf } from '@companion/rules/cockpit';
+import {
+  nextAction,
+  parcelsOfLegs,
+  saleQueryOf,
+  scuOf,
+  type Entry,
+  type Run,
+} from '@companion/rules/ledger';
 import { useState } from 'react';
+import { SaleSheet } from '@/components/cargo/SaleSheet';
 import { ScrollingPanes } from '@/components/layout/ScrollingPanes';
+import { DealSheet } from '@/components/ledger/DealSheet';
+import { SystemMap } from '@/components/map/SystemMap';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
-import { BuyersSheet } from './BuyersSheet';
-import { DealSheet, type DealRequest } from './DealSheet';
-import { DriftNotices } from './DriftNotices';
+import { useCargo } from '@/lib/cargo/hooks';
+import { useStayAwake } from '@/lib/display/useStayAwake';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { announced } from '@/lib/ledger/useLedger';
+import { useTakePlan } from '@/lib/runs/mutations';
 import { LegStep } from './LegStep';
 import { NextStepCard } from './NextStepCard';
+import { RunAdvice } from './RunAdvice';
 import { RunTiles } from './RunTiles';
 
-export function RunView({ run }: { run: RunWithLegs }) {
-  const [deal, setDeal] = useState<DealRequest | null>(null);
-  const [buyersFor, setBuyersFor] = useState<Leg | null>(null);
-  const current = nextAction(run.legs)?.leg;
+export function RunView({ run }: { run: Run }) {
+  useStayAwake(run.status === 'active');
+  const { twoPanes } = useFormFactor();
+  const cargo = useCargo() ?? [];
+  const takePlan = useTakePlan();
+  const [deal, setDeal] = useState<Entry>();
+  const [selling, setSelling] = useState(false);
+  const sell = () => setSelling(true);
+  const current = nextAction(run)?.leg;
 
   const now = (
     <>
       <NextStepCard run={run} onDeal={setDeal} />
-      <DriftNotices legs={run.legs} onBuyers={setBuyersFor} />
-      <RunTiles run={run} />
+      <RunAdvice run={run} onSell={sell} />
+      <RunTiles run={run} aboardScu={scuOf(parcelsOfLegs(cargo, run.legs))} />
+      {twoPanes && <SystemMap {...courseOf(run)} height={300} />}
     </>
   );
   const steps = (
-    <Card>
-      <Column gap="none">
-        {hopsOf(run.legs).flatMap((hop, at) =>
-          hop.map((leg) => (
+    <>
+      <Card>
+        <Column gap="none">
+          {run.legs.map((leg) => (
             <LegStep
               key={leg.id}
               leg={leg}
-              number={at + 1}
+              shipId={run.shipId}
+              aboardScu={scuOf(parcelsOfLegs(cargo, [leg]))}
               current={leg === current}
               last={leg === run.legs.at(-1)}
               onDeal={setDeal}
-              onBuyers={setBuyersFor}
+              onSell={sell}
             />
-          )),
-        )}
-      </Column>
-    </Card>
+          ))}
+        </Column>
+      </Card>
+      {!twoPanes && <SystemMap {...courseOf(run)} />}
+    </>
   );
   return (
     <>
       <ScrollingPanes share={0.48} left={now} right={steps} />
-      {deal && <DealSheet {...deal} onClose={() => setDeal(null)} />}
-      {buyersFor && (
-        <BuyersSheet
-          leg={buyersFor}
-          needsLoadingDock={run.needsLoadingDock}
-          onClose={() => setBuyersFor(null)}
+      {deal && <DealSheet deal={deal} onClose={() => setDeal(undefined)} />}
+      {selling && (
+        <SaleSheet
+          queryOf={(given) => saleQueryOf(run, { ...given, cargo })}
+          onTake={async (plan, names) => {
+            const message = `Now bound for ${names.terminalName(plan.stops[0]!.terminalId)}`;
+            setSelling(
+              !(await announced(message, takePlan(run.id, { kind: 'sale', plan }, names))),
+            );
+          }}
+          onClose={() => setSelling(false)}
         />
       )}
     </>

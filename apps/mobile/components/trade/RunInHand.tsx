@@ -1,15 +1,14 @@
-import { nextAction } from '@companion/rules/runs';
+import { nextAction } from '@companion/rules/ledger';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import { useRunAt } from '@/lib/runs/hooks';
+import { useCurrentRun } from '@/lib/runs/hooks';
 import { actionLabel } from '@/lib/runs/wording';
 import { Strip } from './Strip';
 
-/** The way back into the newest active run. */
-export const RunInHand = memo(function RunInHand() {
+/** The way back into the run that is being flown. */
+export function RunInHand() {
   const navigation = useNavigation();
-  const run = useRunAt('active', 0);
-  const next = run && nextAction(run.legs);
+  const run = useCurrentRun();
+  const next = run && nextAction(run);
   if (!next) return null;
   return (
     <Strip
@@ -20,4 +19,4 @@ export const RunInHand = memo(function RunInHand() {
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     />
   );
-});
+}

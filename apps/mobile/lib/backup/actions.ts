@@ -16,11 +16,15 @@ export interface RestorePlan {
   present: Records;
 }
 
-/** Has the player pick a file, and checks all of it. Nothing is changed. */
-export async function planRestore(): Promise<RestorePlan | null> {
-  const text = await pickFileText();
-  if (text === null) return null;
+/** Checks all of a backup. Nothing is changed. */
+export async function planRestoreFrom(text: string): Promise<RestorePlan> {
   const backup = parseBackup(text);
   await checkRecords(backup.records);
   return { backup, present: await readRecords() };
+}
+
+/** The same for a file that the player picks. Null if they cancel. */
+export async function planRestore(): Promise<RestorePlan | null> {
+  const text = await pickFileText();
+  return text === null ? null : planRestoreFrom(text);
 }

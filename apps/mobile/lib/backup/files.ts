@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { checkBackupSize } from './format';
+import { checkBackupSize, decodeBackup } from './format';
 
 /** Offers the text as a file through the share sheet. */
 export async function handOverFile(name: string, text: string): Promise<void> {
@@ -19,7 +19,7 @@ export async function pickFileText(): Promise<string | null> {
   const copy = new File(picked.uri);
   try {
     checkBackupSize(copy.size);
-    return await copy.text();
+    return decodeBackup(await copy.bytes());
   } finally {
     copy.delete();
   }

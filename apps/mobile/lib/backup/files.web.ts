@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { checkBackupSize } from './format';
+import { checkBackupSize, decodeBackup } from './format';
 
 export async function handOverFile(name: string, text: string): Promise<void> {
   const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
@@ -11,7 +11,7 @@ export async function pickFileText(): Promise<string | null> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
   if (!file) return null;
   checkBackupSize(file.size);
-  return file.text();
+  return decodeBackup(new Uint8Array(await file.arrayBuffer()));
 }
 
 /** A download leaves no copy in the app. */

@@ -1,11 +1,25 @@
 import { z } from 'zod';
+import { BackupProblem, checkedList, damaged } from './problem';
+import { checkRunsHaveLegs } from './subjects/runs';
 import type { Row } from './subjects/subject';
 import { backedUp, type Records } from './tables';
 
 const APP = 'second-screen';
 /** Raise it when a table changes, and have `parseBackup` bring the older rows up to date. */
-export const BACKUP_FORMAT = 1;
+export const BACKUP_FORMAT = 2;
 export const MAX_BACKUP_MB = 50;
+
+const FORMAT_1_LISTS = [
+  'ships',
+  'runs',
+  'legs',
+  'cargoNotes',
+  'contracts',
+  'contractStops',
+  'loadouts',
+  'tiles',
+  'settings',
+];
 
 export interface Backup {
   createdAt: number;
@@ -13,14 +27,8 @@ export interface Backup {
 }
 
 const headerSchema = z.object({ app: z.literal(APP), format: z.int().min(1) });
-
-// A missing list must not read as an empty one, since a restore would then erase those records.
-const backupSchema = z.object({
-  createdAt: z.iso.datetime(),
-  records: z.strictObject(
-    Object.fromEntries(backedUp.map(([name, { row }]) => [name, z.array(row)])),
-  ) as z.ZodType<Record<string, Row[]>>,
-});
+const anyRow = z.custom<Row>((row) => typeof row === 'object' && row !== null);
+const bodySchema = z.object({ createdAt: z.iso.datetime(), records: anyRow });
 
 export const backupText = ({ createdAt, records }: Backup): string =>
   JSON.stringify({
@@ -30,31 +38,56 @@ export const backupText = ({ createdAt, records }: Backup): string =>
     records,
   });
 
-/** An unusable file. The message is for the player. */
-export class BackupProblem extends Error {}
-
 export function checkBackupSize(bytes: number): void {
   if (bytes <= MAX_BACKUP_MB * 1e6) return;
   throw new BackupProblem(`That file is over ${MAX_BACKUP_MB} MB, too large to be a backup.`);
 }
 
-export function parseBackup(text: string): Backup {
-  let json: unknown;
+export function decodeBackup(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new BackupProblem(
+      'That file is not UTF-8 text, so its names cannot be read. If you edited a backup, save it as UTF-8.',
+    );
+  }
+}
+
+function parseJson(text: string): unknown {
   try {
     // trim also drops the byte order mark that Windows editors add.
-    json = JSON.parse(text.trim());
+    return JSON.parse(text.trim());
   } catch {
-    throw new BackupProblem('That file is not a backup, or was cut short: it is not UTF-8 JSON.');
+    throw new BackupProblem('That file is not a backup, or was cut short.');
   }
-  const header = headerSchema.safeParse(json);
-  if (!header.success) throw new BackupProblem('That file is not a backup of this app.');
-  if (header.data.format > BACKUP_FORMAT) {
+}
+
+function upgraded(given: Row): Row {
+  const lists = Object.fromEntries(
+    FORMAT_1_LISTS.map((name) => [name, checkedList(name, given[name], anyRow)]),
+  );
+  return Object.fromEntries(
+    backedUp.map(([name, { fromFormat1 }]) => [name, fromFormat1?.(lists) ?? lists[name] ?? []]),
+  );
+}
+
+export function parseBackup(text: string): Backup {
+  const json = parseJson(text);
+  const format = headerSchema.safeParse(json).data?.format;
+  if (!format) throw new BackupProblem('That file is not a backup of this app.');
+  if (format > BACKUP_FORMAT) {
     throw new BackupProblem('That backup is from a newer version. Update the app to restore it.');
   }
-  const { data, error } = backupSchema.safeParse(json);
-  if (error) {
-    const { path, message } = error.issues[0]!;
-    throw new BackupProblem(`That backup is damaged at ${z.core.toDotPath(path)}: ${message}`);
+  const body = bodySchema.safeParse(json).data;
+  if (!body) throw damaged('its date or its records are missing');
+  const known: string[] = format === 1 ? FORMAT_1_LISTS : backedUp.map(([name]) => name);
+  if (Object.keys(body.records).some((name) => !known.includes(name))) {
+    throw damaged('it has a kind of record that this app does not know');
   }
-  return { createdAt: Date.parse(data.createdAt), records: data.records as Records };
+  const lists = format === 1 ? upgraded(body.records) : body.records;
+  const records = Object.fromEntries(
+    backedUp.map(([name, { row }]) => [name, checkedList(name, lists[name], row)]),
+  ) as Records;
+  checkRunsHaveLegs(records);
+  return { createdAt: Date.parse(body.createdAt), records };
 }

@@ -2,16 +2,14 @@ import { inArray, sql as raw } from 'drizzle-orm';
 import { saveRecords } from '@/lib/db/records';
 import type { Sql } from '@/lib/db/sql';
 import { databaseOf } from '@/lib/db/databases';
+import { insertAll } from '@/lib/db/insertAll';
 import { explainFailure } from '@/lib/db/problems';
 import { preferences } from '@/lib/db/tables/preferences';
-import { BackupProblem } from './format';
+import { damaged, spelled } from './problem';
 import { BACKED_UP_SETTINGS, backedUp, type Records, type TableName } from './tables';
 
-/** Keeps a statement's parameters well under SQLite's limit of 32,766. */
-const ROWS_PER_INSERT = 200;
-
-const partOf = (name: TableName) =>
-  name === 'settings' ? inArray(preferences.key, BACKED_UP_SETTINGS) : undefined;
+const partOf = (name: TableName, settings = BACKED_UP_SETTINGS) =>
+  name === 'settings' ? inArray(preferences.key, settings) : undefined;
 
 /** The player's own records, even in sample mode. */
 export const readRecords = (): Promise<Records> =>
@@ -27,12 +25,24 @@ export const readRecords = (): Promise<Records> =>
     return records as Records;
   });
 
+/** What each of the database's rules means, when a list breaks it. */
+const FAULTS: [RegExp, string][] = [
+  [/UNIQUE constraint/, 'is there twice'],
+  [/FOREIGN KEY constraint/, 'belongs to a record that is missing'],
+  [/constraint|cannot store/, 'has a figure that cannot be right'],
+];
+
+/** Settings that the backup lacks stay as they are. */
 async function replaceAll(sql: Sql, records: Records): Promise<void> {
-  for (const [name, { table }] of backedUp) await sql.delete(table).where(partOf(name));
+  const settings = records.settings.map(({ key }) => String(key));
+  // Children go first, which spares SQLite a search for each parent's.
+  for (const [name, { table }] of [...backedUp].reverse())
+    await sql.delete(table).where(partOf(name, settings));
   for (const [name, { table }] of backedUp) {
-    for (let from = 0; from < records[name].length; from += ROWS_PER_INSERT) {
-      await sql.insert(table).values(records[name].slice(from, from + ROWS_PER_INSERT));
-    }
+    await insertAll(sql, table, records[name]).catch((error: unknown) => {
+      const fault = FAULTS.find(([sign]) => sign.test(explainFailure(error)))?.[1];
+      throw fault ? damaged(`one of its ${spelled(name)} ${fault}`) : error;
+    });
   }
 }
 
@@ -45,9 +55,7 @@ export async function checkRecords(records: Records): Promise<void> {
       throw passed;
     });
   } catch (error) {
-    if (error === passed) return;
-    const cause = explainFailure(error);
-    throw /constraint/i.test(cause) ? new BackupProblem(`That backup is damaged: ${cause}`) : error;
+    if (error !== passed) throw error;
   }
 }
 

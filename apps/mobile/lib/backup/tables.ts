@@ -6,13 +6,14 @@ import { z } from 'zod';
 import { ships } from '@/lib/db/tables/fleet';
 import { loadouts } from '@/lib/db/tables/loadouts';
 import { preferences } from '@/lib/db/tables/preferences';
-import { cargoNotes, legs, runs } from '@/lib/db/tables/runs';
 import { CONTRACT_LISTS } from './subjects/contracts';
+import { RUN_LISTS } from './subjects/runs';
+import { SIGHTING_LISTS } from './subjects/sightings';
 import type { BackedUp, Row } from './subjects/subject';
 import { TILE_LISTS } from './subjects/tiles';
 
 /** The settings that a backup carries. The rest describe this device, its pairing or a form. */
-export const BACKED_UP_SETTINGS = ['activeShipId', 'staleHours', 'appearance'];
+export const BACKED_UP_SETTINGS = ['activeShipId', 'staleHours', 'appearance', 'trade.options'];
 
 function isJson(text: string): boolean {
   try {
@@ -30,9 +31,8 @@ export const BACKUP_TABLES = {
     row: createSelectSchema(ships).extend({ hull: hullSchema, corrections: correctionsSchema }),
     label: 'Ships',
   },
-  runs: { table: runs, row: createSelectSchema(runs), label: 'Runs' },
-  legs: { table: legs, row: createSelectSchema(legs) },
-  cargoNotes: { table: cargoNotes, row: createSelectSchema(cargoNotes), label: 'Cargo notes' },
+  ...RUN_LISTS,
+  ...SIGHTING_LISTS,
   ...CONTRACT_LISTS,
   loadouts: {
     table: loadouts,

@@ -1,6 +1,15 @@
-import type { Drift, DriftCause, NextAction } from '@companion/rules/runs';
-import { scu, signed } from '@companion/shared/format';
-import type { Leg, LegStatus } from '@companion/shared/runs';
+import {
+  actionOf,
+  destinationOf,
+  type Action,
+  type DriftCause,
+  type Leg,
+  type Offer,
+  type Outlook,
+  type Planning,
+} from '@companion/rules/ledger';
+import { counted, scu, signed } from '@companion/shared/format';
+import type { LegStatus } from '@companion/shared/ledger';
 
 export const STATUS_LABELS: Record<LegStatus, string> = {
   planned: 'Planned',
@@ -9,26 +18,42 @@ export const STATUS_LABELS: Record<LegStatus, string> = {
   deferred: 'Deferred',
 };
 
-export const loadLabel = (leg: Leg): string => `${scu(leg.scu)} ${leg.commodityName}`;
-
-export const actionLabel = ({ kind, leg }: NextAction): string =>
-  kind === 'buy'
-    ? `Buy ${loadLabel(leg)} at ${leg.fromName}`
-    : `Sell ${loadLabel(leg)} at ${leg.toName}`;
+export const actionLabel = (action: Action): string =>
+  `${action.kind === 'buy' ? 'Buy' : 'Sell'} ${scu(action.scu)} ${action.leg.commodityName} at ${action.terminalName}`;
 
 export const courseLabel = (legs: readonly Leg[]): string =>
-  legs.length === 0 ? 'No legs' : `${legs[0]!.fromName} → ${legs.at(-1)!.toName}`;
+  legs.length === 0
+    ? 'No legs'
+    : `${legs[0]!.fromName} → ${destinationOf(legs.at(-1)!).terminalName}`;
 
 export const gainTone = (profit: number) => (profit <= -0.5 ? 'bad' : 'good');
 
-export function driftLabel({ fromName, toName }: Leg, { was, now, causes }: Drift): string {
+export function driftLabel(leg: Leg, { was, now, causes }: Outlook): string {
+  const [seller, buyer] = [leg.fromName, actionOf(leg, 'sell').terminalName];
   const reasons: Record<DriftCause, string> = {
-    buyPrice: `${fromName} now asks more.`,
-    stock: `${fromName} has less in stock.`,
-    notSold: `${fromName} no longer sells it.`,
-    sellPrice: `${toName} now pays less.`,
-    demand: `${toName} now takes less.`,
-    notBought: `${toName} no longer buys it.`,
+    buyPrice: `${seller} now asks more.`,
+    stock: `${seller} has less in stock.`,
+    notSold: `${seller} no longer sells it.`,
+    sellPrice: `${buyer} now pays less.`,
+    demand: `${buyer} now takes less.`,
+    notBought: `${buyer} no longer buys it.`,
   };
   return `${causes.map((cause) => reasons[cause]).join(' ')} Profit was ${signed(was)}, now ${signed(now)}.`;
+}
+
+/** An offer's first step, and how many follow. */
+export function offerLabel(offer: Offer, { terminalName, commodityName }: Planning): string {
+  const more = (count: number, step: string) =>
+    count > 1 ? `, then ${counted(count - 1, `more ${step}`)}` : '';
+  if (offer.kind === 'sale') {
+    const { stops } = offer.plan;
+    const goods = stops[0]!.sales.map(
+      (sale) => `${scu(sale.scu)} ${commodityName(sale.commodityId)}`,
+    );
+    return `Sell ${goods.join(' and ')} at ${terminalName(stops[0]!.terminalId)}${more(stops.length, 'stop')}`;
+  }
+  const { legs, hops } = offer.route;
+  const { scu: amount, commodityId, fromTerminalId, toTerminalId } = legs[0]!;
+  const course = `from ${terminalName(fromTerminalId)} to ${terminalName(toTerminalId)}`;
+  return `${scu(amount)} ${commodityName(commodityId)} ${course}${more(hops.length, 'leg')}`;
 }

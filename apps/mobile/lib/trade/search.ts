@@ -1,5 +1,5 @@
 import type { Atlas } from '@companion/market/atlas';
-import type { Planning } from '@companion/rules/runs';
+import type { Planning } from '@companion/rules/ledger';
 import {
   explainNoRoutes,
   findNearbyStarts,

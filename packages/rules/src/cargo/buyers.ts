@@ -38,27 +38,13 @@ export const topBuyers = (quotes: readonly PriceQuote[], scu: number): Buyer[] =
     .filter((quote) => quote.sell)
     .map((quote) => asBuyer(quote, scu));
 
-/** Buyers by what they would pay for this cargo, which a low demand can make small. */
-const byValue = (quotes: readonly PriceQuote[], scu: number): Buyer[] =>
-  quotes.map((quote) => asBuyer(quote, scu)).sort((a, b) => b.value - a.value);
-
-/** The most that any one buyer pays for the cargo, or null when nobody buys it. */
-export function cargoValue(quotes: readonly PriceQuote[], scu: number): number | null {
-  let best = 0;
+/** The one buyer that pays most for the cargo, or null when nobody takes any of it. */
+export function bestBuyer(quotes: readonly PriceQuote[], scu: number): Buyer | null {
+  let best: Buyer | null = null;
   for (const quote of quotes) {
-    if ((quote.sell ?? 0) * scu <= best) break;
-    best = Math.max(best, asBuyer(quote, scu).value);
+    if ((quote.sell ?? 0) * scu <= (best?.value ?? 0)) break;
+    const buyer = asBuyer(quote, scu);
+    if (buyer.value > (best?.value ?? 0)) best = buyer;
   }
-  return best > 0 ? best : null;
-}
-
-/** Up to five terminals that pay more for the cargo than the one it is bound for does now. */
-export function betterBuyers(
-  quotes: readonly PriceQuote[],
-  scu: number,
-  terminalId: string,
-): Buyer[] {
-  const buyers = byValue(quotes, scu);
-  const present = buyers.find(({ quote }) => quote.terminalId === terminalId)?.value ?? 0;
-  return buyers.filter(({ value }) => value > present).slice(0, BUYERS_SHOWN);
+  return best;
 }

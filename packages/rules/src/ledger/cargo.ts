@@ -20,7 +20,12 @@ export const parcelsOf = (deals: readonly Deal[]): Parcel[] =>
       const { lotId, legId, shipId, commodityId, commodityName } = own[0]!;
       const times = own.map(({ at }) => at);
       return {
-        ...{ lotId, legId, shipId, commodityId, commodityName, unitCost },
+        lotId,
+        legId,
+        shipId,
+        commodityId,
+        commodityName,
+        unitCost,
         scu: lotSums(own).leftScu,
         firstAt: times.reduce((a, b) => Math.min(a, b)),
         lastAt: times.reduce((a, b) => Math.max(a, b)),
@@ -64,7 +69,11 @@ export function cargoOf(deals: readonly Deal[]): CargoLine[] {
       const { shipId, commodityId, commodityName } = parcels[0];
       const known = parcels.every(({ unitCost }) => unitCost !== null);
       return {
-        ...{ key, shipId, commodityId, commodityName, parcels },
+        key,
+        shipId,
+        commodityId,
+        commodityName,
+        parcels,
         scu: scuOf(parcels),
         cost: known ? sum(parcels, ({ scu, unitCost }) => scu * unitCost!) : null,
         updatedAt: parcels.reduce((latest, { lastAt }) => Math.max(latest, lastAt), 0),

@@ -64,7 +64,7 @@ const impliedPurchase = ({ leg }: LegOfRun, sale: Entry): Entry => ({
 });
 
 /** The cargo that a sale or an unloading takes: its own lot's, then the rest in the same hold. */
-function takenBy(books: Books, entry: Entry, lotId: string | null): Parcel[] {
+function cargoFor(books: Books, entry: Entry, lotId: string | null): Parcel[] {
   const held = cargoOf(books.deals.filter((deal) => deal.commodityId === entry.commodityId))
     .flatMap(({ parcels }) => parcels)
     .sort((a, b) => Number(b.shipId === entry.shipId) - Number(a.shipId === entry.shipId));
@@ -89,7 +89,7 @@ export function entered(books: Books, entry: Entry, newId: NewId, lotId = entry.
   if (found?.leg.deals.length === 0 && entry.kind === 'sell') {
     return entered(entered(books, impliedPurchase(found, entry), newId), entry, newId);
   }
-  let parts: Part[] = isLoading(entry) ? [] : takenBy(books, entry, lotId);
+  let parts: Part[] = isLoading(entry) ? [] : cargoFor(books, entry, lotId);
   if (parts.length === 0) {
     parts = found
       ? onLeg(found, entry)

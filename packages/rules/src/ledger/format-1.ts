@@ -9,14 +9,29 @@ const [text, time] = [z.string(), z.int()];
 const [amount, figure] = [z.number().positive(), z.number().nonnegative()];
 
 export const format1Leg = z.object({
-  ...{ id: text, runId: text, order: z.int().min(1) },
-  ...{ fromTerminalId: text, fromName: text, toTerminalId: text, toName: text },
-  ...{ commodityId: text, commodityName: text, illegal: z.boolean() },
+  id: text,
+  runId: text,
+  order: z.int().min(1),
+  fromTerminalId: text,
+  fromName: text,
+  toTerminalId: text,
+  toName: text,
+  commodityId: text,
+  commodityName: text,
+  illegal: z.boolean(),
   status: z.enum(LEG_STATUSES),
-  ...{ scu: amount, buyPrice: figure, sellPrice: figure, soldScu: figure, notedScu: figure },
-  ...{ plannedScu: amount, plannedBuyPrice: figure, plannedSellPrice: figure },
-  ...{ buyObservedAt: time, sellObservedAt: time },
-  ...{ boughtAt: time.nullable(), soldAt: time.nullable() },
+  scu: amount,
+  buyPrice: figure,
+  sellPrice: figure,
+  soldScu: figure,
+  notedScu: figure,
+  plannedScu: amount,
+  plannedBuyPrice: figure,
+  plannedSellPrice: figure,
+  buyObservedAt: time,
+  sellObservedAt: time,
+  boughtAt: time.nullable(),
+  soldAt: time.nullable(),
 });
 
 export const format1Note = z.object({

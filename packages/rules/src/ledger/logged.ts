@@ -81,7 +81,8 @@ export function placeTrade(
   trade: LoggedDeal,
   context: Pilot & { newId: NewId; separate?: boolean },
 ): Placement | null {
-  const { eventId, side, commodityId, commodityName, scu, total, at, terminals } = trade;
+  const { eventId, side, commodityId, commodityName, scu, total, terminals } = trade;
+  const at = Math.round(trade.at);
   if (books.deals.some((deal) => deal.eventId === eventId)) return null;
   const companions = companionsOf(books, trade);
   const twin = context.separate ? [] : typedTwin(companions, trade);
@@ -96,7 +97,13 @@ export function placeTrade(
   );
   const terminal = known[0] ?? terminals[0];
   const entry = {
-    ...{ kind: side, commodityId, commodityName, scu, total, at, eventId },
+    kind: side,
+    commodityId,
+    commodityName,
+    scu,
+    total,
+    at,
+    eventId,
     shipId: home.shipId ?? trade.shipId,
     legId: home.legId,
     terminalId: terminal?.id ?? twin[0]?.terminalId ?? null,

@@ -1,7 +1,10 @@
+import type { Hold } from '@companion/shared/fleet';
 import type { LedgerEntry, TradeRoute } from '../trade';
 import type { Books } from './books';
+import type { CargoLine } from './cargo';
 import { legsFromRoute, type Planning } from './plan';
-import { findRun, type Leg, type Run } from './run';
+import { freeHold } from './room';
+import { findRun, runFigures, type Leg, type Run } from './run';
 import { isTrade } from './sums';
 
 /**
@@ -22,6 +25,13 @@ export const takenBy = ({ legs }: Run): LedgerEntry[] =>
     }),
   );
 
+/** A search that continues a run: its present cash, its free hold and what it has taken already. */
+export function chainQuery(run: Run, hold: Hold, cargo: readonly CargoLine[], cashDue = 0) {
+  const { cash } = runFigures(run);
+  const budget = cash === null ? null : Math.max(0, cash + cashDue);
+  return { ship: freeHold(hold, cargo), budget, ledger: takenBy(run) };
+}
+
 /** The sold leg at whose buyer the player stands: the latest sale, unless they have loaded since. */
 export function chainPoint({ legs }: Run): Leg | null {
   const lastAt = (leg: Leg, kind: string) =>
@@ -38,19 +48,25 @@ export function chainPoint({ legs }: Run): Leg | null {
 export const plannedAfter = ({ legs }: Run, order: number): Leg[] =>
   legs.filter((leg) => leg.status === 'planned' && leg.order > order);
 
+export interface Onward {
+  route: TradeRoute;
+  afterOrder: number;
+  /** The run's ship or fleet, empty. */
+  hold: Hold;
+}
+
 /** The run with `route` in place of its planned legs after a hop. Every other leg stays. */
 export function chained(
   books: Books,
   runId: string,
-  afterOrder: number,
-  route: TradeRoute,
+  { route, afterOrder, hold }: Onward,
   planning: Planning,
 ): Books {
   const run = findRun(books, runId);
   if (!run) return books;
   const replaced = new Set(plannedAfter(run, afterOrder).map(({ id }) => id));
   const kept = run.legs.filter(({ id }) => !replaced.has(id));
-  const added = legsFromRoute(route, runId, (kept.at(-1)?.order ?? 0) + 1, planning);
+  const added = legsFromRoute(route, hold, runId, (kept.at(-1)?.order ?? 0) + 1, planning);
   return {
     // It is no longer the route that it was started from.
     runs: books.runs.map((each) => (each.id === runId ? { ...each, routeKey: '' } : each)),

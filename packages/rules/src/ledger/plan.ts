@@ -12,6 +12,7 @@ export interface Planning {
 
 export const legsFromRoute = (
   route: TradeRoute,
+  { hulls = [] }: Hold,
   runId: string,
   firstOrder: number,
   planning: Planning,
@@ -32,7 +33,10 @@ export const legsFromRoute = (
     sellPrice: leg.sellPrice,
     buyObservedAt: leg.buyQuote.observedAt,
     sellObservedAt: leg.sellQuote.observedAt,
-    shares: [],
+    shares: hulls.flatMap((hull) => {
+      const scu = leg.split.find(({ shipId }) => shipId === hull.shipId)?.scu;
+      return scu ? { ...hull, scu } : [];
+    }),
     detours: [],
     deferred: false,
   }));
@@ -51,14 +55,18 @@ export function withRun(
   const { shipId, name: shipName, cargoScu, maxBoxScu, needsLoadingDock } = setup.hold;
   const same = runsOf(books).find((run) => run.shipId === shipId && isUntouchedRunOf(route, run));
   const run: RunRecord = {
-    ...{ shipId, shipName, cargoScu, maxBoxScu, needsLoadingDock },
+    shipId,
+    shipName,
+    cargoScu,
+    maxBoxScu,
+    needsLoadingDock,
     id: same?.id ?? planning.newId(),
     budget: setup.budget,
     routeKey: route.key,
     createdAt: setup.now,
   };
   const others = withoutRun(books, run.id);
-  const legs = [...others.legs, ...legsFromRoute(route, run.id, 1, planning)];
+  const legs = [...others.legs, ...legsFromRoute(route, setup.hold, run.id, 1, planning)];
   return { books: { ...others, runs: [...others.runs, run], legs }, runId: run.id, isNew: !same };
 }
 

@@ -1,8 +1,8 @@
 import type { Hold } from '@companion/shared/fleet';
-import { planBoxes } from '../trade';
+import { planBoxes, type BoxPlan } from '../trade';
 import { aboardScu, type CargoLine } from './cargo';
 import type { QuotesOf } from './next-action';
-import type { Leg, Run } from './run';
+import type { Leg, Load, Run } from './run';
 import { scuOf, sum } from './sums';
 
 /** Part of an SCU takes the room of a whole one. */
@@ -27,6 +27,13 @@ export const cargoAfter = (cargo: readonly CargoLine[], sold: readonly Leg[]): C
     return { ...line, parcels, scu: scuOf(parcels) };
   });
 
+/** A load in the boxes that its ship and both terminals take. */
+export function boxesOf(leg: Leg, { scu, maxBoxScu }: Load, quotesOf: QuotesOf): BoxPlan {
+  const sizesAt = (id: string) =>
+    quotesOf(leg.commodityId).find(({ terminalId }) => terminalId === id)?.boxSizes ?? [];
+  return planBoxes(scu, sizesAt(leg.toTerminalId), sizesAt(leg.fromTerminalId), maxBoxScu);
+}
+
 /** The run with each planned load cut to the whole boxes that other cargo leaves room for. */
 export function fitted(run: Run, cargo: readonly CargoLine[], quotesOf: QuotesOf): Run {
   function fit(leg: Leg): Leg {
@@ -34,18 +41,10 @@ export function fitted(run: Run, cargo: readonly CargoLine[], quotesOf: QuotesOf
       ({ status, order }) => status === 'bought' && order < leg.order,
     );
     const staying = cargoAfter(cargo, earlier);
-    const sizesAt = (id: string) =>
-      quotesOf(leg.commodityId).find(({ terminalId }) => terminalId === id)?.boxSizes ?? [];
     const loads = leg.loads.map((load) => {
       const room = load.shipId === null ? load.scu : freeScu(staying, load.shipId, load.cargoScu);
       if (room >= load.scu) return load;
-      const plan = planBoxes(
-        room,
-        sizesAt(leg.toTerminalId),
-        sizesAt(leg.fromTerminalId),
-        load.maxBoxScu,
-      );
-      return { ...load, scu: room - plan.looseScu };
+      return { ...load, scu: room - boxesOf(leg, { ...load, scu: room }, quotesOf).looseScu };
     });
     return { ...leg, loads };
   }

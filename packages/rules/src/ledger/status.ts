@@ -4,9 +4,10 @@ import { cargoOf } from './cargo';
 import { entered } from './entries';
 import { notedCargoId } from './format-1';
 import { actionOf } from './next-action';
+import { isOfLine } from './notes';
 import { findLeg, type Leg } from './run';
 import { isLoading } from './sums';
-import { asPlanned, isOfLine } from './typed';
+import { asPlanned } from './typed';
 
 /** The deals that a leg cannot keep if it is to have that status. */
 export function dealsAgainst(leg: Leg, status: LegStatus): Deal[] {

@@ -1,6 +1,6 @@
-import type { Deal, DealKind } from '@companion/shared/ledger';
-import { withDeals, withLeg, withoutDeals, type Books, type NewId } from './books';
-import { aboardScu, cargoOf, type CargoLine, type Parcel } from './cargo';
+import type { Deal } from '@companion/shared/ledger';
+import { withLeg, withoutDeals, type Books, type NewId } from './books';
+import { aboardScu, cargoOf } from './cargo';
 import { entered, looseLotFor, type Entry } from './entries';
 import type { Pilot } from './homes';
 import type { Action } from './next-action';
@@ -8,11 +8,19 @@ import { groupBy, roundScu, scuOf } from './sums';
 import { dealsOfVisit } from './visit';
 
 /** An action done with the figures on show. Its ship is the run's, or each hull of a fleet. */
-export function asPlanned(action: Action, at: number): Entry {
-  const { kind, leg, terminalId, terminalName, scu, price } = action;
+export function asPlanned(action: Action, at = 0): Entry {
+  const { kind, leg, terminalId, terminalName, price } = action;
+  // A full hold leaves nothing to buy, but a form still needs an amount to start from.
+  const scu = action.scu || leg.scu;
   const { commodityId, commodityName } = leg;
   return {
-    ...{ kind, commodityId, commodityName, terminalId, terminalName, scu, at },
+    kind,
+    commodityId,
+    commodityName,
+    terminalId,
+    terminalName,
+    scu,
+    at,
     total: scu * price,
     shipId: null,
     legId: leg.id,
@@ -82,35 +90,6 @@ export function confirmed(books: Books, action: Action, at: number, newId: NewId
     books,
   );
 }
-
-/** Takes cargo off with no sale. Writing it off loses its cost; unloading it does not. */
-export function takenOff(
-  books: Books,
-  kind: Extract<DealKind, 'unload' | 'writeOff'>,
-  chosen: (parcel: Parcel) => boolean,
-  at: number,
-  newId: NewId,
-): Books {
-  const parcels = cargoOf(books.deals).flatMap((line) => line.parcels.filter(chosen));
-  const blank = { terminalId: null, terminalName: null, total: null, eventId: null };
-  return withDeals(
-    books,
-    parcels.map(({ lotId, legId, shipId, commodityId, commodityName, scu }) => ({
-      ...{ ...blank, kind, lotId, legId, shipId, commodityId, commodityName, scu, at },
-      id: newId(),
-      source: 'typed',
-    })),
-  );
-}
-
-/** After a death or a lost ship. Its bought legs end, at a loss. */
-export const writtenOff = (books: Books, shipId: string | null, at: number, newId: NewId): Books =>
-  takenOff(books, 'writeOff', (parcel) => parcel.shipId === shipId, at, newId);
-
-export const isOfLine =
-  (line: Pick<CargoLine, 'shipId' | 'commodityId'>) =>
-  ({ shipId, commodityId }: Pick<Deal, 'shipId' | 'commodityId'>): boolean =>
-    shipId === line.shipId && commodityId === line.commodityId;
 
 export interface Overload {
   shipId: string;

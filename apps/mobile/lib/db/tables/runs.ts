@@ -1,4 +1,10 @@
-import { LEG_STATUSES, RUN_STATUSES } from '@companion/shared/runs';
+import {
+  DEAL_KINDS,
+  DEAL_SOURCES,
+  RUN_STATUSES,
+  type Detour,
+  type Share,
+} from '@companion/shared/ledger';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const runs = sqliteTable('runs', {
@@ -11,6 +17,7 @@ export const runs = sqliteTable('runs', {
   budget: real('budget'),
   routeKey: text('route_key').notNull(),
   createdAt: integer('created_at').notNull(),
+  /** Follows from the legs and deals. It is kept so that lists can be paged by it. */
   status: text('status', { enum: RUN_STATUSES }).notNull(),
 });
 
@@ -27,25 +34,29 @@ export const legs = sqliteTable('legs', {
   commodityId: text('commodity_id').notNull(),
   commodityName: text('commodity_name').notNull(),
   illegal: integer('illegal', { mode: 'boolean' }).notNull(),
-  status: text('status', { enum: LEG_STATUSES }).notNull(),
   scu: real('scu').notNull(),
   buyPrice: real('buy_price').notNull(),
   sellPrice: real('sell_price').notNull(),
-  soldScu: real('sold_scu').notNull(),
-  notedScu: real('noted_scu').notNull(),
-  plannedScu: real('planned_scu').notNull(),
-  plannedBuyPrice: real('planned_buy_price').notNull(),
-  plannedSellPrice: real('planned_sell_price').notNull(),
   buyObservedAt: integer('buy_observed_at').notNull(),
   sellObservedAt: integer('sell_observed_at').notNull(),
-  boughtAt: integer('bought_at'),
-  soldAt: integer('sold_at'),
+  shares: text('shares', { mode: 'json' }).$type<Share[]>().notNull(),
+  detours: text('detours', { mode: 'json' }).$type<Detour[]>().notNull(),
+  deferred: integer('is_deferred', { mode: 'boolean' }).notNull(),
 });
 
-export const cargoNotes = sqliteTable('cargo_notes', {
+export const deals = sqliteTable('deals', {
   id: text('id').primaryKey(),
-  commodityId: text('commodity_id').notNull().unique(),
+  kind: text('kind', { enum: DEAL_KINDS }).notNull(),
+  shipId: text('ship_id'),
+  commodityId: text('commodity_id').notNull(),
   commodityName: text('commodity_name').notNull(),
+  terminalId: text('terminal_id'),
+  terminalName: text('terminal_name'),
   scu: real('scu').notNull(),
-  updatedAt: integer('updated_at').notNull(),
+  total: real('total'),
+  at: integer('at').notNull(),
+  legId: text('leg_id').references(() => legs.id, { onDelete: 'set null' }),
+  lotId: text('lot_id').notNull(),
+  source: text('source', { enum: DEAL_SOURCES }).notNull(),
+  eventId: text('event_id'),
 });

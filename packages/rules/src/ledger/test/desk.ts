@@ -1,5 +1,6 @@
 import * as ledger from '..';
 
+export const SEEDED = { seed: 20270109, numRuns: 300 };
 export const MINUTE = 60_000;
 export const SHIPS = [
   { id: 'cutlass', cargoScu: 46 },
@@ -60,6 +61,7 @@ export const quote = (terminalId, given = {}) => ({
 export class Desk {
   books = ledger.EMPTY_BOOKS;
   now = 10 * MINUTE;
+  ships = SHIPS;
   activeShipId = 'cutlass';
   changes = [];
   ids = 0;
@@ -125,7 +127,7 @@ export class Desk {
     const { activeShipId, newId } = this;
     return this.do((books, now) => {
       this.placed = ledger.placeTrade(books, trade, {
-        ships: SHIPS,
+        ships: this.ships,
         activeShipId,
         now,
         newId,

@@ -1,42 +1,54 @@
-import { chainQuery, plannedAfter, runFigures } from '@companion/rules/runs';
+import {
+  chainQuery,
+  destinationOf,
+  plannedAfter,
+  runFigures,
+  type Leg,
+  type Run,
+} from '@companion/rules/ledger';
 import type { TradeRoute } from '@companion/rules/trade';
 import { auec, counted, scu } from '@companion/shared/format';
-import type { Leg, RunWithLegs } from '@companion/shared/runs';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Fact } from '@/components/data/Fact';
 import { FieldRow } from '@/components/forms/FieldRow';
-import { Toggle } from '@/components/forms/Toggle';
 import { LocationField } from '@/components/market/LocationField';
+import { FilterBar } from '@/components/trade/FilterBar';
+import { LegsField } from '@/components/trade/LegsField';
+import { RouteList } from '@/components/trade/RouteList';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { useCargo } from '@/lib/cargo/hooks';
 import { usePreference } from '@/lib/db/preferences';
-import { chainRoute } from '@/lib/runs/actions';
+import { announced } from '@/lib/ledger/useLedger';
+import { useRunHold } from '@/lib/runs/hooks';
+import { useTakePlan } from '@/lib/runs/mutations';
 import { chainLegsPreference } from '@/lib/trade/preferences';
 import { useRouteSearch } from '@/lib/trade/search';
 import { useTradingLocations } from '@/lib/trade/useTradingLocations';
-import { FilterBar } from './FilterBar';
-import { LegsField } from './LegsField';
-import { RouteList } from './RouteList';
 
 /** Onward routes from a sold leg's buyer, with the run's own cash, hold and ledger. */
-export function ChainFinder({ run, sold }: { run: RunWithLegs; sold: Leg }) {
+export function ChainFinder({ run, sold }: { run: Run; sold: Leg }) {
   const navigation = useNavigation();
   const [maxLegs] = usePreference(chainLegsPreference);
-  const [startId, setStartId] = useState(sold.toTerminalId);
-  const [stillAboard, setStillAboard] = useState(true);
-  const { cash, aboardScu } = runFigures(run);
+  const [startId, setStartId] = useState(destinationOf(sold).terminalId);
+  const [hold, cargo, takePlan] = [useRunHold(run)!, useCargo(), useTakePlan()];
+  const { cash } = runFigures(run);
   const wish = useMemo(
-    () => ({ ...chainQuery(run, sold, stillAboard ? aboardScu : 0), startId, maxLegs }),
-    [run, sold, stillAboard, aboardScu, startId, maxLegs],
+    () => ({ ...chainQuery(run, hold, cargo ?? []), startId, maxLegs }),
+    [run, hold, cargo, startId, maxLegs],
   );
   const { found, searching } = useRouteSearch(wish);
-  const replaced = plannedAfter(run.legs, sold).length;
+  const replaced = plannedAfter(run, sold.order).length;
+  const takenScu = hold.cargoScu - wish.ship.cargoScu;
   const accept = useTradingLocations();
 
   async function onPick(route: TradeRoute) {
-    if (!found || !(await chainRoute(sold, route, found.market))) return;
+    const plan = { kind: 'route', route, afterOrder: sold.order, hold } as const;
+    if (!found || !(await announced('Added to the run', takePlan(run.id, plan, found.market))))
+      return;
     navigation.dispatch(StackActions.popTo('RunDetail', { runId: run.id }));
   }
 
@@ -46,11 +58,11 @@ export function ChainFinder({ run, sold }: { run: RunWithLegs; sold: Leg }) {
         <Column gap="xs">
           <Fact label="Cash" value={cash === null ? 'Unlimited' : auec(cash)} />
           <Fact label="Free hold" value={scu(wish.ship.cargoScu)} />
-          {aboardScu > 0 && (
-            <Toggle
-              label={`${scu(aboardScu)} unsold is still aboard`}
-              value={stillAboard}
-              onChange={setStillAboard}
+          {takenScu > 0 && (
+            <Button
+              mode="text"
+              label={`${scu(takenScu)} is in Cargo Notes`}
+              onPress={() => navigation.navigate('CargoNotes')}
             />
           )}
           {replaced > 0 && (

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { barStarts, profitOverTime } from './history';
-import { SEEDED } from './test/records';
+import { SEEDED } from './test/desk';
 
 const now = new Date(2027, 2, 30, 21, 40, 5).getTime();
 

@@ -1,9 +1,6 @@
-export type Period = 'day' | 'week' | 'month';
+import type { ProfitAt } from './sums';
 
-export interface ProfitAt {
-  at: number;
-  profit: number;
-}
+export type Period = 'day' | 'week' | 'month';
 
 const BARS: Record<Period, number> = { day: 24, week: 7, month: 30 };
 const HOUR = 3_600_000;

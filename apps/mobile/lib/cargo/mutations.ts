@@ -1,0 +1,30 @@
+import { isOfLine, recounted, takenOff, writtenOff, type CargoLine } from '@companion/rules/ledger';
+import { removeWithUndo } from '@/lib/feedback/removal';
+import { useCheckedChange } from '@/lib/ledger/deals';
+import { announced, useLedger } from '@/lib/ledger/useLedger';
+import { cargoLabel } from '@/lib/ledger/wording';
+
+/** Each resolves to whether the change was made. */
+export function useCargoChanges() {
+  const [change, checkedChange] = [useLedger(), useCheckedChange()];
+  const takeOff = (kind: 'unload' | 'writeOff', done: string) => (line: CargoLine) =>
+    removeWithUndo(`${line.commodityName} ${done}`, () =>
+      change({}, (books, now, newId) => takenOff(books, kind, isOfLine(line), now, newId)),
+    );
+  return {
+    recount: (line: CargoLine, scu: number) =>
+      announced(
+        `Changed to ${cargoLabel({ ...line, scu })}`,
+        checkedChange({}, (books, now, newId) => recounted(books, line, scu, now, newId)),
+      ),
+    unload: takeOff('unload', 'deleted'),
+    writeOff: takeOff('writeOff', 'written off'),
+  };
+}
+
+/** Writes off all that a ship has aboard, which ends its bought legs. Resolves to its undo. */
+export function useWriteOff() {
+  const change = useLedger();
+  return (shipId: string | null) =>
+    change({}, (books, now, newId) => writtenOff(books, shipId, now, newId));
+}

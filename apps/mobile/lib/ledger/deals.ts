@@ -1,0 +1,116 @@
+import {
+  corrected,
+  entered,
+  legsOf,
+  loggedTwin,
+  overloadOf,
+  typedIn,
+  withoutDeal,
+  type Correction,
+  type Entry,
+} from '@companion/rules/ledger';
+import { scu } from '@companion/shared/format';
+import type { Deal } from '@companion/shared/ledger';
+import { desc, eq, sql as raw } from 'drizzle-orm';
+import { databaseOf } from '@/lib/db/databases';
+import { useRecordsQuery } from '@/lib/db/records';
+import { deals, legs, runs } from '@/lib/db/tables/runs';
+import { ask } from '@/lib/feedback/question';
+import { removeWithUndo } from '@/lib/feedback/removal';
+import { useFleet } from '@/lib/fleet/hooks';
+import { BOOKS, idsOf, readBooks, type Part } from './read';
+import { tryRule, useLedger, type Rule } from './useLedger';
+import { shipLabel } from './wording';
+
+export const PAGE = 20;
+const LEGS_OFFERED = 50;
+
+/** The deal at one position of the list of all deals, newest first. */
+export function useDealAt(index: number): Deal | undefined {
+  const offset = index - (index % PAGE);
+  return useRecordsQuery({
+    ...BOOKS,
+    key: ['deals', offset],
+    read: (sql) =>
+      sql
+        .select()
+        .from(deals)
+        .orderBy(desc(deals.at), desc(raw`rowid`))
+        .limit(PAGE)
+        .offset(offset),
+  }).data?.[index % PAGE];
+}
+
+/** The legs that a deal could move to: its own, and those with its goods from around its time. */
+export const useLegsFor = ({ commodityId, legId, at }: Entry) =>
+  useRecordsQuery({
+    ...BOOKS,
+    key: ['legsFor', commodityId, legId, at],
+    async read(sql) {
+      const near = await sql
+        .select({ id: legs.id })
+        .from(legs)
+        .innerJoin(runs, eq(runs.id, legs.runId))
+        .where(eq(legs.commodityId, commodityId))
+        .orderBy(raw`${legs.id} is not ${legId}`, raw`abs(${runs.createdAt} - ${at})`)
+        .limit(LEGS_OFFERED);
+      const books = await readBooks(sql, { lotIds: idsOf(near) });
+      return legsOf(books).filter(({ leg }) => leg.commodityId === commodityId);
+    },
+  }).data;
+
+const trial = (part: Part, rule: Rule) => databaseOf().read((sql) => tryRule(sql, part, rule));
+
+/** Like `useLedger`, but it asks first if the change would overfill a hold. */
+export function useCheckedChange() {
+  const change = useLedger();
+  const { ships } = useFleet();
+  return async (part: Part, rule: Rule) => {
+    const { before, after } = await trial(part, rule);
+    const overload = overloadOf(before, after, ships);
+    const meant =
+      !overload ||
+      (await ask({
+        title: 'More than the hold takes',
+        message: `That makes ${scu(overload.aboardScu)} aboard ${shipLabel(ships, overload.shipId)}, which holds ${scu(overload.cargoScu)}.`,
+        yes: 'Record it anyway',
+        no: 'Go back',
+      }));
+    return meant ? change(part, rule) : null;
+  };
+}
+
+/** Records what the player typed, after asking about anything doubtful. Resolves to its undo. */
+export function useEnterDeal() {
+  const change = useCheckedChange();
+  return async (draft: Entry) => {
+    const entry = { ...draft, at: Date.now() };
+    const part = { lotIds: entry.legId ? [entry.legId] : [] };
+    const { before } = await trial(part, (books) => books);
+    const another =
+      loggedTwin(before, entry).length > 0 &&
+      (await ask({
+        title: 'The game has logged this already',
+        message: `The journal has just recorded ${scu(entry.scu)} ${entry.commodityName} here.`,
+        yes: 'Add another',
+        no: 'It is the same deal',
+      }));
+    return change(part, (books, _now, newId) => (another ? entered : typedIn)(books, entry, newId));
+  };
+}
+
+export function useCorrectDeal() {
+  const change = useCheckedChange();
+  return ({ id, lotId }: Deal, correction: Correction) =>
+    change({ lotIds: [lotId, correction.legId ?? lotId] }, (books, _now, newId) =>
+      corrected(books, id, correction, newId),
+    );
+}
+
+export function useRemoveDeal() {
+  const change = useLedger();
+  return ({ id, lotId }: Deal) =>
+    removeWithUndo('Deal removed', () =>
+      change({ lotIds: [lotId] }, (books) => withoutDeal(books, id)),
+    );
+}

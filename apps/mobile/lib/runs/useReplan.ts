@@ -1,0 +1,51 @@
+import { bestOffer, type Conditions, type Offer, type Run } from '@companion/rules/ledger';
+import { useMemo } from 'react';
+import { useCargo, useQuotesOf } from '@/lib/cargo/hooks';
+import { usePreference } from '@/lib/db/preferences';
+import type { Undo } from '@/lib/ledger/useLedger';
+import { staleHoursPreference } from '@/lib/settings/general';
+import { routeOptionsPreference } from '@/lib/trade/preferences';
+import { indexOf, useNamedMarket } from '@/lib/trade/search';
+import { useTask } from '@/lib/trade/useTask';
+import { useRunHold } from './hooks';
+import { useTakePlan } from './mutations';
+import { offerLabel } from './wording';
+
+/** Nobody waits for this search, and on Controls a key press must not either. */
+const SLICE_MS = 5;
+
+export interface Replan {
+  searching: boolean;
+  /** `label` says what it is, in one line. */
+  offer: (Offer & { label: string }) | null;
+  take(): Promise<Undo | null>;
+}
+
+/** The best plan from where a run's ship is, if it beats going on as planned. */
+export function useReplan(run: Run | null | undefined): Replan {
+  const [market, quotesOf, cargo, hold] = [
+    useNamedMarket(),
+    useQuotesOf(),
+    useCargo(),
+    useRunHold(run),
+  ];
+  const [options] = usePreference(routeOptionsPreference);
+  const [staleHours] = usePreference(staleHoursPreference);
+  const takePlan = useTakePlan();
+  const start = useMemo(() => {
+    if (!run || !market || !cargo || !hold) return null;
+    return () => search(run, { market, quotesOf, cargo, hold, options, staleHours });
+  }, [run, market, quotesOf, cargo, hold, options, staleHours]);
+  const { result, working } = useTask(start, SLICE_MS);
+  // An offer that was worked out for other books must not be taken.
+  const offer = (start && !working && result) || null;
+  return {
+    searching: working,
+    offer: offer && market && { ...offer, label: offerLabel(offer, market) },
+    take: async () => (run && offer && market ? takePlan(run.id, offer, market) : null),
+  };
+}
+
+function* search(run: Run, given: Omit<Conditions, 'index' | 'now'>) {
+  return yield* bestOffer(run, { ...given, index: yield* indexOf(given.market), now: Date.now() });
+}
