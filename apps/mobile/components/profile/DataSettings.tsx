@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { saveBackup } from '@/lib/backup/actions';
 import { eraseEverything } from '@/lib/backup/erase';
+import { servedBy } from '@/lib/bridge/served';
 import { ask } from '@/lib/feedback/question';
 import { useSampleMode } from '@/lib/settings/sampleMode';
 import { RestoreFromFile } from './RestoreFromFile';
@@ -13,8 +14,7 @@ import { RestoreFromFile } from './RestoreFromFile';
 async function askToErase(): Promise<void> {
   const yes = await ask({
     title: 'Erase everything?',
-    message:
-      'Your ships, runs, contracts, tiles, settings, key, pairing and cached prices are removed from this device. Only a backup can bring the records back.',
+    message: `Your ships, runs, contracts, tiles, settings, key, pairing and cached prices are removed from this device.${servedBy ? ' Its backups on the PC go too.' : ''} Only a backup file can bring the records back.`,
     yes: 'Erase',
     destructive: true,
   });
@@ -27,8 +27,10 @@ export function DataSettings() {
     <Section title="Your data">
       <Card>
         <Text variant="small" tone="muted">
-          Your records exist only on this device. A backup is one file of your records, tiles and
-          filters, without your key or pairing.
+          {servedBy
+            ? 'Your records are in this browser, and copied to the paired PC.'
+            : 'Your records exist only on this device.'}{' '}
+          A backup is one file of your records, tiles and filters, without your key or pairing.
         </Text>
         {sample && (
           <Notice

@@ -5,6 +5,7 @@ import type { Database } from '@/lib/db/connection';
 import { openRecords, openSample } from '@/lib/db/databases';
 import { forgetMarket } from '@/lib/market/cache';
 import { eraseSharedFiles } from './files';
+import { erasePcCopies } from './pcCopy';
 
 const empty = (database: Database) =>
   database.write(async (sql) => {
@@ -17,6 +18,7 @@ const empty = (database: Database) =>
 
 /** Leaves the app as it was installed. The restart clears what is held in memory. */
 export async function eraseEverything(): Promise<void> {
+  if (!(await erasePcCopies())) return;
   await forgetMarket();
   await forgetPairing();
   await empty(await openSample());
