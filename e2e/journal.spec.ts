@@ -65,7 +65,7 @@ test('logged trades take a planned leg to bought, then sold, and Chain offers th
   await expect(leg).toContainText('+96,000');
   await photograph(page, 'journal-chain-offer');
 
-  await tap(page, 'Chain next leg');
+  await tap(page, 'Chain');
   await expect(shown(page, 'From Everus Harbor')).toBeVisible();
   await expect(page.getByTestId('route').filter({ visible: true }).first()).toContainText(
     '96 SCU Iron',

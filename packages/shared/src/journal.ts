@@ -185,6 +185,10 @@ export type FollowStatus = z.infer<typeof followStatusSchema>;
 export type SessionTotals = z.infer<typeof sessionTotalsSchema>;
 export type JournalUpdate = z.infer<typeof journalUpdateSchema>;
 
+/** Of a stored event. `settled` is applied, dismissed or in need of neither; `withdrawn` hung. */
+export const EVENT_STATES = ['waiting', 'settled', 'withdrawn'] as const;
+export type EventState = (typeof EVENT_STATES)[number];
+
 export const NO_TOTALS: SessionTotals = { place: null, ship: null, earned: 0, spent: 0 };
 
 /** Asks for the whole of a game session, and of those after it. */

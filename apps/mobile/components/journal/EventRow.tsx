@@ -1,10 +1,10 @@
 import { signed } from '@companion/shared/format';
 import { balanceChange, eventId, type JournalEvent } from '@companion/shared/journal';
-import { memo } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
 import { IconButton } from '@/components/ui/Button';
 import { clockTime, lookOf } from '@/lib/journal/looks';
-import { undo, useSuggestions } from '@/lib/journal/suggestions';
+import { useUndoOutcome } from '@/lib/journal/mutations';
+import { useOutcomes, type Outcome } from '@/lib/journal/outcomes';
 
 interface EventRowProps {
   event: JournalEvent;
@@ -12,11 +12,21 @@ interface EventRowProps {
   wide?: boolean;
 }
 
-export const EventRow = memo(function EventRow({ event, wide }: EventRowProps) {
-  const id = eventId(event);
-  const outcome = useSuggestions(({ outcomes }) =>
-    outcomes.find(({ eventIds }) => eventIds.at(-1) === id),
+function UndoButton({ outcome }: { outcome: Outcome }) {
+  const undo = useUndoOutcome();
+  return (
+    <IconButton
+      icon="arrow-undo-outline"
+      label={`Undo: ${outcome.text}`}
+      tone="good"
+      onPress={() => undo(outcome)}
+    />
   );
+}
+
+export function EventRow({ event, wide }: EventRowProps) {
+  const id = eventId(event);
+  const outcome = useOutcomes(({ all }) => all.find(({ eventIds }) => eventIds.at(-1) === id));
   const { icon, tone } = lookOf(event);
   const money = wide ? balanceChange(event) : 0;
   const time = clockTime(event.ts);
@@ -28,16 +38,7 @@ export const EventRow = memo(function EventRow({ event, wide }: EventRowProps) {
       detail={outcome ? `${time} · Applied` : time}
       figure={money === 0 ? undefined : signed(money)}
       figureTone={money > 0 ? 'good' : undefined}
-      trailing={
-        outcome && (
-          <IconButton
-            icon="arrow-undo-outline"
-            label={`Undo: ${outcome.text}`}
-            tone="good"
-            onPress={() => undo(outcome)}
-          />
-        )
-      }
+      trailing={outcome && <UndoButton outcome={outcome} />}
     />
   );
-});
+}

@@ -2,7 +2,7 @@ import { Toggle } from '@/components/forms/Toggle';
 import { Section } from '@/components/layout/Section';
 import { Card } from '@/components/ui/Card';
 import { usePreference } from '@/lib/db/preferences';
-import { autoApplyPreference } from '@/lib/journal/suggestions';
+import { autoApplyPreference } from '@/lib/journal/preferences';
 
 export function FollowSettings() {
   const [autoApply, setAutoApply] = usePreference(autoApplyPreference);

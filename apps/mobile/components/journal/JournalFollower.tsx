@@ -1,28 +1,41 @@
-import { actionable } from '@companion/rules/follow';
-import type { JournalEvent } from '@companion/shared/journal';
 import { useEffect } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { usePaired } from '@/lib/bridge/status';
-import { followBridge, useJournal } from '@/lib/journal/feed';
-import { NO_SUGGESTIONS, useSuggestions } from '@/lib/journal/suggestions';
+import { followBridge } from '@/lib/journal/feed';
+import { clearOutcomes, putAway, useAsked, useOutcomes } from '@/lib/journal/outcomes';
 import { useFollowing } from '@/lib/journal/useFollowing';
+import { useWaiting } from '@/lib/journal/waiting';
 import { useSampleMode } from '@/lib/settings/sampleMode';
+import { QuestionSheet } from './QuestionSheet';
 
-function Following({ events }: { events: readonly JournalEvent[] }) {
-  useFollowing(events);
+const OUTCOME_MS = 10_000;
+const CHAIN_OFFER_MS = 5 * 60_000;
+
+function Following() {
+  useFollowing();
   return null;
 }
 
-/** Receives the journal and works out its suggestions, whichever screen is in front. */
+/** Receives the journal and acts on it, whichever screen is in front. */
 export function JournalFollower() {
   const paired = usePaired();
   const sample = useSampleMode();
-  const events = useJournal(useShallow((journal) => actionable(journal.events, journal.totals)));
+  const { events } = useWaiting();
+  const fresh = useOutcomes((outcomes) => outcomes.fresh);
+  const { asked } = useAsked();
 
-  useEffect(() => (paired ? followBridge() : undefined), [paired]);
-  // An Undo belongs to the records that it was made on.
-  useEffect(() => () => useSuggestions.setState(NO_SUGGESTIONS), [paired, sample]);
+  // The sample market has records of its own, which get the events afresh and have their own Undo.
+  useEffect(() => (paired ? followBridge() : undefined), [paired, sample]);
+  useEffect(() => clearOutcomes, [sample]);
+  useEffect(() => {
+    if (!fresh) return;
+    const timer = setTimeout(() => putAway(fresh), fresh.chain ? CHAIN_OFFER_MS : OUTCOME_MS);
+    return () => clearTimeout(timer);
+  }, [fresh]);
 
-  // Nothing is read or fetched until there is an event to act on.
-  return events.length > 0 && <Following events={events} />;
+  return (
+    <>
+      {events > 0 && <Following />}
+      {asked && <QuestionSheet {...asked} onClose={() => useAsked.setState({ asked: null })} />}
+    </>
+  );
 }

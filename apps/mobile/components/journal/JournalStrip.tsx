@@ -3,7 +3,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useJournal } from '@/lib/journal/feed';
 import { lookOf } from '@/lib/journal/looks';
-import { inFront, useSuggestions } from '@/lib/journal/suggestions';
+import { useSuggestion } from '@/lib/journal/useSuggestion';
 import { corner, space, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 import { SuggestionBar } from './SuggestionBar';
@@ -25,7 +25,7 @@ function Latest() {
 /** A suggestion or else the latest event, always at one height, so nothing beside it ever moves. */
 export function JournalStrip() {
   const styles = useStyles();
-  const suggesting = useSuggestions((state) => inFront(state) !== null);
+  const suggesting = useSuggestion() !== null;
   return <Row style={styles.strip}>{suggesting ? <SuggestionBar slim /> : <Latest />}</Row>;
 }
 

@@ -1,9 +1,10 @@
+import { bridgeLacks } from '@companion/link/features';
 import { TOPICS, type Topic } from '@companion/rules/follow';
 import type { FollowStatus, JournalEvent, JournalKind } from '@companion/shared/journal';
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
-import { useBridgeStatus } from '@/lib/bridge/status';
+import { useBridgeStatus, useLinkState } from '@/lib/bridge/status';
 import type { IconName, NextStep } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { useJournal } from './feed';
@@ -89,11 +90,28 @@ const LOG_STANDINGS: Record<FollowStatus['state'], (log: string) => Standing> = 
   demo: () => ({ summary: 'Playing the demo session' }),
 };
 
+const KIOSK_UNREADABLE: Standing['trouble'] = {
+  icon: 'warning-outline',
+  tone: 'warn',
+  title: 'Kiosk lines cannot be read',
+  message:
+    'A patch of the game may have changed its log. Enter your trades by hand, and look for a newer bridge.',
+};
+
+const OLD_BRIDGE: Standing['trouble'] = {
+  icon: 'download-outline',
+  tone: 'info',
+  title: 'Update the bridge',
+  message: 'The one on your PC can misread part sales, and reports no hauls or hung trades.',
+};
+
 export function useStanding(): Standing {
   const navigation = useNavigation();
   const bridge = useBridgeStatus();
   const state = useJournal(({ status }) => status?.state);
   const channel = useJournal(({ status }) => status?.channel);
+  const kioskUnreadable = useJournal(({ totals }) => totals.kioskUnreadable);
+  const isOld = useLinkState((link) => bridgeLacks(link, 'journal-details'));
   const pairing = (label: string) => ({
     label,
     onPress: () => navigation.navigate('BridgePairing'),
@@ -107,5 +125,6 @@ export function useStanding(): Standing {
     );
   }
   if (bridge === 'connecting' || !state) return CONNECTING;
-  return LOG_STANDINGS[state](`${channel ?? 'game'} log`);
+  const trouble = kioskUnreadable ? KIOSK_UNREADABLE : isOld ? OLD_BRIDGE : undefined;
+  return { trouble, ...LOG_STANDINGS[state](`${channel ?? 'game'} log`) };
 }

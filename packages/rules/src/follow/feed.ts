@@ -1,8 +1,16 @@
-import { JOURNAL_LENGTH, type JournalEvent, type JournalKind } from '@companion/shared/journal';
+import {
+  eventId,
+  JOURNAL_LENGTH,
+  type JournalEvent,
+  type JournalKind,
+  type JournalUpdate,
+} from '@companion/shared/journal';
 import { searchOver } from '@companion/shared/search';
 
 /** Two clocks this close are both right, and the gap is only the time that a message took. */
 const AGREEING_CLOCKS_MS = 2_000;
+/** The bridge holds a trade for three seconds, and sends anything else at once. */
+const OLDEST_LIVE_MS = 4_000;
 
 /** `held` is newest first, as is the result. An event that is already held is not added again. */
 export function withArrivals(
@@ -11,22 +19,36 @@ export function withArrivals(
 ): readonly JournalEvent[] {
   if (arrivals.length === 0) return held;
   const events = [...held];
+  const ids = new Set(held.map(eventId));
   for (const event of arrivals) {
-    const sameLog = (at: number) => events[at]?.session === event.session;
+    if (ids.has(eventId(event))) continue;
+    ids.add(eventId(event));
+    // By time too, since a log that was cut back starts its offsets again.
+    const isLater = (other?: JournalEvent) =>
+      other?.session === event.session && other.offset > event.offset && other.ts >= event.ts;
     // A log's events stay together, even when the player returns to it from another channel's.
     let at = Math.max(
       0,
       events.findIndex(({ session }) => session === event.session),
     );
-    while (sameLog(at) && events[at]!.offset > event.offset) at++;
-    if (!sameLog(at) || events[at]!.offset !== event.offset) events.splice(at, 0, event);
+    while (isLater(events[at])) at++;
+    events.splice(at, 0, event);
   }
   return events.slice(0, JOURNAL_LENGTH);
 }
 
-/** `leastGap` is the least by which this device's clock has been ahead of a message's time. */
-export const clockSkewOf = (leastGap: number): number =>
-  Number.isFinite(leastGap) && Math.abs(leastGap) > AGREEING_CLOCKS_MS ? leastGap : 0;
+/** `gap` is by how much this device's clock was ahead of a message's time. */
+export const clockSkewOf = (gap: number): number => (Math.abs(gap) > AGREEING_CLOCKS_MS ? gap : 0);
+
+/**
+ * Added to the times of an update's events, it gives this device's. It goes by their age alone, so
+ * neither clock need be right. A `live` update's newest event has only just happened.
+ */
+export function shiftFor({ events, sentAt }: JournalUpdate, now: number, live: boolean): number {
+  const newest = Math.max(...events.map(({ ts }) => ts));
+  const age = Math.min(Math.max(0, sentAt - newest), live ? OLDEST_LIVE_MS : Infinity);
+  return now - age - newest;
+}
 
 export const TOPICS = {
   Money: ['trade', 'purchase', 'payout'],

@@ -1,127 +1,93 @@
-import {
-  eventId,
-  type JournalEvent,
-  type LoggedContract,
-  type LoggedPlace,
-  type SessionTotals,
-} from '@companion/shared/journal';
-import { plainWords } from '@companion/shared/search';
-import { roundScu } from '../cargo';
-import { changeForTrade } from './trades';
-import type { Change, Situation, Suggestion } from './types';
+import type { JournalEvent } from '@companion/shared/journal';
+import { suggestForContract } from './contracts';
+import { suggestForTrade } from './deals';
+import { ownedShip } from './ships';
+import type { Change, KeptEvent, Question, Situation, Suggestion } from './types';
 
-/** Language packs add tags such as "[Solo]", which a typed title would not have. */
-const titleKey = (title: string) => plainWords(title.replace(/\[[^\]]*\]/g, ' '));
-/** The log and the provider order a hull's words differently: "Starlifter C2", "C2 Starlifter". */
-const hullKey = (name: string) => plainWords(name).split(' ').sort().join(' ');
-
-function changeForPlace(logged: LoggedPlace, situation: Situation): Change | null {
-  const place = situation.findPlace(logged);
+function changeForPlace(event: JournalEvent, situation: Situation): Change | null {
+  if (event.kind !== 'location' || event.data.name !== situation.present?.place) return null;
+  const place = situation.findPlace(event.data);
   if (!place?.terminals[0]) return null;
   const ids = [place.id, ...place.terminals.map(({ id }) => id)];
   if (ids.some((id) => id === situation.tradeStartId)) return null;
   const locationId = place.terminals.length === 1 ? place.terminals[0].id : place.id;
-  return { kind: 'start', locationId, name: logged.name };
+  return { kind: 'start', locationId, name: event.data.name };
 }
 
-function changeForShip(hull: string, { ships, activeShipId }: Situation): Change | null {
-  const owned = ships.filter((ship) => hullKey(ship.hull.name) === hullKey(hull));
-  if (!owned[0] || owned.some(({ id }) => id === activeShipId)) return null;
-  return { kind: 'ship', shipId: owned[0].id, name: owned[0].name };
+function changeForShip(event: JournalEvent, situation: Situation): Change | null {
+  const hull = event.kind === 'ship' && event.data?.hull;
+  const ship = hull && situation.present?.ship?.endsWith(hull) && ownedShip(hull, situation);
+  if (!ship || ship.id === situation.activeShipId) return null;
+  return { kind: 'ship', shipId: ship.id, name: ship.name };
 }
 
-function changeForEnding(logged: LoggedContract, at: number, situation: Situation): Change | null {
-  const key = titleKey(logged.title ?? '');
-  const choices = situation.openContracts.filter(
-    ({ title, createdAt }) => createdAt <= at && titleKey(title) === key,
-  );
-  if (!key || choices.length === 0) return null;
-  return { kind: 'contract', status: logged.state === 'completed' ? 'done' : 'abandoned', choices };
+/** Events of one subject, which are answered in order. */
+interface Queue {
+  takes(event: JournalEvent): boolean;
+  /** For the first event. Null if that calls for nothing. */
+  suggest(events: readonly KeptEvent[], situation: Situation): Suggestion | null;
 }
 
-export const timeOf = ({ ts }: JournalEvent, { clockSkew }: Pick<Situation, 'clockSkew'>): number =>
-  Math.round(ts + clockSkew);
+const latestOnly =
+  (changeFor: typeof changeForPlace): Queue['suggest'] =>
+  (events, situation) => {
+    const change = events.length === 1 && changeFor(events[0]!.event, situation);
+    return change ? { change, events, certain: true } : null;
+  };
 
-function changeFor(event: JournalEvent, situation: Situation): Change | null {
-  const at = timeOf(event, situation);
-  if (event.kind === 'location') return changeForPlace(event.data, situation);
-  if (event.kind === 'contract') return changeForEnding(event.data, at, situation);
-  if (event.kind === 'ship' && event.data) return changeForShip(event.data.hull, situation);
-  if (event.kind === 'trade' && event.data) return changeForTrade(event.data, at, situation);
-  return null;
-}
+const ENDINGS = ['completed', 'failed', 'abandoned'];
 
-const isEnding = (event: JournalEvent) =>
-  event.kind === 'contract' && event.data.state !== 'accepted' && event.data.state !== 'objective';
+const LASTING: Queue[] = [
+  {
+    takes: (event) => event.kind === 'trade' && !!(event.data ?? event.withdraws),
+    suggest: suggestForTrade,
+  },
+  {
+    takes: (event) =>
+      event.kind === 'contract'
+        ? !!event.data.stop || ENDINGS.includes(event.data.state)
+        : event.kind === 'payout' && !!event.data.contracts,
+    suggest: suggestForContract,
+  },
+];
 
-/**
- * The events that could change a record, in the order they are offered: trades as they happened,
- * ended contracts, and last the present ship and place. `events` are newest first.
- */
-export function actionable(events: readonly JournalEvent[], totals: SessionTotals): JournalEvent[] {
-  const inOrder = [...events].reverse();
-  const boarding = events.find((event) => event.kind === 'ship' && event.data);
-  const arrival = events.find(({ kind }) => kind === 'location');
-  const stillAboard = boarding?.kind === 'ship' && totals.ship?.endsWith(boarding.data?.hull ?? '');
-  const stillThere = arrival?.kind === 'location' && arrival.data.name === totals.place?.name;
-  return [
-    ...inOrder.filter((event) => event.kind === 'trade' && event.data),
-    ...inOrder.filter(isEnding),
-    ...(stillAboard ? [boarding] : []),
-    ...(stillThere ? [arrival] : []),
-  ];
-}
+/** These matter only while the player is still aboard, or still there. */
+const MOMENTARY: Queue[] = [
+  { takes: (event) => event.kind === 'ship' && !!event.data, suggest: latestOnly(changeForShip) },
+  { takes: ({ kind }) => kind === 'location', suggest: latestOnly(changeForPlace) },
+];
 
-const targetOf = (change: Change | null) =>
-  change?.kind === 'leg'
-    ? `${change.side} ${change.before.id}`
-    : change?.kind === 'cargo' && `${change.changeScu > 0} ${change.commodityId}`;
+const QUEUES = [...LASTING, ...MOMENTARY];
 
-/** The kiosk deals in one box size at a time, so one load is often several trades in a row. */
-function withLikeTrades(
-  first: Suggestion,
-  events: JournalEvent[],
-  situation: Situation,
-): Suggestion {
-  const [opening, ...rest] = events;
-  if (opening?.kind !== 'trade' || !opening.data) return first;
-  let [suggestion, sum] = [first, opening.data];
-  for (const event of rest) {
-    if (event.kind !== 'trade' || !event.data) break;
-    if (event.data.commodity !== sum.commodity || event.data.side !== sum.side) break;
-    if (targetOf(changeFor(event, situation)) !== targetOf(first.change)) break;
-    const at = timeOf(event, situation);
-    sum = { ...sum, scu: roundScu(sum.scu + event.data.scu), total: sum.total + event.data.total };
-    const change = changeForTrade(sum, at, situation);
-    if (!change || targetOf(change) !== targetOf(first.change)) break;
-    suggestion = { change, at, eventIds: [...suggestion.eventIds, eventId(event)] };
-  }
-  return suggestion;
-}
+export const couldChangeRecords = (event: JournalEvent): boolean =>
+  QUEUES.some(({ takes }) => takes(event));
+
+export const endsContract = (event: JournalEvent): boolean =>
+  event.kind === 'contract' && ENDINGS.includes(event.data.state);
 
 export interface Review {
-  suggestion: Suggestion | null;
-  /** Events that call for no change. Left unanswered, they would undo the player's later edits. */
-  passed: JournalEvent[];
+  /** At most one each for trades, contracts, the ship and the place, in that order. */
+  suggestions: Suggestion[];
+  /** Events that call for no change. Left waiting, they would undo the player's later edits. */
+  passed: KeptEvent[];
 }
 
-/** Finds the next thing to offer among `actionable` events. */
-export function review(events: readonly JournalEvent[], situation: Situation): Review {
-  const open = events.filter((event) => !situation.answered.has(eventId(event)));
-  const passed: JournalEvent[] = [];
-  let suggestion: Suggestion | null = null;
-  let tradeWaits = false;
-  for (const [index, event] of open.entries()) {
-    // What a trade means depends on the answer to the one before.
-    if (tradeWaits && event.kind === 'trade') continue;
-    const change = changeFor(event, situation);
-    if (!change) {
-      passed.push(event);
-    } else if (!suggestion) {
-      const alone = { change, at: timeOf(event, situation), eventIds: [eventId(event)] };
-      suggestion = withLikeTrades(alone, open.slice(index), situation);
-      tradeWaits = event.kind === 'trade';
+/** Finds what to offer for the waiting events, which are oldest first. */
+export function review(waiting: readonly KeptEvent[], situation: Situation): Review {
+  const found: Review = { suggestions: [], passed: [] };
+  for (const { takes, suggest } of situation.present ? QUEUES : LASTING) {
+    const events = waiting.filter(({ event }) => takes(event));
+    while (events.length > 0) {
+      const suggestion = suggest(events, situation);
+      if (suggestion) {
+        found.suggestions.push(suggestion);
+        break;
+      }
+      found.passed.push(events.shift()!);
     }
   }
-  return { suggestion, passed };
+  return found;
 }
+
+export const isQuestion = (change: Change | Question): change is Question =>
+  change.kind === 'whichGoods' || change.kind === 'whichContract';

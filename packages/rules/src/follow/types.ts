@@ -1,52 +1,59 @@
-import type { ContractWithStops } from '@companion/shared/contracts';
+import type { ContractStop, ContractWithStops } from '@companion/shared/contracts';
 import type { OwnedShip } from '@companion/shared/fleet';
-import type { Commodity } from '@companion/shared/market';
-import type { CargoNote, Deal, Leg, RunWithLegs } from '@companion/shared/runs';
+import type { EventState, JournalEvent } from '@companion/shared/journal';
+import type { PriceList } from '@companion/shared/market';
+import type { LoggedDeal } from '../ledger';
 import type { PlaceFinder } from './places';
 
-/** Everything that a suggestion depends on. */
+/** An event that could change a record, as the app keeps it. */
+export interface KeptEvent {
+  id: string;
+  event: JournalEvent;
+  /** When it happened, on this device's clock. */
+  at: number;
+  /** The player's own ship that the log last had them board. */
+  hull: string | null;
+  demo: boolean;
+  state: EventState;
+}
+
+/** Everything that a suggestion depends on, apart from the books. */
 export interface Situation {
-  /** Active runs and the latest finished ones, newest first. */
-  runs: readonly RunWithLegs[];
-  notes: readonly CargoNote[];
-  openContracts: readonly ContractWithStops[];
-  ships: readonly Pick<OwnedShip, 'id' | 'name' | 'hull'>[];
+  /** The open ones, and those finished on the present haul. */
+  contracts: readonly ContractWithStops[];
+  /** The ids of withdrawn trades that are still in the books. */
+  recorded: ReadonlySet<string>;
+  ships: readonly Pick<OwnedShip, 'id' | 'name' | 'hull' | 'cargoScu'>[];
   activeShipId: string | null;
   tradeStartId: string | null;
-  commodities: readonly Commodity[];
+  prices: Pick<PriceList, 'commodities' | 'quotes'>;
   findPlace: PlaceFinder;
-  /** Events that need no more attention, each with its time on this device's clock. */
-  answered: ReadonlyMap<string, number>;
-  /** Added to the PC's clock, it gives this device's. */
-  clockSkew: number;
+  /** The names of the player's place and ship. Null until the bridge has said. */
+  present: { place: string | null; ship: string | null } | null;
+  now: number;
 }
+
+export type ContractEdit = {
+  contract: ContractWithStops;
+  /** The log's key for it, which settles what later events mean. */
+  key: string | null;
+} & ({ status: 'done' | 'abandoned' } | { stops: readonly ContractStop[] } | { payout: number });
 
 export type Change =
   | { kind: 'start'; locationId: string; name: string }
   | { kind: 'ship'; shipId: string; name: string }
-  | {
-      kind: 'leg';
-      side: 'buy' | 'sell';
-      /** Whether it is the leg's first such deal, a further one, or replaces typed figures. */
-      how: 'first' | 'further' | 'correction';
-      deal: Deal;
-      /** The leg's place in its run, from 1. */
-      number: number;
-      before: Leg;
-      after: Leg;
-    }
-  | { kind: 'cargo'; commodityId: string; commodityName: string; changeScu: number }
-  | {
-      kind: 'contract';
-      status: 'done' | 'abandoned';
-      /** More than one when saved contracts share the title. */
-      choices: readonly ContractWithStops[];
-    };
+  | { kind: 'trade'; trades: readonly LoggedDeal[]; separate?: boolean }
+  | { kind: 'withdrawal'; tradeId: string; side: 'buy' | 'sell' }
+  | { kind: 'contract'; edits: readonly ContractEdit[] };
+
+/** What the player has to say before there is a change to make. */
+export type Question =
+  { kind: 'whichGoods' } | { kind: 'whichContract'; choices: readonly ContractEdit[] };
 
 export interface Suggestion {
-  change: Change;
-  /** Several when like trades follow one another. */
-  eventIds: string[];
-  /** The last of those events' times, on this device's clock. */
-  at: number;
+  change: Change | Question;
+  /** Several when like events follow one another. */
+  events: readonly KeptEvent[];
+  /** False for a guess, which is never applied without a tap. */
+  certain: boolean;
 }

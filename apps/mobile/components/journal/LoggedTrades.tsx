@@ -1,0 +1,89 @@
+import { isQuestion, suggestForTrade } from '@companion/rules/follow';
+import { counted, dotted, scu, signed } from '@companion/shared/format';
+import { balanceChange } from '@companion/shared/journal';
+import { ItemList } from '@/components/data/ItemList';
+import { ItemRow } from '@/components/data/ItemRow';
+import { IconButton } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { Notice } from '@/components/ui/Notice';
+import { clockTime } from '@/lib/journal/looks';
+import { useAccept, useDismissAllTrades, useUnrecordTrade } from '@/lib/journal/mutations';
+import { useAsked } from '@/lib/journal/outcomes';
+import { useLoggedTrades, useReview, type ListedTrade } from '@/lib/journal/queries';
+import { useWaiting } from '@/lib/journal/waiting';
+import type { PillProps } from '@/lib/theme/parts';
+
+function pillOf({ state, recorded }: ListedTrade): PillProps {
+  if (state === 'withdrawn') return { label: recorded ? 'Hung, recorded' : 'Hung', tone: 'bad' };
+  if (recorded) return { label: 'Recorded', tone: 'good' };
+  return state === 'waiting' ? { label: 'Waiting', tone: 'warn' } : { label: 'Left out' };
+}
+
+function TradeRow({ trade, onPress }: { trade: ListedTrade; onPress: () => unknown }) {
+  const { event, recorded } = trade;
+  if (event.kind !== 'trade' || !event.data) return null;
+  const { side, commodity, place } = event.data;
+  const goods = `${scu(event.data.scu)} ${commodity ?? 'of unknown goods'}`;
+  const title = `${side === 'buy' ? 'Bought' : 'Sold'} ${goods}`;
+  return (
+    <ItemRow
+      title={title}
+      detail={dotted(clockTime(event.ts), place?.name)}
+      figure={signed(balanceChange(event))}
+      pills={[pillOf(trade)]}
+      trailing={
+        <IconButton
+          icon={recorded ? 'arrow-undo-outline' : 'add-circle-outline'}
+          label={`${recorded ? 'Undo' : 'Record'}: ${title}`}
+          tone="good"
+          onPress={onPress}
+        />
+      }
+    />
+  );
+}
+
+/** Every stored trade from the log, each with the way into the books or out of them. */
+export function LoggedTrades() {
+  const trades = useLoggedTrades();
+  const waiting = useWaiting().trades;
+  const situation = useReview()?.situation;
+  const accept = useAccept();
+  const unrecord = useUnrecordTrade();
+  const dismissAll = useDismissAllTrades();
+
+  async function record(trade: ListedTrade) {
+    const suggestion = situation && suggestForTrade([trade], situation);
+    if (!suggestion) return;
+    if (isQuestion(suggestion.change)) useAsked.setState({ asked: suggestion });
+    else await accept(suggestion.change, suggestion.events, situation);
+  }
+
+  return (
+    <ItemList
+      items={trades ?? []}
+      keyOf={({ id }) => id}
+      render={(trade) => (
+        <TradeRow trade={trade} onPress={() => (trade.recorded ? unrecord : record)(trade)} />
+      )}
+      header={
+        !!trades?.length && (
+          <Notice
+            tone={waiting > 0 ? 'warn' : 'neutral'}
+            title={waiting > 0 ? `${counted(waiting, 'trade')} to answer` : 'No trade is waiting'}
+            action={waiting > 0 ? { label: 'Dismiss all', onPress: dismissAll } : undefined}
+          />
+        )
+      }
+      empty={
+        trades && (
+          <EmptyView
+            icon="swap-horizontal-outline"
+            title="No trades logged yet"
+            message="Each one waits here until you record or dismiss it."
+          />
+        )
+      }
+    />
+  );
+}

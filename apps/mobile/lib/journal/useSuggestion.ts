@@ -1,0 +1,90 @@
+import { isQuestion, type Suggestion } from '@companion/rules/follow';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useAccept, useDismiss, useUndoOutcome } from './mutations';
+import { givesWay, putAway, useAsked, useOutcomes, type Outcome } from './outcomes';
+import { useOffer, useReview } from './queries';
+
+const ARMING_MS = 350;
+
+export type SuggestionKind = Suggestion['change']['kind'];
+
+export interface ShownSuggestion {
+  key: string;
+  kind: SuggestionKind;
+  /** It has been applied, and its actions are Undo and perhaps Chain. */
+  done: boolean;
+  title: string;
+  detail?: string;
+  /** The main one is last. */
+  actions: { label: string; run(): unknown }[];
+  dismiss(): unknown;
+}
+
+function useShownOffer(
+  skip: readonly SuggestionKind[],
+  fresh: Outcome | null,
+): ShownSuggestion | null {
+  const review = useReview();
+  const suggestion = review?.suggestions.find(
+    ({ change: { kind }, events }) => !skip.includes(kind) && !givesWay(kind, events[0]!.at, fresh),
+  );
+  const offer = useOffer(suggestion, review?.situation);
+  const accept = useAccept();
+  const dismiss = useDismiss();
+  if (!review || !offer) return null;
+
+  const { change, events, wording } = offer;
+  const run = () =>
+    isQuestion(change)
+      ? useAsked.setState({ asked: offer })
+      : accept(change, events, review.situation);
+  const actions = [{ label: wording.verb, run }];
+  if (offer.replacesTyped && change.kind === 'trade') {
+    const addBeside = () => accept({ ...change, separate: true }, events, review.situation);
+    actions.unshift({ label: 'Keep both', run: addBeside });
+  }
+  return {
+    key: `${change.kind} ${events.map(({ id }) => id).join()}`,
+    ...{ kind: change.kind, done: false, title: wording.headline, detail: wording.question },
+    actions,
+    dismiss: () => dismiss(events),
+  };
+}
+
+function useShownOutcome(outcome: Outcome | null): ShownSuggestion | null {
+  const navigation = useNavigation();
+  const undo = useUndoOutcome();
+  if (!outcome) return null;
+  const { kind, chain, text, eventIds } = outcome;
+  const dismiss = () => putAway(outcome);
+  const actions = [{ label: 'Undo', run: (): unknown => undo(outcome) }];
+  if (chain) {
+    const openChain = () => {
+      dismiss();
+      navigation.navigate('Chain', chain);
+    };
+    actions.push({ label: 'Chain', run: openChain });
+  }
+  return { key: `done ${eventIds.join()}`, kind, done: true, title: text, actions, dismiss };
+}
+
+/**
+ * What the game log suggests, or what has just been done about it, less the kinds in `skip`. Until
+ * it is `armed`, its buttons must ignore a tap, which was meant for whatever was there before.
+ */
+export function useSuggestion(
+  skip: readonly SuggestionKind[] = [],
+): (ShownSuggestion & { armed: boolean }) | null {
+  const fresh = useOutcomes(({ fresh: last }) => (last && !skip.includes(last.kind) ? last : null));
+  const offer = useShownOffer(skip, fresh);
+  const outcome = useShownOutcome(fresh);
+  const shown = offer ?? outcome;
+  const key = shown?.key;
+  const [armedKey, setArmedKey] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setArmedKey(key), ARMING_MS);
+    return () => clearTimeout(timer);
+  }, [key]);
+  return shown && { ...shown, armed: armedKey === key };
+}
