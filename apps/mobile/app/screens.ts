@@ -21,6 +21,7 @@ import { NavScreen } from './nav/NavScreen';
 import { TerminalScreen } from './nav/TerminalScreen';
 import { CargoNotesScreen } from './trade/CargoNotesScreen';
 import { ChainScreen } from './trade/ChainScreen';
+import { CommodityScreen } from './trade/CommodityScreen';
 import { RunScreen } from './trade/RunScreen';
 import { RunsScreen } from './trade/RunsScreen';
 import { SightingsScreen } from './trade/SightingsScreen';
@@ -49,6 +50,7 @@ export const SCREENS: Screens = {
   RunDetail: screen('runs/:runId', 'Run', 'Trade', () => RunScreen),
   Chain: screen('runs/:runId/chain/:legId', 'Chain', 'Trade', () => ChainScreen),
   CargoNotes: screen('cargo', 'Cargo Notes', 'Trade', () => CargoNotesScreen),
+  Commodity: screen('commodities/:commodityId', 'Commodity', 'Trade', () => CommodityScreen),
   Sightings: screen('sightings', 'Sightings', 'Trade', () => SightingsScreen),
   Fleet: screen('fleet', 'Fleet', 'Fleet', () => FleetScreen),
   Ship: screen('fleet/:shipId', 'Ship', 'Fleet', () => ShipScreen),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Page } from '@/components/layout/Page';
 import { Scroller } from '@/components/layout/Scroller';
+import { LookUpButton } from '@/components/lookup/LookUpButton';
 import { MarketGate } from '@/components/market/MarketGate';
 import { RefreshPrices } from '@/components/trade/RefreshPrices';
 import { TradeFinder } from '@/components/trade/TradeFinder';
@@ -14,11 +15,11 @@ function Links() {
   const navigation = useNavigation();
   return (
     <>
+      <LookUpButton />
       <RefreshPrices />
-      <Chip label="Runs" icon="trail-sign-outline" onPress={() => navigation.navigate('Runs')} />
+      <Chip label="Runs" onPress={() => navigation.navigate('Runs')} />
       <Chip
         label="Cargo"
-        icon="cube-outline"
         aria-label="Cargo Notes"
         onPress={() => navigation.navigate('CargoNotes')}
       />

@@ -7,7 +7,7 @@ import { WaitingSheet } from './WaitingSheet';
 
 export const ILLEGAL_PILL: PillProps = { label: 'Illegal', tone: 'bad', icon: 'warning-outline' };
 
-const textOf = ({ name }: Commodity) => ({
+export const commodityText = ({ name }: Commodity) => ({
   name,
   // Traders write "RMC" for Recycled Material Composite.
   also: name.match(/\b[A-Z]/g)?.join(''),
@@ -31,7 +31,7 @@ export function CommodityPicker({ selectedId, ...sheet }: CommodityPickerProps) 
       {...sheet}
       searchLabel="Search commodities"
       items={commoditiesOf(prices.data).all}
-      textOf={textOf}
+      textOf={commodityText}
       keyOf={({ id }) => id}
       rowOf={({ id, name, illegal }) => ({
         title: name,

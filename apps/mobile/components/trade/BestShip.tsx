@@ -1,31 +1,29 @@
 import { signed, scu } from '@companion/shared/format';
 import type { Hold } from '@companion/shared/fleet';
-import { createContext, use } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
 import { Section } from '@/components/layout/Section';
 import { Card } from '@/components/ui/Card';
+import { rankingUnit } from '@/lib/trade/filters';
 import type { Found } from '@/lib/trade/search';
 import { useShipEarnings } from '@/lib/trade/useShipEarnings';
 import { Strip } from './Strip';
 
 const LISTED_SHIPS = 5;
 
-/** Not a prop, since a new header would have the whole route list drawn again. */
-export const Searching = createContext(false);
-
 interface BestShipProps {
   found: Found<Hold> | undefined;
+  searching: boolean;
   /** A ranking, where there is room for more than one line. */
   listed: boolean;
   onShip: (shipId: string) => void;
 }
 
 /** Which owned ship earns most from this start. */
-export function BestShip({ found, listed, onShip }: BestShipProps) {
-  const { wanted, earnings, current } = useShipEarnings(found, use(Searching));
+export function BestShip({ found, searching, listed, onShip }: BestShipProps) {
+  const { wanted, earnings, current } = useShipEarnings(found, searching);
   if (!wanted) return null;
   const inUse = found?.query.ship.shipId;
-  const unit = found?.query.options?.rankBy === 'profitPerHour' ? ' per hour' : '';
+  const unit = rankingUnit(found?.query.options?.rankBy);
   const [best] = earnings;
 
   if (listed) {

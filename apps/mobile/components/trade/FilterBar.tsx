@@ -1,43 +1,33 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Chip, Chips } from '@/components/ui/Chip';
 import { usePreference } from '@/lib/db/preferences';
-import { useAtlas, useCommodities } from '@/lib/market/hooks';
-import { activeOptions, changeOptions } from '@/lib/trade/filters';
+import { changeOptions, RANKINGS } from '@/lib/trade/filters';
 import { routeOptionsPreference } from '@/lib/trade/preferences';
+import { useActiveOptions } from '@/lib/trade/useActiveOptions';
 import { FilterSheet } from './FilterSheet';
 
 /** The way into the filter sheet, and every option that is set, each removed by one tap. */
-export const FilterBar = memo(function FilterBar({
-  routeCount,
-}: {
-  routeCount: number | undefined;
-}) {
+export function FilterBar({ routeCount }: { routeCount: number | undefined }) {
   const [open, setOpen] = useState(false);
-  const [options] = usePreference(routeOptionsPreference);
-  const atlas = useAtlas();
-  const commodities = useCommodities();
-  const active = activeOptions(options, {
-    avoidLocationIds: (id) => atlas?.name(id) ?? '',
-    avoidCommodityIds: (id) => commodities?.name(id) ?? '',
-  });
-  const perHour = options.rankBy === 'profitPerHour';
+  const [{ rankBy }] = usePreference(routeOptionsPreference);
+  const active = useActiveOptions();
   return (
     <>
       <Chips>
         <Chip label="Filters" icon="options-outline" onPress={() => setOpen(true)} />
-        <Chip
-          label="Best per hour"
-          icon="speedometer-outline"
-          selected={perHour}
-          onPress={() => changeOptions({ rankBy: perHour ? 'profit' : 'profitPerHour' })}
-        />
-        {active.map(({ key, label, without }) => (
-          <Chip key={key} label={label} removable onPress={() => changeOptions(without)} />
+        {RANKINGS.slice(1).map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            selected={rankBy === value}
+            onPress={() => changeOptions({ rankBy: rankBy === value ? 'profit' : value })}
+          />
+        ))}
+        {active.map(({ label, remove }, at) => (
+          <Chip key={at} label={label} removable onPress={remove} />
         ))}
       </Chips>
-      {open && (
-        <FilterSheet active={active} routeCount={routeCount} onClose={() => setOpen(false)} />
-      )}
+      {open && <FilterSheet routeCount={routeCount} onClose={() => setOpen(false)} />}
     </>
   );
-});
+}

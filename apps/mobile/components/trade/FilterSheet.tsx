@@ -1,66 +1,52 @@
-import { DEFAULT_ROUTE_OPTIONS } from '@companion/rules/trade';
+import { NEW_INSTALL_ROUTE_OPTIONS } from '@companion/rules/trade';
+import { optionalAmount } from '@companion/shared/amount';
 import { counted } from '@companion/shared/format';
-import { useState } from 'react';
+import { FieldRow } from '@/components/forms/FieldRow';
 import { Labelled } from '@/components/forms/Labelled';
+import { NumberSetting } from '@/components/forms/NumberField';
 import { Toggle } from '@/components/forms/Toggle';
+import { Section } from '@/components/layout/Section';
 import { Sheet } from '@/components/layout/Sheet';
-import { CommodityPicker } from '@/components/market/CommodityPicker';
-import { LocationPicker } from '@/components/market/LocationPicker';
 import { Button } from '@/components/ui/Button';
-import { Chip, Chips, Choices } from '@/components/ui/Chip';
-import { Column } from '@/components/ui/Flex';
+import { Choices } from '@/components/ui/Chip';
 import { usePreference } from '@/lib/db/preferences';
 import {
   changeOptions,
-  PRICE_AGE_HOURS,
-  spanLabel,
+  filterName,
+  RANKINGS,
+  removeOptions,
   SWITCH_NAMES,
   SWITCHES,
-  type ActiveOption,
-  type AvoidList,
 } from '@/lib/trade/filters';
 import { routeOptionsPreference } from '@/lib/trade/preferences';
-import { useTradingLocations } from '@/lib/trade/useTradingLocations';
-
-const RANKINGS = [
-  { value: 'profit', label: 'Profit' },
-  { value: 'profitPerHour', label: 'Profit per hour' },
-] as const;
+import { spanLabel } from '@/lib/trade/wording';
+import { AvoidField } from './AvoidField';
+import { PlaceField } from './PlaceField';
 
 const AGES = [
   { value: null, label: 'Any' },
-  ...PRICE_AGE_HOURS.map((value) => ({ value, label: spanLabel(value) })),
+  ...[6, 24, 72, 168].map((value) => ({ value, label: spanLabel(value) })),
 ];
 
-function AvoidPicker({ list, onClose }: { list: AvoidList; onClose: () => void }) {
-  const [options] = usePreference(routeOptionsPreference);
-  const accept = useTradingLocations();
-  const onPick = ({ id }: { id: string }) =>
-    changeOptions({ [list]: [...new Set([...options[list], id])] });
-  return list === 'avoidLocationIds' ? (
-    <LocationPicker title="Avoid a place" accept={accept} onPick={onPick} onClose={onClose} />
-  ) : (
-    <CommodityPicker title="Avoid a commodity" onPick={onPick} onClose={onClose} />
-  );
-}
+const minutesSchema = optionalAmount({ whole: true, min: 1, max: 24 * 60 });
 
-interface FilterSheetProps {
-  active: readonly ActiveOption[];
-  routeCount: number | undefined;
-  onClose: () => void;
-}
+const reset = () => removeOptions('Filters reset', () => NEW_INSTALL_ROUTE_OPTIONS);
 
 /** Each change applies, and is remembered, at once. */
-export function FilterSheet({ active, routeCount, onClose }: FilterSheetProps) {
+export function FilterSheet({ routeCount, onClose }: { routeCount?: number; onClose: () => void }) {
   const [options] = usePreference(routeOptionsPreference);
-  const [avoiding, setAvoiding] = useState<AvoidList | null>(null);
+  const switches = (evening: boolean) =>
+    SWITCH_NAMES.filter((name) => !!SWITCHES[name].evening === evening).map((name) => (
+      <Toggle
+        key={name}
+        {...SWITCHES[name]}
+        value={options[name]}
+        onChange={(on) => changeOptions({ [name]: on })}
+      />
+    ));
   const footer = (
     <>
-      <Button
-        label="Reset"
-        mode="contained-tonal"
-        onPress={() => changeOptions(DEFAULT_ROUTE_OPTIONS)}
-      />
+      <Button label="Reset" mode="contained-tonal" onPress={reset} />
       <Button
         grow
         label={routeCount === undefined ? 'Done' : `Show ${counted(routeCount, 'route')}`}
@@ -70,7 +56,7 @@ export function FilterSheet({ active, routeCount, onClose }: FilterSheetProps) {
   );
   return (
     <Sheet title="Filters" onClose={onClose} footer={footer}>
-      <Labelled label="Rank by" hint="Times are estimates, with loading included.">
+      <Labelled label="Rank by" hint="Likely profit allows for prices and stock that have drifted.">
         <Choices
           label="Rank by"
           options={RANKINGS}
@@ -78,40 +64,34 @@ export function FilterSheet({ active, routeCount, onClose }: FilterSheetProps) {
           onChange={(rankBy) => changeOptions({ rankBy })}
         />
       </Labelled>
-      <Column gap="xs">
-        {SWITCH_NAMES.map((name) => (
-          <Toggle
-            key={name}
-            {...SWITCHES[name]}
-            value={options[name]}
-            onChange={(on) => changeOptions({ [name]: on })}
+      <Section title="Plan an evening">
+        <FieldRow>
+          <NumberSetting
+            label={filterName('maxMinutes')}
+            placeholder="None"
+            unit="min"
+            schema={minutesSchema}
+            value={options.maxMinutes}
+            onChange={(maxMinutes) => changeOptions({ maxMinutes })}
           />
-        ))}
-      </Column>
-      <Labelled label="Maximum price age">
+          <PlaceField
+            label={filterName('endId')}
+            value={options.endId}
+            onChange={(endId) => changeOptions({ endId })}
+          />
+        </FieldRow>
+        {switches(true)}
+      </Section>
+      <Section title="Goods and terminals">{switches(false)}</Section>
+      <Labelled label={filterName('maxPriceAgeHours')}>
         <Choices
-          label="Maximum price age"
+          label={filterName('maxPriceAgeHours')}
           options={AGES}
           value={options.maxPriceAgeHours}
           onChange={(maxPriceAgeHours) => changeOptions({ maxPriceAgeHours })}
         />
       </Labelled>
-      <Labelled label="Avoid">
-        <Chips>
-          <Chip
-            icon="add"
-            label="Place or system"
-            onPress={() => setAvoiding('avoidLocationIds')}
-          />
-          <Chip icon="add" label="Commodity" onPress={() => setAvoiding('avoidCommodityIds')} />
-          {active
-            .filter(({ avoids }) => avoids)
-            .map(({ key, label, without }) => (
-              <Chip key={key} label={label} removable onPress={() => changeOptions(without)} />
-            ))}
-        </Chips>
-      </Labelled>
-      {avoiding && <AvoidPicker list={avoiding} onClose={() => setAvoiding(null)} />}
+      <AvoidField />
     </Sheet>
   );
 }

@@ -1,32 +1,34 @@
 import type { TradeRoute } from '@companion/rules/trade';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useMemo, useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemList } from '@/components/data/ItemList';
 import { Panes } from '@/components/layout/Panes';
 import { Scroller } from '@/components/layout/Scroller';
+import { Sheet } from '@/components/layout/Sheet';
 import { UexCredit } from '@/components/market/UexCredit';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { usePrices } from '@/lib/market/hooks';
+import { TOUCH_TARGET } from '@/lib/theme/tokens';
 import type { Found } from '@/lib/trade/search';
+import { useRouteRows, type RouteRow } from '@/lib/trade/useRouteRows';
+import { FoldedForm } from './FoldedForm';
 import { NoRoutes } from './NoRoutes';
 import { RouteCard } from './RouteCard';
-import { RouteOverview } from './RouteOverview';
+import { RouteDetail } from './RouteDetail';
+import { RouteMap } from './RouteMap';
 import { SlowSearch } from './SlowSearch';
 
-const NONE: readonly TradeRoute[] = [];
-
-function Footnote({ found }: { found: Found | undefined }) {
+function Footnote() {
   return (
     <>
-      {!!found?.routes.length && (
-        <Text variant="tiny" tone="muted" center>
-          {found.exact ? '' : 'These are good routes, though not proven the best. '}
-          Times and distances are estimates.
-        </Text>
-      )}
+      <Text variant="tiny" tone="muted" center>
+        Likely profit, times, distances and fees are estimates.
+      </Text>
       <UexCredit list={usePrices()} />
     </>
   );
@@ -34,69 +36,88 @@ function Footnote({ found }: { found: Found | undefined }) {
 
 interface RouteListProps {
   found: Found | undefined;
-  /** Above the routes on a phone, and beside them on a tablet. */
+  searching: boolean;
+  /** Above the routes, and folded away as they scroll. */
   controls: ReactNode;
+  /** Under the open route on a tablet. */
+  aside?: ReactNode;
   onPick: (route: TradeRoute) => unknown;
   onStart: (terminalId: string) => unknown;
 }
 
-const Routes = memo(function Routes({ found, controls, onPick, onStart }: RouteListProps) {
+export function RouteList({ found, searching, controls, aside, onPick, onStart }: RouteListProps) {
   const { twoPanes } = useFormFactor();
-  const prices = usePrices();
-  // The best route is drawn at once. The others, which a phone mostly hides, follow a frame later.
-  const latest = useMemo(() => ({ found, onPick }), [found, onPick]);
-  const trailing = useDeferredValue(latest);
-  const { startId, budget, maxLegs, options, ship } = found?.query ?? {};
-  const cards = useRef<FlashListRef<TradeRoute>>(null);
-  const show = useCallback((index: number) => void cards.current?.scrollToIndex({ index }), []);
+  const { refresh } = usePrices();
+  const { question, rows } = useRouteRows(found, twoPanes);
+  const cards = useRef<FlashListRef<RouteRow>>(null);
+  const [folded, setFolded] = useState(false);
+  const [mapped, setMapped] = useState<TradeRoute>();
+  const shown = rows.find(({ open }) => open);
 
   const list = (
-    <ItemList
-      ref={cards}
-      // A new question starts at its best answer. Fresh prices leave the list where it is.
-      topOn={JSON.stringify([startId, budget, maxLegs, options, ship])}
-      items={found?.routes ?? NONE}
-      // By rank, so that new routes are drawn into the cards that are already there.
-      keyOf={(route) => String(found?.routes.indexOf(route))}
-      render={(_, rank) => {
-        const source = rank > 0 && trailing.found?.routes[rank] ? trailing : latest;
-        const { routes, market, query } = source.found!;
-        const perHour = query.options?.rankBy === 'profitPerHour';
-        return (
-          <RouteCard
-            route={routes[rank]!}
-            rank={rank}
-            market={market}
-            perHour={perHour}
-            onPick={source.onPick}
-          />
-        );
-      }}
-      typing
-      header={!twoPanes && controls}
-      footer={<Footnote found={found} />}
-      empty={found ? <NoRoutes found={found} onStart={onStart} /> : <Skeleton label="Searching" />}
-      onRefresh={prices.refresh}
-      refreshing={false}
-    />
-  );
-  const beside = twoPanes && (
-    <Scroller>
-      {controls}
-      <RouteOverview found={trailing.found} onShow={show} />
-    </Scroller>
-  );
-  return <Panes left={beside} right={list} />;
-});
-
-/** Give it props that keep their identity, and the start of a search leaves the list alone. */
-export function RouteList({ searching, ...routes }: RouteListProps & { searching: boolean }) {
-  return (
     <View style={styles.fill}>
-      <Routes {...routes} />
-      {searching && routes.found && <SlowSearch />}
+      <ItemList
+        ref={cards}
+        // Fresh prices leave the list where it is.
+        topOn={question}
+        items={rows}
+        // By position, so that new routes are drawn into the cards that are already there.
+        keyOf={({ position }) => String(position)}
+        render={(row) => (
+          <RouteCard row={row} beside={twoPanes} onPick={onPick} onMap={setMapped} />
+        )}
+        typing
+        header={
+          <>
+            {controls}
+            {found?.exact === false && (
+              <Text variant="small" tone="muted">
+                These routes can be flown, but are not proven the best.
+              </Text>
+            )}
+          </>
+        }
+        footer={<Footnote />}
+        empty={
+          found ? <NoRoutes found={found} onStart={onStart} /> : <Skeleton label="Searching" />
+        }
+        onScroll={({ nativeEvent }) =>
+          setFolded(
+            nativeEvent.contentOffset.y >
+              (cards.current?.getFirstItemOffset() ?? 0) - 1.5 * TOUCH_TARGET,
+          )
+        }
+        onRefresh={refresh}
+        refreshing={false}
+      />
+      {folded && found && <FoldedForm found={found} onPress={() => cards.current?.scrollToTop()} />}
+      {searching && found && <SlowSearch />}
+      {mapped && (
+        <Sheet title="Route map" onClose={() => setMapped(undefined)}>
+          <RouteMap route={mapped} />
+        </Sheet>
+      )}
     </View>
   );
+  const detail = twoPanes && (
+    <Scroller>
+      {shown && (
+        <>
+          <RouteMap route={shown.route} />
+          <Card role="region" aria-label={`Route ${shown.rank}`}>
+            <Button
+              icon="navigate-outline"
+              label="Fly this route"
+              onPress={() => onPick(shown.route)}
+            />
+            <RouteDetail route={shown.route} found={shown.found} />
+          </Card>
+        </>
+      )}
+      {aside}
+    </Scroller>
+  );
+  return <Panes share={0.52} left={list} right={detail} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,28 +1,38 @@
-import { memo } from 'react';
+import { optionalAmount } from '@companion/shared/amount';
 import { ShipField } from '@/components/fleet/ShipField';
 import { FieldRow } from '@/components/forms/FieldRow';
+import { NumberSetting } from '@/components/forms/NumberField';
 import { Column } from '@/components/ui/Flex';
-import { maxLegsPreference } from '@/lib/trade/preferences';
-import { BudgetField } from './BudgetField';
+import { usePreference } from '@/lib/db/preferences';
+import { useShipChoice } from '@/lib/fleet/hooks';
+import { budgetPreference, maxLegsPreference, tradeStartPreference } from '@/lib/trade/preferences';
 import { LegsField } from './LegsField';
-import { StartField } from './StartField';
+import { PlaceField } from './PlaceField';
 
-interface TradeFormProps {
-  shipChoice: string | null;
-  onShip: (choice: string) => void;
-}
+const budgetSchema = optionalAmount({ whole: true });
 
-export const TradeForm = memo(function TradeForm({ shipChoice, onShip }: TradeFormProps) {
+export function TradeForm() {
+  const [shipChoice, chooseShip] = useShipChoice('trade');
+  const [startId, setStartId] = usePreference(tradeStartPreference);
+  const [budget, setBudget] = usePreference(budgetPreference);
   return (
     <Column gap="sm">
       <FieldRow>
-        <ShipField value={shipChoice} onChange={onShip} allowWholeFleet />
-        <StartField />
+        <ShipField value={shipChoice} onChange={chooseShip} allowWholeFleet />
+        <PlaceField label="Start" value={startId} onChange={setStartId} />
       </FieldRow>
       <FieldRow lead>
-        <BudgetField />
+        <NumberSetting
+          label="Budget"
+          placeholder="Unlimited"
+          scales
+          selectTextOnFocus
+          schema={budgetSchema}
+          value={budget}
+          onChange={setBudget}
+        />
         <LegsField preference={maxLegsPreference} />
       </FieldRow>
     </Column>
   );
-});
+}

@@ -1,89 +1,70 @@
-import { DEFAULT_ROUTE_OPTIONS, type RouteFilter, type RouteOptions } from '@companion/rules/trade';
+import { lifted, type RouteFilter, type RouteOptions } from '@companion/rules/trade';
 import { preferenceValue, setPreference } from '@/lib/db/preferences';
+import { removeWithUndo } from '@/lib/feedback/removal';
 import { routeOptionsPreference } from './preferences';
 
-export const SWITCHES = {
-  fill: { label: 'Fill spare hold', hint: 'Carry several goods on one hop' },
-  loop: { label: 'End where I started', hint: 'A loop of two legs or more' },
-  wholeBoxes: {
-    label: 'Whole boxes',
-    hint: 'Sizes that the ship and terminals take',
+export type Switch = {
+  [Name in keyof RouteOptions]: RouteOptions[Name] extends boolean ? Name : never;
+}[keyof RouteOptions];
+
+/** Each is a switch in the filter sheet, and a chip while it differs from its default. */
+export const SWITCHES: Record<Switch, { label: string; hint: string; evening?: true }> = {
+  emptyFirstHop: {
+    label: 'Fly empty first',
+    hint: 'To a better start nearby, with its time counted',
+    evening: true,
   },
+  loop: { label: 'End where I started', hint: 'A loop of two legs or more', evening: true },
   legalOnly: { label: 'Legal only', hint: 'No contraband' },
   sameSystem: { label: 'Same system', hint: 'No jumps' },
+  fill: { label: 'Fill spare hold', hint: 'Carry several goods on one hop' },
+  wholeBoxes: { label: 'Whole boxes', hint: 'Sizes that the ship and terminals take' },
   stationsOnly: { label: 'Stations only', hint: 'No landing on a planet or moon' },
+  loadingServiceOnly: {
+    label: 'Loading service only',
+    hint: 'Terminals that load the ship for a fee',
+  },
+  freightElevatorOnly: { label: 'Freight elevator only', hint: 'No terminals without one' },
   reportedDemandOnly: { label: 'Reported demand only', hint: 'No buyers whose demand is unknown' },
-} satisfies Partial<Record<keyof RouteOptions, { label: string; hint: string }>>;
+};
 
-export type Switch = keyof typeof SWITCHES;
 export const SWITCH_NAMES = Object.keys(SWITCHES) as Switch[];
 
-export const PRICE_AGE_HOURS = [6, 24, 72, 168];
-
-export const spanLabel = (hours: number): string => (hours < 48 ? `${hours} h` : `${hours / 24} d`);
-
-export const FILTER_NAMES: Record<RouteFilter, string> = {
-  loop: SWITCHES.loop.label,
-  wholeBoxes: SWITCHES.wholeBoxes.label,
-  legalOnly: SWITCHES.legalOnly.label,
-  sameSystem: SWITCHES.sameSystem.label,
-  stationsOnly: SWITCHES.stationsOnly.label,
-  reportedDemandOnly: SWITCHES.reportedDemandOnly.label,
-  maxPriceAgeHours: 'Maximum price age',
-  avoidLocationIds: 'Avoid places',
-  avoidCommodityIds: 'Avoid goods',
+const FIELDS: Record<Exclude<RouteFilter, Switch>, { label: string }> = {
+  maxMinutes: { label: 'Time limit' },
+  endId: { label: 'End at' },
+  maxPriceAgeHours: { label: 'Maximum price age' },
+  avoidLocationIds: { label: 'Avoid places' },
+  avoidCommodityIds: { label: 'Avoid goods' },
 };
+
+export const filterName = (name: RouteFilter): string => ({ ...SWITCHES, ...FIELDS })[name].label;
+
+export const RANKINGS = [
+  { value: 'profit', label: 'Profit', unit: '' },
+  { value: 'likely', label: 'Likely profit', unit: ' likely' },
+  { value: 'profitPerHour', label: 'Per hour', unit: ' per hour' },
+] as const;
+
+export const rankingUnit = (rankBy: RouteOptions['rankBy'] | undefined): string =>
+  RANKINGS.find(({ value }) => value === rankBy)?.unit ?? '';
 
 export const changeOptions = (change: Partial<RouteOptions>): Promise<boolean> =>
   setPreference(routeOptionsPreference, { ...preferenceValue(routeOptionsPreference), ...change });
 
+/** A change that takes something away. Its Undo leaves the other options alone. */
+export const removeOptions = (
+  message: string,
+  without: (options: RouteOptions) => Partial<RouteOptions>,
+) =>
+  removeWithUndo(message, async () => {
+    const before = preferenceValue(routeOptionsPreference);
+    const after: Record<string, unknown> = { ...before, ...without(before) };
+    const lost = Object.entries(before).filter(([name, value]) => value !== after[name]);
+    return (await changeOptions(after)) && (() => changeOptions(Object.fromEntries(lost)));
+  });
+
 export const switchOff = (filters: readonly RouteFilter[]): Promise<boolean> =>
-  changeOptions(Object.fromEntries(filters.map((name) => [name, DEFAULT_ROUTE_OPTIONS[name]])));
-
-export interface ActiveOption {
-  key: string;
-  label: string;
-  /** The change that takes it away. */
-  without: Partial<RouteOptions>;
-  avoids?: boolean;
-}
-
-export type AvoidList = 'avoidLocationIds' | 'avoidCommodityIds';
-
-const avoided = (
-  options: RouteOptions,
-  list: AvoidList,
-  nameOf: (id: string) => string,
-): ActiveOption[] =>
-  options[list].map((id) => ({
-    key: `${list} ${id}`,
-    label: `Avoid ${nameOf(id)}`,
-    avoids: true,
-    without: { [list]: options[list].filter((other) => other !== id) },
-  }));
-
-/** Every option that is set, apart from the ranking, which has a chip of its own. */
-export function activeOptions(
-  options: RouteOptions,
-  names: Record<AvoidList, (id: string) => string>,
-): ActiveOption[] {
-  const age = options.maxPriceAgeHours;
-  return [
-    ...SWITCH_NAMES.filter((name) => options[name]).map((name) => ({
-      key: name,
-      label: SWITCHES[name].label,
-      without: { [name]: false },
-    })),
-    ...(age === null
-      ? []
-      : [
-          {
-            key: 'age',
-            label: `Prices up to ${spanLabel(age)}`,
-            without: { maxPriceAgeHours: null },
-          },
-        ]),
-    ...avoided(options, 'avoidLocationIds', names.avoidLocationIds),
-    ...avoided(options, 'avoidCommodityIds', names.avoidCommodityIds),
-  ];
-}
+  removeOptions(`${filters.map(filterName).join(' and ')} switched off`, (options) =>
+    lifted(options, filters),
+  );

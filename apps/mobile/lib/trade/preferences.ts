@@ -1,4 +1,4 @@
-import { DEFAULT_ROUTE_OPTIONS, MAX_LEGS, type RouteOptions } from '@companion/rules/trade';
+import { MAX_LEGS, NEW_INSTALL_ROUTE_OPTIONS, routeOptionsSchema } from '@companion/rules/trade';
 import { z } from 'zod';
 import { definePreference } from '@/lib/db/preferences';
 
@@ -24,25 +24,9 @@ export const maxLegsPreference = definePreference('trade.maxLegs', legCount, 2, 
 
 export const chainLegsPreference = definePreference('trade.chainLegs', legCount, 1, 'records');
 
-export const routeOptionsPreference = definePreference<RouteOptions>(
+export const routeOptionsPreference = definePreference(
   'trade.options',
-  z
-    .object({
-      legalOnly: z.boolean(),
-      sameSystem: z.boolean(),
-      fill: z.boolean(),
-      rankBy: z.enum(['profit', 'profitPerHour']),
-      loop: z.boolean(),
-      maxPriceAgeHours: z.number().positive().nullable(),
-      avoidLocationIds: z.array(z.string()),
-      avoidCommodityIds: z.array(z.string()),
-      stationsOnly: z.boolean(),
-      reportedDemandOnly: z.boolean(),
-      wholeBoxes: z.boolean(),
-    })
-    // Choices saved before an option existed are kept, and it takes its default.
-    .partial()
-    .transform((saved) => ({ ...DEFAULT_ROUTE_OPTIONS, ...saved })),
-  DEFAULT_ROUTE_OPTIONS,
+  routeOptionsSchema,
+  NEW_INSTALL_ROUTE_OPTIONS,
   'records',
 );

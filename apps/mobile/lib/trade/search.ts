@@ -17,7 +17,6 @@ import {
 import { useMemo } from 'react';
 import { usePreference } from '@/lib/db/preferences';
 import { newId } from '@/lib/db/records';
-import { useNow } from '@/lib/hooks/useNow';
 import { useAtlas, useCommodities, usePrices, useTravelModel } from '@/lib/market/hooks';
 import { staleHoursPreference } from '@/lib/settings/general';
 import { routeOptionsPreference } from './preferences';
@@ -57,10 +56,14 @@ export function* indexOf(market: TradeMarket): Task<TradeIndex> {
 
 function* find<Ship extends TradeShip>(
   market: NamedMarket,
-  query: Found<Ship>['query'],
+  asked: Omit<Found<Ship>['query'], 'now'>,
+  report: (interim: Found<Ship>) => void,
 ): Task<Found<Ship>> {
   const index = yield* indexOf(market);
-  const found = { ...(yield* searchRoutes(index, query)), query, market, nearby: [] };
+  const query = { ...asked, now: Date.now() };
+  const foundOf = (result: RouteResult) => ({ ...result, query, market, nearby: [] });
+  const onProgress = (result: RouteResult) => report(foundOf(result));
+  const found = foundOf(yield* searchRoutes(index, query, { onProgress }));
   if (found.routes.length > 0) return found;
   const reason = yield* explainNoRoutes(index, query);
   if (query.startId === null || reason.kind === 'noHold') return { ...found, reason };
@@ -84,10 +87,13 @@ export function useRouteSearch<Ship extends TradeShip>(wish: RouteWish<Ship> | n
   const market = useNamedMarket();
   const [options] = usePreference(routeOptionsPreference);
   const [staleHours] = usePreference(staleHoursPreference);
-  const now = useNow();
   const start = useMemo(
-    () => market && wish && (() => find(market, { ...wish, options, staleHours, now })),
-    [market, wish, options, staleHours, now],
+    () =>
+      market &&
+      wish &&
+      ((report: (interim: Found<Ship>) => void) =>
+        find(market, { ...wish, options, staleHours }, report)),
+    [market, wish, options, staleHours],
   );
   const { result, working } = useTask(start);
   return { found: start ? result : undefined, searching: working };

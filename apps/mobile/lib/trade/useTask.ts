@@ -10,26 +10,44 @@ const slicing = {
   sliceMs: 28,
 };
 
+/** A task that takes longer than this shows what it has so far. A quicker one is drawn once. */
+const INTERIM_MS = 100;
+
+type Start<Result> = (report: (interim: Result) => void) => Task<Result>;
+
+function run<Result>(start: Start<Result>, show: (result: Result, done: boolean) => void) {
+  const signal = { aborted: false };
+  let interim: Result | undefined;
+  let showAt = performance.now() + INTERIM_MS;
+  function pause() {
+    if (interim !== undefined && performance.now() >= showAt) {
+      show(interim, false);
+      showAt = Infinity;
+    }
+    return slicing.pause();
+  }
+  const task = start((result) => (interim = result));
+  runInSlices(task, { ...slicing, pause, signal }).then(
+    (result) => signal.aborted || show(result, true),
+    (error: unknown) => signal.aborted || reportFailure(error),
+  );
+  return () => {
+    signal.aborted = true;
+  };
+}
+
 /**
  * Runs a task a slice at a time while the screen is in front. A new `start` cancels the old task.
  * The last result stays until the next is ready, so that a list never blinks.
  */
-export function useTask<Result>(start: (() => Task<Result>) | null) {
-  const [last, setLast] = useState<{ start: () => Task<Result>; result: Result }>();
-  const working = start !== null && start !== last?.start;
-
-  const run = useCallback(() => {
-    if (!start || !working) return;
-    const signal = { aborted: false };
-    runInSlices(start(), { ...slicing, signal }).then(
-      (result) => signal.aborted || setLast({ start, result }),
-      (error: unknown) => signal.aborted || reportFailure(error),
-    );
-    return () => {
-      signal.aborted = true;
-    };
-  }, [start, working]);
-  useFocusEffect(run);
-
+export function useTask<Result>(start: Start<Result> | null) {
+  const [last, setLast] = useState<{ finished?: Start<Result>; result: Result }>();
+  const working = start !== null && start !== last?.finished;
+  useFocusEffect(
+    useCallback(() => {
+      if (!start || !working) return;
+      return run(start, (result, done) => setLast({ finished: done ? start : undefined, result }));
+    }, [start, working]),
+  );
   return { result: last?.result, working };
 }

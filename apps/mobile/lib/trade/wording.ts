@@ -2,7 +2,7 @@ import type { BoxPlan, LoadLimit } from '@companion/rules/trade';
 import type { Trip } from '@companion/rules/travel';
 import { auec, counted, dotted, figure, scu } from '@companion/shared/format';
 import type { PriceQuote } from '@companion/shared/market';
-import { FILTER_NAMES } from './filters';
+import { filterName } from './filters';
 import type { Found } from './search';
 
 /** A price per SCU. Cheap goods and averaged purchases have fractions. */
@@ -21,7 +21,7 @@ export function demandLabel({ demandScu, demandEstimated }: PriceQuote): string 
   return `${demandEstimated ? 'estimated demand' : 'demand'} ${scu(demandScu)}`;
 }
 
-export const boxesLabel = ({ boxes }: BoxPlan): string | null =>
+export const boxesLabel = ({ boxes }: Pick<BoxPlan, 'boxes'>): string | null =>
   boxes.length === 0
     ? null
     : `boxes ${boxes.map(({ count, sizeScu }) => `${count}×${sizeScu}`).join(' + ')}`;
@@ -37,6 +37,8 @@ export function minutesLabel(minutes: number): string {
   const [hours, rest] = [Math.floor(whole / 60), whole % 60];
   return [hours && `${hours} h`, rest && `${rest} min`].filter(Boolean).join(' ');
 }
+
+export const spanLabel = (hours: number): string => (hours < 48 ? `${hours} h` : `${hours / 24} d`);
 
 export const distanceLabel = ({
   gm,
@@ -72,7 +74,7 @@ export function noRoutesWording({ reason, query, market }: Found) {
         message: `The smallest load costs ${auec(Math.ceil(reason.needed))}.`,
       };
     case 'filters': {
-      const names = reason.filters.map((filter) => `“${FILTER_NAMES[filter]}”`).join(' and ');
+      const names = reason.filters.map((filter) => `“${filterName(filter)}”`).join(' and ');
       const shortLoop = reason.filters.includes('loop') && query.maxLegs < 2;
       return {
         title: `${names} ${reason.filters.length > 1 ? 'hide' : 'hides'} every route`,

@@ -2,49 +2,58 @@ import { useState } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
 import { SelectField } from '@/components/forms/SelectField';
 import { LocationPicker } from '@/components/market/LocationPicker';
-import { usePreference } from '@/lib/db/preferences';
 import { useAtlas } from '@/lib/market/hooks';
-import { tradeStartPreference } from '@/lib/trade/preferences';
 import { useTradingLocations } from '@/lib/trade/useTradingLocations';
 
-function StartPicker({ onClose }: { onClose: () => void }) {
-  const [startId, setStartId] = usePreference(tradeStartPreference);
+interface PlaceFieldProps {
+  label: string;
+  /** Null is anywhere. */
+  value: string | null;
+  onChange: (id: string | null) => unknown;
+}
+
+function PlacePicker({
+  label,
+  value,
+  onChange,
+  onClose,
+}: PlaceFieldProps & { onClose: () => void }) {
   const anywhere = (
     <ItemRow
       bare
       icon="globe-outline"
       title="Anywhere"
-      selected={startId === null}
+      selected={value === null}
       onPress={() => {
         onClose();
-        return setStartId(null);
+        return onChange(null);
       }}
     />
   );
   return (
     <LocationPicker
-      title="Start from"
+      title={label}
       accept={useTradingLocations()}
-      selectedId={startId}
+      selectedId={value}
       above={(typed) => 'anywhere'.startsWith(typed.trim().toLowerCase()) && anywhere}
-      onPick={({ id }) => setStartId(id)}
+      onPick={({ id }) => onChange(id)}
       onClose={onClose}
     />
   );
 }
 
-export function StartField() {
+/** A terminal that trades, or a place, body or system that has one. */
+export function PlaceField(props: PlaceFieldProps) {
   const [open, setOpen] = useState(false);
-  const [startId] = usePreference(tradeStartPreference);
   const atlas = useAtlas();
   return (
     <>
       <SelectField
-        label="Start"
-        value={startId === null ? 'Anywhere' : atlas?.name(startId)}
+        label={props.label}
+        value={props.value === null ? 'Anywhere' : atlas?.name(props.value)}
         onPress={() => setOpen(true)}
       />
-      {open && <StartPicker onClose={() => setOpen(false)} />}
+      {open && <PlacePicker {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }
