@@ -58,6 +58,9 @@ test('settings and the screen survive a restart in airplane mode', async ({ page
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.getByRole('radio', { name: 'System' }).click();
   await photograph(page, 'profile');
+  await field(page, 'Prices are stale after').clear();
+  await page.keyboard.type('99999', { delay: 20 });
+  await expect(shown(page, 'Enter a number from 0.1 to 8,760.')).toBeVisible();
 
   await setAirplaneMode(context, true);
   await restart(page);

@@ -17,7 +17,7 @@ const PARAMS: Record<string, string> = {
   shipId: 'ship',
   contractId: 'contract0',
   terminalId: 'terminal:2',
-  commodityId: 'commodity:1',
+  commodityId: '1',
   itemId: 'item:1',
   from: 'manual',
 };

@@ -1,6 +1,5 @@
 import { lookUpCommodity } from '@companion/rules/trade';
 import { dotted } from '@companion/shared/format';
-import { isLawless } from '@companion/shared/market';
 import { Page } from '@/components/layout/Page';
 import { ListingList } from '@/components/lookup/ListingList';
 import { NameLink } from '@/components/lookup/NameLink';
@@ -9,7 +8,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { usePreference } from '@/lib/db/preferences';
 import { useCommodities, useLocations, usePrices } from '@/lib/market/hooks';
 import type { ScreenProps } from '@/lib/navigation/routes';
-import { LAWLESS_PILL, loadingPills } from '@/lib/trade/badges';
+import { terminalPills } from '@/lib/trade/badges';
 import { tradeStartPreference } from '@/lib/trade/preferences';
 import { useNamedMarket } from '@/lib/trade/search';
 import { distanceLabel } from '@/lib/trade/wording';
@@ -37,12 +36,7 @@ export function CommodityScreen({ route }: ScreenProps<'Commodity'>) {
             describe={({ quote: { terminalId }, trip }) => ({
               name: <NameLink terminalId={terminalId}>{market.atlas.name(terminalId)}</NameLink>,
               detail: dotted(market.atlas.where(terminalId), trip && distanceLabel(trip)),
-              pills: [
-                ...(market.atlas.path(terminalId).slice(0, 1).some(isLawless)
-                  ? [LAWLESS_PILL]
-                  : []),
-                ...loadingPills(market.atlas.byId(terminalId)),
-              ],
+              pills: terminalPills(market.atlas, terminalId),
             })}
           />
         ) : (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useCardStyle } from '@/components/ui/Card';
 import { Box, Column, Row } from '@/components/ui/Flex';
 import { Icon, IconSquare } from '@/components/ui/Icon';
-import { Pill } from '@/components/ui/Pill';
+import { Pills } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
 import { Text } from '@/components/ui/Text';
 import type { IconName, PillProps } from '@/lib/theme/parts';
@@ -47,9 +47,7 @@ export function ItemRow(props: ItemRowProps) {
           {figure}
         </Text>
       )}
-      {pills.map((pill) => (
-        <Pill key={pill.label} {...pill} />
-      ))}
+      <Pills of={pills} />
     </>
   );
   const content = (

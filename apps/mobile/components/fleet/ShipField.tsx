@@ -1,6 +1,6 @@
 import { holdOfFleet } from '@companion/rules/fleet';
 import { WHOLE_FLEET } from '@companion/shared/fleet';
-import { scu } from '@companion/shared/format';
+import { figure, scu } from '@companion/shared/format';
 import { useState } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
 import type { FieldNotes } from '@/components/forms/Labelled';
@@ -16,10 +16,15 @@ interface ShipFieldProps extends Partial<FieldNotes>, Pick<SelectFieldProps, 'ic
   value: string | null;
   onChange: (choice: string) => unknown;
   allowWholeFleet?: boolean;
+  /** The room that cargo aboard leaves. */
+  freeScu?: number;
 }
 
+const roomLabel = (cargoScu: number, freeScu = cargoScu) =>
+  freeScu < cargoScu ? `${figure(freeScu)} of ${scu(cargoScu)} free` : scu(cargoScu);
+
 /** With no ships yet, it leads to Fleet instead. */
-export function ShipField({ value, onChange, allowWholeFleet, ...notes }: ShipFieldProps) {
+export function ShipField({ value, onChange, allowWholeFleet, freeScu, ...notes }: ShipFieldProps) {
   const openTab = useOpenTab();
   const [open, setOpen] = useState(false);
   const { ships, active } = useFleet();
@@ -37,7 +42,7 @@ export function ShipField({ value, onChange, allowWholeFleet, ...notes }: ShipFi
         hint={hold ? leftOutNote(hold) : undefined}
         {...notes}
         value={hold?.name}
-        detail={hold ? scu(hold.cargoScu) : undefined}
+        detail={hold ? roomLabel(hold.cargoScu, freeScu) : undefined}
         onPress={() => (hold ? setOpen(true) : openTab('Fleet'))}
       />
       {open && (

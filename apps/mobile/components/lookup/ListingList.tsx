@@ -10,7 +10,7 @@ import { PriceButton } from '@/components/sightings/PriceButton';
 import { useCardStyle } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Box, Row } from '@/components/ui/Flex';
-import { Pill } from '@/components/ui/Pill';
+import { Pills } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import type { PillProps } from '@/lib/theme/parts';
@@ -39,9 +39,7 @@ export function ListingList({ describe, ...sides }: ListingListProps) {
             </Text>
           )}
           <Row wrap gap="xs">
-            {pills.map((pill) => (
-              <Pill key={pill.label} {...pill} />
-            ))}
+            <Pills of={pills} />
           </Row>
         </Box>
         <PriceButton quoted={listing} />

@@ -3,7 +3,7 @@ import { dotted, figure, scu, signed } from '@companion/shared/format';
 import { NameLink } from '@/components/lookup/NameLink';
 import { PriceButton } from '@/components/sightings/PriceButton';
 import { Column, Row } from '@/components/ui/Flex';
-import { Pill } from '@/components/ui/Pill';
+import { Pills } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { loadingPills, riskPills } from '@/lib/trade/badges';
 import type { NamedMarket } from '@/lib/trade/search';
@@ -33,9 +33,7 @@ function LegDetail({ leg, hop, market }: { leg: RouteLeg; hop: RouteHop; market:
           <NameLink terminalId={leg.toTerminalId}>{atlas.name(leg.toTerminalId)}</NameLink>
           <Text variant="small" tone="muted">{`  ${atlas.where(leg.toTerminalId)}`}</Text>
         </Text>
-        {riskPills(leg, hop).map((pill) => (
-          <Pill key={pill.label} {...pill} />
-        ))}
+        <Pills of={riskPills(leg, hop)} />
       </Row>
       <Row wrap align="stretch">
         {sidesOf(leg).map((quoted) => (

@@ -3,7 +3,7 @@ import { compact, dotted, figure, signed } from '@companion/shared/format';
 import { StyleSheet } from 'react-native';
 import { PriceAge } from '@/components/market/PriceAge';
 import { Box } from '@/components/ui/Flex';
-import { Pill } from '@/components/ui/Pill';
+import { Pills } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { space, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { riskPills } from '@/lib/trade/badges';
@@ -58,9 +58,7 @@ export function LegLines({ route, found: { market } }: RouteProps) {
           observedAt={sides.map(({ observedAt }) => observedAt)}
           seen={sides.some(({ seen }) => seen)}
         />
-        {riskPills(leg, route.hops[leg.order]!).map((pill) => (
-          <Pill key={pill.label} {...pill} />
-        ))}
+        <Pills of={riskPills(leg, route.hops[leg.order]!)} />
       </Box>
     );
   });

@@ -1,17 +1,14 @@
-import type { TradeRoute } from '@companion/rules/trade';
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
 import { Column } from '@/components/ui/Flex';
 import { setPreference } from '@/lib/db/preferences';
 import { useShipChoice } from '@/lib/fleet/hooks';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
-import { useOpenTab } from '@/lib/navigation/useOpenTab';
-import { startRun } from '@/lib/runs/actions';
+import { useStartRun } from '@/lib/runs/mutations';
 import { tradeStartPreference } from '@/lib/trade/preferences';
 import { useRouteSearch } from '@/lib/trade/search';
 import { useTradeWish } from '@/lib/trade/useTradeWish';
-import { BestShip, Searching } from './BestShip';
+import { BestShip } from './BestShip';
 import { FilterBar } from './FilterBar';
+import { LiftingLine } from './LiftingLine';
 import { RouteList } from './RouteList';
 import { RunInHand } from './RunInHand';
 import { TradeForm } from './TradeForm';
@@ -20,43 +17,30 @@ const setStart = (id: string) => setPreference(tradeStartPreference, id);
 
 /** The form, and the routes that follow it. */
 export function TradeFinder() {
-  const navigation = useNavigation();
-  const openTab = useOpenTab();
   const { twoPanes } = useFormFactor();
   const [shipChoice, chooseShip] = useShipChoice('trade');
-  const { found, searching } = useRouteSearch(useTradeWish(shipChoice));
-  const onPick = useCallback(
-    (route: TradeRoute) =>
-      found &&
-      startRun(route, found, {
-        open: (runId) => navigation.navigate('RunDetail', { runId }),
-        close: () => openTab('Trade'),
-      }),
-    [found, navigation, openTab],
-  );
-
-  const controls = useMemo(
-    () => (
-      <Column gap={twoPanes ? 'md' : 'sm'}>
-        <Column gap="xs">
-          <TradeForm shipChoice={shipChoice} onShip={chooseShip} />
-          <FilterBar routeCount={found?.routes.length} />
-        </Column>
-        <RunInHand />
-        <BestShip found={found} listed={twoPanes} onShip={chooseShip} />
+  const search = useRouteSearch(useTradeWish(shipChoice));
+  const { found, searching } = search;
+  const startRun = useStartRun();
+  const bestShip = <BestShip {...search} listed={twoPanes} onShip={chooseShip} />;
+  const controls = (
+    <Column gap="sm">
+      <Column gap="xs">
+        <TradeForm />
+        <FilterBar routeCount={found?.routes.length} />
       </Column>
-    ),
-    [twoPanes, shipChoice, chooseShip, found],
+      <RunInHand />
+      {!twoPanes && bestShip}
+      {found && <LiftingLine found={found} searching={searching} />}
+    </Column>
   );
   return (
-    <Searching value={searching}>
-      <RouteList
-        found={found}
-        searching={searching}
-        controls={controls}
-        onPick={onPick}
-        onStart={setStart}
-      />
-    </Searching>
+    <RouteList
+      {...search}
+      controls={controls}
+      aside={bestShip}
+      onPick={(route) => found && startRun(route, found)}
+      onStart={setStart}
+    />
   );
 }

@@ -32,3 +32,6 @@ export const Pill = memo(function Pill({ label, tone = 'neutral', icon }: PillPr
     </Row>
   );
 });
+
+export const Pills = ({ of }: { of: readonly PillProps[] }) =>
+  of.map((pill) => <Pill key={pill.label} {...pill} />);

@@ -1,7 +1,9 @@
 import type { ShipEdit } from '@companion/rules/fleet';
+import { aboardScu } from '@companion/rules/ledger';
 import type { OwnedShip } from '@companion/shared/fleet';
-import { counted } from '@companion/shared/format';
+import { counted, scu } from '@companion/shared/format';
 import type { Hull } from '@companion/shared/market';
+import { useCargo } from '@/lib/cargo/hooks';
 import { preferenceValue } from '@/lib/db/preferences';
 import { useRecordsMutation } from '@/lib/db/records';
 import { ask } from '@/lib/feedback/question';
@@ -28,15 +30,21 @@ export function useEditShip() {
   return (shipId: string, edit: ShipEdit) => save((sql) => editShip(sql, shipId, edit));
 }
 
-/** Asks first if active runs use the ship, and offers Undo. Resolves to whether it is gone. */
+/** Asks first if runs or cargo use the ship, and offers Undo. Resolves to whether it is gone. */
 export function useRemoveShip(ship: OwnedShip): () => Promise<boolean> {
   const save = useRecordsMutation(SHIPS);
+  const aboard = aboardScu(useCargo() ?? [], ship.id);
   return async () => {
     const runs = await activeRunsOfShip(ship.id);
-    if (runs.length > 0) {
+    const uses = [
+      runs.length > 0 &&
+        `It is flying ${counted(runs.length, 'active run')}. Runs keep their SCU figures.`,
+      aboard > 0 && `It has ${scu(aboard)} aboard, which stays in Cargo Notes.`,
+    ].filter(Boolean);
+    if (uses.length > 0) {
       const sure = await ask({
         title: `Delete ${ship.name}?`,
-        message: `It is flying ${counted(runs.length, 'active run')}. Runs keep their SCU figures.`,
+        message: uses.join(' '),
         yes: 'Delete',
         destructive: true,
       });

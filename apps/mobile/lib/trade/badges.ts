@@ -1,5 +1,6 @@
+import type { Atlas } from '@companion/market/atlas';
 import type { RouteHop, RouteLeg } from '@companion/rules/trade';
-import type { Location } from '@companion/shared/market';
+import { isLawless, type Location } from '@companion/shared/market';
 import type { PillProps } from '@/lib/theme/parts';
 
 export const ILLEGAL_PILL: PillProps = { label: 'Illegal', tone: 'bad' };
@@ -21,4 +22,9 @@ export const loadingPills = (location: Location | undefined): PillProps[] => [
   ...(location?.terminal?.hasFreightElevator === false
     ? [{ label: 'No freight elevator', tone: 'warn' } as const]
     : []),
+];
+
+export const terminalPills = (atlas: Atlas, terminalId: string): PillProps[] => [
+  ...(atlas.path(terminalId).slice(0, 1).some(isLawless) ? [LAWLESS_PILL] : []),
+  ...loadingPills(atlas.byId(terminalId)),
 ];

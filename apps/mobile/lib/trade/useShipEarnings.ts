@@ -1,14 +1,16 @@
 import { holdOfShip } from '@companion/rules/fleet';
+import { freeHold } from '@companion/rules/ledger';
 import { bestRoutePerShip, type Task } from '@companion/rules/trade';
 import type { Hold } from '@companion/shared/fleet';
 import { useMemo } from 'react';
+import { useCargo } from '@/lib/cargo/hooks';
 import { useFleet } from '@/lib/fleet/hooks';
 import { indexOf, type Found } from './search';
 import { useTask } from './useTask';
 
 export interface ShipEarning {
   hold: Hold;
-  /** Its best route's profit, or profit per hour when routes are ranked by that. */
+  /** Its best route's figure, of the kind that routes are ranked by. */
   earns: number;
 }
 
@@ -27,12 +29,13 @@ function* compare({ market, query }: Found<Hold>, holds: Hold[]): Task<ShipEarni
  */
 export function useShipEarnings(found: Found<Hold> | undefined, searching: boolean) {
   const { ships } = useFleet();
+  const cargo = useCargo();
   const holds = useMemo(
     () =>
       ships
         .filter(({ hull, cargoScu }) => hull.category === 'ship' && !hull.concept && cargoScu >= 1)
-        .map(holdOfShip),
-    [ships],
+        .map((ship) => freeHold(holdOfShip(ship), cargo ?? [])),
+    [ships, cargo],
   );
   const wanted = holds.length > 1;
   const start = useMemo(
