@@ -1,7 +1,8 @@
 import { join } from 'node:path';
-import { chromiumPath, DEVICES, serveWebBuild } from '@companion/testing/browser';
+import { chromiumPath, DEVICES } from '@companion/testing/browser';
 import { lacking, projectRoot } from '@companion/testing/needs';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { serveApp } from './server';
 
 export { DEVICES, expect };
 
@@ -13,7 +14,7 @@ export const test = base.extend<object, { appUrl: string }>({
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
     async ({}, use) => {
       test.skip(noChromium, 'Chromium is not installed');
-      const server = await serveWebBuild();
+      const server = await serveApp();
       await use(server.url);
       server.close();
     },
@@ -80,12 +81,13 @@ export async function restart(page: Page, path?: string): Promise<void> {
 
 /** Airplane mode. The app's own files stay at hand, as they would on a phone. */
 export async function setAirplaneMode(context: BrowserContext, on: boolean): Promise<void> {
-  const ownFiles = /^http:\/\/127\.0\.0\.1:\d+\//;
+  const ownFiles = /^http:\/\/(127\.0\.0\.1|gaming-pc\.local):\d+\//;
   await context.unroute(ownFiles);
   if (on) {
-    await context.route(ownFiles, async (route) =>
-      route.fulfill({ response: await route.fetch() }),
-    );
+    await context.route(ownFiles, async (route) => {
+      const url = route.request().url().replace('gaming-pc.local', '127.0.0.1');
+      await route.fulfill({ response: await route.fetch({ url }) });
+    });
   }
   await context.setOffline(on);
 }
