@@ -1,2 +1,1 @@
-export * from './amounts';
 export * from './buyers';

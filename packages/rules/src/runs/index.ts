@@ -1,4 +1,0 @@
-export * from './drift';
-export * from './figures';
-export * from './leg';
-export * from './plan';
