@@ -3,12 +3,14 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FullScreenFault } from '@/components/layout/FaultBoundary';
 import { takeLinkCodes } from '@/lib/bridge/served';
+import { preloadCargo } from '@/lib/cargo/hooks';
 import { openRecords } from '@/lib/db/databases';
 import { explainFailure, StorageProblem } from '@/lib/db/problems';
 import { preloadFleet } from '@/lib/fleet/hooks';
 import { restoration } from '@/lib/market/cache';
 import { loadKey } from '@/lib/market/key';
 import { queries } from '@/lib/queries';
+import { preloadSightings } from '@/lib/sightings/hooks';
 import { watchOtherTabs } from '@/lib/storage/otherTabs';
 import { loadFonts } from '@/lib/theme/fonts';
 
@@ -27,7 +29,7 @@ export function startEarly(): void {
 async function openAndRead(): Promise<void> {
   await openRecords();
   void loadKey();
-  await preloadFleet();
+  await Promise.all([preloadFleet(), preloadCargo(), preloadSightings()]);
 }
 
 /** Uses the wait for the database, after letting its first request leave. */

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Row } from '@/components/ui/Flex';
 import { Pills } from '@/components/ui/Pill';
-import { setPreference } from '@/lib/db/preferences';
+import { setPreference, usePreference } from '@/lib/db/preferences';
 import { useAtlas, useLocations, useTravelModel } from '@/lib/market/hooks';
 import { useFlyTo } from '@/lib/nav/useFlyTo';
 import { kindLabel } from '@/lib/nav/words';
