@@ -7,7 +7,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 export const root = new URL('..', import.meta.url);
 const at = (path) => new URL(path, root);
 const read = (file) => (existsSync(file) ? readFileSync(file, 'utf8') : '');
+const remove = (path) => rmSync(path, { recursive: true, force: true, maxRetries: 5 });
 
+const PNPM = '.cache/pnpm';
 /** Written last, so an install without it was interrupted. */
 const STAMP = at('node_modules/.installed-lockfile');
 /** Holds the id of the process that is installing. */
@@ -41,15 +43,13 @@ export async function install(env) {
   await takeTurn();
   try {
     if (read(STAMP) === wanted) return 0;
-    // pnpm would take a half-written package for a whole one.
-    rmSync(existsSync(STAMP) ? STAMP : at('node_modules'), {
-      recursive: true,
-      force: true,
-      maxRetries: 5,
-    });
+    // npm and pnpm would both take a half-written package for a whole one. So would npx's cache.
+    remove(existsSync(STAMP) ? STAMP : at('node_modules'));
+    remove(at(PNPM));
     const { packageManager } = JSON.parse(read(at('package.json')));
     const { status } = spawnSync(
-      `npx -y ${packageManager} install --frozen-lockfile --ignore-scripts`,
+      `npm install ${packageManager} --prefix ${PNPM} --prefer-offline --no-audit --no-fund --loglevel error` +
+        ` && node ${PNPM}/node_modules/pnpm/bin/pnpm.cjs install --frozen-lockfile --ignore-scripts`,
       { cwd: root, env, shell: true, stdio: ['ignore', 2, 2] },
     );
     if (status === 0) writeFileSync(STAMP, wanted);
