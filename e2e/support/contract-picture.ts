@@ -30,7 +30,10 @@ export async function drawContract(browser: Browser, objectives = HAUL): Promise
       at(1304, 186, 17, ['Reward', 'Contract Availability']),
       at(1650, 186, 18, ['¤ 68,750', '1h 20m']),
       at(686, 304, 24, ['DETAILS']),
-      at(686, 350, 16, ['Two pallets are waiting for a careful pilot.', 'Bring a tractor beam.']),
+      at(686, 350, 16, [
+        'Two pallets are waiting for a careful pilot.',
+        'No box is over <span style="color:#6ab4ff">16 SCU</span> in size.',
+      ]),
       at(1229, 304, 24, ['PRIMARY OBJECTIVES']),
       at(1229, 350, 18, objectives),
       at(300, 990, 20, ['¤ 1,204,500']),

@@ -37,6 +37,7 @@ async function serve(models: Models, request: PageRequest): Promise<void> {
   underWay.set(id, stop);
   try {
     const lines = await readContract(models, await decode(request.picture), {
+      thorough: request.thorough,
       signal: stop.signal,
       onProgress: (share) => reply({ kind: 'progress', id, share }),
     });

@@ -4,7 +4,7 @@ const ROWS = 12;
 /** Columns to each side that are judged together: enough to bridge a space. */
 const REACH = 3;
 /** How much bluer than their ground letters get for each level that they are brighter. */
-const LEAST_TINT = 0.2;
+const LEAST_TINT = 0.08;
 
 export interface Stretch {
   from: number;

@@ -1,13 +1,17 @@
 import type { ScanLine, ScanPicture, ScanReader } from '@companion/shared/scan';
 
 /** Both travel as JSON text, which is all that a WebView carries. The picture is a data URL. */
-export type PageRequest = { id: number; picture: string } | { id: number; cancel: true };
+export type PageRequest =
+  { id: number; picture: string; thorough?: boolean } | { id: number; cancel: true };
 export type PageReply =
   | { kind: 'ready' }
   | { kind: 'broken'; message: string }
   | { kind: 'progress'; id: number; share: number }
   | { kind: 'read'; id: number; lines: ScanLine[] }
   | { kind: 'refused'; id: number; message: string };
+
+/** The reader itself has failed, rather than refused a picture. */
+export class ReaderFailure extends Error {}
 
 interface PageLink {
   send(request: string): void;
@@ -39,8 +43,8 @@ export function pageClient({ send, encode, onBroken }: PageLink): PageClient {
     receive: (reply) => hear(JSON.parse(reply) as PageReply),
     fail: (message) => hear({ kind: 'broken', message }),
 
-    async read(picture, { onProgress, signal } = {}) {
-      const request = { id: ++lastId, picture: await encode(picture) };
+    async read(picture, { thorough, onProgress, signal } = {}) {
+      const request = { id: ++lastId, picture: await encode(picture), thorough };
       const post = (message: PageRequest) => send(JSON.stringify(message));
       return new Promise((resolve, reject) => {
         function end(outcome: ScanLine[] | Error): void {
@@ -55,7 +59,8 @@ export function pageClient({ send, encode, onBroken }: PageLink): PageClient {
         }
         function listen(reply: PageReply): void {
           if (reply.kind === 'ready') post(request);
-          else if (reply.kind !== 'broken' && reply.id !== request.id) return;
+          else if (reply.kind === 'broken') end(new ReaderFailure(reply.message));
+          else if (reply.id !== request.id) return;
           else if (reply.kind === 'progress') onProgress?.(reply.share);
           else end(reply.kind === 'read' ? reply.lines : new Error(reply.message));
         }

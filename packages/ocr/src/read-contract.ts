@@ -93,14 +93,18 @@ async function readReward({ reward, list }: Panels<OpenLine>, reader: LineReader
 }
 
 /** The letter's list of places is the check on objectives that are blurred or unfinished. */
-async function readObjectives({ objectives, details }: Panels<OpenLine>, reader: LineReader) {
+async function readObjectives(
+  { objectives, details }: Panels<OpenLine>,
+  reader: LineReader,
+  thorough: boolean,
+) {
   await eachOf(objectives, async (line) => {
     await reader.readCarefully(line);
     await reader.reread(line, QUANTITY);
   });
   const worded = objectives.filter(({ text }) => /[a-z]{3}/i.test(text));
   const finished = worded.at(-1)?.text.endsWith('.');
-  if (!finished || !worded.every(isClear)) await readPlaceList(details, reader);
+  if (thorough || !finished || !worded.every(isClear)) await readPlaceList(details, reader);
 }
 
 /** The largest box is named somewhere in the letter's prose, but in blue, so only that is read. */
@@ -114,10 +118,10 @@ async function readBoxSize(letter: OpenLine[], reader: LineReader): Promise<void
   }
 }
 
-const readPanels = (panels: Panels<OpenLine>, reader: LineReader) =>
+const readPanels = (panels: Panels<OpenLine>, reader: LineReader, thorough = false) =>
   Promise.all([
     readReward(panels, reader),
-    readObjectives(panels, reader),
+    readObjectives(panels, reader, thorough),
     eachOf(panels.title, reader.readCarefully),
     readBoxSize(panels.details, reader),
   ]);
@@ -137,6 +141,6 @@ export async function readContract(
   const heading = lines.find(({ text }) => isObjectivesHeading(text));
   await (heading ? seekDetails(lines, heading, reader) : readWithoutHeading(lines, reader));
   const panels = panelsOf(lines);
-  if (panels) await readPanels(panels, reader);
+  if (panels) await readPanels(panels, reader, options.thorough);
   return lines.map(({ strip: _strip, letters: _letters, ...line }) => line);
 }

@@ -91,3 +91,17 @@ export function panelsOf<Line extends Placed>(unsorted: readonly Line[]): Panels
     columnFull: (foot - corner.top) / span > FULL_DEPTH,
   };
 }
+
+/** The box around the reward and the objectives, which is what a review is checked against. */
+export function figuresBoxOf(lines: readonly Placed[]): Box | null {
+  const panels = panelsOf(lines);
+  if (!panels?.objectives.length) return null;
+  const sides = (side: keyof Box) =>
+    [...panels.reward, ...panels.objectives].map(({ box }) => box[side]);
+  return {
+    left: Math.min(...sides('left')),
+    top: Math.min(...sides('top')),
+    right: Math.max(...sides('right')),
+    bottom: Math.max(...sides('bottom')),
+  };
+}

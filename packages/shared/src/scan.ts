@@ -32,6 +32,8 @@ export interface ScanLine {
 export type ScanText = ScanLine[] | string;
 
 export interface ReadOptions {
+  /** Also read the letter's list of places, to check names that no market list can. */
+  thorough?: boolean;
   /** From 0 to 1. */
   onProgress?: (share: number) => void;
   /** Aborting stops the work, and the reading rejects. */
@@ -83,11 +85,4 @@ export interface ContractDraft {
   /** Empty only with a notice that says why. */
   loads: DraftLoad[];
   notices: DraftNotice[];
-}
-
-/** What the scan screen hands to the review screen. */
-export interface ScanResult {
-  draft: ContractDraft;
-  picture: ScanPicture;
-  source: 'camera' | 'photo';
 }

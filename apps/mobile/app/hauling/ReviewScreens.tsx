@@ -1,30 +1,31 @@
-import { blankContract, formFromContract, formFromDraft } from '@companion/rules/hauling';
-import { useEffect, useState } from 'react';
+import { blankContract, formFromContract } from '@companion/rules/hauling';
+import type { ContractEntry } from '@companion/shared/contracts';
 import { MissingContract } from '@/components/hauling/MissingContract';
 import { ReviewPage } from '@/components/hauling/review/ReviewPage';
-import { saveEdit, saveNewContract } from '@/lib/hauling/actions';
+import { DraftReview } from '@/components/scan/DraftReview';
+import { announce } from '@/lib/feedback/toast';
 import { useContract } from '@/lib/hauling/hooks';
+import { useSaveEdit } from '@/lib/hauling/reviewForm';
 import type { ScreenProps } from '@/lib/navigation/routes';
-import { forgetScan, useScanned } from '@/lib/scan/scanned';
+import { useConfirmContract } from '@/lib/scan/drafts';
 
-/** A link or a reload can ask for a scan that is gone, which leaves the form for manual entry. */
-export function ScanReviewScreen({ route }: ScreenProps<'ScanReview'>) {
-  const held = useScanned();
-  const [scan] = useState(route.params?.from === 'scan' ? held : null);
-  const [initial] = useState(() => (scan ? formFromDraft(scan.draft) : blankContract()));
-  useEffect(() => forgetScan, []);
-  return (
-    <ReviewPage
-      title={scan ? 'Scan review' : 'Enter a contract'}
-      initial={initial}
-      scan={scan}
-      onConfirm={(entry) => saveNewContract(entry, scan?.source ?? 'manual')}
-    />
-  );
+export function ScanReviewScreen({ navigation, route }: ScreenProps<'ScanReview'>) {
+  const confirmContract = useConfirmContract();
+  if (route.params?.from === 'log') {
+    return <DraftReview onScan={() => navigation.replace('HaulingScan')} />;
+  }
+
+  async function confirm(entry: ContractEntry) {
+    const saved = await confirmContract(entry, 'manual');
+    if (saved) announce('Contract saved');
+    return saved;
+  }
+  return <ReviewPage title="Enter a contract" initial={blankContract()} onConfirm={confirm} />;
 }
 
 export function EditContractScreen({ route }: ScreenProps<'EditContract'>) {
   const contract = useContract(route.params.contractId);
+  const saveEdit = useSaveEdit();
   if (!contract) return <MissingContract loading={contract === undefined} />;
   return (
     <ReviewPage

@@ -1,13 +1,22 @@
+import { bridgeLacks } from '@companion/link/features';
+import { UPDATE_BRIDGE_TEXT } from '@companion/link/wording';
 import { Linking, Platform } from 'react-native';
 import { ItemRow } from '@/components/data/ItemRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useLinkState } from '@/lib/bridge/status';
 import type { CameraState } from '@/lib/scan/useCamera';
+import { ScreenshotsRow } from './Arrivals';
 
 interface ScanChoicesProps {
   camera: CameraState;
-  /** Why the last picture gave no contract. */
-  problem?: string;
+  /** Why the last reading stopped early. */
+  failure?: string;
+  /** Why its pictures gave no contract. */
+  skipped: readonly string[];
+  /** How many are new on the PC. */
+  screenshots: number;
+  onScreenshots(): unknown;
   onCamera(): unknown;
   onPick(): unknown;
   onType(): unknown;
@@ -18,20 +27,31 @@ const SETTINGS = Platform.select({
   native: { label: 'Settings', onPress: () => Linking.openSettings() },
 });
 
-export function ScanChoices({ camera, problem, onCamera, onPick, onType }: ScanChoicesProps) {
+export function ScanChoices(props: ScanChoicesProps) {
+  const { camera, failure, skipped, screenshots, onScreenshots, onCamera, onPick, onType } = props;
+  const outdated = useLinkState((state) => bridgeLacks(state, 'screenshots'));
+  const problem = failure ?? [...new Set(skipped)].join(' ');
   return (
     <>
-      {!!problem && <Notice tone="bad" title="Nothing was read" message={problem} />}
+      {!!problem && (
+        <Notice
+          tone="bad"
+          title={failure ? 'The reading stopped' : 'Nothing was read'}
+          message={problem}
+        />
+      )}
       {camera === 'denied' && (
         <Notice tone="warn" title="Camera access is off" message={INSTEAD} action={SETTINGS} />
       )}
       {camera === 'unavailable' && (
         <Notice tone="warn" title="The camera could not start" message={INSTEAD} />
       )}
+      {outdated && <Notice title="No screenshots from the PC" message={UPDATE_BRIDGE_TEXT} />}
+      <ScreenshotsRow count={screenshots} onPress={onScreenshots} />
       <ItemRow
         icon="image-outline"
         title="Choose a screenshot"
-        detail="The most exact way"
+        detail="One or several, from this device"
         chevron
         onPress={onPick}
       />
@@ -51,7 +71,7 @@ export function ScanChoices({ camera, problem, onCamera, onPick, onType }: ScanC
       />
       <Text variant="small" tone="muted">
         Open the contract in your mobiGlas and wait until all its objectives show. The text is read
-        on this device, and the picture is not kept.
+        on this device, and no picture is kept.
       </Text>
     </>
   );

@@ -1,9 +1,11 @@
 import { fixedReader } from '@companion/ocr/fixed-reader';
-import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { useScan } from '@/lib/scan/useScan';
-import { launchApp, visit } from '@/test/launch';
+import { listContracts } from '@/lib/hauling/contracts';
+import { endLoggedHaul, noteLoggedHaul } from '@/lib/scan/loggedHauls';
+import { readPictures } from '@/lib/scan/readPictures';
+import { launchApp, visit, write } from '@/test/launch';
 
 const mockSent = [];
 const mockCache = new Set();
@@ -89,12 +91,13 @@ test('a picture waits for the WebView, is read, and is deleted after its review'
   await pick();
   expect(mockSent).toEqual([]);
   await fromPage({ kind: 'ready' });
-  expect(mockSent).toEqual([{ id: 1, picture: 'data:image/jpeg;base64,AAAA' }]);
+  expect(mockSent).toEqual([{ id: 1, picture: 'data:image/jpeg;base64,AAAA', thorough: false }]);
   expect(mockResizedTo).toBeUndefined();
   await fromPage({ kind: 'progress', id: 1, share: 0.4 });
   expect(screen.getByText('40%')).toBeOnTheScreen();
 
   await fromPage({ kind: 'read', id: 1, lines: LINES });
+  fireEvent.press(await screen.findByText('14 SCU Tin'));
   expect(await screen.findAllByDisplayValue('14')).toHaveLength(2);
   expect(mockCache.size).toBe(2);
   screen.unmount();
@@ -121,7 +124,7 @@ test('cancelling, a huge picture and a dead WebView keep no picture and allow an
   await pick();
   await fromPage({ kind: 'ready' });
   await fromPage({ kind: 'read', id: mockSent.at(-1).id, lines: LINES });
-  expect(await screen.findByDisplayValue('Levski')).toBeOnTheScreen();
+  expect(await screen.findByText('Orison → Levski')).toBeOnTheScreen();
 });
 
 test('a denied camera offers the picker and manual entry', async () => {
@@ -134,13 +137,60 @@ test('a denied camera offers the picker and manual entry', async () => {
 });
 
 test('any reader can stand behind a scan', async () => {
-  const onScanned = jest.fn();
-  const { result } = renderHook(() => useScan(fixedReader(TEXT.join('\n')), onScanned));
-  offerPicture();
-  await act(result.current.pick);
-  await waitFor(() => expect(onScanned).toHaveBeenCalled());
-  expect(onScanned.mock.calls[0][0]).toMatchObject({
-    source: 'photo',
+  const onScan = jest.fn();
+  await readPictures([{ from: 'photo', picture: { uri: 'a.png', width: 1920, height: 1080 } }], {
+    reader: fixedReader(TEXT.join('\n')),
+    signal: new AbortController().signal,
+    saved: [],
+    onProgress() {},
+    onScan,
+  });
+  expect(onScan.mock.calls[0][0]).toMatchObject({
+    source: { from: 'photo' },
     draft: { loads: [{ scu: { value: 14 } }] },
   });
+});
+
+const accepted = (key, commodity, amount = null) => ({
+  state: 'accepted',
+  key,
+  title: 'Rookie Rank - Small Cargo Haul',
+  haul: { pickups: 1, deliveries: [{ commodity, amount, destination: 'Levski', unit: 'scu' }] },
+});
+const log = (...contract) => act(() => write((sql) => noteLoggedHaul(sql, accepted(...contract))));
+
+async function pressWhenReady(name) {
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+test('a scan completes its draft from the log, and only Confirm makes a contract', async () => {
+  await log('a', 'Tin', 15);
+  await log('b', 'Iron');
+  await log('c', 'Gold');
+  await fromPage({ kind: 'ready' });
+  await pick();
+  await fromPage({ kind: 'read', id: 1, lines: LINES });
+  expect(await screen.findByText('15 SCU Tin')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Boxes')).toBeNull();
+  expect(await write(listContracts)).toEqual([]);
+
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Payout'), '50250'));
+  await pressWhenReady('Confirm');
+  expect(await write(listContracts)).toMatchObject([
+    { mission: 'a', payout: 50_250, source: 'photo', stops: [{ boxes: 15 }, { boxes: 15 }] },
+  ]);
+
+  await visit('Hauling');
+  fireEvent.press(await screen.findByText('Review 2 drafts'));
+  await pressWhenReady('Discard');
+  expect(await screen.findByText('Gold')).toBeOnTheScreen();
+
+  // The game announces its open contracts again at every login.
+  await log('a', 'Tin', 15);
+  await log('b', 'Iron');
+  await visit('Hauling');
+  expect(await screen.findByText('Review 1 draft')).toBeOnTheScreen();
+  await act(() => write((sql) => endLoggedHaul(sql, 'c')));
+  await waitFor(() => expect(screen.queryByText(/^Review /)).toBeNull());
 });

@@ -129,20 +129,3 @@ export const routeNote = ({ unmeasured, aboardAtStartScu, reserves }: HaulPlan):
   ]
     .filter(Boolean)
     .join(' ');
-
-const FIELD_NAMES: Record<string, string> = {
-  title: 'the title',
-  payout: 'the payout',
-  commodityName: 'the commodity',
-  locationName: 'the location',
-  boxes: 'the boxes',
-  scuPerBox: 'the SCU per box',
-};
-
-/** Says what keeps Confirm disabled, since the field itself may be off screen. */
-export function problemLine({ path, message }: { path: PropertyKey[]; message: string }): string {
-  const field = FIELD_NAMES[String(path[path.length - 1])];
-  if (!field) return message;
-  const [load, stop] = path.filter((part) => typeof part === 'number').map((index) => index + 1);
-  return `To confirm, check ${field}${load ? ` of load ${load}` : ''}${stop ? `, stop ${stop}` : ''}.`;
-}

@@ -1,10 +1,13 @@
 import { UNREADABLE, workingSize } from '@companion/ocr/limits';
 import type { ScanPicture } from '@companion/shared/scan';
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { newId } from '@/lib/db/records';
 
+const JPEG_START = 0xff;
+const FROM_PC = 'Screenshots';
 /** Where the camera, the picker and the resizer leave their copies, inside the app's cache. */
-const PICTURE_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator'];
+const PICTURE_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', FROM_PC];
 
 /** The picture as a JPEG data URL that the WebView can decode, whatever format the phone saved. */
 export async function encodePicture(picture: ScanPicture): Promise<string> {
@@ -25,11 +28,20 @@ export async function encodePicture(picture: ScanPicture): Promise<string> {
   }
 }
 
+/** Gives an address to a JPEG or PNG that came as bytes. */
+export function holdPicture(bytes: Uint8Array): string {
+  const extension = bytes[0] === JPEG_START ? 'jpg' : 'png';
+  const file = new File(Paths.cache, FROM_PC, `${newId()}.${extension}`);
+  file.create({ intermediates: true });
+  file.write(bytes);
+  return file.uri;
+}
+
 /**
  * Empties the folders rather than deleting by address. That can never touch the player's original,
  * and it also clears what a scan left behind if the app was closed during it.
  */
-export function discardPicture(_picture: ScanPicture): void {
+export function discardPictures(_pictures: readonly ScanPicture[]): void {
   for (const name of PICTURE_FOLDERS) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) for (const file of folder.list()) file.delete();

@@ -13,4 +13,9 @@ export async function encodePicture({ uri }: ScanPicture): Promise<string> {
   });
 }
 
-export const discardPicture = ({ uri }: ScanPicture): void => URL.revokeObjectURL(uri);
+export const holdPicture = (bytes: Uint8Array): string =>
+  URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+
+export function discardPictures(pictures: readonly ScanPicture[]): void {
+  for (const { uri } of pictures) URL.revokeObjectURL(uri);
+}

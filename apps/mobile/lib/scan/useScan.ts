@@ -1,71 +1,81 @@
-import { draftContract, gazetteerOf } from '@companion/rules/contract-text';
-import type { ScanPicture, ScanReader, ScanResult } from '@companion/shared/scan';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { isOpenContract } from '@companion/rules/hauling';
+import type { ScanPicture, ScanReader } from '@companion/shared/scan';
 import { useEffect, useRef, useState } from 'react';
-import { cachedList } from '@/lib/market/fetching';
-import { discardPicture } from './pictureFile';
+import { useContracts } from '@/lib/hauling/hooks';
+import { discardPictures } from './pictureFile';
+import { readPictures, type PictureSource, type Scan } from './readPictures';
 
-export type ScanState =
-  { step: 'idle'; problem?: string } | { step: 'reading'; picture: ScanPicture; progress: number };
-
-/** Names come from what is cached, so that a scan needs neither the network nor a key. */
-async function cachedNames() {
-  const [locations, prices] = await Promise.all([cachedList('locations'), cachedList('prices')]);
-  return gazetteerOf(locations ?? [], prices?.commodities ?? []);
+export interface Reading {
+  /** Which picture, from 0, and of how many. */
+  index: number;
+  count: number;
+  /** How much of that picture is read, from 0 to 1. */
+  share: number;
+  picture?: ScanPicture;
 }
 
-/** Reads one picture at a time. A picture that yields no contract is discarded at once. */
-export function useScan(reader: ScanReader, onScanned: (result: ScanResult) => void) {
-  const [state, setState] = useState<ScanState>({ step: 'idle' });
+/**
+ * Reads pictures into a queue, which can be reviewed while the later ones are still being read.
+ * Nothing is stored, and the pictures are discarded when they yield nothing or the screen closes.
+ */
+export function useScan(reader: ScanReader) {
+  const contracts = useContracts();
+  const [reading, setReading] = useState<Reading | null>(null);
+  const [scans, setScans] = useState<Scan[]>([]);
+  const [skipped, setSkipped] = useState<string[]>([]);
+  const [failure, setFailure] = useState<string>();
   const underWay = useRef<AbortController>(null);
-  const mounted = useRef(true);
+  const pictures = useRef<ScanPicture[]>([]);
+
   useEffect(() => {
-    mounted.current = true;
+    const held = pictures.current;
     return () => {
-      mounted.current = false;
       underWay.current?.abort();
+      discardPictures(held);
     };
   }, []);
 
-  const fail = (error: unknown) => setState({ step: 'idle', problem: (error as Error).message });
-
-  async function read(picture: ScanPicture, source: ScanResult['source']): Promise<void> {
-    if (!mounted.current) return discardPicture(picture);
-    const { signal } = (underWay.current = new AbortController());
-    const onProgress = (progress: number) => setState({ step: 'reading', picture, progress });
-    onProgress(0);
-    try {
-      const [text, names] = await Promise.all([
-        reader.read(picture, { signal, onProgress }),
-        cachedNames(),
-      ]);
-      const draft = draftContract(text, names);
-      const refusal = draft.notices.find(({ kind }) => kind === 'notHauling');
-      if (refusal || signal.aborted) throw new Error(refusal?.message);
-      onScanned({ draft, picture, source });
-    } catch (error) {
-      if (!signal.aborted) fail(error);
-      discardPicture(picture);
-    }
+  async function read(sources: PictureSource[]): Promise<void> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    underWay.current = controller;
+    const held = pictures.current;
+    const found: Scan[] = [];
+    held.push(...sources.flatMap((source) => (source.from === 'pc' ? [] : source.picture)));
+    setSkipped([]);
+    setFailure(undefined);
+    await readPictures(sources, {
+      reader,
+      signal,
+      saved: contracts?.filter(isOpenContract) ?? [],
+      onProgress: (index, share, picture) =>
+        setReading({ index, count: sources.length, share, picture }),
+      onFetched: (picture) => held.push(picture),
+      onScan(scan) {
+        found.push(scan);
+        setScans((queue) => [...queue, scan]);
+      },
+      onSkipped: (reason) => setSkipped((reasons) => [...reasons, reason]),
+    }).catch((error: Error) => setFailure(error.message));
+    if (found.length === 0) discardPictures(held.splice(0));
+    if (!signal.aborted) setReading(null);
   }
 
   return {
-    state,
-    readPhoto: (picture: ScanPicture) => void read(picture, 'camera'),
-
-    /** The system's picker hands over the one chosen picture, and needs no permission. */
-    async pick(): Promise<void> {
-      try {
-        const [asset] = (await launchImageLibraryAsync({ quality: 1 })).assets ?? [];
-        if (asset) void read({ uri: asset.uri, width: asset.width, height: asset.height }, 'photo');
-      } catch (error) {
-        fail(error);
-      }
-    },
-
+    reading,
+    scans,
+    /** Why pictures of the last batch gave no new contract. */
+    skipped,
+    /** Why the last batch stopped early. */
+    failure,
+    read: (sources: PictureSource[]) => void read(sources),
+    remove: (scan: Scan) => setScans((queue) => queue.filter((other) => other !== scan)),
+    putBack: (scan: Scan) => setScans((queue) => [scan, ...queue]),
     cancel(): void {
       underWay.current?.abort();
-      setState({ step: 'idle' });
+      setReading(null);
     },
   };
 }
+
+export type ScanQueue = ReturnType<typeof useScan>;

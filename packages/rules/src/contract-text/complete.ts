@@ -51,7 +51,8 @@ function sameTitle({ title: one }: ContractDraft, { title: other }: ContractDraf
   return slips <= Math.min(3, one.value.length / LETTERS_PER_TITLE_SLIP);
 }
 
-const isCutOff = ({ notices }: ContractDraft) => notices.some(({ kind }) => kind === 'cutOff');
+export const isCutOff = ({ notices }: ContractDraft): boolean =>
+  notices.some(({ kind }) => kind === 'cutOff');
 
 /** How well `whole` bears out what `part` knows. */
 function contractScore(part: ContractDraft, whole: ContractDraft): number {

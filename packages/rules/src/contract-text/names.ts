@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@companion/shared/contracts';
 import type { DraftName } from '@companion/shared/scan';
 import {
   nearestBody,
@@ -33,7 +34,7 @@ export function readPlace(gazetteer: Gazetteer, text: string | null): ReadName |
   return {
     text: spaced.replace(WHEREABOUTS, ''),
     match: nearestPlace(gazetteer, text),
-    body: body && (nearestBody(gazetteer, body)?.known.name ?? body),
+    body: body && (nearestBody(gazetteer, body)?.known.name ?? body.slice(0, MAX_NAME_LENGTH)),
   };
 }
 

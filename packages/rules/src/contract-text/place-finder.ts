@@ -1,6 +1,6 @@
 import type { Location } from '@companion/shared/market';
 import { gazetteerOf, nearestPlace } from './gazetteer';
-import { LAGRANGE_CODE } from './printed-names';
+import { DEPOTS, LAGRANGE_CODE } from './printed-names';
 import { keyOf } from './spelling';
 
 /** The ids of the cached locations that a typed or scanned name can mean: two for "Stanton Gateway". */
@@ -32,3 +32,7 @@ export function placeFinder(locations: readonly Location[]): (name: string) => s
     return other ? null : id;
   };
 }
+
+/** The planet of a typed depot that the market does not list. */
+export const depotBody = (name: string): string | undefined =>
+  Object.keys(DEPOTS).find((body) => DEPOTS[body]!.map(keyOf).includes(keyOf(name)));

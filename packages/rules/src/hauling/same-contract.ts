@@ -1,8 +1,14 @@
-import type { ContractEntry, ContractStop, ContractWithStops } from '@companion/shared/contracts';
+import {
+  contractFormSchema,
+  type ContractEntry,
+  type ContractStop,
+  type ContractWithStops,
+} from '@companion/shared/contracts';
+import type { ContractDraft } from '@companion/shared/scan';
 import { plainWords } from '@companion/shared/search';
 import { totalScu } from './boxes';
 import { groupedBy } from './cargo';
-import { stopsFromEntry } from './form';
+import { formFromDraft, stopsFromEntry } from './form';
 import { isOpenContract } from './progress';
 
 /**
@@ -19,6 +25,8 @@ function outlineOf(stops: readonly ContractStop[]): string {
     .join('\n');
 }
 
+const outlineOfEntry = (entry: ContractEntry) => outlineOf(stopsFromEntry(entry, '', [], () => ''));
+
 /**
  * The saved contract with this payout and these stops, an open one before a finished one. Titles
  * say nothing here: different contracts share them, and they are the likeliest to be misread.
@@ -27,9 +35,25 @@ export function sameContractAmong(
   entry: ContractEntry,
   saved: readonly ContractWithStops[],
 ): ContractWithStops | null {
-  const outline = outlineOf(stopsFromEntry(entry, '', [], () => ''));
+  const outline = outlineOfEntry(entry);
   const same = saved.filter(
     ({ payout, stops }) => payout === entry.payout && outlineOf(stops) === outline,
   );
   return same.find(isOpenContract) ?? same[0] ?? null;
+}
+
+/** Whether a draft with no blanks is the same contract as another draft or a saved one. */
+export function repeatsAny(
+  draft: ContractDraft,
+  drafts: readonly ContractDraft[],
+  saved: readonly ContractWithStops[],
+): boolean {
+  const entryOf = (one: ContractDraft) => contractFormSchema.safeParse(formFromDraft(one)).data;
+  const entry = entryOf(draft);
+  if (!entry) return false;
+  const outlines = drafts
+    .filter(({ payout }) => payout.value === entry.payout)
+    .flatMap((other) => entryOf(other) ?? [])
+    .map(outlineOfEntry);
+  return outlines.includes(outlineOfEntry(entry)) || sameContractAmong(entry, saved) !== null;
 }

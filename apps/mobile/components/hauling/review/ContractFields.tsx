@@ -1,56 +1,48 @@
-import { blankLoad, standingDoubt } from '@companion/rules/hauling';
-import { useFieldArray, useWatch } from 'react-hook-form';
-import { FormNumber } from '@/components/forms/NumberField';
-import { FormText } from '@/components/forms/TextField';
+import { blankLoad } from '@companion/rules/hauling';
+import { useFieldArray } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Flex';
+import { removeWithUndo } from '@/lib/feedback/removal';
 import type { ReviewForm } from '@/lib/hauling/reviewForm';
+import { HeadingFields } from './HeadingFields';
 import { LoadFields } from './LoadFields';
 
-function Heading({ form: { control } }: { form: ReviewForm }) {
-  const [title, titleDoubt, payout, payoutDoubt] = useWatch({
-    control,
-    name: ['title', 'titleDoubt', 'payout', 'payoutDoubt'],
-  });
-  return (
-    <Card>
-      <FormText
-        control={control}
-        name="title"
-        label="Title"
-        warning={standingDoubt(titleDoubt, title)}
-      />
-      <FormNumber
-        control={control}
-        name="payout"
-        label="Payout"
-        unit="aUEC"
-        scales
-        warning={standingDoubt(payoutDoubt, payout)}
-      />
-    </Card>
-  );
+interface ContractFieldsProps {
+  form: ReviewForm;
+  /** Starts as a line to a load, with only the doubted fields open. */
+  folded: boolean;
 }
 
-export function ContractFields({ form }: { form: ReviewForm }) {
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'loads' });
+export function ContractFields({ form, folded }: ContractFieldsProps) {
+  const { fields, append, insert, remove } = useFieldArray({
+    control: form.control,
+    name: 'loads',
+  });
+  const removeLoad = (load: number) =>
+    removeWithUndo('Load removed', () => {
+      const values = form.getValues(`loads.${load}`);
+      remove(load);
+      return () => insert(load, values, { shouldFocus: false });
+    });
+
   return (
-    <>
-      <Heading form={form} />
-      {fields.map(({ id }, load) => (
+    <Column gap="sm">
+      <HeadingFields form={form} folded={folded} />
+      {fields.map(({ id, commodityName, commodityDoubt }, load) => (
         <LoadFields
           key={id}
           form={form}
           load={load}
-          onRemove={fields.length > 1 ? () => remove(load) : undefined}
+          folded={folded && (commodityName !== '' || commodityDoubt !== null)}
+          onRemove={fields.length > 1 ? () => removeLoad(load) : undefined}
         />
       ))}
       <Button
-        mode="contained-tonal"
+        mode="text"
         icon="add"
         label="Add a load"
         onPress={() => append(blankLoad(), { shouldFocus: false })}
       />
-    </>
+    </Column>
   );
 }

@@ -1,6 +1,7 @@
-import type { ScanPicture } from '@companion/shared/scan';
+import { workingSize } from '@companion/ocr/limits';
+import type { Box, ScanPicture } from '@companion/shared/scan';
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@/components/ui/Button';
@@ -10,9 +11,16 @@ import { themedStyles } from '@/lib/theme/useScheme';
 
 const MAX_ZOOM = 8;
 const ZOOM_STEP = 1.6;
+const FOCUS_MARGIN = 1.1;
+
+interface PictureViewerProps {
+  picture: ScanPicture;
+  /** The part to show at first, in the pixels that the picture was read at. */
+  focus: Box | null;
+}
 
 /** The scanned picture, filling its parent, to drag and zoom while comparing it with the form. */
-export function PictureViewer({ picture }: { picture: ScanPicture }) {
+export function PictureViewer({ picture, focus }: PictureViewerProps) {
   const styles = useStyles();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const view = useSharedValue({ zoom: 1, x: 0, y: 0 });
@@ -32,6 +40,22 @@ export function PictureViewer({ picture }: { picture: ScanPicture }) {
     });
   }
 
+  function fitFocus({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setFrame(layout);
+    if (!focus) return;
+    const read = workingSize(picture);
+    const { left, right, top, bottom } = focus;
+    if (Math.min(left, top) < 0 || right > read.width || bottom > read.height) return;
+    const whole = Math.min(layout.width / read.width, layout.height / read.height);
+    const close = Math.min(layout.width / (right - left), layout.height / (bottom - top));
+    const zoom = clamp(close / FOCUS_MARGIN / whole || 1, 1, MAX_ZOOM);
+    view.set({
+      zoom,
+      x: (zoom * whole * (read.width - left - right)) / 2,
+      y: (zoom * whole * (read.height - top - bottom)) / 2,
+    });
+  }
+
   const gestures = Gesture.Simultaneous(
     Gesture.Pan().onChange(({ changeX, changeY }) => move(1, changeX, changeY)),
     Gesture.Pinch().onChange(({ scaleChange }) => move(scaleChange, 0, 0)),
@@ -42,7 +66,7 @@ export function PictureViewer({ picture }: { picture: ScanPicture }) {
   });
 
   return (
-    <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+    <View style={styles.frame} onLayout={fitFocus}>
       <GestureDetector gesture={gestures}>
         <View style={StyleSheet.absoluteFill}>
           <Animated.View style={[StyleSheet.absoluteFill, placed]}>
@@ -85,5 +109,5 @@ const useStyles = themedStyles(({ tones }) => ({
     backgroundColor: tones.neutral.wash,
   },
   picture: { width: '100%', height: '100%', pointerEvents: 'none' },
-  buttons: { position: 'absolute', left: space.sm, bottom: space.sm },
+  buttons: { position: 'absolute', left: space.sm, top: space.sm },
 }));

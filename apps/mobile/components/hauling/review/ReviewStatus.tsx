@@ -1,25 +1,41 @@
 import { contractTitle, sameContractAmong, standingDoubts } from '@companion/rules/hauling';
 import { contractFormSchema, type ContractForm } from '@companion/shared/contracts';
 import { counted } from '@companion/shared/format';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useContracts } from '@/lib/hauling/hooks';
-import type { ReviewForm } from '@/lib/hauling/reviewForm';
-import { problemLine, STATUS_PILLS } from '@/lib/hauling/words';
+import { problemLine, type ReviewForm } from '@/lib/hauling/reviewForm';
+import { STATUS_PILLS } from '@/lib/hauling/words';
+
+const DOUBLE_TAP_MS = 300;
 
 interface ReviewStatusProps {
   form: ReviewForm;
   /** The contract that is being edited, which is no duplicate of itself. */
   contractId?: string;
+  /** It has taken another draft's place, so the second half of a double tap must not confirm it. */
+  queued: boolean;
   onDiscard: () => unknown;
   onConfirm: () => unknown;
 }
 
 /** The form's buttons, under whatever should be known before pressing Confirm. */
-export function ReviewStatus({ form, contractId, onDiscard, onConfirm }: ReviewStatusProps) {
+export function ReviewStatus({
+  form,
+  contractId,
+  queued,
+  onDiscard,
+  onConfirm,
+}: ReviewStatusProps) {
+  const [ready, setReady] = useState(!queued);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const values = useWatch({ control: form.control }) as ContractForm;
   const others = useContracts()?.filter(({ id }) => id !== contractId) ?? [];
   const { data, error } = contractFormSchema.safeParse(values);
@@ -42,8 +58,15 @@ export function ReviewStatus({ form, contractId, onDiscard, onConfirm }: ReviewS
         </Text>
       )}
       <Row gap="md" align="stretch">
-        <Button grow mode="contained-tonal" tone="neutral" label="Discard" onPress={onDiscard} />
-        <Button grow label="Confirm" disabled={!data} onPress={onConfirm} />
+        <Button
+          grow
+          mode="contained-tonal"
+          tone="neutral"
+          label="Discard"
+          disabled={!ready}
+          onPress={onDiscard}
+        />
+        <Button grow label="Confirm" disabled={!data || !ready} onPress={onConfirm} />
       </Row>
     </Column>
   );
