@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CHUNK_BYTES, MAX_FILES_LISTED, MAX_NAME_LENGTH } from './limits';
 
 const count = z.int().min(0);

@@ -7,7 +7,7 @@ import {
   keyNameSchema,
 } from '@companion/shared/controls';
 import { journalCursorSchema, journalUpdateSchema } from '@companion/shared/journal';
-import { z } from 'zod';
+import * as z from 'zod';
 import { chunkSchema, fileReplySchema, fileRequestSchema } from './file-messages';
 import { MAX_NAME_LENGTH } from './limits';
 

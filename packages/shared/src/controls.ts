@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /**
  * Every key that a tile may press, by the game's own name for it. A name is a position on a US

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme/tokens';
 import { TileFace } from './TileFace';
 import { TilePanel } from './TilePanel';
-import { useMeasured } from './useMeasured';
+import { useMeasured } from '@/lib/hooks/useMeasured';
 
 /** Narrow enough that the group gets a page to itself. */
 const MAX_WIDTH = 420;

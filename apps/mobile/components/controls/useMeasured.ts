@@ -1,1 +1,0 @@
-export { useMeasured } from '@/lib/hooks/useMeasured';
