@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** How many events the bridge and the app each hold. */
 export const JOURNAL_LENGTH = 500;
