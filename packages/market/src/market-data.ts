@@ -1,4 +1,11 @@
-import type { Hull, Location, PriceList, ShopList, TravelTable } from '@companion/shared/market';
+import type {
+  Hull,
+  Location,
+  PriceList,
+  ShopList,
+  TravelTable,
+  Ware,
+} from '@companion/shared/market';
 
 export interface Fetched<List> {
   list: List;
@@ -15,8 +22,10 @@ export interface CallOptions {
 
 /** Everything the app asks of a market. A call that fails rejects with a `MarketError`. */
 export interface MarketData {
-  /** Resolves only if the provider accepts the key. */
+  /** Resolves only if the provider accepts the key, or answers without one that has to be withheld. */
   testKey(options?: CallOptions): Promise<void>;
+  /** Whether calls go without the key, because the browser blocks those that carry it. */
+  withholdsKey(): boolean;
   hulls(options?: CallOptions): Promise<Fetched<readonly Hull[]>>;
   /** Every parent comes before its children. */
   locations(options?: CallOptions): Promise<Fetched<readonly Location[]>>;
@@ -24,4 +33,11 @@ export interface MarketData {
   prices(options?: CallOptions): Promise<Fetched<PriceList>>;
   travel(options?: CallOptions): Promise<Fetched<TravelTable>>;
   shopStock(options?: CallOptions): Promise<Fetched<ShopList>>;
+  /** In order of name. Empty for a commodity terminal or a refinery. */
+  wares(terminal: Location, options?: CallOptions): Promise<Fetched<readonly Ware[]>>;
 }
+
+/** The lists that the app keeps whole. */
+export type ListName = 'hulls' | 'locations' | 'prices' | 'travel' | 'shopStock';
+
+export type ListOf<Name extends ListName> = Awaited<ReturnType<MarketData[Name]>>['list'];

@@ -2,20 +2,21 @@ export type MarketProblem =
   | { kind: 'keyRejected' }
   /** A bot filter in front of the provider refused the call, which says nothing about the key. */
   | { kind: 'blocked' }
-  | { kind: 'rateLimited'; retryAfterMs: number }
+  | { kind: 'rateLimited' }
   | { kind: 'unreachable' }
   | { kind: 'timeout' }
   | { kind: 'cancelled' }
   | { kind: 'serverFault'; status: number }
   | { kind: 'badReply'; flaw: ReplyFlaw };
 
-export type ReplyFlaw = 'broken' | 'empty' | 'html' | 'oversized';
+export type ReplyFlaw = 'broken' | 'empty' | 'html' | 'oversized' | 'short';
 
 const FLAWS: Record<ReplyFlaw, string> = {
   broken: 'UEX sent a reply that could not be read.',
   empty: 'UEX sent an empty reply.',
   html: 'UEX sent a web page instead of data.',
   oversized: 'UEX sent a reply that is too large to be real.',
+  short: 'UEX sent far less than usual.',
 };
 
 /** One sentence for the player that names the cause. */

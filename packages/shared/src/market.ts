@@ -173,3 +173,14 @@ export interface ShopList {
   items: readonly ShopItem[];
   stock: readonly ShopStock[];
 }
+
+/** Something that a terminal deals in, other than a commodity. */
+export interface Ware {
+  name: string;
+  side: MarketSide | 'rent';
+  /** For one piece, or for one SCU of fuel or ore. */
+  price: number;
+  observedAt: number;
+  /** Set where Shop lists it. */
+  itemId?: string;
+}

@@ -6,7 +6,7 @@ export type ReplyFiles = (resource: string) => string | undefined;
 
 export type Row = Record<string, string | number | null>;
 
-/** Every list that the adapter reads. `items_prices` is answered from `items_prices_all`. */
+/** Every list that the adapter reads. One such as `items_prices` is answered from its `_all` list. */
 export const RESOURCES = [
   'terminals',
   'moons',
@@ -22,6 +22,8 @@ export const RESOURCES = [
   'items',
   'items_prices_all',
   'vehicles_purchases_prices_all',
+  'vehicles_rentals_prices_all',
+  'commodities_raw_prices_all',
 ];
 
 export const replyBody = (data: unknown, status = 'ok', httpCode = 200): string =>
@@ -66,7 +68,7 @@ export function answer(
   resource: string,
   params: Record<string, string | number>,
 ): string | undefined {
-  const list = resource === 'items_prices' ? 'items_prices_all' : resource;
+  const list = resource.endsWith('_prices') ? `${resource}_all` : resource;
   const wanted = Object.entries(params);
   if (wanted.length === 0 || files(list) === undefined) return files(list);
   const rows = rowsOf(files, list).filter((row) =>

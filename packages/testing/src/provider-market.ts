@@ -157,14 +157,20 @@ export function smallMarket(market: TestMarket = {}): ReplyFiles {
     fuel_prices_all: terminalRows.map(({ id }) => ({
       id_terminal: id,
       id_commodity: QUANTUM_FUEL,
+      commodity_name: 'Quantum Fuel',
+      date_modified: sale.date_modified,
       price_buy: 1000,
     })),
     items: [
       { id: 1, id_category: 22, name: 'Atlas', company_name: 'RSI', size: '1' },
       { id: 2, id_category: 22, name: 'XL-1', company_name: 'Wei-Tek', size: '2' },
     ],
-    items_prices_all: [{ ...sale, id_item: 1, id_category: 22, price_buy: 42_000 }],
+    items_prices_all: [
+      { ...sale, id_item: 1, item_name: 'Atlas', id_category: 22, price_buy: 42_000 },
+    ],
     vehicles_purchases_prices_all: [{ ...sale, id_vehicle: 52, price_buy: 2_000_000 }],
+    vehicles_rentals_prices_all: [{ ...sale, id_vehicle: 52, price_rent: 50_000 }],
+    commodities_raw_prices_all: [{ ...sale, commodity_name: 'Gold (Ore)', price_sell: 9000 }],
   };
   return (resource) => lists[resource] && replyBody(lists[resource]);
 }

@@ -23,8 +23,8 @@ const FAULTS = {
   oversized: (body) => [200, body + ' '.repeat(24_000_000)],
 } satisfies Record<string, (body: string) => readonly [number, string]>;
 
-/** `silent` never answers, and `dropped` cuts the connection. */
-export type Fault = keyof typeof FAULTS | 'silent' | 'dropped';
+/** `silent` never answers, `dropped` cuts the connection, and `preflight` lets no browser send a key. */
+export type Fault = keyof typeof FAULTS | 'silent' | 'dropped' | 'preflight';
 
 export interface ProviderRequest {
   resource: string;
@@ -66,7 +66,12 @@ export async function startProvider(market = smallMarket()): Promise<ProviderSer
     return body === undefined ? ([404, PAGE] as const) : ([200, body] as const);
   }
 
-  const server = createServer(({ url = '', headers }, response) => {
+  const server = createServer(({ method, url = '', headers }, response) => {
+    if (method === 'OPTIONS') {
+      if (failure?.fault === 'preflight') return send(response, 405, PAGE);
+      response.setHeader('access-control-allow-headers', 'authorization');
+      return send(response, 204, '');
+    }
     const { pathname, searchParams } = new URL(url, 'http://127.0.0.1');
     const resource = pathname.replace('/2.0/', '');
     const params = Object.fromEntries(searchParams);

@@ -2,7 +2,8 @@ import { apiKeyField } from '@companion/market/key';
 import { describeProblem, type MarketProblem } from '@companion/market/problem';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getStringAsync } from 'expo-clipboard';
-import { useForm } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { FormText } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +11,9 @@ import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { useSinglePress } from '@/lib/hooks/useSinglePress';
 import { useOffline } from '@/lib/market/connection';
-import { adoptKey, useKeyState } from '@/lib/market/key';
+import { adoptKey, isUsable, useKeyState } from '@/lib/market/key';
+import { useTakingLong } from '@/lib/market/status';
+import { SlowNotice } from './SlowNotice';
 
 const resolver = zodResolver(z.object({ key: apiKeyField }));
 
@@ -33,16 +36,22 @@ interface KeyFormProps {
 export function KeyForm({ label, onAccepted }: KeyFormProps) {
   const form = useForm({ resolver, defaultValues: { key: '' } });
   const offline = useOffline();
-  const hasKey = useKeyState() === 'valid';
+  const hasKey = isUsable(useKeyState());
+  const { isSubmitting } = useFormState({ control: form.control });
+  const slow = useTakingLong(isSubmitting);
+  const test = useRef<AbortController>(null);
+  // A key must not replace the present one after the player has walked away from it.
+  useEffect(() => () => test.current?.abort(), []);
 
-  const submit = useSinglePress(
-    form.handleSubmit(async ({ key }) => {
-      const problem = await adoptKey(key);
+  const submit = useSinglePress(() => {
+    const { signal } = (test.current = new AbortController());
+    return form.handleSubmit(async ({ key }) => {
+      const problem = await adoptKey(key, signal);
       if (problem) return form.setError('key', { message: explain(problem, hasKey) });
       form.reset();
       await onAccepted();
-    }),
-  );
+    })();
+  });
 
   async function paste() {
     // A browser refuses the clipboard until the player allows it.
@@ -76,7 +85,8 @@ export function KeyForm({ label, onAccepted }: KeyFormProps) {
         onSubmitEditing={submit}
         button={{ icon: 'clipboard-outline', label: 'Paste', onPress: paste }}
       />
-      <Button label="Test and save key" loading={form.formState.isSubmitting} onPress={submit} />
+      <Button label="Test and save key" loading={isSubmitting} onPress={submit} />
+      {slow && <SlowNotice />}
     </Column>
   );
 }

@@ -1,4 +1,5 @@
-import { describeProblem } from '@companion/market/problem';
+import { describeProblem, problemOf } from '@companion/market/problem';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Toggle } from '@/components/forms/Toggle';
 import { Section } from '@/components/layout/Section';
@@ -9,17 +10,27 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { ask } from '@/lib/feedback/question';
 import { announce } from '@/lib/feedback/toast';
-import { clearKey, retestKey, useKeyState, type KeyState } from '@/lib/market/key';
+import { clearKey, retestKey, useKeyState, type KeyState, type Verdict } from '@/lib/market/key';
+import { useTakingLong } from '@/lib/market/status';
 import { setSampleMode, useSampleMode } from '@/lib/settings/sampleMode';
 import type { PillProps } from '@/lib/theme/parts';
 import { KeyForm } from './KeyForm';
 import { KeySteps } from './KeySteps';
+import { SlowNotice } from './SlowNotice';
 
 const BADGES: Record<KeyState, PillProps> = {
   loading: { label: 'Checking' },
   missing: { label: 'No key', tone: 'warn', icon: 'key-outline' },
   rejected: { label: 'Key rejected', tone: 'bad', icon: 'close' },
+  unchecked: { label: 'Key not checked', tone: 'info', icon: 'help' },
   valid: { label: 'Key accepted', tone: 'good', icon: 'checkmark' },
+};
+
+const EXPLANATIONS: Record<Verdict, string> = {
+  valid: 'Your key is kept on this device, and is sent only to UEX.',
+  unchecked:
+    'UEX does not let this browser send a key. Its prices are public, so they load without it.',
+  rejected: 'UEX rejected your key. It sometimes does so when overloaded, so test it again first.',
 };
 
 async function askToClear(): Promise<void> {
@@ -38,24 +49,23 @@ async function leaveSample(): Promise<void> {
   announce('Key saved');
 }
 
-function StoredKey({ rejected }: { rejected: boolean }) {
+function StoredKey({ verdict }: { verdict: Verdict }) {
   const [replacing, setReplacing] = useState(false);
-  const [testing, setTesting] = useState(false);
-
-  async function test() {
-    setTesting(true);
-    const problem = await retestKey();
-    setTesting(false);
-    announce(problem ? describeProblem(problem) : 'UEX accepts your key', { failure: !!problem });
-  }
+  const test = useMutation({
+    mutationFn: retestKey,
+    networkMode: 'always',
+    onSuccess: (outcome) =>
+      announce(outcome === 'valid' ? 'UEX accepts your key' : 'This browser cannot send the key'),
+    onError: (error) => announce(describeProblem(problemOf(error)), { failure: true }),
+  });
+  const slow = useTakingLong(test.isPending);
 
   return (
     <>
       <Text variant="small" tone="muted">
-        {rejected
-          ? 'UEX rejected your key. It sometimes does so when overloaded, so test it again first.'
-          : 'Your key is stored encrypted on this device, and is sent only to UEX.'}
+        {EXPLANATIONS[verdict]}
       </Text>
+      {slow && <SlowNotice />}
       {replacing ? (
         <>
           <KeyForm
@@ -69,7 +79,12 @@ function StoredKey({ rejected }: { rejected: boolean }) {
         </>
       ) : (
         <Row wrap>
-          <Button mode="contained-tonal" label="Test again" loading={testing} onPress={test} />
+          <Button
+            mode="contained-tonal"
+            label="Test again"
+            loading={test.isPending}
+            onPress={() => test.mutate()}
+          />
           <Button
             mode="contained-tonal"
             label="Replace"
@@ -101,7 +116,7 @@ export function KeySettings() {
             <KeyForm label="UEX API key" onAccepted={leaveSample} />
           </>
         )}
-        {(key === 'valid' || key === 'rejected') && <StoredKey rejected={key === 'rejected'} />}
+        {key !== 'missing' && key !== 'loading' && <StoredKey verdict={key} />}
         <Toggle
           label="Sample data"
           hint="Invented prices, with a fleet and runs kept apart from your own."

@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/lib/hooks/useNow';
-import { useUnsavedLists } from '@/lib/market/cache';
-import { oldestFetch, useObstacle, type MarketLists, type Obstacle } from '@/lib/market/status';
+import { useHasUnsavedLists } from '@/lib/market/cache';
+import { fetchTime, useObstacle, type MarketLists, type Obstacle } from '@/lib/market/status';
 import { useSampleMode } from '@/lib/settings/sampleMode';
 import { space } from '@/lib/theme/tokens';
+import { DistancesNotice } from './DistancesNotice';
 import { KEY_NEEDED, useSettingsLink } from './KeyNeeded';
+import { SlowNotice } from './SlowNotice';
 
 function ObstacleNotice({ obstacle, fetchedAt }: { obstacle: Obstacle; fetchedAt: number | null }) {
   const settings = useSettingsLink();
@@ -34,6 +36,8 @@ function ObstacleNotice({ obstacle, fetchedAt }: { obstacle: Obstacle; fetchedAt
           message={saved || 'Market data will load when you reconnect.'}
         />
       );
+    case 'slow':
+      return <SlowNotice more={saved} />;
     case 'problem':
       return (
         <Notice
@@ -56,11 +60,14 @@ interface MarketBannersProps {
 export function MarketBanners({ lists, fill }: MarketBannersProps) {
   const obstacle = useObstacle(lists);
   const sample = useSampleMode();
-  const unsaved = useUnsavedLists((state) => Object.values(state).includes(true)) && !sample;
-  if (!obstacle && !unsaved) return null;
+  const unsaved = useHasUnsavedLists() && !sample;
+  if (!obstacle && !unsaved) {
+    const showsPlaces = lists.some(({ name }) => name === 'locations');
+    return showsPlaces && <DistancesNotice style={fill && styles.margins} />;
+  }
   return (
     <Column gap="sm" style={fill && styles.margins}>
-      {obstacle && <ObstacleNotice obstacle={obstacle} fetchedAt={oldestFetch(lists)} />}
+      {obstacle && <ObstacleNotice obstacle={obstacle} fetchedAt={fetchTime(lists)} />}
       {unsaved && (
         <Notice
           tone="warn"

@@ -2,10 +2,12 @@ import { describeProblem } from '@companion/market/problem';
 import type { ReactNode } from 'react';
 import { Scroller } from '@/components/layout/Scroller';
 import { EmptyView } from '@/components/ui/EmptyView';
+import { Column } from '@/components/ui/Flex';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useObstacle, type MarketLists } from '@/lib/market/status';
 import { KeyNeeded } from './KeyNeeded';
 import { MarketBanners } from './MarketBanners';
+import { SlowNotice } from './SlowNotice';
 
 interface MissingListsProps {
   lists: MarketLists;
@@ -16,9 +18,8 @@ interface MissingListsProps {
 export function MissingLists({ lists, onLeave }: MissingListsProps) {
   const missing = lists.filter(({ data }) => data === undefined);
   const obstacle = useObstacle(missing);
-  if (!obstacle || missing.some(({ restoring }) => restoring)) {
-    return <Skeleton label="Loading market data" />;
-  }
+  const skeleton = <Skeleton label="Loading market data" />;
+  if (!obstacle || missing.some(({ restoring }) => restoring)) return skeleton;
   switch (obstacle.kind) {
     case 'key':
       return <KeyNeeded rejected={obstacle.rejected} onLeave={onLeave} />;
@@ -30,6 +31,13 @@ export function MissingLists({ lists, onLeave }: MissingListsProps) {
           title="Offline"
           message="This data is not on the device yet. It will load when you reconnect."
         />
+      );
+    case 'slow':
+      return (
+        <Column>
+          <SlowNotice />
+          {skeleton}
+        </Column>
       );
     case 'problem':
       return (

@@ -1,25 +1,36 @@
 import { pack, unpack } from '@companion/market/columns';
+import type { ListName } from '@companion/market/market-data';
+import type { KeptList } from '@companion/market/reconcile';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { hashKey, queryOptions } from '@tanstack/react-query';
+import { hashKey, queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
-import { create } from 'zustand';
 import { queries } from '@/lib/queries';
 import { clearKey } from './key';
-import { FRESH_FOR, listKey, LIVE_LISTS, type ListName } from './lists';
+import { FRESH_FOR, listKey, LIVE_LISTS } from './lists';
 
-/** Raise it when a market record changes shape. Lists in another format are fetched afresh. */
+/** Raise it only when stored records can no longer be read, since that leaves nothing offline. */
 const FORMAT = '1';
 
 // Restored lists would otherwise be dropped after five minutes off screen.
 queries.setQueryDefaults(['market'], { gcTime: Infinity });
 
 /** The lists whose latest copy could not be written. */
-export const useUnsavedLists = create<Partial<Record<ListName, boolean>>>(() => ({}));
+const unsavedLists = queryOptions<Partial<Record<ListName, boolean>>>({
+  queryKey: ['market', 'unsaved'],
+  queryFn: skipToken,
+});
+
+const markUnsaved = (name: ListName, unsaved: boolean) =>
+  queries.setQueryData(unsavedLists.queryKey, (lists) => ({ ...lists, [name]: unsaved }));
+
+export const useHasUnsavedLists = (): boolean =>
+  useQuery({ ...unsavedLists, select: (lists) => Object.values(lists).includes(true) }).data ===
+  true;
 
 const storageKey = (name: string) => `market.${name}`;
 
@@ -35,8 +46,8 @@ const storeOf = (name: ListName) => ({
       // The persister swallows a failed write, and the player has to know of it.
       setItem: (key, text) =>
         AsyncStorage.setItem(key, text).then(
-          () => useUnsavedLists.setState({ [name]: false }),
-          () => useUnsavedLists.setState({ [name]: true }),
+          () => markUnsaved(name, false),
+          () => markUnsaved(name, true),
         ),
     },
     serialize: (client) => JSON.stringify(pack(client)),
@@ -55,15 +66,31 @@ export function saveList(name: ListName): Promise<void> {
   });
 }
 
+/**
+ * Has a list fetched again if its time cannot be trusted: it lies ahead, because the clock was
+ * wrong, or it is missing, because release 0.1 stored the list without today's fields.
+ */
+export const expireUndatedLists = (): Promise<void> =>
+  queries.invalidateQueries(
+    {
+      queryKey: LIVE_LISTS,
+      predicate: ({ state: { data, isInvalidated } }) =>
+        !!data &&
+        !isInvalidated &&
+        ((data as KeptList<unknown>).fetchedAt ?? Infinity) > Date.now(),
+    },
+    { cancelRefetch: false },
+  );
+
 /** Reads a list from storage, once. A damaged one is discarded, and then fetched like a new one. */
 export const restoration = (name: ListName) =>
   queryOptions({
     queryKey: ['market', 'restored', name],
-    queryFn: () =>
-      persistQueryClientRestore({ ...storeOf(name), maxAge: Infinity }).then(
-        () => true,
-        () => true,
-      ),
+    async queryFn() {
+      await Promise.allSettled([persistQueryClientRestore({ ...storeOf(name), maxAge: Infinity })]);
+      void expireUndatedLists();
+      return true;
+    },
     staleTime: 'static',
     networkMode: 'always',
   });
@@ -72,6 +99,6 @@ export const restoration = (name: ListName) =>
 export async function forgetMarket(): Promise<void> {
   await clearKey();
   await AsyncStorage.multiRemove(Object.keys(FRESH_FOR).map(storageKey));
-  useUnsavedLists.setState({}, true);
+  queries.setQueryData(unsavedLists.queryKey, {});
   await queries.resetQueries({ queryKey: LIVE_LISTS });
 }

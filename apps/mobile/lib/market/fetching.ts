@@ -1,32 +1,23 @@
-import type { CallOptions } from '@companion/market/market-data';
-import { MarketError, problemOf } from '@companion/market/problem';
+import type { CallOptions, ListName, ListOf } from '@companion/market/market-data';
+import { DOUBT_MS, reconcile, type KeptList } from '@companion/market/reconcile';
 import { sampleMarket } from '@companion/market/sample/market';
-import { queryOptions } from '@tanstack/react-query';
+import type { Location, Ware } from '@companion/shared/market';
+import { queryOptions, type QueryKey } from '@tanstack/react-query';
 import { followHulls } from '@/lib/fleet/store';
 import { queries } from '@/lib/queries';
 import { inSampleMode } from '@/lib/settings/sampleMode';
 import { restoration, saveList } from './cache';
-import { currentSession, markKey } from './key';
-import {
-  FRESH_FOR,
-  listKey,
-  type FetchedList,
-  type ListName,
-  type ListOf,
-  type Source,
-} from './lists';
-
-const FIRST_RETRY_MS = 15_000;
-const SLOWEST_RETRY_MS = 5 * 60_000;
-
-/** The query's own count spans its whole stored life, which would slow a first retry. */
-const failuresInARow = new Map<ListName, number>();
+import { callProvider, retryDelay } from './key';
+import { FRESH_FOR, listKey, type Source } from './lists';
 
 const sample = sampleMarket({ now: () => Date.now() });
 
+const keptList = <Name extends ListName>(name: Name) =>
+  queries.getQueryData<KeptList<ListOf<Name>>>(listKey('live', name));
+
 async function restored<Name extends ListName>(name: Name): Promise<ListOf<Name> | undefined> {
   await queries.fetchQuery(restoration(name));
-  return queries.getQueryData<FetchedList<Name>>(listKey('live', name))?.list;
+  return keptList(name)?.list;
 }
 
 /** A list that another is built on: fresh if it can be had, else the cached one. */
@@ -40,44 +31,67 @@ async function foundation<Name extends ListName>(name: Name): Promise<ListOf<Nam
   }
 }
 
-async function fetchLive(name: ListName): Promise<FetchedList<ListName>> {
-  const session = currentSession();
-  if (!session) throw new MarketError({ kind: 'cancelled' });
-  const options: CallOptions = { signal: session.requests.signal };
-  if (name !== 'locations' && name !== 'hulls') options.locations = foundation('locations');
-  if (name === 'shopStock') options.hulls = foundation('hulls');
-  try {
-    const fetched = await session.market[name](options);
-    failuresInARow.delete(name);
-    return fetched;
-  } catch (error) {
-    failuresInARow.set(name, (failuresInARow.get(name) ?? 0) + 1);
-    if (problemOf(error).kind === 'keyRejected') await markKey(session, true);
-    throw error;
-  }
+async function fetchLive(name: ListName): Promise<KeptList<ListOf<ListName>>> {
+  const fetched = await callProvider<KeptList<ListOf<ListName>>>(name, (market, signal) => {
+    const options: CallOptions = { signal };
+    if (name !== 'locations' && name !== 'hulls') options.locations = foundation('locations');
+    if (name === 'shopStock') options.hulls = foundation('hulls');
+    return market[name](options);
+  });
+  return reconcile(name, keptList(name), fetched, Date.now());
 }
 
-function retryDelay(error: unknown, failures = 1): number {
-  const problem = problemOf(error);
-  if (problem.kind === 'rateLimited') return problem.retryAfterMs + 500;
-  return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), SLOWEST_RETRY_MS);
+interface Fetching<List> {
+  queryKey: QueryKey;
+  queryFn: () => Promise<KeptList<List>>;
+  source: Source;
+  /** Its name in `callProvider`. */
+  call: string;
+  freshFor: number;
 }
 
-export const listQuery = <Name extends ListName>(source: Source, name: Name) =>
-  queryOptions({
-    queryKey: listKey(source, name),
-    queryFn: () =>
-      (source === 'live' ? fetchLive(name) : sample[name]()) as Promise<FetchedList<Name>>,
+function marketQuery<List>({ queryKey, queryFn, source, call, freshFor }: Fetching<List>) {
+  const lifeOf = (kept?: KeptList<List>) => (kept?.doubts ? DOUBT_MS : freshFor);
+  return queryOptions({
+    queryKey,
+    queryFn,
     networkMode: source === 'live' ? 'online' : 'always',
-    staleTime: FRESH_FOR[name],
+    staleTime: ({ state }) => lifeOf(state.data),
     // Comparing thousands of rows would cost more than drawing the few on screen again.
     structuralSharing: false,
     // Both hosts have been tried by now, so a failure is shown at once and retried on a timer.
     retry: false,
     retryOnMount: false,
     refetchOnMount: ({ state }) => !state.error,
-    refetchInterval: ({ state }) =>
-      state.error ? retryDelay(state.error, failuresInARow.get(name)) : FRESH_FOR[name],
+    refetchInterval: ({ state }) => (state.error ? retryDelay(call) : lifeOf(state.data)),
+  });
+}
+
+export const listQuery = <Name extends ListName>(source: Source, name: Name) =>
+  marketQuery({
+    queryKey: listKey(source, name),
+    queryFn: () =>
+      (source === 'live' ? fetchLive(name) : sample[name]()) as Promise<KeptList<ListOf<Name>>>,
+    source,
+    call: name,
+    freshFor: FRESH_FOR[name],
+  });
+
+async function fetchWares(terminal: Location): Promise<KeptList<readonly Ware[]>> {
+  const hulls = await restored('hulls');
+  const fetched = await callProvider('wares', (market, signal) =>
+    market.wares(terminal, { signal, hulls }),
+  );
+  return { ...fetched, fetchedAt: Date.now() };
+}
+
+export const waresQuery = (source: Source, terminal: Location) =>
+  marketQuery({
+    queryKey: ['market', source, 'wares', terminal.id],
+    queryFn: () => (source === 'live' ? fetchWares(terminal) : sample.wares(terminal)),
+    source,
+    call: 'wares',
+    freshFor: FRESH_FOR.shopStock,
   });
 
 /** What the app holds of a list, for code outside React. It never calls the provider. */
@@ -94,7 +108,7 @@ export const keepFetchedLists = (): (() => void) =>
   queries.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     const [root, source, name] = event.query.queryKey as ReturnType<typeof listKey>;
-    if (root !== 'market' || source !== 'live') return;
+    if (root !== 'market' || source !== 'live' || !(name in FRESH_FOR)) return;
     void saveList(name);
-    if (name === 'hulls') void followHulls((event.action.data as FetchedList<'hulls'>).list);
+    if (name === 'hulls') void followHulls(keptList('hulls')!.list);
   });

@@ -1,19 +1,21 @@
 import { createAtlas, sortedByName, type Atlas } from '@companion/market/atlas';
+import type { ListName, ListOf } from '@companion/market/market-data';
 import { problemOf, type MarketProblem } from '@companion/market/problem';
+import type { KeptList } from '@companion/market/reconcile';
 import { createTravelModel, type TravelModel } from '@companion/rules/travel';
-import type { Commodity, Location, PriceList, TravelTable } from '@companion/shared/market';
-import { useQuery } from '@tanstack/react-query';
+import type { Commodity, Location, PriceList, TravelTable, Ware } from '@companion/shared/market';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { queries } from '@/lib/queries';
 import { useSampleMode } from '@/lib/settings/sampleMode';
 import { useSeenPrices } from '@/lib/sightings/hooks';
 import { restoration } from './cache';
-import { listQuery } from './fetching';
-import { useKeyState } from './key';
-import type { ListName, ListOf } from './lists';
+import { listQuery, waresQuery } from './fetching';
+import { isUsable, retestRejectedKey, useKeyState } from './key';
 
 /** A list as the app has it now: cached at once, and refreshed behind. */
 export interface MarketList<List> {
+  name: ListName | 'wares';
   data: List | undefined;
   fetchedAt: number | null;
   /** Malformed rows that were left out. */
@@ -35,7 +37,7 @@ function useListQuery<Name extends ListName>(name: Name) {
     [name, sample],
   );
   const restored = useQuery(restoring).data === true;
-  const enabled = sample || (restored && key === 'valid');
+  const enabled = sample || (restored && isUsable(key));
   const fetching = useMemo(
     () => queries.defaultQueryOptions({ ...listQuery(sample ? 'sample' : 'live', name), enabled }),
     [name, sample, enabled],
@@ -44,19 +46,43 @@ function useListQuery<Name extends ListName>(name: Name) {
   return { query, enabled, restoring: !sample && (!restored || key === 'loading') };
 }
 
-function useList<Name extends ListName>(name: Name): MarketList<ListOf<Name>> {
-  const { query, enabled, restoring } = useListQuery(name);
+const SHORT_REPLY: MarketProblem = { kind: 'badReply', flaw: 'short' };
+
+interface ListQuery<List> {
+  query: UseQueryResult<KeptList<List>>;
+  enabled: boolean;
+  restoring: boolean;
+}
+
+function marketList<List>(
+  name: MarketList<List>['name'],
+  { query, enabled, restoring }: ListQuery<List>,
+): MarketList<List> {
+  const { data, error } = query;
   return {
-    data: query.data?.list,
-    fetchedAt: query.dataUpdatedAt || null,
-    skipped: query.data?.skipped ?? 0,
+    name,
+    data: data?.list,
+    fetchedAt: data ? (data.fetchedAt ?? query.dataUpdatedAt) : null,
+    skipped: data?.skipped ?? 0,
     restoring,
     refreshing: query.isFetching,
-    problem: query.error && problemOf(query.error),
+    problem: error ? problemOf(error) : data?.doubts ? SHORT_REPLY : null,
     async refresh() {
-      if (enabled) await query.refetch({ cancelRefetch: false });
+      if (enabled || (await retestRejectedKey())) await query.refetch({ cancelRefetch: false });
     },
   };
+}
+
+const useList = <Name extends ListName>(name: Name): MarketList<ListOf<Name>> =>
+  marketList(name, useListQuery(name));
+
+/** What one terminal deals in, other than commodities. It is fetched on demand, and not stored. */
+export function useWares(terminal: Location): MarketList<readonly Ware[]> {
+  const sample = useSampleMode();
+  const key = useKeyState();
+  const enabled = sample || isUsable(key);
+  const query = useQuery({ ...waresQuery(sample ? 'sample' : 'live', terminal), enabled });
+  return marketList('wares', { query, enabled, restoring: !sample && key === 'loading' });
 }
 
 /** Only the data, so that the caller is not drawn again each time a refresh starts or ends. */

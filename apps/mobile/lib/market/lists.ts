@@ -1,11 +1,5 @@
-import type { Fetched, MarketData } from '@companion/market/market-data';
+import type { ListName } from '@companion/market/market-data';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-
-export type ListName = Exclude<keyof MarketData, 'testKey'>;
-
-export type ListOf<Name extends ListName> = Awaited<ReturnType<MarketData[Name]>>['list'];
-
-export type FetchedList<Name extends ListName> = Fetched<ListOf<Name>>;
 
 export type Source = 'live' | 'sample';
 

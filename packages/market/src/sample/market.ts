@@ -3,7 +3,7 @@ import { MarketError } from '../problem';
 import { sampleHulls } from './hulls';
 import { sampleLocations, sampleTravel } from './map';
 import { samplePrices } from './prices';
-import { sampleShop } from './shop';
+import { sampleShop, sampleWares } from './shop';
 
 export interface SampleSwitches {
   /** Every call fails as if the provider could not be reached. */
@@ -48,10 +48,12 @@ export function sampleMarket({
   return {
     switches,
     testKey: reach,
+    withholdsKey: () => false,
     hulls: call(sampleHulls),
     locations: call(sampleLocations),
     prices: call(samplePrices),
     travel: call(sampleTravel),
     shopStock: call(sampleShop),
+    wares: (terminal, options) => call((time) => sampleWares(terminal, time))(options),
   };
 }

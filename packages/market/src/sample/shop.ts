@@ -1,4 +1,5 @@
-import type { ShopItem, ShopList, ShopStock } from '@companion/shared/market';
+import type { Location, ShopItem, ShopList, ShopStock, Ware } from '@companion/shared/market';
+import { sortedByName } from '../atlas';
 import { shipItem } from '../shop-items';
 import { sampleHulls } from './hulls';
 import { sampleId, sampleLocations } from './map';
@@ -53,4 +54,25 @@ export function sampleShop(now: number): ShopList {
     items: priced.map(({ item }) => item),
     stock: priced.flatMap(({ item, price }) => stockOf(item, price)),
   };
+}
+
+const FUELS = { 'Hydrogen Fuel': 200, 'Quantum Fuel': 1000 };
+
+export function sampleWares({ id, terminal }: Location, now: number): readonly Ware[] {
+  const observedAt = reportedAt(id, now);
+  if (terminal?.service === 'fuel') {
+    return Object.entries(FUELS).map(([name, price]) => ({ name, side: 'buy', price, observedAt }));
+  }
+  const { items, stock } = sampleShop(now);
+  const names = new Map(items.map((item) => [item.id, item.name]));
+  const wares = stock
+    .filter(({ terminalId }) => terminalId === id)
+    .map(({ itemId, price }): Ware => ({
+      name: names.get(itemId)!,
+      side: 'buy',
+      price,
+      observedAt,
+      itemId,
+    }));
+  return sortedByName(wares, ({ name }) => name);
 }

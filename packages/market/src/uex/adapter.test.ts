@@ -99,6 +99,16 @@ describe('hulls', () => {
     expect([hull.maker, hull.name]).toEqual(["Grey's Market", 'A &lt; B']);
   });
 
+  test.each([
+    ['Carrack Expedition', 40, 39],
+    ['Caterpillar Pirate Edition', 43, 41],
+    ['Cutlass Black Best In Show Edition', 53, 52],
+  ])("the %s has its hull's figures", async (_, edition, id) => {
+    const hull = await hullFrom({ id });
+    expect(hull.quantumFuel).toBeGreaterThan(0);
+    expect(await hullFrom({ id: edition })).toEqual({ ...hull, id: String(edition) });
+  });
+
   test('bundled figures fill in, and unknown ones are null rather than 0', async () => {
     expect(await hullFrom({ id: 35 })).toMatchObject({
       hardpoints: 6,
@@ -130,6 +140,40 @@ test('a 0 between two orbits is a gap, and a gateway pair is listed once', async
 test('a travel table with no distances at all is an empty reply', async () => {
   const problem = await problemFrom(withRows('orbits_distances', () => []).travel());
   expect(problem).toEqual({ kind: 'badReply', flaw: 'empty' });
+});
+
+describe("a terminal's wares", () => {
+  const at = (service, id = 'terminal:1') => ({ id, terminal: { service } });
+  const market = withRows('items_prices_all', ([part]) => [
+    part,
+    { ...part, id_item: 9, id_category: 1, item_name: 'A Hat', price_buy: 90, price_sell: 40 },
+    { ...part, price_buy: 1, date_modified: 1 },
+  ]);
+
+  test.each([
+    [
+      'item',
+      [
+        ['A Hat', 'buy', 90],
+        ['A Hat', 'sell', 40],
+        ['Atlas', 'buy', 42_000, 'item:1'],
+      ],
+    ],
+    ['fuel', [['Quantum Fuel', 'buy', 1000]]],
+    ['ore', [['Gold (Ore)', 'sell', 9000]]],
+    ['shipSale', [['Cutlass Black', 'buy', 2_000_000, 'ship:52']]],
+    ['shipRental', [['Cutlass Black', 'rent', 50_000, 'ship:52']]],
+    ['refinery', []],
+  ])('of kind %s are %j', async (service, wares) => {
+    const { list } = await market.wares(at(service));
+    expect(
+      list.map((ware) => [ware.name, ware.side, ware.price].concat(ware.itemId ?? [])),
+    ).toEqual(wares);
+  });
+
+  test('are none where nobody has reported any', async () => {
+    expect((await market.wares(at('item', 'terminal:2'))).list).toEqual([]);
+  });
 });
 
 describe('the shop', () => {

@@ -5,6 +5,7 @@ import { readPrices } from './prices';
 import { RowReader, type ReplySource } from './reader';
 import { readShop } from './shop';
 import { readTravel } from './travel';
+import { readWares } from './wares';
 
 /** The cheapest call that needs the key. The provider's lists answer without one. */
 export const KEY_TEST = 'commodities_averages';
@@ -36,6 +37,7 @@ export function uexAdapter(source: ReplySource): MarketData {
     async testKey({ signal } = {}) {
       await source(KEY_TEST, { id_commodity: 1 }, signal);
     },
+    withholdsKey: () => false,
     hulls: call(readHulls),
     locations: call(readLocations),
     prices: call((reader, held) => readPrices(reader, locations(reader, held))),
@@ -43,5 +45,7 @@ export function uexAdapter(source: ReplySource): MarketData {
     shopStock: call((reader, held) =>
       readShop(reader, locations(reader, held), hulls(reader, held)),
     ),
+    wares: (terminal, options) =>
+      call((reader, held) => readWares(reader, terminal, () => hulls(reader, held)))(options),
   };
 }

@@ -14,7 +14,7 @@ export interface Download extends Limits {
   host: string;
   resource: string;
   params: Params;
-  key: string;
+  key: string | null;
   signal?: AbortSignal;
 }
 
@@ -37,7 +37,7 @@ export async function download(request: Download): Promise<{ status: number; bod
   try {
     const { status, data } = await axios.get<string>(host + resource, {
       params,
-      headers: { Authorization: `Bearer ${key}`, Accept: 'application/json' },
+      headers: { Accept: 'application/json', ...(key && { Authorization: `Bearer ${key}` }) },
       responseType: 'text',
       validateStatus: null,
       maxRedirects: 0,

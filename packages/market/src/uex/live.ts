@@ -1,19 +1,22 @@
 import type { MarketData } from '../market-data';
-import { MarketError, problemOf, type MarketProblem } from '../problem';
+import { problemOf, type MarketProblem } from '../problem';
 import { KEY_TEST, uexAdapter } from './adapter';
 import { download, LIMITS, type Limits } from './download';
 import type { ReplySource } from './reader';
-import { FIRST_PAUSE_MS, openReply } from './reply';
+import { openReply } from './reply';
 
 /** Both serve the same data, and each has failed for some players while the other worked. */
 export const UEX_HOSTS = ['https://api.uexcorp.uk/2.0/', 'https://api.uexcorp.space/2.0/'];
 
-const LONGEST_PAUSE_MS = 5 * 60_000;
+/** A small public list, which shows that the provider answers where the key test cannot. */
+const KEYLESS_TEST = 'jump_points';
 
 export interface LiveOptions extends Partial<Limits> {
   key: string;
   now: () => number;
   hosts?: readonly string[];
+  /** A browser sends the key only if the provider allows that header, which is unconfirmed. */
+  inBrowser?: boolean;
 }
 
 const otherHostMayDo = (problem: MarketProblem) =>
@@ -21,7 +24,10 @@ const otherHostMayDo = (problem: MarketProblem) =>
     ? problem.flaw !== 'oversized'
     : ['unreachable', 'timeout', 'blocked', 'serverFault'].includes(problem.kind);
 
-function acrossHosts({ key, now, hosts = UEX_HOSTS, ...limits }: LiveOptions): ReplySource {
+function acrossHosts(
+  key: string | null,
+  { now, hosts = UEX_HOSTS, ...limits }: Omit<LiveOptions, 'key' | 'inBrowser'>,
+): ReplySource {
   let working = hosts[0]!;
   return async (resource, asked, signal) => {
     // Replies are marked cacheable, and a cached success would pass a later bad key.
@@ -44,30 +50,27 @@ function acrossHosts({ key, now, hosts = UEX_HOSTS, ...limits }: LiveOptions): R
   };
 }
 
-/** After a refusal for quota, nothing is sent until the pause is over. Each new one doubles it. */
-function backingOff(source: ReplySource, now: () => number): ReplySource {
-  let pauseMs = 0;
-  let resumeAt = 0;
-  const paused = (resource: string) =>
-    new MarketError({ kind: 'rateLimited', retryAfterMs: resumeAt - now() }, resource);
-  return async (resource, params, signal) => {
-    if (now() < resumeAt) throw paused(resource);
+/** UEX over the network, with the player's key. */
+export function liveMarket({ key, inBrowser = false, ...options }: LiveOptions): MarketData {
+  const withKey = acrossHosts(key, options);
+  const withoutKey = acrossHosts(null, options);
+  let withheld = false;
+  const source: ReplySource = async (resource, params, signal) => {
+    const isTest = resource === KEY_TEST;
+    if (withheld && !isTest) return withoutKey(resource, params, signal);
     try {
-      const data = await source(resource, params, signal);
-      if (now() >= resumeAt) pauseMs = 0;
+      const data = await withKey(resource, params, signal);
+      withheld = false;
       return data;
     } catch (error) {
-      if (problemOf(error).kind !== 'rateLimited') throw error;
-      // Requests that were refused together count as one refusal.
-      if (now() >= resumeAt) {
-        pauseMs = Math.min(pauseMs * 2 || FIRST_PAUSE_MS, LONGEST_PAUSE_MS);
-        resumeAt = now() + pauseMs;
-      }
-      throw paused(resource);
+      // A page cannot tell a refused preflight from a dead network, except by asking without one.
+      if (!inBrowser || problemOf(error).kind !== 'unreachable') throw error;
+      const data = await (isTest
+        ? withoutKey(KEYLESS_TEST, {}, signal)
+        : withoutKey(resource, params, signal));
+      withheld = true;
+      return data;
     }
   };
+  return { ...uexAdapter(source), withholdsKey: () => withheld };
 }
-
-/** UEX over the network, with the player's key. */
-export const liveMarket = (options: LiveOptions): MarketData =>
-  uexAdapter(backingOff(acrossHosts(options), options.now));

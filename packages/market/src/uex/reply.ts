@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { MarketError, type MarketProblem } from '../problem';
 
-/** The provider sends no hint of how long to wait, so we start here and double. */
-export const FIRST_PAUSE_MS = 15_000;
-
 const envelope = z.object({ status: z.string(), data: z.unknown().optional() });
 
 const KEY_REFUSALS = ['not_allowed', 'access_denied'];
@@ -18,9 +15,7 @@ function parsedJson(body: string): unknown {
 
 function problemIn(status: number, body: string, json: unknown): MarketProblem {
   const verdict = envelope.safeParse(json).data?.status;
-  if (status === 429 || verdict === 'requests_limit_reached') {
-    return { kind: 'rateLimited', retryAfterMs: FIRST_PAUSE_MS };
-  }
+  if (status === 429 || verdict === 'requests_limit_reached') return { kind: 'rateLimited' };
   if (status === 401 || status === 403) {
     // Only the provider answers in its envelope; the filter sends a page, or JSON of its own.
     return { kind: verdict === undefined ? 'blocked' : 'keyRejected' };

@@ -24,6 +24,9 @@ const PART_CATEGORIES = [
   [90, 'Bomb rack'],
 ] as const;
 
+export const isPartCategory = (number: number): boolean =>
+  PART_CATEGORIES.some(([category]) => category === number);
+
 const itemRow = z.object({ id, name, company_name: optionalName, size: looseText });
 const saleRow = z.object({ id_terminal: id, price_buy: amount, date_modified: amount });
 const itemSaleRow = saleRow.extend({ id_item: id });
