@@ -81,7 +81,7 @@ export async function startProvider(market = smallMarket()): Promise<ProviderSer
     if (fault === 'silent') return;
     if (fault === 'dropped') return void response.destroy();
     const proper = properReply(request);
-    const [status, body] = fault ? FAULTS[fault](proper[1]) : proper;
+    const [status, body] = fault && fault !== 'preflight' ? FAULTS[fault](proper[1]) : proper;
     send(response, status, body);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

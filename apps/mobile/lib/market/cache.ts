@@ -74,10 +74,8 @@ export const expireUndatedLists = (): Promise<void> =>
   queries.invalidateQueries(
     {
       queryKey: LIVE_LISTS,
-      predicate: ({ state: { data, isInvalidated } }) =>
-        !!data &&
-        !isInvalidated &&
-        ((data as KeptList<unknown>).fetchedAt ?? Infinity) > Date.now(),
+      predicate: ({ state: { data, error } }) =>
+        !!data && !error && ((data as KeptList<unknown>).fetchedAt ?? Infinity) > Date.now(),
     },
     { cancelRefetch: false },
   );
