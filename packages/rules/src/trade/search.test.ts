@@ -7,9 +7,19 @@ import {
   runToEnd,
   searchRoutes,
 } from '.';
-import { bid, HOUR, indexOf, LOCATIONS, NOW, offer, queryOf, ship, terminal } from './test/markets';
+import {
+  bid,
+  HOUR,
+  indexOf,
+  LOCATIONS,
+  NOW,
+  offer,
+  queryOf,
+  routesOf,
+  ship,
+  terminal,
+} from './test/markets';
 
-const routesOf = (quotes, more) => runToEnd(searchRoutes(indexOf(quotes), queryOf(more))).routes;
 const ORE = [offer('A', 'ore', 10), bid('C', 'ore', 30)];
 const LOOSE = { options: { wholeBoxes: false } };
 

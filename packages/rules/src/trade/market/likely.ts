@@ -15,7 +15,11 @@ interface Expectation {
   share: number;
 }
 
-function expectationOf({ quote, side, price, observedAt }: Side, now: number, loss: number): Expectation {
+function expectationOf(
+  { quote, side, price, observedAt }: Side,
+  now: number,
+  loss: number,
+): Expectation {
   const hours = (now - observedAt) / millisecondsInHour - FRESH_HOURS;
   const drift = hours > 0 ? 1 - 0.5 ** (hours / DRIFT_HALF_LIFE_HOURS) : 0;
   const worse =

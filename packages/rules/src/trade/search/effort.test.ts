@@ -22,7 +22,7 @@ test.each([
   ['a loop', 'A', { loop: true, rankBy: 'profit' }, 12],
   ['profit per hour', 'D', { rankBy: 'profitPerHour' }, 2],
 ])(
-  'a long search for %s settles for routes that can be flown',
+  'a long search for %s shows routes early, and ends on some that can be flown',
   (_, startId, more, firstLegs) => {
     const options = { ...NO_FILTERS, ...more };
     const query = queryOf({
@@ -33,10 +33,13 @@ test.each([
       ledger: [],
       options,
     });
-    const { routes, exact } = runToEnd(searchRoutes(indexOf(QUOTES), query));
+    const shown = [];
+    const onProgress = (result) => shown.push(result);
+    const { routes, exact } = runToEnd(searchRoutes(indexOf(QUOTES), query, { onProgress }));
 
+    expect(shown[0]).toMatchObject({ exact: false, routes: { length: firstLegs } });
     expect(exact).toBe(false);
-    for (const route of routes) expectFlyable(route, QUOTES, query);
+    for (const route of [...shown[0].routes, ...routes]) expectFlyable(route, QUOTES, query);
     expect(routes).toHaveLength(firstLegs);
     expect(new Set(routes.map(({ legs }) => legs[0].commodityId)).size).toBe(firstLegs);
     const scores = routes.map((route) => route[options.rankBy]);

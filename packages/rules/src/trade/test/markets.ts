@@ -1,7 +1,7 @@
 import type { Location, PriceQuote } from '@companion/shared/market';
 import fc from 'fast-check';
 import { createTravelModel } from '../../travel';
-import { indexMarket, runToEnd, type RouteQuery } from '..';
+import { indexMarket, runToEnd, searchRoutes, type RouteQuery } from '..';
 
 export const HOUR = 3_600_000;
 export const NOW = 1000 * HOUR;
@@ -58,8 +58,14 @@ export const travel = createTravelModel(LOCATIONS, TRAVEL_TABLE);
 const GOODS = ['ore', 'gold', 'tea', 'drug'];
 const commodities = GOODS.map((id) => ({ id, name: id, illegal: id === 'drug' }));
 
+export const marketOf = (quotes) => ({
+  locations: LOCATIONS,
+  prices: { commodities, quotes },
+  travel,
+});
+
 export const indexOf = (quotes, more = {}) =>
-  runToEnd(indexMarket({ locations: LOCATIONS, prices: { commodities, quotes }, travel, ...more }));
+  runToEnd(indexMarket({ ...marketOf(quotes), ...more }));
 
 const BLANK = { buy: null, sell: null, stockScu: null, demandScu: null, demandEstimated: false };
 
@@ -105,6 +111,9 @@ export const queryOf = (more = {}): RouteQuery => ({
   staleHours: 6,
   ...more,
 });
+
+export const routesOf = (quotes, more = {}) =>
+  runToEnd(searchRoutes(indexOf(quotes), queryOf(more))).routes;
 
 const oneOf = fc.constantFrom;
 const seldom = oneOf(false, false, false, false, false, true);
