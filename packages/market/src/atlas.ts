@@ -19,13 +19,7 @@ export interface Atlas {
 
 export const shortName = (location: Location) => location.terminal?.shortName ?? location.name;
 
-/** `localeCompare` is many times slower on phones, and these names are plain English. */
-export function sortedByName<Row>(rows: readonly Row[], nameOf: (row: Row) => string): Row[] {
-  return rows
-    .map((row) => ({ row, key: nameOf(row).toLowerCase() }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ row }) => row);
-}
+export { sortedByName } from '@companion/shared/names';
 
 export function createAtlas(all: readonly Location[]): Atlas {
   const index = new Map(all.map((location) => [location.id, location]));

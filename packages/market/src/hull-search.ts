@@ -1,6 +1,6 @@
 import type { Hull } from '@companion/shared/market';
 import type { SearchText } from '@companion/shared/search';
-import { sortedByName } from './atlas';
+import { sortedByName } from '@companion/shared/names';
 
 const initialsOf = (maker: string) => maker.match(/\b[A-Z]/g)?.join('') ?? '';
 

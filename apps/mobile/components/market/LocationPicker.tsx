@@ -1,6 +1,7 @@
-import { locationText, shortName, sortedByName, type Atlas } from '@companion/market/atlas';
+import { locationText, shortName, type Atlas } from '@companion/market/atlas';
 import { dotted } from '@companion/shared/format';
 import type { Location, LocationKind } from '@companion/shared/market';
+import { sortedByName } from '@companion/shared/names';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { Choices } from '@/components/ui/Chip';

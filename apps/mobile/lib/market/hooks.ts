@@ -1,9 +1,10 @@
-import { createAtlas, sortedByName, type Atlas } from '@companion/market/atlas';
+import { createAtlas, type Atlas } from '@companion/market/atlas';
 import type { ListName, ListOf } from '@companion/market/market-data';
 import { problemOf, type MarketProblem } from '@companion/market/problem';
 import type { KeptList } from '@companion/market/reconcile';
 import { createTravelModel, type TravelModel } from '@companion/rules/travel';
 import type { Commodity, Location, PriceList, TravelTable, Ware } from '@companion/shared/market';
+import { sortedByName } from '@companion/shared/names';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { queries } from '@/lib/queries';

@@ -1,5 +1,5 @@
 import type { Location, ShopItem, ShopList, ShopStock, Ware } from '@companion/shared/market';
-import { sortedByName } from '../atlas';
+import { sortedByName } from '@companion/shared/names';
 import { shipItem } from '../shop-items';
 import { sampleHulls } from './hulls';
 import { sampleId, sampleLocations } from './map';

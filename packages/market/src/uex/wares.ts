@@ -1,6 +1,6 @@
 import type { Hull, Location, Ware } from '@companion/shared/market';
 import { z } from 'zod';
-import { sortedByName } from '../atlas';
+import { sortedByName } from '@companion/shared/names';
 import { componentItemId, shipItem } from '../shop-items';
 import { amount, id, milliseconds, name } from './fields';
 import { providerNumber } from './ids';

@@ -1,4 +1,5 @@
 import { sideOf, type MarketSide, type PriceQuote, type QuoteSide } from '@companion/shared/market';
+import { sortedByName } from '@companion/shared/names';
 import type { Trip } from '../../travel';
 import type { TradeMarket } from '../types';
 
@@ -34,9 +35,8 @@ export function lookUpCommodity(market: Market, commodityId: string, startId: st
 export function lookUpTerminal(market: Market, terminalId: string, startId: string | null) {
   const names = new Map(market.prices.commodities.map(({ id, name }) => [id, name]));
   const nameOf = ({ commodityId }: PriceQuote) => names.get(commodityId) ?? '';
-  const quotes = market.prices.quotes
-    .filter((quote) => quote.terminalId === terminalId)
-    .sort((a, b) => nameOf(a).localeCompare(nameOf(b)));
+  const here = market.prices.quotes.filter((quote) => quote.terminalId === terminalId);
+  const quotes = sortedByName(here, nameOf);
   return {
     sells: listings(market, quotes, 'buy', startId),
     buys: listings(market, quotes, 'sell', startId),
