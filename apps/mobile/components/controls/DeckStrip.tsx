@@ -35,8 +35,7 @@ const NOTICE_LOOKS = {
   refused: { tone: 'warn', icon: 'close-circle' },
 } as const;
 
-function offlineLine(link: LinkState, paired: boolean): Line {
-  const navigation = useNavigation();
+function offlineLine(link: LinkState, paired: boolean, onPress: () => void): Line {
   const waiting = paired ? 'Looking for the bridge.' : 'Pair with the bridge on your gaming PC.';
   return {
     tone: 'warn',
@@ -44,19 +43,19 @@ function offlineLine(link: LinkState, paired: boolean): Line {
     title: 'Controls disabled – bridge offline',
     // Only the cause fits here. Bridge pairing has the advice that goes with it.
     detail: link.status === 'offline' ? failureText(link.failure).replace(/\. .*/, '.') : waiting,
-    action: { label: paired ? 'Fix' : 'Pair', onPress: () => navigation.navigate('BridgePairing') },
+    action: { label: paired ? 'Fix' : 'Pair', onPress },
   };
 }
 
 function restingLine(link: LinkState & { status: 'connected' }, onReview?: () => void): Line {
-  if (onReview) {
-    const detail = 'Update the tiles to match your bindings.';
-    const action = { label: 'Review', onPress: onReview };
-    return { tone: 'info', icon: 'sync', title: 'Your game uses other keys', detail, action };
-  }
+  const action = onReview && { label: 'Review', onPress: onReview };
   if (link.gameInFront === false) {
     const detail = 'Keys go only to the game. Click its window on the PC.';
     return { tone: 'warn', icon: 'browsers', title: 'Star Citizen is not in front', detail };
+  }
+  if (action) {
+    const detail = 'Update the tiles to match your bindings.';
+    return { tone: 'info', icon: 'sync', title: 'Your game uses other keys', detail, action };
   }
   const detail = link.dryRun ? 'Dry run: keys are logged, not pressed.' : 'Ready for a touch.';
   return { tone: 'good', icon: 'desktop-outline', title: `Connected to ${link.pcName}`, detail };
@@ -71,9 +70,10 @@ interface DeckStripProps {
 /** The connection, or the outcome of the last touch. Its height is fixed, so tiles never move. */
 export function DeckStrip({ deck, onReview }: DeckStripProps) {
   const { colors, tones, shadow } = useScheme();
+  const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const fontScale = useTextScale();
-  const { short } = useFormFactor();
+  const { short, tablet } = useFormFactor();
   const link = useLinkState((state) => state);
   const paired = usePaired();
   const notice = useStore(deck.store, (state) => state.notice);
@@ -85,26 +85,26 @@ export function DeckStrip({ deck, onReview }: DeckStripProps) {
 
   const { tone, icon, title, detail, action }: Line =
     link.status !== 'connected'
-      ? offlineLine(link, paired)
+      ? offlineLine(link, paired, () => navigation.navigate('BridgePairing'))
       : notice
         ? { ...notice, ...NOTICE_LOOKS[notice.tone] }
         : restingLine(link, onReview);
   const resting = tone === 'good' && !notice;
   const zoom = Math.min(MAX_ZOOM, Math.max(1, fontScale));
-  const narrow = width / zoom < 360;
+  const height = tablet || short ? TOUCH_TARGET : width / zoom < 360 ? FOUR_LINES : THREE_LINES;
   const words = { tone, maxFontSizeMultiplier: MAX_ZOOM };
   return (
     <Row
       style={[
         styles.strip,
         {
-          height: (narrow ? FOUR_LINES : short ? TOUCH_TARGET : THREE_LINES) * zoom,
+          height: height * zoom,
           backgroundColor: resting ? colors.card : tones[tone].wash,
           boxShadow: shadow,
         },
       ]}
     >
-      {!narrow && <Icon name={icon} size={22} tone={tone} />}
+      {(tablet || !action) && <Icon name={icon} size={22} tone={tone} />}
       <Column grow gap="none" role="status">
         <Text variant="label" numberOfLines={2} {...words}>
           {title}
@@ -124,6 +124,6 @@ export function DeckStrip({ deck, onReview }: DeckStripProps) {
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: space.md, borderRadius: corner.md, overflow: 'hidden' },
-  action: { paddingHorizontal: 0 },
+  strip: { flex: 1, paddingHorizontal: space.md, borderRadius: corner.md, overflow: 'hidden' },
+  action: { marginRight: -space.md },
 });

@@ -34,13 +34,18 @@ export function PageTabs({ tabs, page, onTurn }: PageTabsProps) {
             onPress={() => onTurn(pages[(at + 1) % pages.length]!)}
             style={[styles.tab, at >= 0 && styles.current]}
           >
-            <Row>
+            <Row gap={place ? 'xs' : 'sm'}>
               {looks.map(({ icon }) => (
                 <Icon key={icon} name={icon} size={18} color={ink} />
               ))}
+              {place && (
+                <Text variant="tiny" color={ink} maxFontSizeMultiplier={1}>
+                  {place}
+                </Text>
+              )}
             </Row>
-            <Text variant="tiny" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-              {place ? `${place} ›` : names}
+            <Text variant="tiny" color={ink} numberOfLines={1} maxFontSizeMultiplier={1}>
+              {names}
             </Text>
           </Touchable>
         );
@@ -52,8 +57,8 @@ export function PageTabs({ tabs, page, onTurn }: PageTabsProps) {
 const useStyles = themedStyles(({ colors, shadow }) => ({
   bar: { borderRadius: corner.md, backgroundColor: colors.card, boxShadow: shadow },
   tab: {
-    flex: 1,
-    // Seven tabs share the narrowest phone.
+    // Each takes the width of its name and shares what is left, so seven fit the narrowest phone.
+    flexGrow: 1,
     minWidth: 0,
     height: PAGE_TABS_HEIGHT,
     alignItems: 'center',

@@ -1,6 +1,8 @@
 import { PANEL_GAP, pageTabs, paginate, type Size, type Tile } from '@companion/rules/controls';
-import { useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EmptyView } from '@/components/ui/EmptyView';
 import type { Deck } from '@/lib/controls/deck';
 import { useMeasured } from '@/lib/hooks/useMeasured';
 import { space } from '@/lib/theme/tokens';
@@ -22,7 +24,7 @@ function pagingFor(tiles: readonly Tile[], room: Size) {
 }
 
 function Pages({ tiles, deck, disabled, room }: TileBoardProps & { room: Size }) {
-  const paging = useMemo(() => pagingFor(tiles, room), [tiles, room]);
+  const paging = pagingFor(tiles, room);
   const { pages, frame, across, down } = paging;
   // A tile rather than a number, so that the page stays when the device is turned.
   const [anchor, setAnchor] = useState<string>();
@@ -58,10 +60,18 @@ function Pages({ tiles, deck, disabled, room }: TileBoardProps & { room: Size })
 
 /** Fills its parent with pages of tiles. Nothing scrolls or swipes, since a touch is a press. */
 export function TileBoard(props: TileBoardProps) {
+  const navigation = useNavigation();
   const [room, onLayout] = useMeasured();
   return (
     <View testID="board" onLayout={onLayout} style={styles.board}>
       {room && <Pages {...props} room={room} />}
+      {props.tiles.length === 0 && (
+        <EmptyView
+          icon="eye-off-outline"
+          title="Every tile is hidden"
+          action={{ label: 'Choose tiles', onPress: () => navigation.navigate('LayoutEditor') }}
+        />
+      )}
     </View>
   );
 }

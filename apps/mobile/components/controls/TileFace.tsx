@@ -1,3 +1,4 @@
+import { fitTileWords, TILE_LINE, TILE_PADDING } from '@companion/rules/cockpit';
 import { pressText, type Size, type TileForm } from '@companion/rules/controls';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -5,7 +6,8 @@ import { Text } from '@/components/ui/Text';
 import type { TileSignal } from '@/lib/controls/deck';
 import type { IconName } from '@/lib/theme/parts';
 import type { Scheme, Tone } from '@/lib/theme/schemes';
-import { corner, space } from '@/lib/theme/tokens';
+import { useTextScale } from '@/lib/theme/textScale';
+import { corner } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { GROUP_TONES } from './groupTones';
 import { Plate, TRAVEL } from './Plate';
@@ -16,14 +18,13 @@ const LIT: Partial<Record<TileSignal, { tone: Tone; caption: string; icon?: Icon
   sent: { tone: 'good', caption: 'Sent', icon: 'checkmark' },
   held: { tone: 'good', caption: 'Held' },
   refused: { tone: 'warn', caption: 'Refused', icon: 'close' },
+  elevated: { tone: 'warn', caption: 'Game runs as admin', icon: 'shield' },
+  outdated: { tone: 'warn', caption: 'Update the bridge', icon: 'close' },
 };
 
-const SCALES = [
-  { from: 160, ring: 64, label: 'heading', caption: 'label', zoom: 1.3 },
-  { from: 128, ring: 46, label: 'strong', caption: 'tiny', zoom: 1.15 },
-  { from: 104, ring: 36, label: 'label', caption: 'tiny', zoom: 1.1 },
-  { from: 0, ring: 26, label: 'tiny', caption: 'tiny', zoom: 1.1 },
-] as const;
+const MAX_ZOOM = 1.3;
+/** In a smaller disc than this, the icon leaves hardly any margin. */
+const ROOMY_RING = 30;
 
 interface TileFaceProps {
   tile: TileForm;
@@ -57,13 +58,15 @@ export function TileFace(props: TileFaceProps) {
   const scheme = useScheme();
   const paint = paintOf(scheme, props);
   const lit = signal && !greyed ? LIT[signal] : undefined;
-  const scale = SCALES.find(({ from }) => Math.min(size.width * 1.15, size.height) >= from)!;
+  const zoom = Math.min(MAX_ZOOM, Math.max(1, useTextScale()));
+  // Sized for the keys alone, so that nothing shifts when a press lights the tile.
+  const fit = fitTileWords(tile.label, props.caption ?? pressText(tile), size, zoom);
   const sunk = signal === 'pressing' || signal === 'held';
-  const words = { center: true, maxFontSizeMultiplier: scale.zoom };
-  const unbound = tile.keys.length === 0;
-  const roomy = scale.from > 104;
-  const keyCap = roomy &&
-    !unbound && [styles.keyCap, { borderColor: lit ? paint.caption : scheme.colors.line }];
+  const words = (fontSize: number) => ({
+    center: true,
+    allowFontScaling: false,
+    style: [styles.words, { fontSize, lineHeight: fontSize * TILE_LINE }],
+  });
   return (
     <View style={size}>
       <Plate
@@ -75,25 +78,25 @@ export function TileFace(props: TileFaceProps) {
         sunk={sunk}
       />
       <View style={[styles.content, sunk && styles.sunk]}>
-        <View
-          style={[
-            styles.ring,
-            { width: scale.ring, height: scale.ring, backgroundColor: paint.ring },
-          ]}
-        >
-          <Icon name={lit?.icon ?? tile.icon} size={scale.ring * 0.6} color={paint.icon} />
-        </View>
-        <Text variant={scale.label} color={paint.label} numberOfLines={unbound ? 1 : 2} {...words}>
+        {fit.icon > 0 && (
+          <View
+            style={[
+              styles.ring,
+              { width: fit.icon, height: fit.icon, backgroundColor: paint.ring },
+            ]}
+          >
+            <Icon
+              name={lit?.icon ?? tile.icon}
+              size={Math.round(fit.icon * (fit.icon < ROOMY_RING ? 0.8 : 0.62))}
+              color={paint.icon}
+            />
+          </View>
+        )}
+        <Text variant="strong" color={paint.label} {...words(fit.label)}>
           {tile.label}
         </Text>
-        <Text
-          variant={scale.caption}
-          color={paint.caption}
-          numberOfLines={unbound ? 2 : 1}
-          style={keyCap}
-          {...words}
-        >
-          {lit?.caption ?? props.caption ?? pressText(tile)}
+        <Text variant="tiny" color={paint.caption} {...words(fit.caption)}>
+          {lit?.caption ?? fit.captionText}
         </Text>
       </View>
     </View>
@@ -105,22 +108,10 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.xs + 2,
-    paddingTop: space.xs,
-    paddingBottom: TRAVEL,
+    gap: TILE_PADDING.between,
+    paddingHorizontal: TILE_PADDING.across,
   },
-  keyCap: {
-    flexShrink: 0,
-    marginTop: 2,
-    paddingHorizontal: space.sm,
-    borderWidth: 1,
-    borderRadius: corner.sm,
-  },
+  words: { flexShrink: 0, alignSelf: 'stretch' },
   sunk: { transform: [{ translateY: TRAVEL }] },
-  ring: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: '3%',
-    borderRadius: corner.pill,
-  },
+  ring: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
 });

@@ -1,5 +1,10 @@
-import { fuelStopsIn, planFlight, type FlightPlan, type QuantumDrive } from '@companion/rules/nav';
-import { useMemo } from 'react';
+import {
+  fuelStopsIn,
+  planFlight,
+  type FlightPlan,
+  type FuelStops,
+  type QuantumDrive,
+} from '@companion/rules/nav';
 import { useAtlas, useTravelModel, useTravelTable } from '@/lib/market/hooks';
 
 interface Asked extends QuantumDrive {
@@ -7,19 +12,14 @@ interface Asked extends QuantumDrive {
   toId: string;
 }
 
-export function useFlightPlan({ fromId, toId, tankScu, scuPerGm }: Asked): FlightPlan | undefined {
+export function useFuelStops(): FuelStops | undefined {
   const atlas = useAtlas();
-  const travel = useTravelModel();
   const table = useTravelTable().data;
-  const fuelStops = useMemo(
-    () => atlas && table && fuelStopsIn(atlas.byId, table.refuelTerminalIds),
-    [atlas, table],
-  );
-  return useMemo(
-    () =>
-      travel &&
-      fuelStops &&
-      planFlight({ travel, fuelStops, drive: { tankScu, scuPerGm }, fromId, toId }),
-    [travel, fuelStops, fromId, toId, tankScu, scuPerGm],
-  );
+  return atlas && table && fuelStopsIn(atlas.byId, table.refuelTerminalIds);
+}
+
+export function useFlightPlan({ fromId, toId, ...drive }: Asked): FlightPlan | undefined {
+  const travel = useTravelModel();
+  const fuelStops = useFuelStops();
+  return travel && fuelStops && planFlight({ travel, fuelStops, drive, fromId, toId });
 }

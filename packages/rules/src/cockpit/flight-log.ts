@@ -1,4 +1,4 @@
-import { eventId, lossIn, type JournalEvent, type LoggedPlace } from '@companion/shared/journal';
+import { lossIn, type JournalEvent, type LoggedPlace } from '@companion/shared/journal';
 import type { Location } from '@companion/shared/market';
 import { plainWords } from '@companion/shared/search';
 import { placeFinder } from '../follow/places';
@@ -30,7 +30,8 @@ export function quantumTarget(events: readonly JournalEvent[]): LoggedPlace | nu
 }
 
 export interface Mishap {
-  eventId: string;
+  /** On the PC's clock. */
+  ts: number;
   of: 'life' | 'ship';
 }
 
@@ -50,7 +51,7 @@ export function mishapSince(
     const loss = event.ts > since && lossIn(event);
     if (!loss) continue;
     if (loss.of === 'ship' && loss.hull && hullName && !sameHull(loss.hull, hullName)) continue;
-    return { eventId: eventId(event), of: loss.of };
+    return { ts: event.ts, of: loss.of };
   }
   return null;
 }

@@ -36,7 +36,7 @@ test('a purchase gives boxes that the buyer takes, and stops paying at the buyer
   const buyer = quote('B', { sell: 140, boxSizes: [8, 16], observedAt: 2000 });
   const step = stepOf(new Desk().start(), quote('A', { buy: 100, boxSizes: [8, 16, 32] }), buyer);
   expect(step).toMatchObject({ kind: 'buy', price: 100, breakEven: 140, onlyScu: null });
-  expect(step.boxes[0].plan.boxes).toEqual([
+  expect(step.boxes[0].boxes).toEqual([
     { sizeScu: 16, count: 2 },
     { sizeScu: 8, count: 1 },
   ]);

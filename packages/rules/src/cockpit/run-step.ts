@@ -1,6 +1,7 @@
 import { sideOf } from '@companion/shared/market';
 import {
   actionOf,
+  boxesOf,
   groupBy,
   inOrder,
   isOpen,
@@ -11,7 +12,7 @@ import {
   type QuotesOf,
   type Run,
 } from '../ledger';
-import { planBoxes, type BoxPlan } from '../trade';
+import type { BoxPlan } from '../trade';
 import type { Course } from './course';
 import type { Earning } from './evening';
 
@@ -38,7 +39,7 @@ export function courseOf({ legs }: Run): Course {
 /** A run's next action, with what a pilot needs to know at the kiosk. */
 export interface KioskStep extends Action {
   /** The boxes to pick for each ship that loads. Empty for a sale. */
-  boxes: { shipName: string; plan: BoxPlan }[];
+  boxes: BoxPlan[];
   /** The price per SCU at which the leg earns nothing. Null for cargo whose cost is unknown. */
   breakEven: number | null;
   /** What the kiosk has or takes, where a report since the plan says that it is too little. */
@@ -49,20 +50,13 @@ export function kioskStep(run: Run, quotesOf: QuotesOf): KioskStep | null {
   const action = nextAction(run, quotesOf);
   if (!action) return null;
   const { kind, leg } = action;
-  const quoteAt = (id: string) => quotesOf(leg.commodityId).find((q) => q.terminalId === id);
-  const quote = quoteAt(action.terminalId);
+  const quote = quotesOf(leg.commodityId).find((each) => each.terminalId === action.terminalId);
   const report = quote && sideOf(quote, kind);
   const isNews = report && report.observedAt > actionOf(leg, kind).observedAt;
   const onlyScu = isNews && report.scu !== null && report.scu < action.scu ? report.scu : null;
   if (kind === 'sell') return { ...action, onlyScu, boxes: [], breakEven: leg.real.unitCost };
 
-  const [sold, taken] = [quote?.boxSizes ?? [], quoteAt(leg.toTerminalId)?.boxSizes ?? []];
-  const boxes = leg.loads
-    .filter(({ scu }) => scu > 0)
-    .map(({ name, scu, maxBoxScu }) => ({
-      shipName: name,
-      plan: planBoxes(scu, taken, sold, maxBoxScu),
-    }));
+  const boxes = leg.loads.map((load) => boxesOf(leg, load, quotesOf));
   return { ...action, onlyScu, boxes, breakEven: actionOf(leg, 'sell', quotesOf).price };
 }
 

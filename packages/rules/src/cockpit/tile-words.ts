@@ -1,4 +1,5 @@
 import type { Size } from '../controls/paging';
+import { wrapText } from './wrap-text';
 
 /** Sizes in points. An `icon` of 0 leaves it out. */
 export interface TileWords {
@@ -10,37 +11,13 @@ export interface TileWords {
 }
 
 export const TILE_LINE = 1.2;
-export const TILE_PADDING = { across: 4, down: 6 };
+export const TILE_PADDING = { across: 4, down: 6, between: 2 };
 
 /** Largest first. Words matter more than the icon, so it shrinks and goes before they do. */
 // prettier-ignore
 const SCALES = [
   [64, 17, 13], [44, 15, 13], [36, 15, 11], [36, 13, 11], [22, 13, 11], [22, 11, 11], [0, 11, 11],
 ] as const;
-
-/** A little over Poppins' widths, as a share of the font's size. */
-const letterWidth = (letter: string) =>
-  /[ ijl.,:I1'/]/.test(letter)
-    ? 0.3
-    : /[frt]/.test(letter)
-      ? 0.4
-      : /[mwMW]/.test(letter)
-        ? 1.04
-        : 0.67;
-
-function linesOf(text: string, fontSize: number, width: number) {
-  const widthOf = (part: string) =>
-    fontSize * [...part].reduce((sum, letter) => sum + letterWidth(letter), 0);
-  let [count, used, splitsWord] = [1, 0, false];
-  for (const word of text.match(/[^ -]*[ -]|[^ -]+/g) ?? []) {
-    const length = widthOf(word.trimEnd());
-    if (used > 0 && used + length > width) [count, used] = [count + 1, 0];
-    count += Math.floor(length / width);
-    splitsWord ||= length > width;
-    used += widthOf(word);
-  }
-  return { height: count * fontSize * TILE_LINE, splitsWord };
-}
 
 const shortened = (keys: string) => keys.replace(/\b(L)eft (?=[ACS])|\b(R)ight (?=[ACS])/g, '$1$2');
 
@@ -64,9 +41,13 @@ export function fitTileWords(labelText: string, keys: string, tile: Size, zoom =
     })),
   ];
   const fits = ({ icon, label, caption, captionText }: TileWords) => {
-    const parts = [linesOf(labelText, label, width), linesOf(captionText, caption, width)];
-    const height = parts.reduce((sum, part) => sum + part.height, icon + 2 * TILE_PADDING.down);
-    const whole = label <= 11 || !parts.some(({ splitsWord }) => splitsWord);
+    const [name, keyed] = [
+      wrapText(labelText, label, width),
+      wrapText(captionText, caption, width),
+    ];
+    const words = (name.lines * label + keyed.lines * caption) * TILE_LINE;
+    const height = icon + words + 2 * (TILE_PADDING.down + TILE_PADDING.between);
+    const whole = label <= 11 || !(name.splitsWord || keyed.splitsWord);
     return whole && height <= tile.height && icon <= Math.min(tile.width, tile.height) * 0.42;
   };
   return choices.find(fits) ?? choices[choices.length - 1]!;

@@ -1,68 +1,53 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { ButtonBox } from '@/components/controls/ButtonBox';
-import { JournalPane } from '@/components/journal/JournalPane';
-import { JournalStrip } from '@/components/journal/JournalStrip';
-import { Page } from '@/components/layout/Page';
-import { IconButton } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Flex';
-import { usePaired } from '@/lib/bridge/status';
-import { journalBesidePreference } from '@/lib/controls/settings';
+import { withGuards, type Tile } from '@companion/rules/controls';
+import { StyleSheet } from 'react-native';
+import { NextStepStrip } from '@/components/cockpit/NextStepStrip';
+import { SidePane } from '@/components/cockpit/SidePane';
+import { ControlsHeader } from '@/components/controls/ControlsHeader';
+import { TileBoard } from '@/components/controls/TileBoard';
+import { Frame } from '@/components/layout/Frame';
+import { SampleLabel } from '@/components/market/SampleLabel';
+import { Column, Row } from '@/components/ui/Flex';
+import { useBridgeStatus } from '@/lib/bridge/status';
+import { useJournalBeside } from '@/lib/cockpit/useJournalBeside';
+import { useBindings } from '@/lib/controls/bindings';
 import { useTiles } from '@/lib/controls/tiles';
-import { usePreference } from '@/lib/db/preferences';
+import { useDeck } from '@/lib/controls/useDeck';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { space } from '@/lib/theme/tokens';
 
-function Tiles() {
-  const tiles = useTiles();
-  return tiles ? <ButtonBox tiles={tiles} /> : <View style={styles.loading} />;
+function Cockpit({ tiles }: { tiles: readonly Tile[] }) {
+  const { short } = useFormFactor();
+  const connected = useBridgeStatus() === 'connected';
+  const deck = useDeck(tiles, connected);
+  const bindings = useBindings();
+  const journal = useJournalBeside();
+  const shown = withGuards(tiles, bindings).filter(({ hidden }) => !hidden);
+  return (
+    <Row grow align="stretch" style={styles.page}>
+      {short && <NextStepStrip />}
+      <Column grow gap="sm">
+        <ControlsHeader tiles={tiles} deck={deck} />
+        {!short && <NextStepStrip />}
+        <Row grow align="stretch">
+          <TileBoard tiles={shown} deck={deck} disabled={!connected} />
+          {journal?.open && <SidePane />}
+        </Row>
+      </Column>
+    </Row>
+  );
 }
 
 export function ControlsScreen() {
-  const navigation = useNavigation();
-  const { twoPanes, short } = useFormFactor();
-  const [journal, setJournal] = usePreference(journalBesidePreference);
-  const paired = usePaired();
-  const beside = twoPanes && journal && paired;
-  const actions = (
-    <>
-      {twoPanes && paired && (
-        <IconButton
-          icon="pulse-outline"
-          label={journal ? 'Hide the journal' : 'Show the journal'}
-          mode={journal ? 'contained-tonal' : 'text'}
-          tone={journal ? 'good' : 'neutral'}
-          onPress={() => setJournal(!journal)}
-        />
-      )}
-      <IconButton
-        icon="create-outline"
-        label="Edit layout"
-        onPress={() => navigation.navigate('LayoutEditor')}
-      />
-    </>
-  );
+  const { tablet } = useFormFactor();
+  const tiles = useTiles();
   return (
-    <Page title="Controls" actions={actions} fill ownSuggestions>
-      <Row grow align="stretch" gap="none">
-        <Tiles />
-        {beside && (
-          <View style={styles.journal}>
-            <JournalPane />
-          </View>
-        )}
-      </Row>
-      {paired && !beside && !short && (
-        <View style={styles.strip}>
-          <JournalStrip />
-        </View>
-      )}
-    </Page>
+    <Frame except={{ left: tablet, bottom: !tablet }}>
+      {!tablet && <SampleLabel />}
+      {tiles && <Cockpit tiles={tiles} />}
+    </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  loading: { flex: 1 },
-  journal: { width: 320 },
-  strip: { marginHorizontal: space.md, marginBottom: space.sm },
+  page: { paddingHorizontal: space.md, paddingVertical: space.xs, overflow: 'hidden' },
 });

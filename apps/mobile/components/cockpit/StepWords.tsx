@@ -1,0 +1,52 @@
+import { wrapText } from '@companion/rules/cockpit';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import type { Prompt } from '@/lib/cockpit/prompt';
+import { useMeasured } from '@/lib/hooks/useMeasured';
+import { scaled } from '@/lib/theme/textScale';
+import { typeface } from '@/lib/theme/tokens';
+import { STRIP_ZOOM, useStripShape } from './stripShape';
+
+const LEAST = { fontSize: 20, lineHeight: 26 };
+const TITLES = [{ fontSize: 30, lineHeight: 38 }, { fontSize: 24, lineHeight: 30 }, LEAST];
+
+/** The step, as large as its words allow and never under 20 points. Long ones run on as a sentence. */
+export function StepWords({ title, detail }: Pick<Prompt, 'title' | 'detail'>) {
+  const { stepHeight, zoom } = useStripShape();
+  const [room, onLayout] = useMeasured();
+  const heightOf = (text: string, { fontSize, lineHeight }: typeof LEAST) =>
+    room ? wrapText(text, fontSize * zoom, room.width).lines * lineHeight : Infinity;
+  const large = TITLES.find(
+    (size) => heightOf(title, size) + heightOf(detail, LEAST) <= stepHeight,
+  );
+  const limit = { variant: 'figure', maxFontSizeMultiplier: STRIP_ZOOM } as const;
+  const rest = (
+    <Text {...limit} style={[scaled(LEAST, STRIP_ZOOM), styles.detail]}>
+      {detail}
+    </Text>
+  );
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-level={2}
+      aria-live="polite"
+      onLayout={onLayout}
+      style={[styles.room, { minHeight: stepHeight * zoom }]}
+    >
+      <Text
+        {...limit}
+        numberOfLines={Math.floor(stepHeight / LEAST.lineHeight)}
+        style={scaled(large ?? LEAST, STRIP_ZOOM)}
+      >
+        {title} {!large && rest}
+      </Text>
+      {large && rest}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, justifyContent: 'center' },
+  detail: { fontFamily: typeface.regular },
+});

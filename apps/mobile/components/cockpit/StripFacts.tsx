@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { Box, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { PromptFact } from '@/lib/cockpit/prompt';
+import { space, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { STRIP_ZOOM, useStripShape } from './stripShape';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: STRIP_ZOOM };
+
+function Fact({ label, value, tone, edit }: PromptFact) {
+  const { wide, roomy } = useStripShape();
+  const words = (
+    <Box style={wide ? styles.inline : styles.fact}>
+      <Text variant={roomy ? 'body' : wide ? 'small' : 'tiny'} tone="muted" {...ONE_LINE}>
+        {label}
+      </Text>
+      <Row gap="xs" style={styles.fact}>
+        <Text variant={roomy ? 'figure' : 'heading'} tone={tone} {...ONE_LINE}>
+          {value}
+        </Text>
+        {edit && <Icon name="pencil" size={14} tone="good" />}
+      </Row>
+    </Box>
+  );
+  if (!edit) return words;
+  return (
+    <Touchable accessibilityHint="Enter what the kiosk shows" onPress={edit}>
+      {words}
+    </Touchable>
+  );
+}
+
+/** A few figures in a row. One that can be tapped overhangs the row, to be large enough for a thumb. */
+export function StripFacts({ facts }: { facts: readonly PromptFact[] }) {
+  const { wide, roomy, zoom } = useStripShape();
+  const height = (roomy ? 28 : wide ? 22 : TOUCH_TARGET - space.xs) * zoom;
+  return (
+    <Row gap={roomy ? 'xl' : 'lg'} justify={wide ? undefined : 'space-between'} style={{ height }}>
+      {facts.map((fact, at) => (
+        <Fact key={at} {...fact} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexShrink: 1 },
+  inline: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+});

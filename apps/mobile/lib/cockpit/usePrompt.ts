@@ -1,0 +1,136 @@
+import { signed } from '@companion/shared/format';
+import { useEffect, useState } from 'react';
+import { usePreference } from '@/lib/db/preferences';
+import { useJournal } from '@/lib/journal/feed';
+import { useSuggestion, type ShownSuggestion } from '@/lib/journal/useSuggestion';
+import { useOpenTab } from '@/lib/navigation/useOpenTab';
+import { useReplan, type Replan } from '@/lib/runs/useReplan';
+import { gainTone } from '@/lib/runs/wording';
+import { declinedPlanPreference } from './preferences';
+import type { Prompt, PromptKey, Remark, Report } from './prompt';
+import { useEvening } from './useEvening';
+import { useFlight } from './useFlight';
+import { useHaulTask } from './useHaulTask';
+import { useMishapPrompt } from './useMishapPrompt';
+import { takePlan, useRunTask, type KioskSheet } from './useRunTask';
+import { useTaskPrompt } from './useTaskPrompt';
+import { useWarning } from './useWarning';
+
+const ANSWER_MS = 10_000;
+const DONE = { icon: 'checkmark-circle', tone: 'good' } as const;
+
+/** The answer to the pilot's last tap. It stays in the strip, since a toast would cover tiles. */
+function useAnswer() {
+  const [answer, setAnswer] = useState<Remark | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setAnswer(null), ANSWER_MS);
+    return () => clearTimeout(timer);
+  }, [answer]);
+  const report: Report = (text, reverse) => {
+    if (!reverse) return;
+    const undo = () => {
+      setAnswer(null);
+      return reverse();
+    };
+    setAnswer({ ...DONE, text, undo });
+  };
+  const say = (text: string) => setAnswer({ text, icon: 'information-circle', tone: 'info' });
+  return { answer, report, say };
+}
+
+const suggestionPrompt = (suggestion: ShownSuggestion): Prompt => ({
+  id: suggestion.key,
+  tone: suggestion.kind === 'withdrawal' ? 'warn' : 'good',
+  icon: 'pulse',
+  remark: { text: 'From the game', icon: 'pulse-outline', tone: 'neutral' },
+  title: suggestion.detail ?? '',
+  detail: suggestion.title,
+  facts: [],
+  keys: [
+    ...[...suggestion.actions]
+      .reverse()
+      .map((action, at): PromptKey => ({ ...action, icon: at === 0 ? 'checkmark' : 'add' })),
+    { label: 'Dismiss', icon: 'close', run: suggestion.dismiss },
+  ],
+});
+
+/** A new plan takes the strip over only when the present one cannot be flown, or leaves cargo unsold. */
+function useRescuePrompt(replan: Replan, snag: string | null, report: Report): Prompt | null {
+  const [declined, decline] = usePreference(declinedPlanPreference);
+  const { offer } = replan;
+  if (!offer || offer.label === declined || (offer.kind === 'route' && !snag)) return null;
+  return {
+    id: offer.label,
+    tone: 'good',
+    icon: 'git-branch',
+    remark: { text: snag ?? 'Cargo needs another buyer', icon: 'warning-outline', tone: 'warn' },
+    title: 'New plan:',
+    detail: offer.label,
+    facts: [{ label: 'It gains', value: signed(offer.gain), tone: gainTone(offer.gain) }],
+    keys: [
+      { label: 'Take it', icon: 'checkmark', run: () => takePlan(replan, report) },
+      { label: 'Dismiss', icon: 'close', run: () => decline(offer.label) },
+    ],
+  };
+}
+
+function useIdlePrompt(idle: boolean): Prompt {
+  const openTab = useOpenTab();
+  const latest = useJournal(({ events }) => (idle ? events[0]?.text : undefined));
+  return {
+    id: 'idle',
+    tone: 'good',
+    icon: 'planet',
+    remark: { text: latest ?? 'Next step', icon: 'pulse-outline', tone: 'neutral' },
+    title: 'Nothing to fly yet.',
+    detail: 'Start a run or a haul.',
+    facts: [],
+    early: true,
+    keys: [
+      { label: 'Find a route', icon: 'trending-up', run: () => openTab('Trade') },
+      { label: 'Add haul', icon: 'cube-outline', run: () => openTab('Hauling') },
+    ],
+  };
+}
+
+/** What the strip shows: a question if one is open, or else the next step. Null while it loads. */
+export function usePrompt(open: (sheet: KioskSheet) => void): {
+  prompt: Prompt | null;
+  report: Report;
+} {
+  const { answer, report, say } = useAnswer();
+  const flight = useFlight();
+  const evening = useEvening();
+  // A part sale on the last leg ends the run with cargo still to sell.
+  const replan = useReplan(flight.run ?? (flight.visit ? null : evening?.lastRun));
+  const runTask = useRunTask(flight.run, { replan, report, say, open });
+  const haulTask = useHaulTask(flight.visit, report);
+  const step = useTaskPrompt(runTask ?? haulTask, flight) ?? evening?.prompt;
+  const idle = useIdlePrompt(!step);
+  const warning = useWarning(flight);
+  const snag = runTask?.snag ?? null;
+
+  const suggestion = useSuggestion(step ? ['start'] : []);
+  const mishap = useMishapPrompt(flight.run?.shipId ?? null, report);
+  const rescue = useRescuePrompt(replan, snag, report);
+  if (!flight.loaded) return { prompt: null, report };
+
+  const question =
+    suggestion && !suggestion.done ? suggestionPrompt(suggestion) : (mishap ?? rescue);
+  if (question) return { prompt: { ...question, remark: answer ?? question.remark }, report };
+
+  const prompt = step ?? idle;
+  const gain = runTask && replan.offer?.gain;
+  const remarks: (Remark | false | null)[] = [
+    answer,
+    !!snag && { text: snag, icon: 'warning-outline', tone: 'warn' },
+    warning,
+    !!gain && {
+      text: `Re-plan for ${signed(gain)} aUEC`,
+      icon: 'git-branch-outline',
+      tone: 'info',
+    },
+    suggestion && { ...DONE, text: suggestion.title, undo: suggestion.actions[0]?.run },
+  ];
+  return { prompt: { ...prompt, remark: remarks.find(Boolean) || prompt.remark }, report };
+}

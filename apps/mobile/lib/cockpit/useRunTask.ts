@@ -1,0 +1,113 @@
+import { courseOf, kioskStep, type KioskStep } from '@companion/rules/cockpit';
+import { withStatus, type Action, type Run } from '@companion/rules/ledger';
+import { figure, scu, signed } from '@companion/shared/format';
+import { useQuotesOf } from '@/lib/cargo/hooks';
+import { useLedger } from '@/lib/ledger/useLedger';
+import { cargoLabel, DEAL_VERBS } from '@/lib/ledger/wording';
+import { useConfirmAction } from '@/lib/runs/mutations';
+import type { Replan } from '@/lib/runs/useReplan';
+import { useAddSighting } from '@/lib/sightings/hooks';
+import { SIDE_WORDS } from '@/lib/sightings/words';
+import { boxesLabel, priceLabel } from '@/lib/trade/wording';
+import type { PromptFact, PromptKey, Report, Task } from './prompt';
+
+/** A sheet about one action. It keeps that action, whatever the log does while it is open. */
+export interface KioskSheet {
+  kind: 'deal' | 'sighting';
+  action: Action;
+}
+
+function snagOf({ kind, scu: wanted, onlyScu, price, breakEven }: KioskStep): string | null {
+  if (wanted === 0) return 'The hold is full of other cargo';
+  if (onlyScu === 0) return kind === 'buy' ? 'The kiosk is sold out' : 'The kiosk won’t buy it';
+  if (onlyScu !== null) return `The kiosk ${kind === 'buy' ? 'has' : 'takes'} only ${scu(onlyScu)}`;
+  const loses = breakEven !== null && (kind === 'buy' ? price > breakEven : price < breakEven);
+  return loses ? 'At this price the leg loses money' : null;
+}
+
+function factsOf(step: KioskStep, edit: () => void): PromptFact[] {
+  const { kind, price, breakEven, boxes } = step;
+  const picks = boxes.flatMap((plan) => boxesLabel(plan)?.replace('boxes ', '') ?? []);
+  const limit = kind === 'buy' ? 'Pays up to' : 'Pays down to';
+  return [
+    picks.length > 0
+      ? { label: picks.length > 1 ? 'Boxes by ship' : 'Boxes', value: picks.join(' · ') }
+      : { label: 'Total', value: figure(price * step.scu) },
+    { label: 'Price', value: priceLabel(price), edit },
+    ...(breakEven === null ? [] : [{ label: limit, value: priceLabel(breakEven) }]),
+  ];
+}
+
+export async function takePlan({ offer, take }: Replan, report: Report): Promise<void> {
+  if (offer) report(`New plan, ${signed(offer.gain)} aUEC`, await take());
+}
+
+interface Desk {
+  replan: Replan;
+  report: Report;
+  /** Says something that has changed nothing. */
+  say(text: string): void;
+  open(sheet: KioskSheet): void;
+}
+
+export function useRunTask(run: Run | null, { replan, report, say, open }: Desk): Task | null {
+  const change = useLedger();
+  const quotesOf = useQuotesOf();
+  const confirm = useConfirmAction();
+  const addSighting = useAddSighting();
+  const step = run && kioskStep(run, quotesOf);
+  if (!step) return null;
+
+  const { kind, leg, terminalId } = step;
+  const cargo = step.scu > 0 ? cargoLabel({ ...leg, scu: step.scu }) : leg.commodityName;
+  const { verb, none } = SIDE_WORDS[kind];
+  const nothing = { terminalId, commodityId: leg.commodityId, side: kind, price: null, scu: 0 };
+  const { stopIds, reached } = courseOf(run);
+  const skip = () =>
+    change({ runIds: [run.id] }, (books, now, newId) =>
+      withStatus(books, leg.id, 'deferred', now, newId),
+    );
+  const done = DEAL_VERBS[kind];
+  const main: PromptKey =
+    step.scu === 0 || step.onlyScu === 0
+      ? {
+          label: 'Skip leg',
+          icon: 'play-skip-forward',
+          run: async () => report(`${leg.commodityName} deferred`, await skip()),
+        }
+      : {
+          label: done,
+          icon: 'checkmark',
+          run: async () => report(`${done} ${cargo}`, await confirm(step)),
+        };
+  return {
+    id: `${leg.id} ${main.label} ${leg.deals.length}`,
+    action: `${verb} ${cargo}`,
+    placeId: terminalId,
+    placeName: step.terminalName,
+    stage: `Leg ${leg.number} of ${run.legs.at(-1)!.number}`,
+    progress: reached / stopIds.length,
+    snag: snagOf(step),
+    facts: factsOf(step, () => open({ kind: 'sighting', action: step })),
+    keys: [
+      main,
+      { label: 'Adjust', icon: 'create-outline', run: () => open({ kind: 'deal', action: step }) },
+      {
+        label: none,
+        icon: 'ban-outline',
+        run: async () =>
+          report(`${leg.commodityName}: ${none.toLowerCase()}`, await addSighting(nothing)),
+      },
+      {
+        label: 'Re-plan',
+        icon: 'git-branch-outline',
+        run: () =>
+          replan.offer
+            ? takePlan(replan, report)
+            : say(
+                replan.searching ? 'Still looking for a better plan' : 'No better plan from here',
+              ),
+      },
+    ],
+  };
+}
