@@ -1,5 +1,5 @@
 import { ACCEPTANCE, button, expect, install, openTab, photograph, shown } from './support/app';
-import { writeActionMaps } from './support/bridge';
+import { PACKAGED_BRIDGE, writeActionMaps } from './support/bridge';
 import {
   draftTile,
   fingers,
@@ -36,7 +36,8 @@ test(
     await takeSeat(page, bridge);
     expect(await colourfulness(page)).toBeGreaterThan(100);
     await bridge.kill();
-    await page.goto('/');
+    // A page that the bridge served cannot be loaded again without it.
+    if (!PACKAGED_BRIDGE) await page.goto('/');
     await openTab(page, 'Controls');
     await expect(shown(page, 'The bridge is unreachable.').first()).toBeVisible();
 

@@ -5,9 +5,16 @@ import { SystemMap } from '@/components/map/SystemMap';
 import { Box, Column } from '@/components/ui/Flex';
 import { useFlight } from '@/lib/cockpit/useFlight';
 import { space } from '@/lib/theme/tokens';
+import { useStripShape } from './stripShape';
 
 function FlightMap() {
-  return <SystemMap {...useFlight().course} height={200} />;
+  const { course } = useFlight();
+  const { roomy } = useStripShape();
+  return (
+    <Box style={styles.map}>
+      <SystemMap {...course} height={roomy ? 260 : 210} />
+    </Box>
+  );
 }
 
 /** The map and the journal, beside a tablet's tiles. */
@@ -25,7 +32,8 @@ export function SidePane() {
 
 const styles = StyleSheet.create({
   // The most that leaves room for all 36 tiles on a screen 1,280 points wide.
-  pane: { width: 280, marginLeft: space.xs },
-  // A list brings a page's margins with it.
-  list: { marginHorizontal: -space.lg },
+  pane: { width: 284, marginLeft: space.xs },
+  map: { marginHorizontal: space.xs },
+  // A list brings margins of its own. They may overhang, but not the tiles or the screen's edge.
+  list: { marginHorizontal: -space.md },
 });

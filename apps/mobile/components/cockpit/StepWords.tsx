@@ -16,9 +16,13 @@ export function StepWords({ title, detail }: Pick<Prompt, 'title' | 'detail'>) {
   const [room, onLayout] = useMeasured();
   const heightOf = (text: string, { fontSize, lineHeight }: typeof LEAST) =>
     room ? wrapText(text, fontSize * zoom, room.width).lines * lineHeight : Infinity;
-  const large = TITLES.find(
+  const fitting = TITLES.filter(
     (size) => heightOf(title, size) + heightOf(detail, LEAST) <= stepHeight,
   );
+  const onOneLine = fitting.find(
+    (size) => size !== LEAST && heightOf(title, size) === size.lineHeight,
+  );
+  const large = onOneLine ?? fitting[0];
   const limit = { variant: 'figure', maxFontSizeMultiplier: STRIP_ZOOM } as const;
   const rest = (
     <Text {...limit} style={[scaled(LEAST, STRIP_ZOOM), styles.detail]}>

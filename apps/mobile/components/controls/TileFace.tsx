@@ -65,7 +65,7 @@ export function TileFace(props: TileFaceProps) {
   const words = (fontSize: number) => ({
     center: true,
     allowFontScaling: false,
-    style: [styles.words, { fontSize, lineHeight: fontSize * TILE_LINE }],
+    style: { fontSize, lineHeight: fontSize * TILE_LINE },
   });
   return (
     <View style={size}>
@@ -92,12 +92,14 @@ export function TileFace(props: TileFaceProps) {
             />
           </View>
         )}
-        <Text variant="strong" color={paint.label} {...words(fit.label)}>
-          {tile.label}
-        </Text>
-        <Text variant="tiny" color={paint.caption} {...words(fit.caption)}>
-          {lit?.caption ?? fit.captionText}
-        </Text>
+        <View style={[styles.words, { minHeight: fit.height + TILE_PADDING.between }]}>
+          <Text variant="strong" color={paint.label} {...words(fit.label)}>
+            {tile.label}
+          </Text>
+          <Text variant="tiny" color={paint.caption} {...words(fit.caption)}>
+            {lit?.caption ?? fit.captionText}
+          </Text>
+        </View>
       </View>
     </View>
   );
@@ -111,7 +113,7 @@ const styles = StyleSheet.create({
     gap: TILE_PADDING.between,
     paddingHorizontal: TILE_PADDING.across,
   },
-  words: { flexShrink: 0, alignSelf: 'stretch' },
+  words: { alignSelf: 'stretch', gap: TILE_PADDING.between },
   sunk: { transform: [{ translateY: TRAVEL }] },
   ring: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
 });

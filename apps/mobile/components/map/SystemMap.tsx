@@ -23,6 +23,8 @@ interface SystemMapProps {
   height?: number;
 }
 
+const KEY_HEIGHT = 20;
+
 const described = ({ panels, stops, here }: Sketch) =>
   [
     `Map of ${panels.map(({ name }) => name).join(' and ')}`,
@@ -31,7 +33,7 @@ const described = ({ panels, stops, here }: Sketch) =>
   ].join('. ');
 
 /** A schematic of the systems on a route, with the last known place. Nothing without distances. */
-export function SystemMap({ stopIds, reached = 0, fill, height = 240 }: SystemMapProps) {
+export function SystemMap({ stopIds, reached = 0, fill, height = 260 }: SystemMapProps) {
   const card = useCardStyle();
   const [size, onLayout] = useMeasured();
   const chart = useChart();
@@ -39,7 +41,17 @@ export function SystemMap({ stopIds, reached = 0, fill, height = 240 }: SystemMa
   const hereId = useLastKnownPlace();
   if (!chart || !travel) return null;
 
-  const sketch = size && sketchRoute({ chart, travel, stopIds, reached, hereId, ...size });
+  const sketch =
+    size &&
+    sketchRoute({
+      chart,
+      travel,
+      stopIds,
+      reached,
+      hereId,
+      ...size,
+      height: size.height - KEY_HEIGHT,
+    });
   return (
     <View
       onLayout={onLayout}
@@ -73,5 +85,5 @@ export function SystemMap({ stopIds, reached = 0, fill, height = 240 }: SystemMa
 const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
   fill: { flexGrow: 1 },
-  key: { position: 'absolute', left: space.md, right: space.md, bottom: space.sm },
+  key: { position: 'absolute', left: space.md, right: space.md, bottom: space.xs + 2 },
 });

@@ -32,9 +32,12 @@ export interface Chart {
   systemOf(locationId: string | null): ChartedSystem | null;
 }
 
-/** "ARC-L1 Wide Forest Station" and "Pyro Gateway (Stanton)" are known by their first words. */
+/** As pilots say them: "ARC-L1", "Pyro Gateway", "Shubin SAL-2". */
 const mapName = ({ name, terminal }: Location) =>
-  (terminal?.shortName ?? name).replace(/^(\w+-L\d) .*| \(.*\)$/, '$1');
+  (terminal?.shortName ?? name).replace(
+    /^(\w+-L\d) .*| \(.*\)$| Mining \w+(?= )| Research Outpost$/,
+    '$1',
+  );
 
 function middleOf(points: readonly Point[]): Point {
   const mean = (axis: keyof Point) =>

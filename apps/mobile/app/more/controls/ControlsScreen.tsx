@@ -2,6 +2,7 @@ import { withGuards, type Tile } from '@companion/rules/controls';
 import { StyleSheet } from 'react-native';
 import { NextStepStrip } from '@/components/cockpit/NextStepStrip';
 import { SidePane } from '@/components/cockpit/SidePane';
+import { useStripShape } from '@/components/cockpit/stripShape';
 import { ControlsHeader } from '@/components/controls/ControlsHeader';
 import { TileBoard } from '@/components/controls/TileBoard';
 import { Frame } from '@/components/layout/Frame';
@@ -17,13 +18,14 @@ import { space } from '@/lib/theme/tokens';
 
 function Cockpit({ tiles }: { tiles: readonly Tile[] }) {
   const { short } = useFormFactor();
+  const { roomy } = useStripShape();
   const connected = useBridgeStatus() === 'connected';
   const deck = useDeck(tiles, connected);
   const bindings = useBindings();
   const journal = useJournalBeside();
   const shown = withGuards(tiles, bindings).filter(({ hidden }) => !hidden);
   return (
-    <Row grow align="stretch" style={styles.page}>
+    <Row grow align="stretch" style={[styles.page, roomy && styles.roomy]}>
       {short && <NextStepStrip />}
       <Column grow gap="sm">
         <ControlsHeader tiles={tiles} deck={deck} />
@@ -49,5 +51,6 @@ export function ControlsScreen() {
 }
 
 const styles = StyleSheet.create({
-  page: { paddingHorizontal: space.md, paddingVertical: space.xs, overflow: 'hidden' },
+  page: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  roomy: { paddingVertical: space.sm },
 });
