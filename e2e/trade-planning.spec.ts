@@ -14,7 +14,7 @@ import {
   shown,
 } from './support/app';
 import { addShip, startWithKey, test } from './support/provider';
-import { choose, routes, searchFrom, takeTopRoute } from './support/trade';
+import { choose, routes, searchFrom, takeTopRoute, tile } from './support/trade';
 
 const ship = 'Constellation Andromeda';
 
@@ -145,5 +145,26 @@ test('a new player finds the first good sold out, takes the new plan and flies i
   );
   await expect(routes(page).first()).toContainText('Over 80% of cash');
   await takeTopRoute(page);
-  await expect(heading(page, /^Buy /)).toBeVisible();
+  const firstPlan = await heading(page, /^Buy /).innerText();
+  await button(page, /^Buy [\d,]+/)
+    .first()
+    .click();
+  await button(page, 'Sold out').click();
+  await expect(shown(page, /^Best plan from here: \+/)).toBeVisible();
+  await photograph(page, 'run-new-plan');
+  await button(page, 'Take new plan').click();
+  const step = heading(page, /^(Buy|Sell) /).or(shown(page, 'Run done'));
+  await expect(step).not.toHaveText(firstPlan);
+
+  const flown = [];
+  for (let next; (next = await step.textContent()) !== 'Run done'; flown.push(next)) {
+    await button(page, /^(Bought|Sold) as planned/).click();
+    await expect(step).not.toHaveText(next);
+  }
+  expect(flown).toHaveLength(6);
+  expect(flown[0]).toMatch(/at ArcCorp 056$/);
+  const planned = await page
+    .getByRole('group', { name: /^Planned: \+/ })
+    .getAttribute('aria-label');
+  await expect(tile(page, 'Real profit', planned.split(' ')[1])).toBeVisible();
 });

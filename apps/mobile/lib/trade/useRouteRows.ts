@@ -32,7 +32,10 @@ export function useRouteRows(found: Found | undefined, alwaysOpen: boolean) {
   const unfolded = last?.question === question ? last : { question };
   if (!found) return { question, rows: [] };
 
-  const listed = groupRoutes(found.routes).flatMap(({ key, mainLeg, best, others }) => {
+  const groups = groupRoutes(found.routes);
+  const listed = groups.flatMap(({ key, mainLeg, best, others }) => {
+    // With no other trade to make room for, there is nothing to fold.
+    if (groups.length === 1) return found.routes.map((route) => ({ route, nested: false }));
     const shown = key === unfolded.groupKey;
     const similar = {
       count: others.length,
