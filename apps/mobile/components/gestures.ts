@@ -1,4 +1,3 @@
 /** Everything that needs Reanimated. Take these from `lazyGestures`. */
 export { TileSorter } from './controls/TileSorter';
-export { SwipeToDelete } from './fleet/SwipeToDelete';
 export { PictureViewer } from './hauling/review/PictureViewer';

@@ -5,5 +5,4 @@ import { lazy } from 'react';
 const load = () => import('./gestures');
 
 export const TileSorter = lazy(async () => ({ default: (await load()).TileSorter }));
-export const SwipeToDelete = lazy(async () => ({ default: (await load()).SwipeToDelete }));
 export const PictureViewer = lazy(async () => ({ default: (await load()).PictureViewer }));
