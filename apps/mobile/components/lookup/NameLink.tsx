@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { linkProps } from '@/components/ui/keyboard';
+import { PlainText } from '@/components/ui/plain';
 
 type NameLinkProps = ({ commodityId: string } | { terminalId: string }) & { children: string };
 
@@ -11,9 +13,9 @@ export function NameLink({ children, ...target }: NameLinkProps) {
       ? navigation.navigate('Commodity', target)
       : navigation.navigate('Terminal', target);
   return (
-    <Text role="link" onPress={open} style={styles.link}>
+    <PlainText {...linkProps(open)} style={styles.link}>
       {children}
-    </Text>
+    </PlainText>
   );
 }
 

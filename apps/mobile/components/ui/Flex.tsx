@@ -1,6 +1,7 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import type { FlexStyle, ViewProps } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import { space, type Space } from '@/lib/theme/tokens';
+import { PlainView } from './plain';
 
 interface FlexProps extends ViewProps {
   gap?: Space | 'none';
@@ -27,7 +28,7 @@ const flexing = (
       flex: grow ? 1 : undefined,
       flexWrap: wrap ? 'wrap' : undefined,
     }));
-    return <View {...rest} style={style ? [layout, style] : layout} />;
+    return <PlainView {...rest} style={style ? [layout, style] : layout} />;
   };
 
 export const Box = flexing('column', 'none');

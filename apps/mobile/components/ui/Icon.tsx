@@ -1,12 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { Text } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import type { IconName } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { Box } from './Flex';
+import { PlainText } from './plain';
 
 interface IconProps {
   name: IconName;
@@ -27,9 +27,9 @@ export const Icon = memo(function Icon({ name, size = 20, tone, color }: IconPro
   }));
   // The font is loaded at start-up, so the library's component would only add two more layers.
   return (
-    <Text aria-hidden allowFontScaling={false} style={look}>
+    <PlainText aria-hidden allowFontScaling={false} style={look}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </PlainText>
   );
 });
 

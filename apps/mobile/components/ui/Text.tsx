@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import type { Tone } from '@/lib/theme/schemes';
 import { scaled } from '@/lib/theme/textScale';
 import { MAX_TEXT_SCALE, textVariants, type TextVariant } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
+import { PlainText } from './plain';
 
 interface ThemedTextProps extends TextProps {
   variant?: TextVariant;
@@ -30,7 +31,5 @@ export const Text = memo(function Text(props: ThemedTextProps) {
     textAlign: center ? 'center' : undefined,
     includeFontPadding: false,
   }));
-  return (
-    <NativeText {...rest} maxFontSizeMultiplier={limit} style={style ? [look, style] : look} />
-  );
+  return <PlainText {...rest} maxFontSizeMultiplier={limit} style={style ? [look, style] : look} />;
 });

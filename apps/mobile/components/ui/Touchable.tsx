@@ -1,5 +1,4 @@
 import { Pressable, StyleSheet, type ViewProps } from 'react-native';
-import { IN_FLOW } from '@/lib/theme/inFlow';
 import { PRESSED_OPACITY, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { spaceKeyProps } from './keyboard';
 
@@ -28,7 +27,7 @@ export function Touchable({ style, onPress, role = 'button', ...rest }: Touchabl
 }
 
 const styles = StyleSheet.create({
-  target: { ...IN_FLOW, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.45 },
 });

@@ -21,3 +21,10 @@ export function holdFocus(view: HTMLElement, onEscape: () => void): () => void {
     setTimeout(() => document.activeElement === document.body && opener?.focus());
   };
 }
+
+/** A link inside a line of text, for a pointer and for Enter. */
+export const linkProps = (onClick: () => void): object => ({
+  role: 'link',
+  onClick,
+  onKeyDown: ({ key }: KeyboardEvent) => key === 'Enter' && onClick(),
+});

@@ -1,5 +1,4 @@
 import { StyleSheet, type TextStyle } from 'react-native';
-import { IN_FLOW } from './inFlow';
 
 const kept = new Map<string, TextStyle>();
 
@@ -9,7 +8,6 @@ const kept = new Map<string, TextStyle>();
  */
 export function keptStyle<const Style extends TextStyle>(key: string, build: () => Style): Style {
   let style = kept.get(key);
-  if (!style)
-    kept.set(key, (style = StyleSheet.create({ style: { ...IN_FLOW, ...build() } }).style));
+  if (!style) kept.set(key, (style = StyleSheet.create({ style: build() }).style));
   return style as Style;
 }

@@ -1,0 +1,21 @@
+/* React Native's defaults. :where lets any style outweigh them. */
+:where(.view, .text) {
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+  list-style: none;
+}
+:where(.view) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  min-width: 0;
+  min-height: 0;
+}
+:where(.text) {
+  font-weight: normal;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}

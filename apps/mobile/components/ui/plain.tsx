@@ -1,0 +1,1 @@
+export { Text as PlainText, View as PlainView } from 'react-native';
