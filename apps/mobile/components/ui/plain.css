@@ -16,6 +16,7 @@
 }
 :where(.text) {
   font-weight: normal;
+  text-align: start;
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }
