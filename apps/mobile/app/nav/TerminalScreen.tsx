@@ -2,6 +2,7 @@ import { dotted } from '@companion/shared/format';
 import { Inset } from '@/components/layout/Inset';
 import { Page } from '@/components/layout/Page';
 import { TerminalPrices } from '@/components/lookup/TerminalPrices';
+import { TerminalWares } from '@/components/lookup/TerminalWares';
 import { MarketGate } from '@/components/market/MarketGate';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -36,6 +37,7 @@ export function TerminalScreen({ route }: ScreenProps<'Terminal'>) {
   }
   return (
     <Page
+      fill
       title={terminal?.name ?? 'Terminal'}
       subtitle={
         terminal &&
@@ -73,6 +75,7 @@ export function TerminalScreen({ route }: ScreenProps<'Terminal'>) {
             <TerminalPrices key={terminalId} terminalId={terminalId} />
           </>
         )}
+        {terminal && !trades && <TerminalWares terminal={terminal} />}
       </MarketGate>
     </Page>
   );

@@ -1,4 +1,5 @@
-import { locationText, shortName, sortedByName, type Atlas } from '@companion/market/atlas';
+import { locationText, shortName, type Atlas } from '@companion/market/atlas';
+import { sortedByName } from '@companion/shared/names';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ItemRow } from '@/components/data/ItemRow';
