@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BridgeProvider } from '@/components/bridge/BridgeProvider';
 import { JournalFollower } from '@/components/journal/JournalFollower';
+import { SightingHost } from '@/components/sightings/SightingHost';
 import { GestureHandlerRootView, KeyboardProvider } from '@/lib/device';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
 import { OverlayHost } from '@/components/layout/Overlay';
@@ -24,7 +25,9 @@ function Screens(props: NavigationProps) {
   if (!onboarded) return <OnboardingScreen />;
   return (
     <BridgeProvider>
-      <Navigation {...props} firstTab={firstTab} />
+      <SightingHost>
+        <Navigation {...props} firstTab={firstTab} />
+      </SightingHost>
       <JournalFollower />
     </BridgeProvider>
   );

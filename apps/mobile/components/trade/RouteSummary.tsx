@@ -16,17 +16,17 @@ export interface RouteProps {
   found: Found;
 }
 
-/** What a route earns and takes, and where it begins if that is not the chosen start. */
+/** What a route earns and takes, and where it begins. */
 export function RouteFigures({
   route,
-  found: { market, query },
+  found: { market },
   similar,
 }: RouteProps & { similar?: number }) {
   const firstId = route.hops[0]!.fromTerminalId;
   const first = market.terminalName(firstId);
   const start = route.emptyHop
     ? `Fly empty to ${first}, ${minutesLabel(route.emptyHop.trip.minutes)}`
-    : firstId !== query.startId && `From ${first}`;
+    : `From ${first}`;
   const facts = dotted(
     `${figure(route.profitPerScu)} per SCU`,
     minutesLabel(route.minutes),
@@ -39,7 +39,7 @@ export function RouteFigures({
         <Text variant="label">{`likely ${compact(route.likely)}`}</Text>
       </Box>
       <Text variant="small" tone="muted">
-        {[facts, dotted(start, !!similar && `${similar} similar`)].filter(Boolean).join('\n')}
+        {`${facts}\n${dotted(start, !!similar && `${similar} similar`)}`}
       </Text>
     </>
   );
