@@ -58,3 +58,15 @@ it.each([
   await pass(1);
   expect(desktop.sent).toEqual(['+n', '-n']);
 });
+
+it('tells the app of a tap that the game did not get whole', async () => {
+  const { client, desktop } = await onWifi();
+  const ended = vi.fn();
+  client.onHoldEnded(ended);
+  await client.press('auto-land');
+  await pass(1000);
+  await client.press('auto-land');
+  desktop.inFront = false;
+  await pass(1000);
+  expect(ended.mock.calls).toEqual([['auto-land', 'game-not-in-front']]);
+});

@@ -155,7 +155,7 @@ export class Guest implements Inlet<AppMessage> {
       },
       ended: (cause) => {
         this.presses.delete(id);
-        if (held && cause) this.outlet.send({ type: 'hold-ended', id, cause });
+        if (cause) this.outlet.send({ type: 'hold-ended', id, cause });
         if (held || cause)
           log.info(`Released ${title}${cause ? `, because ${HOLD_ENDS[cause]}` : ''}`);
       },

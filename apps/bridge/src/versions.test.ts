@@ -8,7 +8,7 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vites
 import { EXAMPLES } from './journal/test/examples';
 import { eventsOf, logOf } from './journal/test/parsing';
 import { buildFirstRelease } from './test/first-release';
-import { BRAKE, GEAR, paired, pressOf, soon, startScene } from './test/scene';
+import { BRAKE, GEAR, pressOf, soon, startScene } from './test/scene';
 import { nodeClient, reaches, testTile } from './testing/node-client';
 import { BridgeProcess } from './testing/process';
 

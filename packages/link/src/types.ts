@@ -113,7 +113,7 @@ export interface BridgeClient {
   release(tileId: string): void;
   /** Ends every hold. Taps run to their end. */
   releaseAll(): void;
-  /** Tells of a hold that ended while the finger was still down. */
+  /** Tells of a hold that ended while the finger was still down, or a tap that was cut short. */
   onHoldEnded(listener: (tileId: string, cause: HoldEnd) => void): () => void;
 
   /**

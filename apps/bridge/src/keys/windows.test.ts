@@ -1,14 +1,15 @@
-import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { lacking } from '@companion/testing/needs';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { gameStart, stamped } from '../journal/demo/lines';
 import { bundle } from '../packaging/bundle';
 import { WINDOWS_KOFFI, buildExecutable } from '../packaging/executable';
 import { localWindowsNode } from '../packaging/windows-node';
 import { startWine } from '../packaging/wine';
 import { itSendsRealKeys } from '../test/real-keys';
-import { GEAR, paired } from '../test/scene';
+import { GEAR, paired, soon } from '../test/scene';
 import { expectSmallApp, writeSmallApp } from '../test/small-app';
 import { BridgeProcess } from '../testing/process';
 import { installed, openStandIn, startDisplay } from '../testing/stand-in';
@@ -69,6 +70,19 @@ describe.skipIf(lacking(available, 'Wine, Xvfb and WINDOWS_NODE'))(
     }, SCAN_CODES);
 
     it('serves the app that it carries', () => expectSmallApp(scene.bridge));
+
+    it('keeps a backup, and gives out a screenshot', async () => {
+      const { backups, screenshots } = scene.client;
+      const bytes = Buffer.alloc(100_000, 'ffd8ffe00a0d1a', 'hex');
+      await backups.store(bytes);
+      expect(bytes.equals(await backups.fetch((await backups.list())[0]))).toBe(true);
+
+      writeFileSync(scene.bridge.logPath, stamped(gameStart(), Date.now() - 60_000));
+      mkdirSync(join(scene.bridge.folder, 'screenshots'));
+      writeFileSync(join(scene.bridge.folder, 'screenshots', 'contract.jpg'), bytes);
+      await soon(async () => expect((await screenshots.list()).count).toBe(1));
+      expect(bytes.equals(await screenshots.fetch((await screenshots.list()).files[0]))).toBe(true);
+    });
 
     it('says that the game runs as administrator, when the bridge does not', async () => {
       const bridge = await BridgeProcess.start({

@@ -84,6 +84,14 @@ test('a double tap is not sent to a bridge that would press it once', async () =
   expect(notice().detail).toMatch('update the bridge');
 });
 
+test('a tap that the PC cuts short no longer says “sent”', async () => {
+  await tap('auto-land');
+  bridge.broadcast({ type: 'hold-ended', id: bridge.presses[0].id, cause: 'game-not-in-front' });
+  await pass();
+  expect(signalOf('auto-land')).toBe('refused');
+  expect(notice().detail).toMatch('no longer in front');
+});
+
 test('a press with no answer does not claim that it was not sent', async () => {
   bridge.network = 'silent';
   await tap('lights', 1100);

@@ -57,8 +57,8 @@ export function createDeck({ client, now, feel }: DeckOptions) {
   const fades = new Map<string, ReturnType<typeof setTimeout>>();
   let noticeFade: ReturnType<typeof setTimeout> | undefined;
   /** Each tile's newest press. The answer to an older one is no longer news. */
-  const latest = new Map<string, object>();
-  const holds = new Map<string, Tile>();
+  const latest = new Map<string, { tile: Tile; answer: object }>();
+  const holds = new Set<string>();
   let armed: Armed | null = null;
 
   function signal(tileId: string, next?: TileSignal) {
@@ -89,13 +89,13 @@ export function createDeck({ client, now, feel }: DeckOptions) {
 
   async function fire(tile: Tile) {
     const answer = client.press(tile.id);
-    latest.set(tile.id, answer);
-    if (tile.mode === 'hold') holds.set(tile.id, tile);
+    latest.set(tile.id, { tile, answer });
+    if (tile.mode === 'hold') holds.add(tile.id);
     feel('touch');
     signal(tile.id, 'pressing');
 
     const result = await answer;
-    if (latest.get(tile.id) !== answer) return;
+    if (latest.get(tile.id)?.answer !== answer) return;
     if (!result.ok) {
       const { refusal } = result;
       const outcome = refusal.cause === 'no-answer' ? 'not confirmed' : 'not sent';
@@ -135,7 +135,7 @@ export function createDeck({ client, now, feel }: DeckOptions) {
   /** Ends every hold and closes every guard. A tap runs to its end on the PC. */
   function letGo() {
     disarm();
-    [...holds.keys()].forEach(touchUp);
+    [...holds].forEach(touchUp);
     client.releaseAll();
   }
 
@@ -151,7 +151,7 @@ export function createDeck({ client, now, feel }: DeckOptions) {
     /** Starts listening to the bridge. What it returns lets go of everything and stops. */
     open() {
       const stopListening = client.onHoldEnded((tileId, cause) => {
-        const tile = holds.get(tileId);
+        const tile = latest.get(tileId)?.tile;
         if (!tile) return;
         latest.delete(tileId);
         refuse(tile, tile.label, holdEndText(cause));

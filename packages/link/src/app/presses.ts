@@ -13,6 +13,8 @@ export class Presses {
   private nextId = 0;
   private readonly unanswered = new Map<number, (refusal?: PressRefusal) => void>();
   private readonly holds = new Map<number, string>();
+  /** Each tile's last tap, which the PC may yet cut short. */
+  private readonly taps = new Map<string, number>();
 
   constructor(private readonly options: PressesOptions) {}
 
@@ -22,6 +24,7 @@ export class Presses {
     const began = now();
     this.release(tileId);
     if (mode === 'hold') this.holds.set(id, tileId);
+    else this.taps.set(tileId, id);
 
     return new Promise((resolve) => {
       const timer = setTimeout(() => {
@@ -56,7 +59,7 @@ export class Presses {
   }
 
   holdEnded(id: number, cause: HoldEnd): void {
-    const tileId = this.holds.get(id);
+    const tileId = this.holds.get(id) ?? [...this.taps].find(([, tap]) => tap === id)?.[0];
     this.holds.delete(id);
     if (tileId !== undefined) this.options.onHoldEnded(tileId, cause);
   }
