@@ -112,6 +112,7 @@ export class LogParser {
       game: this.game,
       hold: (key, windowMs, held) => this.waiting.hold({ key, windowMs, draft: held, ts, offset }),
       overrule: (key, replace) => this.waiting.overrule(key, replace),
+      release: (isDue) => this.waiting.releaseIf((held) => isDue(held.draft)),
     });
     if (draft) this.emit({ draft, ts, offset });
   }

@@ -1,16 +1,18 @@
 import { isQuestion, suggestForTrade } from '@companion/rules/follow';
-import { counted, dotted, scu, signed } from '@companion/shared/format';
+import { counted, dotted, signed } from '@companion/shared/format';
 import { balanceChange } from '@companion/shared/journal';
 import { ItemList } from '@/components/data/ItemList';
 import { ItemRow } from '@/components/data/ItemRow';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Notice } from '@/components/ui/Notice';
+import { useArmed } from '@/lib/hooks/useArmed';
 import { clockTime } from '@/lib/journal/looks';
 import { useAccept, useDismissAllTrades, useUnrecordTrade } from '@/lib/journal/mutations';
 import { useAsked } from '@/lib/journal/outcomes';
 import { useLoggedTrades, useReview, type ListedTrade } from '@/lib/journal/queries';
 import { useWaiting } from '@/lib/journal/waiting';
+import { dealLabel } from '@/lib/ledger/wording';
 import type { PillProps } from '@/lib/theme/parts';
 
 function pillOf({ state, recorded }: ListedTrade): PillProps {
@@ -19,12 +21,17 @@ function pillOf({ state, recorded }: ListedTrade): PillProps {
   return state === 'waiting' ? { label: 'Waiting', tone: 'warn' } : { label: 'Left out' };
 }
 
-function TradeRow({ trade, onPress }: { trade: ListedTrade; onPress: () => unknown }) {
+interface TradeRowProps {
+  trade: ListedTrade;
+  disabled: boolean;
+  onPress: () => unknown;
+}
+
+function TradeRow({ trade, ...button }: TradeRowProps) {
   const { event, recorded } = trade;
   if (event.kind !== 'trade' || !event.data) return null;
-  const { side, commodity, place } = event.data;
-  const goods = `${scu(event.data.scu)} ${commodity ?? 'of unknown goods'}`;
-  const title = `${side === 'buy' ? 'Bought' : 'Sold'} ${goods}`;
+  const { side, commodity, scu, place } = event.data;
+  const title = dealLabel({ kind: side, scu, commodityName: commodity ?? 'of unknown goods' });
   return (
     <ItemRow
       title={title}
@@ -36,7 +43,7 @@ function TradeRow({ trade, onPress }: { trade: ListedTrade; onPress: () => unkno
           icon={recorded ? 'arrow-undo-outline' : 'add-circle-outline'}
           label={`${recorded ? 'Undo' : 'Record'}: ${title}`}
           tone="good"
-          onPress={onPress}
+          {...button}
         />
       }
     />
@@ -51,6 +58,8 @@ export function LoggedTrades() {
   const accept = useAccept();
   const unrecord = useUnrecordTrade();
   const dismissAll = useDismissAllTrades();
+  // Record turns into Undo, which the second half of a double tap must not press.
+  const armed = useArmed(`${trades?.filter(({ recorded }) => recorded).length}`);
 
   async function record(trade: ListedTrade) {
     const suggestion = situation && suggestForTrade([trade], situation);
@@ -64,7 +73,11 @@ export function LoggedTrades() {
       items={trades ?? []}
       keyOf={({ id }) => id}
       render={(trade) => (
-        <TradeRow trade={trade} onPress={() => (trade.recorded ? unrecord : record)(trade)} />
+        <TradeRow
+          trade={trade}
+          disabled={!armed}
+          onPress={() => (trade.recorded ? unrecord : record)(trade)}
+        />
       )}
       header={
         !!trades?.length && (

@@ -2,6 +2,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useArmed } from '@/lib/hooks/useArmed';
 import { useOutcomes } from '@/lib/journal/outcomes';
 import { useSuggestion, type SuggestionKind } from '@/lib/journal/useSuggestion';
 import { useWaiting } from '@/lib/journal/waiting';
@@ -19,45 +20,29 @@ const ICONS: Record<SuggestionKind, IconName> = {
   whichContract: 'document-text-outline',
 };
 
-interface BarProps {
-  /** Keeps the words to two lines, for a slot of fixed height. */
-  slim?: boolean;
-  skip?: readonly SuggestionKind[];
-}
-
-function Bar({ slim, skip }: BarProps) {
+function Bar() {
   const styles = useStyles();
-  const shown = useSuggestion(skip);
+  const shown = useSuggestion();
+  const armed = useArmed(shown?.key);
   if (!shown) return null;
-  const { kind, done, title, detail, actions, armed } = shown;
-  const limits = slim && { numberOfLines: 2, maxFontSizeMultiplier: 1.2 };
+  const { kind, done, title, detail, actions } = shown;
   return (
-    <Row
-      role="region"
-      aria-label="From the game"
-      wrap={!slim}
-      gap="xs"
-      style={slim ? styles.slim : styles.bar}
-    >
-      <Row aria-live="polite" style={slim ? styles.slim : styles.words}>
-        {!slim && (
-          <Icon
-            name={done ? 'checkmark-circle-outline' : ICONS[kind]}
-            tone={kind === 'withdrawal' ? 'warn' : 'good'}
-          />
-        )}
+    <Row role="region" aria-label="From the game" wrap gap="xs" style={styles.bar}>
+      <Row aria-live="polite" style={styles.words}>
+        <Icon
+          name={done ? 'checkmark-circle-outline' : ICONS[kind]}
+          tone={kind === 'withdrawal' ? 'warn' : 'good'}
+        />
         <Column grow gap="none">
-          <Text variant="label" {...limits}>
-            {title}
-          </Text>
-          {!!detail && !slim && (
+          <Text variant="label">{title}</Text>
+          {!!detail && (
             <Text variant="small" tone="muted">
               {detail}
             </Text>
           )}
         </Column>
       </Row>
-      <Row key={shown.key} wrap={!slim} gap="none" style={styles.buttons}>
+      <Row key={shown.key} wrap gap="none" style={styles.buttons}>
         {actions.map(({ label, run }, at) => (
           <Button
             key={label}
@@ -79,10 +64,10 @@ function Bar({ slim, skip }: BarProps) {
 }
 
 /** What the game log suggests, or what has just been done about it. */
-export function SuggestionBar(props: BarProps) {
+export function SuggestionBar() {
   const { events } = useWaiting();
   const hasOutcome = useOutcomes(({ fresh }) => fresh !== null);
-  return (events > 0 || hasOutcome) && <Bar {...props} />;
+  return (events > 0 || hasOutcome) && <Bar />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -96,7 +81,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.card,
   },
-  slim: { flex: 1 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: space.xs },
   buttons: { marginLeft: 'auto', maxWidth: '100%' },
 }));

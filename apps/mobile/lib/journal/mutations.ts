@@ -25,6 +25,7 @@ export function useAccept() {
       chain: sold ? { runId: sold.runId, legId: sold.id } : undefined,
       undo,
     };
+    if (change.kind === 'withdrawal') dropOutcomeOf(change.tradeId);
     addOutcome(outcome, events[0]!.at);
   };
 }

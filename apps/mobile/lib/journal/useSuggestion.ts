@@ -1,11 +1,8 @@
 import { isQuestion, type Suggestion } from '@companion/rules/follow';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useAccept, useDismiss, useUndoOutcome } from './mutations';
 import { givesWay, putAway, useAsked, useOutcomes, type Outcome } from './outcomes';
 import { useOffer, useReview } from './queries';
-
-const ARMING_MS = 350;
 
 export type SuggestionKind = Suggestion['change']['kind'];
 
@@ -69,22 +66,10 @@ function useShownOutcome(outcome: Outcome | null): ShownSuggestion | null {
   return { key: `done ${eventIds.join()}`, kind, done: true, title: text, actions, dismiss };
 }
 
-/**
- * What the game log suggests, or what has just been done about it, less the kinds in `skip`. Until
- * it is `armed`, its buttons must ignore a tap, which was meant for whatever was there before.
- */
-export function useSuggestion(
-  skip: readonly SuggestionKind[] = [],
-): (ShownSuggestion & { armed: boolean }) | null {
+/** What the game log suggests, or what has just been done about it, less the kinds in `skip`. */
+export function useSuggestion(skip: readonly SuggestionKind[] = []): ShownSuggestion | null {
   const fresh = useOutcomes(({ fresh: last }) => (last && !skip.includes(last.kind) ? last : null));
   const offer = useShownOffer(skip, fresh);
   const outcome = useShownOutcome(fresh);
-  const shown = offer ?? outcome;
-  const key = shown?.key;
-  const [armedKey, setArmedKey] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setArmedKey(key), ARMING_MS);
-    return () => clearTimeout(timer);
-  }, [key]);
-  return shown && { ...shown, armed: armedKey === key };
+  return offer ?? outcome;
 }

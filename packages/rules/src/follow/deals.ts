@@ -1,29 +1,34 @@
-import { withdrawnId } from '@companion/shared/journal';
+import { withdrawnId, type LoggedTrade } from '@companion/shared/journal';
 import { plainWords } from '@companion/shared/search';
 import type { LoggedDeal, Placement } from '../ledger';
 import { ownedShip } from './ships';
 import type { KeptEvent, Situation, Suggestion } from './types';
 
+/**
+ * The log's place can be out of date, so one that does not deal in the goods gives no terminal. A sale
+ * is the exception, since the market may lack a buyer, unless the place is where the goods come from.
+ */
+function terminalsOf({ side, place }: LoggedTrade, commodityId: string, situation: Situation) {
+  const all = situation.findPlace(place)?.terminals ?? [];
+  const quotes = situation.prices.quotes.filter((quote) => quote.commodityId === commodityId);
+  const dealing = (on: LoggedTrade['side']) =>
+    all.filter(({ id }) => quotes.some((quote) => quote.terminalId === id && quote[on] !== null));
+  const isUnlisted = dealing('buy').length + dealing('sell').length === 0;
+  const terminals = side === 'sell' && isUnlisted ? all : dealing(side);
+  return terminals.map(({ id, terminal }) => ({ id, name: terminal!.shortName }));
+}
+
 /** Null for any other event, and for a trade in goods that the bridge could not name. */
 function dealOf({ id, event, at, hull }: KeptEvent, situation: Situation): LoggedDeal | null {
   if (event.kind !== 'trade' || !event.data?.commodity) return null;
-  const { side, commodity, scu, total, place } = event.data;
-  const { commodities, quotes } = situation.prices;
+  const { side, commodity, scu, total } = event.data;
   const words = plainWords(commodity);
-  const listed = commodities.find(({ name }) => plainWords(name) === words);
-  // The log's place can be out of date, which shows when no terminal there deals in the goods.
-  const deals = (terminalId: string) =>
-    quotes.some(
-      (quote) =>
-        quote.terminalId === terminalId && quote.commodityId === listed?.id && quote[side] !== null,
-    );
+  const listed = situation.prices.commodities.find(({ name }) => plainWords(name) === words);
+  const commodityId = listed?.id ?? commodity;
   return {
-    ...{ eventId: id, side, scu, total, at },
-    commodityId: listed?.id ?? commodity,
+    ...{ eventId: id, side, scu, total, at, commodityId },
     commodityName: listed?.name ?? commodity,
-    terminals: (situation.findPlace(place)?.terminals ?? [])
-      .filter((terminal) => deals(terminal.id))
-      .map((each) => ({ id: each.id, name: each.terminal!.shortName })),
+    terminals: terminalsOf(event.data, commodityId, situation),
     shipId: (hull && ownedShip(hull, situation)?.id) ?? null,
   };
 }

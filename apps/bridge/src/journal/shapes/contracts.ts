@@ -31,9 +31,10 @@ function ended(mission: Mission, { state, word }: Ending): Draft {
 }
 
 /** Up to three lines report one ending, in no fixed order. */
-function isFirstEnding({ game, ts }: Entry, mission: Mission, ending: Ending): boolean {
+function isFirstEnding({ game, ts, release }: Entry, mission: Mission, ending: Ending): boolean {
   if (mission.stage === 'ended') return false;
   mission.stage = 'ended';
+  release((held) => held.kind === 'contract' && !!held.data.stop);
   if (ending === COMPLETED) {
     game.completions = [...game.completions, { mission, ts }].slice(-COMPLETIONS_KEPT);
   }

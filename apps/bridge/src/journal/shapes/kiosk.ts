@@ -93,7 +93,7 @@ function withdrawal({ game, ts }: Entry, blocked?: KioskRequest): Draft | undefi
     hung.side === 'buy' && blocked?.side === 'sell' && blocked.commodity === commodity;
   if (isAboard || ts - hung.ts > LONGEST_HANG_MS) return undefined;
   const deal = hung.side === 'buy' ? 'purchase' : 'sale';
-  return { kind: 'trade', text: `The ${deal} of ${goods} hung and did not go through`, withdraws };
+  return { kind: 'trade', text: `The ${deal} of ${goods} hung at the kiosk`, withdraws };
 }
 
 /** A refusal names only the side. One with no request just before it cancels nothing. */

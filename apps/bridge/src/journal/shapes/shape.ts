@@ -14,6 +14,8 @@ export interface Entry {
   hold(key: string, windowMs: number, draft: Draft): void;
   /** Replaces the latest event that is held under `key` and lets it go. False if there is none. */
   overrule(key: string, replace: (held: Draft) => Draft): boolean;
+  /** Lets the held events go that must not come after this entry's. */
+  release(isDue: (held: Draft) => boolean): void;
 }
 
 interface Reading {

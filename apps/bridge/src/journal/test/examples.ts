@@ -101,7 +101,7 @@ export const EXAMPLES = [
   ['a sale of unknown goods', [log.sell('Moon Cheese', 5, 900)], 'trade: Sold 5 SCU of an unknown commodity for 900 aUEC'],
   ['a refused buy', [log.buy('Gold', 9, 100), log.refuse('Buying', 'InsufficentFunds')], 'trade: Buying 9 SCU Gold was refused: not enough money'],
   ['a refusal with no request', [log.refuse('Selling', 'InsuffientStock')]],
-  ['a sale that hangs', [log.sell('Gold', 9, 100), 45_000, log.sell('Tin', 2, 8), log.refuse('Selling', 'WaitingForPendingResult')], 'trade: Sold 9 SCU Gold for 100 aUEC', 'trade: Selling 2 SCU Tin was refused: an earlier trade is still pending', 'trade: The sale of 9 SCU Gold hung and did not go through'],
+  ['a sale that hangs', [log.sell('Gold', 9, 100), 45_000, log.sell('Tin', 2, 8), log.refuse('Selling', 'WaitingForPendingResult')], 'trade: Sold 9 SCU Gold for 100 aUEC', 'trade: Selling 2 SCU Tin was refused: an earlier trade is still pending', 'trade: The sale of 9 SCU Gold hung at the kiosk'],
   ['a kiosk after a patch', [tagged('CommodityKiosk::Send', 'Sending BuyRequest')], 'trade: A trade at a kiosk could not be read. Enter it by hand.'],
   ["a kiosk's listing", [tagged('CEntityComponentCommodityUIProvider::LoadShopInventoryData::<lambda_1>::operator ()', 'AddingCommodityBox - commodityName[ResourceType.Waste]')]],
   ['an item', [log.shopRequest('grin_tractor_01', 19_175), log.shopAnswer('Success')], 'purchase: Bought Greycat tractor for 19,175 aUEC'],
