@@ -13,7 +13,7 @@ export const startBridge = (args: string[] = []): Promise<BridgeProcess> =>
   BridgeProcess.start(
     PACKAGED_BRIDGE
       ? {
-          command: [process.execPath, PACKAGED_BRIDGE],
+          command: [PACKAGED_BRIDGE],
           cwd: tmpdir(),
           args: ['--share-app', ...args],
         }

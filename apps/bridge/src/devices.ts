@@ -2,7 +2,7 @@ import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { deviceIdOf } from '@companion/link/crypto/keys';
 import { readMessage, secretSchema } from '@companion/link/messages';
-import { z } from 'zod';
+import * as z from 'zod';
 import { isLoopback } from './addresses';
 import { Problem, codeOf, reasonOf } from './problem';
 

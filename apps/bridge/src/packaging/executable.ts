@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inject } from 'postject';
 import { appFolder } from '../app/folder';
+import { NODE_FLAGS } from '../node-flags';
 import { bundle, inSource, installed, licenceOf } from './bundle';
 import { carriedFiles } from './carried-app';
 import { NODE_VERSION, windowsNode } from './windows-node';
@@ -15,6 +16,7 @@ const SENTINEL_FUSE = 'NODE_SEA_FUSE_fce680ab2cc467b6e072b8b5df1996b2';
 const SEA_CONFIG = {
   main: 'bridge.cjs',
   output: 'sea.blob',
+  execArgv: NODE_FLAGS,
   disableExperimentalSEAWarning: true,
 };
 

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import spawn from 'cross-spawn';
 import workspace from '../../../../package.json' with { type: 'json' };
 import { appFolder } from '../app/folder';
+import { NODE_FLAGS } from '../node-flags';
 import { Problem } from '../problem';
 import { bundle, inSource } from './bundle';
 import { carriedFiles } from './carried-app';
@@ -24,7 +25,9 @@ const MANIFEST = {
 
 /** Fills `folder` with an npm package that needs nothing from this checkout. */
 export async function writePackage(folder: string, webBuild = appFolder()): Promise<void> {
-  const { script, licences } = await bundle('main.ts', { banner: { js: '#!/usr/bin/env node' } });
+  const { script, licences } = await bundle('main.ts', {
+    banner: { js: `#!/usr/bin/env -S node ${NODE_FLAGS.join(' ')}` },
+  });
   mkdirSync(folder, { recursive: true });
   writeFileSync(join(folder, 'package.json'), JSON.stringify(MANIFEST, null, 2));
   writeFileSync(join(folder, 'bridge.cjs'), script, { mode: 0o755 });

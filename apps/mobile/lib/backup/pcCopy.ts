@@ -15,9 +15,9 @@ import { RECORDS_KEY } from '@/lib/db/records';
 import { ask } from '@/lib/feedback/question';
 import { announce } from '@/lib/feedback/toast';
 import { queries } from '@/lib/queries';
-import type { RestorePlan } from './actions';
-import { backupText, parseBackup } from './format';
-import { checkRecords, readRecords } from './records';
+import { planRestoreFrom, type RestorePlan } from './actions';
+import { backupText } from './format';
+import { readRecords } from './records';
 
 /** Gathers a burst of changes into one copy. */
 const GATHER_MS = 1500;
@@ -33,12 +33,6 @@ const COPIES = queryOptions({
 
 /** Every pairing's copies, newest first. Call it only while connected. */
 export const usePcCopies = () => useQuery(COPIES);
-
-async function planRestoreFrom(text: string): Promise<RestorePlan> {
-  const backup = parseBackup(text);
-  await checkRecords(backup.records);
-  return { backup, present: await readRecords() };
-}
 
 export const planRestoreFromPc = async (copy: BackupCopy): Promise<RestorePlan> =>
   planRestoreFrom(new TextDecoder().decode(await bridgeClient.backups.fetch(copy)));
