@@ -35,7 +35,7 @@ function everyScreen(): string[] {
 
 /** The buttons that open a screen's sheets. Each after the first opens one on top of the last. */
 const SHEETS: Record<string, (string | RegExp)[][]> = {
-  trade: [['Filters', 'Place or system'], [/^Ship:/]],
+  trade: [['Filters', 'Place or system'], [/^Ship:/], [/^Buy [\d,]+/], ['Look up prices']],
   'runs/run0': [['Adjust']],
   cargo: [['Add', /^Commodity:/]],
   fleet: [['Add']],

@@ -2,9 +2,9 @@ import { NavigationContainerRefContext, NavigationContext } from '@react-navigat
 import {
   createContext,
   use,
-  useEffect,
   useEffectEvent,
   useId,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactNode,
@@ -61,11 +61,14 @@ function Panel({ label, maxWidth, centred, tall, onDismiss, children }: OverlayP
   const covered = ids.slice(0, -1).includes(id);
   const dialog = useRef<View>(null);
   const dismiss = useEffectEvent(onDismiss);
-  useEffect(() => {
+  useLayoutEffect(() => {
     changeIds((open) => [...open, id]);
     return () => changeIds((open) => open.filter((other) => other !== id));
   }, [id, changeIds]);
-  useEffect(() => (covered ? undefined : holdFocus(dialog.current, () => dismiss())), [covered]);
+  useLayoutEffect(
+    () => (covered ? undefined : holdFocus(dialog.current, () => dismiss())),
+    [covered],
+  );
 
   const room = useWindowDimensions().width - (centred ? 2 * space.xl : 0);
   const size = { width: Math.min(room, maxWidth), height: tall ? '100%' : undefined } as const;
