@@ -3,7 +3,6 @@ import { bestBuyer, topBuyers } from '@companion/rules/cargo';
 import type { CargoLine } from '@companion/rules/ledger';
 import { auec, dotted, figure } from '@companion/shared/format';
 import type { PriceQuote } from '@companion/shared/market';
-import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
 import { NameLink } from '@/components/lookup/NameLink';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +10,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { Kiosk } from '@/lib/sightings/store';
+import { ILLEGAL_PILL } from '@/lib/trade/badges';
 import { BuyerRow } from './BuyerRow';
 
 interface CargoCardProps {

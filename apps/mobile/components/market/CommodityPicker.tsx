@@ -2,10 +2,8 @@ import type { Commodity } from '@companion/shared/market';
 import type { ReactNode } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { commoditiesOf, usePrices } from '@/lib/market/hooks';
-import type { PillProps } from '@/lib/theme/parts';
+import { ILLEGAL_PILL } from '@/lib/trade/badges';
 import { WaitingSheet } from './WaitingSheet';
-
-export const ILLEGAL_PILL: PillProps = { label: 'Illegal', tone: 'bad', icon: 'warning-outline' };
 
 export const commodityText = ({ name }: Commodity) => ({
   name,

@@ -12,7 +12,6 @@ import { scu, signed } from '@companion/shared/format';
 import { LEG_STATUSES, type LegStatus, type Side } from '@companion/shared/ledger';
 import { DealRow } from '@/components/ledger/DealRow';
 import { NameLink } from '@/components/lookup/NameLink';
-import { ILLEGAL_PILL } from '@/components/market/CommodityPicker';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
 import { FigureLine } from '@/components/ui/FigureLine';
@@ -23,6 +22,7 @@ import { Text } from '@/components/ui/Text';
 import { useQuotesOf } from '@/lib/cargo/hooks';
 import { useLegStatus } from '@/lib/runs/mutations';
 import { gainTone, STATUS_LABELS } from '@/lib/runs/wording';
+import { ILLEGAL_PILL } from '@/lib/trade/badges';
 import { ActionPrice } from './ActionPrice';
 import { LegLoads } from './LegLoads';
 

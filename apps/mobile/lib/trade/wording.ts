@@ -1,7 +1,6 @@
 import type { BoxPlan, LoadLimit } from '@companion/rules/trade';
 import type { Trip } from '@companion/rules/travel';
 import { auec, counted, dotted, figure, scu } from '@companion/shared/format';
-import type { PriceQuote } from '@companion/shared/market';
 import { filterName } from './filters';
 import type { Found } from './search';
 
@@ -14,12 +13,6 @@ export const LIMIT_LABELS: Record<LoadLimit, string> = {
   demand: 'Limited by demand',
   cash: 'Limited by cash',
 };
-
-export function demandLabel({ demandScu, demandEstimated }: PriceQuote): string {
-  if (demandScu === null) return 'demand not reported';
-  if (demandScu === 0) return 'no demand';
-  return `${demandEstimated ? 'estimated demand' : 'demand'} ${scu(demandScu)}`;
-}
 
 export const boxesLabel = ({ boxes }: Pick<BoxPlan, 'boxes'>): string | null =>
   boxes.length === 0

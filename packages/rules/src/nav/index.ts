@@ -6,5 +6,4 @@ export {
   type QuantumDrive,
 } from './flight-plan';
 export { fuelStopsIn, type FuelStops } from './fuel-stops';
-export { quotesAt } from './terminal-prices';
 export { treeRows, type TreeRow } from './tree';
