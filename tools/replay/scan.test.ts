@@ -1,7 +1,9 @@
+import { cropToContract } from '@companion/ocr/node/crop';
+import { readPictureFile } from '@companion/ocr/node/read-file';
 import { draftContract, gazetteerOf } from '@companion/rules/contract-text';
 import { lackingRecordings, recording } from '@companion/testing/needs';
 import { describe, expect, it } from 'vitest';
-import { captureText, samples, scoreOf } from '../bench/hauling/scan-score';
+import { captureText, sampleFile, samples, scoreOf } from '../bench/hauling/scan-score';
 import { loadMarket } from './market';
 import { replay } from './scan';
 
@@ -23,6 +25,14 @@ describe.skipIf(lackingRecordings())('on real contracts', { timeout: 300_000 }, 
       doubts: [],
     });
     expect(cutOff.doubts[0]).toMatch(/cut off/);
+  });
+
+  it('reads a screenshot that is cropped to its contract, with no doubt', async () => {
+    const { locations, prices } = await loadMarket(recording('market'));
+    const sample = samples().find(({ id }) => id === 'shot-30');
+    const text = await readPictureFile(await cropToContract(sampleFile(sample.files.image)));
+    const draft = draftContract(text, gazetteerOf(locations, prices.commodities));
+    expect(scoreOf(draft, sample)).toMatchObject({ right: true, highlighted: false });
   });
 
   it('gets each text capture right or highlights it', async () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { completeDraft, doubtsIn, draftFromLog, pairWithScans, supersedes } from '.';
+import { completeDraft, doubtsIn, draftFromContract, draftFromLog, pairWithScans, supersedes } from '.';
+import { draftLoad, saved } from '../hauling/test/contracts';
 import { anyLoads, draftOf, KNOWN, summaryOf, summaryOfLoads, wrappedLines } from './test/screen';
 
 const TITLE = 'Rookie Rank - Small Cargo Haul';
@@ -130,4 +131,10 @@ describe('a scan', () => {
     expect(supersedes(whole(4), early)).toBe(false);
     expect(supersedes(whole(3), scan('Tin', 7, 'Levski'))).toBe(false);
   });
+});
+
+it('knows a contract that was saved before the log told of it', () => {
+  const contract = saved('c', [draftLoad(7, ['Checkmate'], 'Levski', 'Tin')], { title: TITLE });
+  const logs = [logged([delivery('Iron')]), logged([delivery('Tin')]), logged([delivery('Tin')])];
+  expect(pairing(logs, [draftFromContract(contract)])).toEqual([-1, 0, -1]);
 });

@@ -9,6 +9,7 @@ import {
   GAME_BOX_SIZES,
   imbalanceOf,
   isEstimate,
+  repeatsAny,
   sameContractAmong,
   standingDoubt,
   stopsFromEntry,
@@ -149,6 +150,12 @@ describe('a contract that is already saved', () => {
   it('is known once a load has been split into trips', () => {
     const trips = [loads[0], draftLoad(4, ['A'], 'Y'), draftLoad(3, ['A'], 'Y')];
     expect(sameContractAmong(entryOf(loads), [saved('c', trips)]).id).toBe('c');
+  });
+
+  it('makes a later scan a repeat, as an earlier scan does', () => {
+    expect(repeatsAny(draft(loads), [], [saved('c', loads)])).toBe(true);
+    expect(repeatsAny(draft(loads), [draft(loads)], [])).toBe(true);
+    expect(repeatsAny(draft(loads), [draft(loads, 60_000), draft([loads[0]])], [])).toBe(false);
   });
 
   it('is not one that only shares its title and payout', () => {
