@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { completeDraft, doubtsIn, draftFromContract, draftFromLog, pairWithScans, supersedes } from '.';
+import {
+  completeDraft,
+  doubtsIn,
+  draftFromContract,
+  draftFromLog,
+  pairWithScans,
+  supersedes,
+} from '.';
 import { draftLoad, saved } from '../hauling/test/contracts';
 import { anyLoads, draftOf, KNOWN, summaryOf, summaryOfLoads, wrappedLines } from './test/screen';
 
