@@ -33,18 +33,13 @@ export function CargoCard(props: CargoCardProps) {
     <Card role="group" aria-label={name}>
       <Column gap="none">
         <Row gap="none">
-          <Column grow gap="none">
-            <Row wrap>
-              <Text variant="heading">
-                {`${figure(line.scu, 2)} SCU `}
-                <NameLink commodityId={line.commodityId}>{name}</NameLink>
-              </Text>
-              {illegal && <Pill {...ILLEGAL_PILL} />}
-            </Row>
-            <Text variant="small" tone="muted">
-              {dotted(shipName, line.cost === null ? 'cost unknown' : `cost ${figure(line.cost)}`)}
+          <Row grow wrap>
+            <Text variant="heading">
+              {`${figure(line.scu, 2)} SCU `}
+              <NameLink commodityId={line.commodityId}>{name}</NameLink>
             </Text>
-          </Column>
+            {illegal && <Pill {...ILLEGAL_PILL} />}
+          </Row>
           <IconButton icon="create-outline" label={`Edit ${name}`} onPress={() => onEdit(line)} />
           <IconButton
             icon="trash-outline"
@@ -52,6 +47,9 @@ export function CargoCard(props: CargoCardProps) {
             onPress={() => onDelete(line)}
           />
         </Row>
+        <Text variant="small" tone="muted">
+          {dotted(shipName, line.cost === null ? 'cost unknown' : `cost ${figure(line.cost)}`)}
+        </Text>
         <Text variant="label" tone={best ? 'good' : 'muted'}>
           {best ? `Worth up to ${auec(best.value)}${where}` : 'No buyer with room is known'}
         </Text>

@@ -41,7 +41,7 @@ interface LegStepProps {
 
 export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell }: LegStepProps) {
   const quotesOf = useQuotesOf();
-  const { set, resume } = useLegStatus(leg);
+  const { set, resume } = useLegStatus();
   const { status, commodityName, number, real } = leg;
   const [sold, deferred] = [status === 'sold', status === 'deferred'];
   const profit = expectedProfit(leg, quotesOf);
@@ -52,7 +52,7 @@ export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell 
     if (next === 'bought' && real.loadedScu === 0 && !sold) return add('buy');
     if (next === 'sold' && real.soldScu === 0 && (real.leftScu > 0 || leg.deals.length === 0))
       return add('sell');
-    return next === status || set(next);
+    return next === status || set(leg, next);
   }
 
   return (
@@ -111,15 +111,18 @@ export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell 
         )}
         <Choices even label="Status" options={STATUSES} value={status} onChange={choose} />
         <Row wrap>
-          {deferred && <Button mode="contained-tonal" label="Resume" onPress={resume} />}
+          {deferred && (
+            <Button grow mode="contained-tonal" label="Resume" onPress={() => resume(leg)} />
+          )}
           {(status === 'bought' || real.leftScu < 0) && (
-            <Button mode="contained-tonal" label="Bought more" onPress={() => add('buy')} />
+            <Button grow mode="contained-tonal" label="Bought more" onPress={() => add('buy')} />
           )}
           {sold && aboardScu > 0 && (
-            <Button mode="contained-tonal" label="Sold more" onPress={() => add('sell')} />
+            <Button grow mode="contained-tonal" label="Sold more" onPress={() => add('sell')} />
           )}
           {!deferred && aboardScu > 0 && (
             <Button
+              grow
               mode="contained-tonal"
               label={sold ? 'Sell what is aboard' : 'Other buyers'}
               onPress={onSell}

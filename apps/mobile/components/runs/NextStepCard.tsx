@@ -1,7 +1,7 @@
 import { asPlanned, nextAction, runFigures, type Entry, type Run } from '@companion/rules/ledger';
 import { auec, dotted, scu, signed } from '@companion/shared/format';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
@@ -19,11 +19,20 @@ import { LegLoads } from './LegLoads';
 /** The next action takes the button's place, where the second half of a double tap would land. */
 const DOUBLE_TAP_MS = 400;
 
+function useSettled(step: string | null): boolean {
+  const [settled, setSettled] = useState<string | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(step), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [step]);
+  return settled === step;
+}
+
 export function NextStepCard({ run, onDeal }: { run: Run; onDeal: (deal: Entry) => void }) {
   const [atlas, navigation, confirm] = [useAtlas(), useNavigation(), useConfirmAction()];
   const { real, cash } = runFigures(run);
-  const [settling, setSettling] = useState(false);
   const next = nextAction(run, useQuotesOf());
+  const settled = useSettled(next && `${next.leg.id} ${next.leg.deals.length}`);
   if (!next) {
     return (
       <Card>
@@ -41,11 +50,8 @@ export function NextStepCard({ run, onDeal }: { run: Run; onDeal: (deal: Entry) 
   const buying = kind === 'buy';
   const terms = price === nextAction(run)?.price ? 'as planned' : `at ${priceLabel(price)}`;
   const shortBy = buying && cash !== null ? Math.round(price * next.scu - cash) : 0;
-  const asShown = async () => {
-    setSettling(true);
-    await announced(`${DEAL_VERBS[kind]} ${scu(next.scu)} ${leg.commodityName}`, confirm(next));
-    setTimeout(() => setSettling(false), DOUBLE_TAP_MS);
-  };
+  const asShown = () =>
+    announced(`${DEAL_VERBS[kind]} ${scu(next.scu)} ${leg.commodityName}`, confirm(next));
   return (
     <Card>
       <Column gap="xs">
@@ -65,14 +71,16 @@ export function NextStepCard({ run, onDeal }: { run: Run; onDeal: (deal: Entry) 
             tone="warn"
           >{`That is ${auec(shortBy)} more than this run’s cash.`}</Text>
         )}
-        <ActionPrice action={next} />
+        <Row>
+          <ActionPrice action={next} />
+        </Row>
       </Column>
       <Row align="stretch" wrap>
         {next.scu > 0 ? (
           <Button
             grow
             label={`${DEAL_VERBS[kind]} ${terms}`}
-            disabled={settling}
+            disabled={!settled}
             onPress={asShown}
           />
         ) : (

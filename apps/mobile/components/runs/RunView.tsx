@@ -20,7 +20,6 @@ import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { announced } from '@/lib/ledger/useLedger';
 import { useTakePlan } from '@/lib/runs/mutations';
 import { LegStep } from './LegStep';
-import { NextStepCard } from './NextStepCard';
 import { RunAdvice } from './RunAdvice';
 import { RunTiles } from './RunTiles';
 
@@ -33,13 +32,15 @@ export function RunView({ run }: { run: Run }) {
   const [selling, setSelling] = useState(false);
   const sell = () => setSelling(true);
   const current = nextAction(run)?.leg;
+  const map = <SystemMap {...courseOf(run)} height={260} />;
+  // It goes under the shorter pane.
+  const mapOnLeft = twoPanes && run.legs.length > 2;
 
   const now = (
     <>
-      <NextStepCard run={run} onDeal={setDeal} />
-      <RunAdvice run={run} onSell={sell} />
+      <RunAdvice run={run} onDeal={setDeal} onSell={sell} />
       <RunTiles run={run} aboardScu={scuOf(parcelsOfLegs(cargo, run.legs))} />
-      {twoPanes && <SystemMap {...courseOf(run)} height={300} />}
+      {mapOnLeft && map}
     </>
   );
   const steps = (
@@ -60,7 +61,7 @@ export function RunView({ run }: { run: Run }) {
           ))}
         </Column>
       </Card>
-      {!twoPanes && <SystemMap {...courseOf(run)} />}
+      {!mapOnLeft && map}
     </>
   );
   return (

@@ -23,7 +23,7 @@ function expectTheSampleRecords(records) {
     contracts: [{ title: 'Small Haul', payout: 50_250, status: 'inProgress' }],
     contractStops: [{ done: true }, { locationName: 'A depot of my own', boxes: 12 }],
     loadouts: [{ resistance: 42.5, consumableIds: ['sabir'] }],
-    tiles: [{ label: 'Doors', builtIn: false }],
+    tiles: [{ label: 'Doors', builtIn: false, doubleTap: false }],
   });
   expect(records.settings).toContainEqual({ key: 'staleHours', value: '12' });
   const [run] = runsOf(records);

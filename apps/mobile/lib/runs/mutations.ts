@@ -76,21 +76,22 @@ export function useConfirmAction() {
     });
 }
 
-export function useLegStatus(leg: Leg) {
+export function useLegStatus() {
   const change = useLedger();
-  const part = { runIds: [leg.runId] };
   return {
-    set(status: LegStatus) {
+    set(leg: Leg, status: LegStatus) {
       const dropped = dealsAgainst(leg, status).length;
       return announced(
         `${leg.commodityName} is ${status}${dropped ? `: ${counted(dropped, 'deal')} removed` : ''}`,
-        change(part, (books, now, newId) => withStatus(books, leg.id, status, now, newId)),
+        change({ runIds: [leg.runId] }, (books, now, newId) =>
+          withStatus(books, leg.id, status, now, newId),
+        ),
       );
     },
-    resume: () =>
+    resume: (leg: Leg) =>
       announced(
         `${leg.commodityName} resumed`,
-        change(part, (books, now, newId) => resumed(books, leg.id, now, newId)),
+        change({ runIds: [leg.runId] }, (books, now, newId) => resumed(books, leg.id, now, newId)),
       ),
   };
 }

@@ -79,7 +79,7 @@ export function cargoOf(deals: readonly Deal[]): CargoLine[] {
         updatedAt: parcels.reduce((latest, { lastAt }) => Math.max(latest, lastAt), 0),
       };
     })
-    .sort((a, b) => a.commodityName.localeCompare(b.commodityName) || a.key.localeCompare(b.key));
+    .sort((a, b) => (`${a.commodityName}\n${a.key}` < `${b.commodityName}\n${b.key}` ? -1 : 1));
 }
 
 /** The room that cargo takes in one ship. */

@@ -56,11 +56,3 @@ export function nextAction({ legs }: Run, quotesOf = NO_QUOTES): Action | null {
   const leg = diverted ?? hop.find(({ status }) => status === 'planned') ?? hop[0];
   return leg ? actionOf(leg, leg.status === 'planned' ? 'buy' : 'sell', quotesOf) : null;
 }
-
-/** A leg's profit, once what is still to be done has been done at the present prices. */
-export function expectedProfit(leg: Leg, quotesOf = NO_QUOTES): number {
-  if (!isOpen(leg)) return leg.real.profit;
-  const cost = leg.real.unitCost ?? actionOf(leg, 'buy', quotesOf).price;
-  const scu = leg.status === 'planned' ? scuOf(leg.loads) : leg.real.leftScu;
-  return leg.real.profit + scu * (actionOf(leg, 'sell', quotesOf).price - cost);
-}

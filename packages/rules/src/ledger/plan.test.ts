@@ -183,7 +183,7 @@ describe('Chain', () => {
       expect([status, pilot.figures().cash]).toEqual(['active', cash]);
     };
     const statuses = fc.array(fc.constantFrom(...LEG_STATUSES), { minLength: 1, maxLength: 6 });
-    fc.assert(fc.property(statuses, fc.nat(), check), SEEDED);
+    fc.assert(fc.property(statuses, fc.nat(), check), { ...SEEDED, numRuns: 100 });
   });
 });
 
@@ -200,6 +200,13 @@ describe('the best plan from where the ship is', () => {
     expect(pilot.take().flown().legs).toMatchObject([{ commodityId: 'iron', toTerminalId: 'C' }]);
     expect(pilot.offer()).toBeNull();
     expect(pilot.undo().flown().legs).toMatchObject([{ commodityId: 'gold' }]);
+  });
+
+  it('weighs later legs on the cash that they would really have', () => {
+    const pilot = new Pilot().open({ maxLegs: 2, budget: 9600 }).see('A', 'buy', { scu: 0 });
+    const tinOnTheBudget = Math.floor(9600 / 500) * 100;
+    const ironFromHere = 96 * 20;
+    expect(pilot.offer().gain).toBe(ironFromHere - tinOnTheBudget);
   });
 
   it('finds other buyers when the planned one will not buy', () => {

@@ -9,10 +9,11 @@ import {
   type Task,
   type TradeIndex,
   type TradeMarket,
+  type TradeRoute,
 } from '../trade';
 import { withLeg, type Books } from './books';
 import { parcelsOfLegs, type CargoLine } from './cargo';
-import { driftOf, outlookOf } from './drift';
+import { driftOf, incomeOf, outlookOf, stillEarns } from './drift';
 import { actionOf, type QuotesOf } from './next-action';
 import { chained, chainPoint, chainQuery, plannedAfter, takenBy, type Onward } from './onward';
 import type { Planning } from './plan';
@@ -40,7 +41,7 @@ export type NewPlan = ({ kind: 'route' } & Onward) | { kind: 'sale'; plan: SaleP
 /** `gain` is the profit that it adds to the present plan's. */
 export type Offer = NewPlan & { gain: number };
 
-const withStatus = ({ legs }: Run, status: Leg['status']) =>
+const legsThatAre = ({ legs }: Run, status: Leg['status']) =>
   legs.filter((leg) => leg.status === status);
 const carrying = ({ legs }: Run) => legs.filter((leg) => !leg.deferred && leg.real.leftScu > 0);
 const lastTrade = ({ legs }: Run) =>
@@ -55,7 +56,7 @@ export function saleQueryOf(
   const leg = run.legs.find(({ id }) => id === last?.legId);
   const planned = last?.kind === 'sell' ? leg?.toTerminalId : leg?.fromTerminalId;
   const startId = last?.terminalId ?? planned ?? null;
-  const full = leg?.status === 'sold' && withStatus(run, 'bought').length === 0 && startId;
+  const full = leg?.status === 'sold' && legsThatAre(run, 'bought').length === 0 && startId;
   return {
     startId,
     now,
@@ -73,19 +74,18 @@ function saleOffer(run: Run, conditions: Conditions): Offer | null {
   const plan = planSale(conditions.market, saleQueryOf(run, conditions));
   const costOf = (id: string) =>
     carrying(run).find((leg) => leg.commodityId === id)?.real.unitCost ?? 0;
-  const present = withStatus(run, 'bought').map((leg) => {
-    const { now: profit, scu } = outlookOf(leg, conditions.quotesOf(leg.commodityId));
-    return { profit, income: profit + scu * (leg.real.unitCost ?? 0) };
-  });
-  if (plan.total <= sum(present, ({ income }) => income) + 0.5) return null;
+  const present = legsThatAre(run, 'bought').map((leg) =>
+    outlookOf(leg, conditions.quotesOf(leg.commodityId)),
+  );
+  if (plan.total <= sum(present, incomeOf) + 0.5) return null;
   const sales = plan.stops.flatMap((stop) => stop.sales);
   const profit = sum(sales, ({ commodityId, scu, total }) => total - scu * costOf(commodityId));
-  return { kind: 'sale', plan, gain: profit - sum(present, (each) => each.profit) };
+  return { kind: 'sale', plan, gain: profit - sum(present, (each) => each.now) };
 }
 
 function* routeOffer(run: Run, conditions: Conditions): Task<Offer | null> {
   const { index, quotesOf, hold, cargo, options, now, staleHours } = conditions;
-  const bought = withStatus(run, 'bought');
+  const bought = legsThatAre(run, 'bought');
   const afterOrder = bought.at(-1)?.order ?? 0;
   const planned = plannedAfter(run, afterOrder);
   const [next] = planned;
@@ -99,45 +99,59 @@ function* routeOffer(run: Run, conditions: Conditions): Task<Offer | null> {
   const behind = bought.at(-1) ?? (atNext ? null : chainPoint(run));
   const startId = behind ? destinationOf(behind).terminalId : next.fromTerminalId;
 
-  const due = sum(bought, (leg) => leg.real.leftScu * actionOf(leg, 'sell', quotesOf).price);
+  const outlook = (leg: Leg) => outlookOf(leg, quotesOf(leg.commodityId));
+  const query = chainQuery(
+    run,
+    hold,
+    cargoAfter(cargo, bought),
+    sum(bought.map(outlook), incomeOf),
+  );
+  const present = stillEarns(planned, query.budget, quotesOf);
+  const plannedOn = Math.max(
+    run.createdAt,
+    ...planned.flatMap((leg) => [leg.buyObservedAt, leg.sellObservedAt]),
+  );
+  // Unless something has changed, the player has seen that route already and chosen another.
+  const isNews = (route: TradeRoute) =>
+    startId !== next.fromTerminalId ||
+    planned.some((leg) => actionOf(leg, 'buy').scu < leg.scu || outlook(leg).causes.length > 0) ||
+    route.legs.some(
+      (leg) => Math.max(leg.buyQuote.observedAt, leg.sellQuote.observedAt) > plannedOn,
+    );
+
   const endId = options.loop ? run.legs[0]!.fromTerminalId : options.endId;
-  const search = (emptyFirstHop: boolean) =>
-    bestRoute(index, {
-      ...chainQuery(run, hold, cargoAfter(cargo, bought), due),
-      startId,
+  function* offerFrom(fromId: string, emptyFirstHop: boolean): Task<Offer | null> {
+    const route = yield* bestRoute(index, {
+      ...query,
+      startId: fromId,
       now,
       staleHours,
       maxLegs: new Set(planned.map(({ order }) => order)).size,
       options: { ...options, loop: false, endId, emptyFirstHop },
     });
-  const route = (yield* search(options.emptyFirstHop)) ?? (yield* search(true));
-  if (!route) return null;
+    const gain = (route?.profit ?? 0) - present;
+    return route && gain > 0 && isNews(route)
+      ? { kind: 'route', route, afterOrder, hold, gain }
+      : null;
+  }
 
-  const outlooks = planned.map((leg) => outlookOf(leg, quotesOf(leg.commodityId)));
-  const present = sum(outlooks, (outlook) => outlook.now);
-  const plannedOn = Math.max(
-    ...planned.flatMap((leg) => [leg.buyObservedAt, leg.sellObservedAt]),
-    run.createdAt,
+  const fromHere = yield* offerFrom(startId, options.emptyFirstHop);
+  const flyable = planned.find((leg) => outlook(leg).now > 0);
+  if (flyable === next)
+    return fromHere && fromHere.gain > present * CLEARLY_BETTER ? fromHere : null;
+  // The present plan would now fly on empty, so a new one may too.
+  return (
+    fromHere ??
+    (yield* offerFrom(startId, true)) ??
+    (flyable ? yield* offerFrom(flyable.fromTerminalId, false) : null)
   );
-  // Unless something has changed, the player has seen this route already and chosen another.
-  const news =
-    startId !== next.fromTerminalId ||
-    planned.some((leg) => actionOf(leg, 'buy').scu < leg.scu) ||
-    outlooks.some(({ causes }) => causes.length > 0) ||
-    route.legs.some(
-      (leg) => Math.max(leg.buyQuote.observedAt, leg.sellQuote.observedAt) > plannedOn,
-    );
-  const gain = route.profit - present;
-  return news && gain > Math.abs(present) * CLEARLY_BETTER
-    ? { kind: 'route', route, afterOrder, hold, gain }
-    : null;
 }
 
 /** The best plan from where the ship is, if it beats going on as planned. */
 export function* bestOffer(run: Run, conditions: Conditions): Task<Offer | null> {
   const drifted = (leg: Leg) => driftOf(leg, conditions.quotesOf(leg.commodityId)) !== null;
-  const bought = withStatus(run, 'bought');
-  const next = withStatus(run, 'planned').slice(0, 1);
+  const bought = legsThatAre(run, 'bought');
+  const next = legsThatAre(run, 'planned').slice(0, 1);
   const leftOver = bought.length === 0 && (chainPoint(run)?.real.leftScu ?? 0) > 0;
   const selling = bought.some(drifted) || (leftOver && !next.some(drifted));
   return (selling ? saleOffer(run, conditions) : null) ?? (yield* routeOffer(run, conditions));
