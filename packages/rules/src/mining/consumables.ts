@@ -1,6 +1,6 @@
 import type { Consumable } from '@companion/shared/mining';
 
-// Sources, and how to update these figures: docs/guide/mining-and-shop.md.
+// Sources, and how to update these figures: docs/dev/mining-figures.md.
 export const CONSUMABLES_VERSION = '4.10';
 
 /** Changes in percent. Saved loadouts refer to an item by its name, so never rename one. */

@@ -1,6 +1,6 @@
 import type { RockType } from '@companion/shared/mining';
 
-// Sources, and how to update these figures: docs/guide/mining-and-shop.md.
+// Sources, and how to update these figures: docs/dev/mining-figures.md.
 export const ROCKS_VERSION = '4.9.0';
 export const ROCK_PRICES_DATE = '5 June 2026';
 
