@@ -103,9 +103,61 @@ test('check 8: 150 SCU are ordered within a hold of 96', ACCEPTANCE, async ({ pa
   await enterContract(page, 'Bulk Haul', 120, 'Baijini Point', 'Everus Harbor');
   await button(page, 'Optimize route').click();
   await expect(page.getByRole('alert')).toContainText(/Exceeds capacity by 24 SCU\s*Bulk Haul/);
+  await expect(tick(page, /^Load 70/)).toBeVisible();
   await photograph(page, 'hauling-exceeds');
   await button(page, 'Leave it out').click();
   await expect(tile(page, 'Peak load: 70 SCU')).toBeVisible();
+});
+
+test('a haul is split, shared with the fleet, shortened and flown a tap a visit', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 1800 });
+  await install(page, 'Try with sample data');
+  await addShip(page, HULL_OF_96);
+  await addShip(page, 'Freelancer MAX');
+  await openTab(page, 'Hauling');
+  await typeContract(page, 'Bulk Haul', 124, 'Everus Harbor', 'Port Tressler');
+  await field(page, /^Largest box/).fill('16');
+  await button(page, 'Confirm').click();
+  await enterContract(page, 'Small Haul', 10, 'Baijini Point', 'Port Tressler');
+  await button(page, 'Optimize route').click();
+
+  await button(page, 'Split into trips').click();
+  await expect(tile(page, 'Peak load: 96 SCU')).toBeVisible();
+  await expect(tick(page, /^Load 28 SCU/)).toContainText('Boxes: 1 × 16, 1 × 8, 1 × 4');
+  await button(page, 'Undo').click();
+  await button(page, 'Use the fleet').click();
+  await expect(tick(page, /^Load 124/)).toContainText(/Andromeda: 6 × 16\s+Freelancer MAX: 1 × 16/);
+  await expect(visits(page)).toHaveText([/Everus/, /Baijini/, /Tressler/]);
+
+  await expect(shown(page, /^\d+ Gm less than nearest next$/)).toBeVisible();
+  await page.getByRole('switch', { name: 'Shortest order' }).click();
+  const shortest = [/Baijini/, /Everus/, /Tressler/];
+  await expect(visits(page)).toHaveText(shortest);
+  await expect(
+    shown(page, /About \d+ min to go\s+100,500 aUEC · about \d+k an hour/),
+  ).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Map of Stanton\. Stop 1, Baijini/ })).toBeVisible();
+  for (const place of ['Baijini Point', 'Everus Harbor', 'Port Tressler']) {
+    await button(page, `Done at ${place}`).click();
+    await expect(shown(page, `Done at ${place}`)).toBeVisible();
+  }
+  await expect(tile(page, 'Stops left: 0')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(tile(page, 'Stops left: 2')).toBeVisible();
+
+  const rows = await page.getByRole('checkbox').allTextContents();
+  await restart(page);
+  await expect(shown(page, 'Whole fleet · 216 SCU')).toBeVisible();
+  await expect(visits(page)).toHaveText(shortest);
+  await expect(page.getByRole('checkbox')).toHaveText(rows);
+  await photograph(page, 'hauling-fleet');
+
+  await openTab(page, 'Missions');
+  await button(page, /^Bulk Haul/).click();
+  await button(page, 'Mark done').click();
+  await expect(shown(page, '2 of 2 stops done')).toBeVisible();
 });
 
 test('a contract is entered, hauled, edited and deleted offline, with no key', async ({
@@ -173,9 +225,9 @@ test('the form keeps each value with its field, and notices a saved contract', a
   await boxes(page, 2, 3).fill('12');
 
   await button(page, 'Remove load 1').click();
-  await button(page, 'Remove').click();
+  // Any sooner, the next removal would be taken for the second half of a double tap.
+  await page.waitForTimeout(500);
   await stop(page, 1, 1).getByRole('button', { name: 'Remove this stop' }).click();
-  await button(page, 'Remove').click();
   await expect(location(page, 1, 1)).toHaveValue('Everus Harbor');
   await expect(boxes(page, 1, 1)).toHaveValue('12');
   await expect(shown(page, 'This contract is already saved')).toBeVisible();

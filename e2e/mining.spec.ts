@@ -65,6 +65,14 @@ test('a loadout is worked out, saved, reopened and deleted with no key or networ
   await button(page, 'Undo').click();
   await expect(button(page, 'Delete Hard rocks')).toBeVisible();
 
+  await button(page, 'Clear').click();
+  await field(page, 'Base resistance').fill('12.345');
+  await expect(result(page, 'resistance')).toContainText('12.35%');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Saved “Bare laser”')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(button(page, /^Delete Bare laser/)).toHaveCount(2);
+
   await button(page, /^Rock type/).click();
   await field(page, 'Search rocks and minerals').fill('borase');
   await page.keyboard.press('Enter');

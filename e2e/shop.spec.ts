@@ -43,6 +43,30 @@ test.describe('on the recorded market', () => {
     await photograph(page, 'shop');
     expect(JSON.stringify(provider.requests)).not.toContain('items_prices_all');
 
+    const asked = provider.requests.length;
+    await button(page, 'Refresh stock').click();
+    await expect.poll(() => provider.requests.length).toBeGreaterThan(asked);
+    await expect(button(page, 'Refresh stock')).toBeEnabled();
+
+    await search.fill('s1 guns');
+    const guns = button(page, /Gun · Size 1\b/);
+    await expect(guns.first()).toBeVisible();
+    const top = await guns.first().innerText();
+    const underFinger = () =>
+      page.evaluate<string | undefined>(
+        "document.elementFromPoint(100, 500).closest('button')?.innerText",
+      );
+    await page.mouse.move(100, 500);
+    await page.mouse.wheel(0, 1200);
+    await expect(shown(page, top.split('\n')[0]!)).toHaveCount(0);
+    await expect.poll(underFinger).toContain('Size 1');
+    const place = await underFinger();
+    await page.mouse.click(100, 500);
+    await expect(page.getByRole('group', { name: /^Rarity index/ })).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(search).toBeVisible();
+    await expect.poll(underFinger).toBe(place);
+
     await setAirplaneMode(context, true);
     await search.fill('raft');
     await button(page, /^RAFT/).click();

@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
-import { ItemList } from '@/components/data/ItemList';
 import { Scroller } from '@/components/layout/Scroller';
+import { SystemMap } from '@/components/map/SystemMap';
+import { DistancesNotice } from '@/components/market/DistancesNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useStayAwake } from '@/lib/display/useStayAwake';
-import { useStartFrom, useTickVisit, useToggleStop } from '@/lib/hauling/mutations';
+import { useStartFrom } from '@/lib/hauling/mutations';
 import { useHaulPlan } from '@/lib/hauling/useHaulPlan';
 import { routeNote } from '@/lib/hauling/words';
+import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { HaulSummary } from './HaulSummary';
-import { VisitStep } from './VisitStep';
+import { VisitList } from './VisitList';
 
 /** The chosen contracts' visits in order. It fills its parent, and opens at the next visit. */
 export function HaulRoute({ header }: { header?: ReactNode }) {
   const planned = useHaulPlan({ offering: true });
-  const toggleStop = useToggleStop();
-  const tickVisit = useTickVisit();
+  const { twoPanes } = useFormFactor();
   const startFrom = useStartFrom();
   useStayAwake(!!planned && planned.plan.stopsLeft > 0);
 
@@ -32,31 +33,22 @@ export function HaulRoute({ header }: { header?: ReactNode }) {
   }
   const { haul, plan } = planned;
   const { visits, next } = plan;
+  const stopIds = visits.map(({ locationId, name }) => locationId ?? name);
+  const map = <SystemMap stopIds={stopIds} reached={next} height={200} />;
   return (
-    <ItemList
-      items={visits}
-      keyOf={({ stops }) => stops[0]!.stop.id}
-      ItemSeparatorComponent={null}
-      initialScrollIndex={next > 1 && next < visits.length ? next - 1 : undefined}
+    <VisitList
+      plan={plan}
       header={
         <>
           {header}
+          <DistancesNotice />
           <HaulSummary {...planned} />
+          {twoPanes && map}
         </>
       }
-      render={(visit, index) => (
-        <VisitStep
-          visit={visit}
-          number={index + 1}
-          state={index < next ? 'done' : index === next ? 'current' : 'ahead'}
-          last={index === visits.length - 1}
-          holdScu={plan.holdScu}
-          onToggle={toggleStop}
-          onDone={tickVisit}
-        />
-      )}
       footer={
         <>
+          {!twoPanes && map}
           <Text variant="small" tone="muted">
             {routeNote(plan)}
           </Text>

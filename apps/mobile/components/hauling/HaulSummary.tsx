@@ -1,8 +1,10 @@
 import { figure, scu } from '@companion/shared/format';
+import { useNavigation } from '@react-navigation/native';
 import { Toggle } from '@/components/forms/Toggle';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useFreeHold } from '@/lib/cargo/hooks';
 import { usePreference } from '@/lib/db/preferences';
 import { wantsShortestPreference } from '@/lib/hauling/preferences';
 import type { PlannedHaul } from '@/lib/hauling/useHaulPlan';
@@ -10,13 +12,33 @@ import { outlookLine, savingLine, visitsLine } from '@/lib/hauling/words';
 import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { ShortfallNotice } from './ShortfallNotice';
 
+function TradeCargoNotice({ hold }: Pick<PlannedHaul, 'hold'>) {
+  const navigation = useNavigation();
+  const free = useFreeHold(hold);
+  if (!hold || !free || free.cargoScu === hold.cargoScu) return null;
+  return (
+    <Notice
+      title={`Trade cargo takes ${scu(hold.cargoScu - free.cargoScu)} of the hold`}
+      action={{ label: 'Cargo Notes', onPress: () => navigation.navigate('CargoNotes') }}
+    />
+  );
+}
+
 /** What stands above the visits: any obstacle, the totals and the choice of order. */
 export function HaulSummary({ haul, hold, plan, shortest }: PlannedHaul) {
   const openTab = useOpenTab();
   const [wantsShortest, setWantsShortest] = usePreference(wantsShortestPreference);
-  if (plan.shortfall) return <ShortfallNotice haul={haul} shortfall={plan.shortfall} />;
+  if (plan.shortfall) {
+    return (
+      <>
+        <TradeCargoNotice hold={hold} />
+        <ShortfallNotice haul={haul} shortfall={plan.shortfall} />
+      </>
+    );
+  }
   return (
     <>
+      <TradeCargoNotice hold={hold} />
       {!hold && (
         <Notice
           tone="warn"
@@ -48,7 +70,7 @@ export function HaulSummary({ haul, hold, plan, shortest }: PlannedHaul) {
       <Text variant="label">{outlookLine(plan)}</Text>
       <Toggle
         label="Shortest order"
-        hint={savingLine(shortest)}
+        hint={savingLine(plan, shortest)}
         value={wantsShortest}
         onChange={setWantsShortest}
       />

@@ -65,12 +65,21 @@ interface VisitStepProps extends Omit<StopRowProps, 'row'> {
   visit: PlannedVisit;
   number: number;
   state: 'done' | 'current' | 'ahead';
+  first: boolean;
   last: boolean;
   onDone: (name: string, stops: ContractStop[]) => unknown;
 }
 
 /** One step of the route's stepper, on its slice of the card. */
-export function VisitStep({ visit, number, state, last, onDone, ...shared }: VisitStepProps) {
+export function VisitStep({
+  visit,
+  number,
+  state,
+  first,
+  last,
+  onDone,
+  ...shared
+}: VisitStepProps) {
   const styles = useStyles();
   const { name, stops, refuelling } = visit;
   const done = state === 'done';
@@ -81,7 +90,7 @@ export function VisitStep({ visit, number, state, last, onDone, ...shared }: Vis
     ),
   );
   return (
-    <Box style={[styles.slice, number === 1 && styles.first, last && styles.last]}>
+    <Box style={[styles.slice, first && styles.first, last && styles.last]}>
       <Step state={state} number={number} last={last}>
         <Row align="flex-start">
           <Column grow gap="none">

@@ -7,6 +7,7 @@ import {
 } from '@companion/rules/hauling';
 import type { Hold } from '@companion/shared/fleet';
 import { useEffect, useMemo, useRef } from 'react';
+import { useFreeHold } from '@/lib/cargo/hooks';
 import { usePreference } from '@/lib/db/preferences';
 import { useFleet, useHold, useShipChoice } from '@/lib/fleet/hooks';
 import { useTask } from '@/lib/trade/useTask';
@@ -14,28 +15,37 @@ import { marksPreference, shortestPreference, wantsShortestPreference } from './
 import { useHaul, type Haul } from './useHaul';
 import { useFuelPlanner, useHaulMap } from './useHaulMap';
 
+/** Short, since it also runs behind the flight controls. */
+const SLICE_MS = 8;
+
+/** Each tick makes the saving out of date, and a search of more stops than this takes seconds. */
+const MAX_OFFERED_STOPS = 150;
+
 export interface PlannedHaul {
   haul: Haul;
   /** Null with no ship. */
   hold: Hold | null;
   plan: HaulPlan;
-  /** The last search's result. Null where there is nothing to shorten. */
+  /** The last search's result. Undefined during the first, and null where none is made. */
   shortest: ShortestHaul | null | undefined;
 }
 
 export const useHaulHold = (): Hold | null => useHold(useShipChoice('haul')[0]);
 
+/** Trade cargo that is aboard takes room too. */
 export function useHaulRequest(haul: Haul | undefined, hold: Hold | null): HaulRequest | undefined {
   const { loaded, ships } = useFleet();
-  const hulls = useMemo(() => (hold ? (hold.hulls?.length ? hold.hulls : [hold]) : []), [hold]);
+  const free = useFreeHold(hold);
+  const ready = loaded && (!hold || !!free);
+  const hulls = useMemo(() => (free ? (free.hulls?.length ? free.hulls : [free]) : []), [free]);
   const flying = useMemo(
     () => ships.filter(({ id }) => hulls.some(({ shipId }) => shipId === id)),
     [ships, hulls],
   );
   const planFuel = useFuelPlanner(flying);
   return useMemo(
-    () => (haul && loaded ? { ...haul, contracts: haul.chosen, hulls, planFuel } : undefined),
-    [haul, loaded, hulls, planFuel],
+    () => (haul && ready ? { ...haul, contracts: haul.chosen, hulls, planFuel } : undefined),
+    [haul, ready, hulls, planFuel],
   );
 }
 
@@ -59,17 +69,17 @@ export function useHaulPlan({ offering }: { offering: boolean }): PlannedHaul | 
   const newMarks = plan && plan.marks !== marks ? plan.marks : null;
   useKeptOnce(newMarks, request, keepMarks);
 
-  const canShorten = !!plan && !plan.shortfall && plan.gm > 0;
-  const seeks = canShorten && !plan.isShortest && (wanted || offering);
+  const offered = offering && !!plan && plan.stopsLeft <= MAX_OFFERED_STOPS;
+  const seeks = (wanted || offered) && !!plan && !plan.isShortest && !plan.shortfall && plan.gm > 0;
   const search = useMemo(
     () => (request && seeks ? () => shortestHaul(request, map) : null),
     [request, seeks, map],
   );
-  const { result, working } = useTask(search);
+  const { result, working } = useTask(search, SLICE_MS);
   useKeptOnce(wanted && seeks && !working ? result : null, request, store);
 
   if (!haul || !plan) return undefined;
-  return { haul, hold, plan, shortest: plan.isShortest ? stored : canShorten ? result : null };
+  return { haul, hold, plan, shortest: plan.isShortest ? stored : seeks ? result : null };
 }
 
 /** A failed save puts the old value back, so trying again for the same request would never end. */

@@ -102,9 +102,9 @@ export function outlookLine(plan: HaulPlan): string {
   return `${time}\n${dotted(auec(payout), rate, leftOut)}`;
 }
 
-export function savingLine(shortest: ShortestHaul | null | undefined): string {
+export function savingLine({ gm }: HaulPlan, shortest: ShortestHaul | null | undefined): string {
   if (shortest === undefined) return 'Searching…';
-  if (shortest === null) return 'No known distance to shorten';
+  if (shortest === null) return gm > 0 ? 'Switch it on to search' : 'No known distance to shorten';
   if (shortest.savedGm > 0) return `${roughGm(shortest.savedGm)} less than nearest next`;
   return shortest.proven ? 'Nearest next is the shortest' : 'No shorter order was found';
 }

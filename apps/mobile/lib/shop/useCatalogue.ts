@@ -1,6 +1,6 @@
-import { sortedByName } from '@companion/market/atlas';
 import { catalogueOf, catalogueSearch } from '@companion/rules/shop';
 import type { ShopList } from '@companion/shared/market';
+import { sortedByName } from '@companion/shared/names';
 import { oncePer, useShopList } from '@/lib/market/hooks';
 
 const searchableOf = oncePer((list: ShopList) => {
