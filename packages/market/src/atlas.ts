@@ -1,4 +1,5 @@
 import type { Location } from '@companion/shared/market';
+import { sortedByName } from '@companion/shared/names';
 import type { SearchText } from '@companion/shared/search';
 
 /** Look-ups over the location tree. An id that it does not know gives nothing, never an error. */
@@ -18,8 +19,6 @@ export interface Atlas {
 }
 
 export const shortName = (location: Location) => location.terminal?.shortName ?? location.name;
-
-export { sortedByName } from '@companion/shared/names';
 
 export function createAtlas(all: readonly Location[]): Atlas {
   const index = new Map(all.map((location) => [location.id, location]));
