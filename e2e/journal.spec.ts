@@ -1,4 +1,4 @@
-import { appendFileSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { appendFileSync, mkdirSync, renameSync, truncateSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import * as log from '@companion/bridge/journal/demo/lines';
 import { mergeTests } from '@playwright/test';
@@ -133,6 +133,10 @@ test('the journal totals, filters, holds still, and fills in what it missed', as
   await bridge.restart();
   await expect(shown(page, 'Awarded 3 aUEC')).toHaveCount(1);
   await expect(shown(page, 'Awarded 2 aUEC')).toHaveCount(1);
+
+  truncateSync(bridge.logPath, log.stamped(log.gameStart()).length);
+  play(bridge, award(4));
+  await expect(shown(page, 'Awarded 4 aUEC')).toBeInViewport();
 
   writeFileSync(bridge.logPath, log.stamped(log.gameStart()));
   await expect(tile(page, 'Earned: 0')).toBeVisible();

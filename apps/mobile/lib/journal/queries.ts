@@ -14,17 +14,19 @@ import { useShallow } from 'zustand/react/shallow';
 import { usePreference } from '@/lib/db/preferences';
 import { useRecordsQuery } from '@/lib/db/records';
 import type { Sql } from '@/lib/db/sql';
+import { drafts } from '@/lib/db/tables/drafts';
 import { loggedEvents } from '@/lib/db/tables/journal';
 import { useFleet } from '@/lib/fleet/hooks';
 import { CONTRACT_TABLES, listHaulContracts } from '@/lib/hauling/contracts';
 import { oncePer, useLocations, usePrices, type MarketList } from '@/lib/market/hooks';
 import { LEDGER_TABLES, previewTrades, recordedEvents } from '@/lib/runs/logged';
+import { listWaitingHauls } from '@/lib/scan/loggedHauls';
 import { tradeStartPreference } from '@/lib/trade/preferences';
 import { useJournal } from './feed';
 import { readTrades, readWaiting } from './store';
 
-/** The events, and every table that a suggestion can change. */
-export const FOLLOWED = { tables: [loggedEvents, ...LEDGER_TABLES, ...CONTRACT_TABLES] };
+/** The events, and every table that a suggestion depends on. */
+export const FOLLOWED = { tables: [loggedEvents, drafts, ...LEDGER_TABLES, ...CONTRACT_TABLES] };
 
 const NO_LOCATIONS: readonly Location[] = [];
 const NO_PRICES = { commodities: [], quotes: [] };
@@ -48,7 +50,8 @@ async function readFollowed(sql: Sql) {
   const waiting = await readWaiting(sql);
   const withdrawn = waiting.flatMap(({ event }) => withdrawnId(event) ?? []);
   const recorded = await recordedEvents(sql, withdrawn);
-  return { waiting, recorded, contracts: await listHaulContracts(sql), now: Date.now() };
+  const drafted = (await listWaitingHauls(sql)).map(({ mission }) => mission);
+  return { waiting, recorded, drafted, contracts: await listHaulContracts(sql), now: Date.now() };
 }
 
 const isComing = ({ data, restoring, refreshing }: MarketList<unknown>) =>

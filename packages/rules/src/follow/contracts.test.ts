@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { wordingOf } from './index';
-import { kept, MINUTE, NOW, place, suggested } from './test/situation';
+import { review, wordingOf } from './index';
+import { kept, MINUTE, NOW, place, situation, suggested } from './test/situation';
 
 const stop = (load, kind, locationName, commodityName) => ({
   ...{ load, kind, locationName, commodityName },
@@ -76,6 +76,13 @@ describe('a stop', () => {
     const visit = offer([...pickups, made('drop', 'Tin', 'Tin', 'Orison')], ...both);
     expect([visit.events, visit.certain]).toEqual([pickups, true]);
     expect(wordingOf(visit, [], []).question).toBe('Tick off 4 pickups at Everus Harbor?');
+  });
+
+  test('of a draft waits for its review, and holds up no other', () => {
+    const [early, other] = [made('pickup', 'draft', 'Gold'), made('pickup', 'k', 'Tin')];
+    const reviewed = (drafted) => review([early, other], situation({ contracts: both, drafted }));
+    expect(reviewed(['draft'])).toMatchObject({ suggestions: [{ events: [other] }], passed: [] });
+    expect(reviewed([]).passed).toEqual([early]);
   });
 
   test('is the one where the player is, and none if that is unknown', () => {

@@ -105,7 +105,8 @@ export function suggestForContract(
     if (!kind || stopKindOf(next) !== kind) break;
     contracts = withTicks(contracts, edits.at(-1)!);
     const reading = read(next, contracts, situation.now);
-    if (reading.choices.length > 0 && !reading.certain) break;
+    if (reading.choices.length === 0) continue;
+    if (!reading.certain) break;
     events.push(next);
     edits.push(...reading.choices);
   }

@@ -65,6 +65,10 @@ export const couldChangeRecords = (event: JournalEvent): boolean =>
 export const endsContract = (event: JournalEvent): boolean =>
   event.kind === 'contract' && ENDINGS.includes(event.data.state);
 
+/** A haul that is reviewed only after its pickup still has that pickup offered. */
+const awaitsDraft = ({ event }: KeptEvent, { drafted }: Situation) =>
+  event.kind === 'contract' && drafted.some((key) => key === event.data.key);
+
 export interface Review {
   /** At most one each for trades, contracts, the ship and the place, in that order. */
   suggestions: Suggestion[];
@@ -83,7 +87,8 @@ export function review(waiting: readonly KeptEvent[], situation: Situation): Rev
         found.suggestions.push(suggestion);
         break;
       }
-      found.passed.push(events.shift()!);
+      const idle = events.shift()!;
+      if (!awaitsDraft(idle, situation)) found.passed.push(idle);
     }
   }
   return found;

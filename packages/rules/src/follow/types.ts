@@ -21,6 +21,8 @@ export interface KeptEvent {
 export interface Situation {
   /** The open ones, and those finished on the present haul. */
   contracts: readonly ContractWithStops[];
+  /** The keys of hauls whose drafts await review. */
+  drafted: readonly string[];
   /** The ids of withdrawn trades that are still in the books. */
   recorded: ReadonlySet<string>;
   ships: readonly Pick<OwnedShip, 'id' | 'name' | 'hull' | 'cargoScu'>[];

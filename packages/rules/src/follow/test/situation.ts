@@ -11,6 +11,7 @@ const quote = (name, buy, sell) => ({ terminalId: terminal(name), commodityId: '
 
 export const situation = (given = {}) => ({
   contracts: [],
+  drafted: [],
   recorded: new Set(),
   ships: [],
   activeShipId: null,
