@@ -38,6 +38,13 @@ export function OnboardingScreen() {
           <Welcome full={twoPanes} />
         </Column>
         <Column gap="sm" style={[styles.half, twoPanes && styles.shrinking]}>
+          {restored && (
+            <Notice
+              tone="good"
+              title="Your records are back"
+              message="A backup holds no key. Add yours, or skip."
+            />
+          )}
           <Card>
             <Text role="heading" aria-level={2} variant="heading">
               Add your market key
@@ -54,13 +61,6 @@ export function OnboardingScreen() {
               </Row>
             )}
           </RestoreFromFile>
-          {restored && (
-            <Notice
-              tone="good"
-              title="Your records are back"
-              message="A backup holds no key. Add yours, or skip."
-            />
-          )}
           <Text variant="tiny" tone="muted" center>
             No account, no tracking. Your key is sent only to UEX.
           </Text>

@@ -32,15 +32,13 @@ export function RunView({ run }: { run: Run }) {
   const [selling, setSelling] = useState(false);
   const sell = () => setSelling(true);
   const current = nextAction(run)?.leg;
-  const map = <SystemMap {...courseOf(run)} height={260} />;
-  // It goes under the shorter pane.
-  const mapOnLeft = twoPanes && run.legs.length > 2;
+  const map = <SystemMap {...courseOf(run)} />;
 
   const now = (
     <>
       <RunAdvice run={run} onDeal={setDeal} onSell={sell} />
       <RunTiles run={run} aboardScu={scuOf(parcelsOfLegs(cargo, run.legs))} />
-      {mapOnLeft && map}
+      {twoPanes && map}
     </>
   );
   const steps = (
@@ -61,7 +59,7 @@ export function RunView({ run }: { run: Run }) {
           ))}
         </Column>
       </Card>
-      {!mapOnLeft && map}
+      {!twoPanes && map}
     </>
   );
   return (

@@ -9,24 +9,25 @@ import { files, newFile, pathOf, query } from '@/test/sqlite';
 import { openRecords, openSample } from './databases';
 import { MIGRATIONS } from './migrations';
 
-// Each released format, as the app of that time wrote it for the same records. Never edit one.
+// Each released format, as the app of that time wrote it for the same records and what was new in it.
+// Never edit one.
 const released = (name) => readFileSync(join(__dirname, '../../test/formats', name));
 const upTo = (last) => Array.from({ length: last }, (_, index) => index + 1);
 
-function expectTheSampleRecords(records) {
+function expectTheSampleRecords(records, format) {
   expect(records).toMatchObject({
     ships: [
       { hull: { name: 'Constellation Andromeda', cargoScu: 96 } },
       { nickname: 'Night Owl', corrections: { cargoScu: 40 } },
     ],
-    runs: [{ shipName: 'Night Owl', budget: 500_000 }],
     contracts: [{ title: 'Small Haul', payout: 50_250, status: 'inProgress' }],
     contractStops: [{ done: true }, { locationName: 'A depot of my own', boxes: 12 }],
     loadouts: [{ resistance: 42.5, consumableIds: ['sabir'] }],
     tiles: [{ label: 'Doors', builtIn: false, doubleTap: false }],
   });
   expect(records.settings).toContainEqual({ key: 'staleHours', value: '12' });
-  const [run] = runsOf(records);
+  const [run, ...later] = runsOf(records);
+  expect(run).toMatchObject({ shipName: 'Night Owl', budget: 500_000 });
   expect(run.legs).toMatchObject([
     {
       status: 'sold',
@@ -40,6 +41,19 @@ function expectTheSampleRecords(records) {
   expect(cargoOf(records.deals)).toMatchObject([
     { commodityName: 'Iron', scu: 40, shipId: null, cost: null },
   ]);
+  if (format < 2) return expect(later).toEqual([]);
+
+  const deals = [{ source: 'logged', eventId: 'event' }, { kind: 'writeOff' }];
+  const leg = {
+    status: 'sold',
+    shares: [{ scu: 40 }],
+    detours: [{ terminalName: 'Seraphim' }],
+    deals,
+  };
+  expect(later).toMatchObject([{ shipId: null, legs: [leg] }]);
+  expect(records.sightings).toMatchObject([{ side: 'buy', price: 7100 }]);
+  const filters = records.settings.find(({ key }) => key === 'trade.options');
+  expect(JSON.parse(filters.value)).toMatchObject({ stationsOnly: true });
 }
 
 async function freshFile() {
@@ -50,7 +64,7 @@ async function freshFile() {
 test.each(upTo(MIGRATIONS.length))('a database of format %d opens whole', async (format) => {
   files.set(pathOf('player'), await newFile(released(`database-${format}.db`)));
   await openRecords();
-  expectTheSampleRecords(await readRecords());
+  expectTheSampleRecords(await readRecords(), format);
 
   const schemaOf = (file) => query(file, 'select name, sql from sqlite_schema order by 1');
   const fresh = await freshFile();
@@ -64,7 +78,7 @@ test.each(upTo(BACKUP_FORMAT))('a backup of format %d restores whole', async (fo
   expect((await readRecords()).ships).toEqual([]);
   await restoreRecords(records);
   expect(await readRecords()).toEqual(records);
-  expectTheSampleRecords(records);
+  expectTheSampleRecords(records, format);
 });
 
 test('the drizzle tables match the database, and a backup covers all but the passing ones', async () => {

@@ -144,6 +144,23 @@ describe('a deal that is both typed and logged', () => {
     expect(desk.run().legs.map(({ real }) => real.loadedScu)).toEqual([38, 40, 40]);
   });
 
+  test('is one when the step was confirmed long before the trade', () => {
+    const desk = planned().confirm();
+    desk.now += 40 * MINUTE;
+    desk.log('buy', 38, 3900).confirm();
+    desk.now += 40 * MINUTE;
+    expect(desk.log('sell', 38, 5000).list()).toEqual([
+      ['buy', 38, 3900],
+      ['sell', 38, 5000],
+    ]);
+  });
+
+  test('is two when the rest is sold after waiting for the buyer', () => {
+    const desk = bought().type('sell', 30, 4500, leg);
+    desk.now += 40 * MINUTE;
+    expect(desk.log('sell', 10, 1500).leg().real.soldScu).toBe(40);
+  });
+
   test('is two when a quick loop is back at the same kiosk', () => {
     const desk = new Desk().start(LOOP).confirm().confirm().confirm().confirm();
     expect(desk.log('buy', 40, 4000).placed).toMatchObject({ how: 'first', leg: { id: 'again' } });

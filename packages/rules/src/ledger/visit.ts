@@ -4,13 +4,14 @@ import { isTrade } from './sums';
 
 /** How long a stay at one kiosk can last. */
 export const VISIT_MS = 15 * 60_000;
-/** How long after the fact a player may still type a leg's figures. */
+/** How far from the fact a player may type a leg's figures. */
 export const EVENING_MS = 6 * 3_600_000;
 
 export interface Visit {
   commodityId: string;
   /** The terminals that it can have been at. Empty when that is unknown. */
   terminalIds: readonly string[];
+  scu: number;
   at: number;
 }
 
@@ -18,12 +19,14 @@ export interface Visit {
  * The deals in one commodity that belong to one stay at a kiosk, nearest in time first. The clock
  * alone cannot tell, since a short loop is back within minutes: a trade elsewhere ends the stay.
  */
-export function dealsOfVisit(books: Books, { commodityId, terminalIds, at }: Visit): Deal[] {
+export function dealsOfVisit(books: Books, { commodityId, terminalIds, scu, at }: Visit): Deal[] {
   const elsewhere = (deal: Deal, here: readonly string[]) =>
     deal.terminalId !== null && here.length > 0 && !here.includes(deal.terminalId);
   const inTime = (deal: Deal) => {
-    const typedLater = deal.eventId === null && deal.legId !== null && deal.at > at;
-    return Math.abs(deal.at - at) <= (typedLater ? EVENING_MS : VISIT_MS);
+    const tappedAhead = deal.scu === scu || (deal.kind === 'buy' && deal.source === 'planned');
+    const typedApart =
+      deal.eventId === null && deal.legId !== null && (deal.at > at || tappedAhead);
+    return Math.abs(deal.at - at) <= (typedApart ? EVENING_MS : VISIT_MS);
   };
   const leftSince = (deal: Deal) => {
     const here = deal.terminalId === null ? terminalIds : [deal.terminalId, ...terminalIds];
