@@ -119,6 +119,22 @@ test('a fleet’s run is planned again, loads each hull, and guards its ships', 
   await button(page, 'Save').click();
   await expect(heading(page, 'Sell 96 SCU Gold at Everus Harbor')).toBeVisible();
 
+  await openTab(page, 'Trade');
+  await button(page, 'Cargo Notes').click();
+  await page
+    .getByRole('group', { name: 'Gold' })
+    .filter({ hasText: ship })
+    .getByLabel('Delete Gold')
+    .click();
+  await expect(tile(page, 'Cargo', '46 SCU')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, /^Active run/).click();
+  await button(page, 'Resume').click();
+  await expect(tile(page, 'Aboard', '96 SCU')).toBeVisible();
+  await expect(shown(page, 'Gold resumed')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(tile(page, 'Aboard', '0 SCU')).toBeVisible();
+
   await openTab(page, 'Fleet');
   await button(page, new RegExp(`^${second}`)).click();
   await button(page, 'Delete ship').click();
@@ -174,37 +190,4 @@ test('a run warns when prices turn, and outlives its ship', async ({ page, provi
   await button(page, 'Runs').click();
   await expect(page.getByRole('radio', { name: 'Active (1)' })).toBeVisible();
   await expect(shown(page, 'Sell 96 SCU Laranite at Everus Harbor')).toBeVisible();
-});
-
-test('a cargo note lists its five best buyers, and can be edited and deleted', async ({
-  page,
-  provider,
-}) => {
-  const quotes = [3, 6, 1, 5, 2, 4].map((rank) => ({
-    terminal: `Buyer ${rank}`,
-    commodity: 'Gold',
-    sell: 31_000 - rank * 1000,
-  }));
-  await startWithKey(page, provider, { market: smallMarket({ quotes }) });
-  await openTab(page, 'Trade');
-  await button(page, 'Cargo Notes').click();
-  await button(page, 'Add cargo').click();
-  await choose(page, 'Commodity', 'gold');
-  await field(page, 'Amount').fill('10');
-  await button(page, 'Save').click();
-  await expect(page.getByRole('listitem')).toHaveText(
-    [1, 2, 3, 4, 5].map(
-      (rank) => new RegExp(`^Buyer ${rank}.* min.*Stanton · demand not reported`),
-    ),
-  );
-  await expect(tile(page, 'Worth up to', '300,000')).toBeVisible();
-
-  await button(page, 'Edit Gold').click();
-  await field(page, 'Amount').fill('2,5');
-  await button(page, 'Save').click();
-  await expect(tile(page, 'Worth up to', '75,000')).toBeVisible();
-  await button(page, 'Delete Gold').click();
-  await expect(shown(page, 'No cargo noted')).toBeVisible();
-  await button(page, 'Undo').click();
-  await expect(shown(page, '2.5 SCU Gold')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Buyer } from '@companion/rules/cargo';
 import { dotted, figure } from '@companion/shared/format';
-import { sideOf } from '@companion/shared/market';
+import { isLawless, sideOf, type Location } from '@companion/shared/market';
 import { PriceAge } from '@/components/market/PriceAge';
 import { FigureLine } from '@/components/ui/FigureLine';
 import { Box } from '@/components/ui/Flex';
@@ -9,12 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Kiosk } from '@/lib/sightings/store';
 import { amountLabel } from '@/lib/sightings/words';
+import { LAWLESS_PILL } from '@/lib/trade/badges';
 import { priceLabel } from '@/lib/trade/wording';
 
 interface BuyerRowProps {
   buyer: Buyer;
   title: string | undefined;
-  system?: string;
+  system?: Location;
   /** The cargo on offer, which the buyer may not take all of. */
   scu: number;
   onPrice: (kiosk: Kiosk) => void;
@@ -38,10 +39,11 @@ export function BuyerRow({ buyer, title, system, scu, onPrice }: BuyerRowProps) 
         <FigureLine
           words={
             <Text variant="small" tone={takesScu < scu && !full ? 'warn' : 'muted'}>
-              {dotted(system, !full && amountLabel(bid))}
+              {dotted(system?.name, !full && amountLabel(bid))}
             </Text>
           }
         >
+          {isLawless(system) && <Pill {...LAWLESS_PILL} />}
           {full ? (
             <Pill label="No room" tone="warn" />
           ) : (

@@ -60,7 +60,7 @@ export function CargoCard(props: CargoCardProps) {
             key={rank}
             buyer={buyer}
             title={atlas?.name(buyer.quote.terminalId)}
-            system={atlas?.path(buyer.quote.terminalId)[0]?.name}
+            system={atlas?.path(buyer.quote.terminalId)[0]}
             scu={line.scu}
             onPrice={onPrice}
           />

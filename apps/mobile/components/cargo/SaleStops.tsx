@@ -9,6 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
 import type { Kiosk } from '@/lib/sightings/store';
+import { LAWLESS_PILL } from '@/lib/trade/badges';
 import { distanceLabel } from '@/lib/trade/wording';
 import { BuyerRow } from './BuyerRow';
 
@@ -19,7 +20,7 @@ export function SaleStops({ stops, names }: { stops: readonly SaleStop[]; names:
       {stops.map(({ terminalId, trip, lawless, sales }, at) => (
         <Step key={terminalId} state="ahead" number={at + 1} last={at === stops.length - 1}>
           <FigureLine words={<Text variant="strong">{names.terminalName(terminalId)}</Text>}>
-            {lawless && <Pill label="Lawless" tone="warn" />}
+            {lawless && <Pill {...LAWLESS_PILL} />}
             {trip && <Text tone="muted">{distanceLabel(trip)}</Text>}
           </FigureLine>
           <Column role="list" gap="xs">

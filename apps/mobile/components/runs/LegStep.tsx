@@ -10,6 +10,7 @@ import {
 } from '@companion/rules/ledger';
 import { scu, signed } from '@companion/shared/format';
 import { LEG_STATUSES, type LegStatus, type Side } from '@companion/shared/ledger';
+import { isLawless } from '@companion/shared/market';
 import { DealRow } from '@/components/ledger/DealRow';
 import { NameLink } from '@/components/lookup/NameLink';
 import { Button } from '@/components/ui/Button';
@@ -20,9 +21,11 @@ import { Pill } from '@/components/ui/Pill';
 import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
 import { useQuotesOf } from '@/lib/cargo/hooks';
+import { useAtlas } from '@/lib/market/hooks';
 import { useLegStatus } from '@/lib/runs/mutations';
 import { gainTone, STATUS_LABELS } from '@/lib/runs/wording';
 import { ILLEGAL_PILL } from '@/lib/trade/badges';
+import { LAWLESS_PILL } from '@/lib/trade/badges';
 import { ActionPrice } from './ActionPrice';
 import { LegLoads } from './LegLoads';
 
@@ -40,12 +43,13 @@ interface LegStepProps {
 }
 
 export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell }: LegStepProps) {
-  const quotesOf = useQuotesOf();
+  const [atlas, quotesOf] = [useAtlas(), useQuotesOf()];
   const { set, resume } = useLegStatus();
   const { status, commodityName, number, real } = leg;
   const [sold, deferred] = [status === 'sold', status === 'deferred'];
   const profit = expectedProfit(leg, quotesOf);
   const { terminalId, terminalName } = destinationOf(leg);
+  const lawless = [leg.fromTerminalId, terminalId].some((id) => isLawless(atlas?.path(id)[0]));
   const add = (side: Side) => onDeal(asPlanned(actionOf(leg, side, quotesOf)));
 
   function choose(next: LegStatus) {
@@ -72,6 +76,7 @@ export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell 
           }
         >
           {leg.illegal && <Pill {...ILLEGAL_PILL} />}
+          {lawless && <Pill {...LAWLESS_PILL} />}
           {!deferred && (
             <Text
               variant={sold ? 'strong' : 'body'}

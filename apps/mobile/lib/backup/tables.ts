@@ -1,6 +1,5 @@
 import { correctionsSchema, hullSchema } from '@companion/shared/fleet';
 import { loadoutFormSchema } from '@companion/shared/mining';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { createSelectSchema } from 'drizzle-zod';
 import { z } from 'zod';
 import { ships } from '@/lib/db/tables/fleet';
