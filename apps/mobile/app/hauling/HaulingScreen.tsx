@@ -13,12 +13,13 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useShipChoice } from '@/lib/fleet/hooks';
 import { useHaul } from '@/lib/hauling/useHaul';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { useHeldWhileHidden } from '@/lib/hooks/useHeldWhileHidden';
 
 export function HaulingScreen() {
   const navigation = useNavigation();
   const { twoPanes } = useFormFactor();
   const [ship, chooseShip] = useShipChoice('haul');
-  const haul = useHaul();
+  const haul = useHeldWhileHidden(useHaul());
   if (!haul || (haul.open.length === 0 && !(twoPanes && haul.chosen.length > 0))) {
     return <Page title="Hauling">{haul ? <NoContracts /> : <Skeleton />}</Page>;
   }

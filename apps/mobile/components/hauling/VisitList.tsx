@@ -1,11 +1,10 @@
-import type { HaulPlan } from '@companion/rules/hauling';
 import { counted } from '@companion/shared/format';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
-import { useTickVisit, useToggleStop } from '@/lib/hauling/mutations';
+import type { useTicking } from '@/lib/hauling/useTicking';
 import { space } from '@/lib/theme/tokens';
 import { VisitStep } from './VisitStep';
 
@@ -18,16 +17,18 @@ const KeptVisitStep = memo(
   (before, after) => replaceEqualDeep(before, after) === before,
 );
 
-interface VisitListProps {
-  plan: HaulPlan;
+interface VisitListProps extends ReturnType<typeof useTicking> {
   header: ReactNode;
   footer: ReactNode;
 }
 
 /** Not an `ItemList`, whose recycled rows a screen reader or the Tab key would meet out of order. */
-export function VisitList({ plan: { visits, next, holdScu }, header, footer }: VisitListProps) {
-  const toggleStop = useToggleStop();
-  const tickVisit = useTickVisit();
+export function VisitList({
+  plan: { visits, next, holdScu },
+  header,
+  footer,
+  ...handlers
+}: VisitListProps) {
   const [folded, setFolded] = useState(next > FEW_VISITS ? next : 0);
   if (next < folded) setFolded(next);
   return (
@@ -44,8 +45,7 @@ export function VisitList({ plan: { visits, next, holdScu }, header, footer }: V
             first={index === 0}
             last={at === visits.length - 1}
             holdScu={holdScu}
-            onToggle={toggleStop}
-            onDone={tickVisit}
+            {...handlers}
           />
         );
       }}

@@ -7,6 +7,7 @@ import {
   statusFromStops,
   withStops,
   withStopTicked,
+  withTicksForeseen,
   withTicksRestored,
 } from '.';
 import { runToEnd } from '../trade';
@@ -51,9 +52,13 @@ describe('planHaul', { timeout: 60_000 }, () => {
         const shortest = kind === 'shortest' ? runToEnd(shortestHaul(request(), map)) : null;
         const plan = () => planHaul(request(), map, { shortest });
         const first = plan();
+        let last = first;
         for (const { stop } of first.visits.flatMap(({ stops }) => stops)) {
+          const { next, stopsLeft, gm, minutes } = withTicksForeseen(last, [stop]);
           contracts = ticked(contracts, stop.id);
-          expect(rows(plan())).toEqual(rows(first));
+          last = plan();
+          expect(rows(last)).toEqual(rows(first));
+          expect(last).toMatchObject({ next, stopsLeft, gm, minutes });
         }
         expect(plan()).toMatchObject({ stopsLeft: 0, gm: 0, isShortest: kind === 'shortest' });
       }),

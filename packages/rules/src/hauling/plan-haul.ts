@@ -4,7 +4,7 @@ import { totalScu } from './boxes';
 import type { Entry } from './entries';
 import type { HaulMap } from './haul-map';
 import { haulOf, restOf, type Haul, type HaulRequest, type ShortestHaul } from './haul-order';
-import { loadingPlan, type PlannedVisit } from './loading-plan';
+import { loadingPlan, type PlannedStop, type PlannedVisit } from './loading-plan';
 import { withMarksFor, type Marks } from './marks';
 import { orderStops } from './order-stops';
 import { orderDespiteShortfall, shortfallOf, type Shortfall } from './shortfall';
@@ -53,12 +53,42 @@ function greedy({ entries, setting }: Haul): { ahead: Entry[]; shortfall: Shortf
   };
 }
 
+const isUndone = ({ stop }: PlannedStop) => !stop.done;
+
 /** `cargoMinutes` is for both ends of a cargo's way, and a visit is one. */
 const minutesOf = (visits: readonly PlannedVisit[]) =>
   visits.reduce((sum, { trip, refuelling, stops }) => {
     const handling = cargoMinutes(totalScu(stops.map(({ stop }) => stop))) / 2;
     return sum + (trip?.minutes ?? 0) + (refuelling?.minutes ?? 0) + handling;
   }, 0);
+
+function progressOf(visits: PlannedVisit[]) {
+  const left = visits.filter(({ stops }) => stops.some(isUndone));
+  const toReach = left.filter(({ stops }) => stops.every(isUndone));
+  return {
+    visits,
+    next: visits.length - left.length,
+    stopsLeft: left.reduce((count, { stops }) => count + stops.filter(isUndone).length, 0),
+    gm: toReach.reduce((sum, { trip }) => sum + (trip?.gm ?? 0), 0),
+    minutes: minutesOf(toReach),
+    unmeasured: toReach.filter(({ unmeasured }) => unmeasured).length,
+  };
+}
+
+/**
+ * The plan as it will be once these stops of its next visit are ticked, without planning again. A
+ * tick anywhere else may change the order, and is not foreseen.
+ */
+export function withTicksForeseen(plan: HaulPlan, ticked: readonly ContractStop[]): HaulPlan {
+  const tick = (row: PlannedStop) =>
+    ticked.some(({ id }) => id === row.stop.id)
+      ? { ...row, stop: { ...row.stop, done: true } }
+      : row;
+  const visits = plan.visits.map((visit, index) =>
+    index === plan.next ? { ...visit, stops: visit.stops.map(tick) } : visit,
+  );
+  return { ...plan, ...progressOf(visits) };
+}
 
 /**
  * The visits that finish the given contracts, going on from the last ticked stop. Ticking them in
@@ -79,14 +109,11 @@ export function planHaul(request: HaulRequest, map: HaulMap, memory: HaulMemory 
   const markOf = (drop: ContractStop) => marked.indexOf(map.placeOf(drop));
 
   const { visits, aboardAtStartScu } = loadingPlan({ haul, order, hulls, planFuel, markOf });
-  const left = visits.filter((visit) => visit.stops.some(({ stop }) => !stop.done));
-  const toReach = left.filter((visit) => visit.stops.every(({ stop }) => !stop.done));
   const payout = haul.hauled.reduce((sum, contract) => sum + contract.payout, 0);
   const isTimed = visits.length > 0 && !visits.some(({ unmeasured }) => unmeasured);
   const takesBoxes = hulls.length === 0 || hullsTaking(hulls, haul.largestBoxScu).length > 0;
   return {
-    visits,
-    next: visits.length - left.length,
+    ...progressOf(visits),
     isShortest: shortest !== null,
     shortfall,
     holdScu: haul.setting.holdScu,
@@ -96,10 +123,6 @@ export function planHaul(request: HaulRequest, map: HaulMap, memory: HaulMemory 
     peakScu: visits
       .flatMap((visit) => visit.stops)
       .reduce((peak, { aboardScu }) => Math.max(peak, aboardScu), aboardAtStartScu),
-    stopsLeft: ahead.length,
-    gm: toReach.reduce((sum, { trip }) => sum + (trip?.gm ?? 0), 0),
-    minutes: minutesOf(toReach),
-    unmeasured: toReach.filter(({ unmeasured }) => unmeasured).length,
     payout,
     payoutPerHour: isTimed ? (60 * payout) / minutesOf(visits) : null,
     reserves: order.some(({ estimated }) => estimated),
