@@ -1,8 +1,4 @@
-import { existsSync } from 'node:fs';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-import sirv from 'sirv';
 import which from 'which';
 import { projectRoot } from './needs';
 
@@ -31,14 +27,3 @@ export const chromiumLaunch = () => ({
 });
 
 export const WEB_BUILD = join(projectRoot, 'apps', 'mobile', 'dist', 'web');
-
-/** Serves the production web build on loopback. */
-export async function serveWebBuild(): Promise<{ url: string; close(): void }> {
-  if (!existsSync(WEB_BUILD)) throw new Error('There is no web build. Run: npm run build:web');
-  const server = createServer(sirv(WEB_BUILD, { single: true, dotfiles: true, etag: true }));
-  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
-  return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    close: () => server.close().closeAllConnections(),
-  };
-}
