@@ -1,7 +1,8 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, type ReadStream } from 'node:fs';
 import type { RequestListener, ServerResponse } from 'node:http';
 import { join } from 'node:path';
 import sirv from 'sirv';
+import { writeFileTo } from './write-file';
 
 const HEADERS = new Map([
   ['x-content-type-options', 'nosniff'],
@@ -51,10 +52,12 @@ export function appFiles(folder: string, head = ''): RequestListener | null {
         .end(page);
     }
     // sirv throws on a backward range, and neither watches nor closes the file that it streams.
+    // So it picks the file and its headers, and the body is sent from here.
     delete request.headers.range;
-    response.on('pipe', (file) => {
-      file.on('error', () => response.destroy());
-      response.on('close', () => file.destroy());
+    response.on('pipe', (file: ReadStream) => {
+      const fail = () => response.destroy();
+      file.on('error', fail).destroy();
+      writeFileTo(response, file.path).catch(fail);
     });
     // A packaged bridge carries its large files only compressed, which every browser can read.
     request.headers['accept-encoding'] = 'gzip';
