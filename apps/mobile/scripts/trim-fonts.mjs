@@ -17,11 +17,11 @@ export const filesIn = (folder) =>
     .map((name) => join(folder, name))
     .filter((path) => statSync(path).isFile());
 
-/** Every icon whose name is a word in the sources, both filled and outlined. */
+/** Every icon whose name is a string in the sources, both filled and outlined. */
 function iconsNamedIn(folders) {
   const sources = folders.flatMap(filesIn).filter((path) => /\.tsx?$/.test(path));
   const words = sources.flatMap(
-    (path) => readFileSync(path, 'utf8').match(/[a-z][a-z\d-]*/g) ?? [],
+    (path) => readFileSync(path, 'utf8').match(/(?<=['"])[a-z\d-]+(?=['"])/g) ?? [],
   );
   const names = new Set(words.map((word) => word.replace(/-outline$/, '')));
   const named = Object.keys(GLYPHS).filter((name) => names.has(name.replace(/-outline$/, '')));
@@ -31,9 +31,8 @@ function iconsNamedIn(folders) {
 /** Cuts exported fonts down to what the app can draw with them. */
 export async function trimFonts(fonts, sourceFolders) {
   for (const path of fonts) {
-    const kept = basename(path).startsWith('Ionicons')
-      ? iconsNamedIn(sourceFolders)
-      : LATIN_AND_SYMBOLS;
+    const icons = basename(path).startsWith('Ionicons');
+    const kept = icons ? iconsNamedIn(sourceFolders) : LATIN_AND_SYMBOLS;
     writeFileSync(path, await subsetFont(readFileSync(path), kept));
   }
 }

@@ -9,15 +9,18 @@ import { AppState } from 'react-native';
 import { bridgeClient } from '@/lib/bridge/client';
 import { pairingPreference } from '@/lib/bridge/pairing';
 import { servedBy } from '@/lib/bridge/served';
+import { useDatabases } from '@/lib/db/databases';
 import { preferenceValue } from '@/lib/db/preferences';
 import { explainFailure } from '@/lib/db/problems';
-import { RECORDS_KEY } from '@/lib/db/records';
+import { RECORDS_KEY, type Resource } from '@/lib/db/records';
+import { preferences } from '@/lib/db/tables/preferences';
 import { ask } from '@/lib/feedback/question';
 import { announce } from '@/lib/feedback/toast';
 import { queries } from '@/lib/queries';
 import { planRestoreFrom, type RestorePlan } from './actions';
 import { backupText } from './format';
 import { readRecords } from './records';
+import { BACKED_UP_SETTINGS } from './tables';
 
 /** Gathers a burst of changes into one copy. */
 const GATHER_MS = 1500;
@@ -38,6 +41,9 @@ export const planRestoreFromPc = async (copy: BackupCopy): Promise<RestorePlan> 
   planRestoreFrom(new TextDecoder().decode(await bridgeClient.backups.fetch(copy)));
 
 const isConnected = () => bridgeClient.getState().status === 'connected';
+
+const settingsNow = () =>
+  BACKED_UP_SETTINGS.map((key) => useDatabases.getState().player?.saved[key]).join();
 
 let erased = false;
 let turn: Promise<unknown> = Promise.resolve();
@@ -62,6 +68,7 @@ export function keepCopyOnPc(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let connected = isConnected();
   let failing = false;
+  let settings = settingsNow();
 
   function failed(error: unknown): void {
     // A lost link is shown already, and the next connection makes the copy.
@@ -77,9 +84,12 @@ export function keepCopyOnPc(): () => void {
 
   const leaveChanges = queries.getMutationCache().subscribe((event) => {
     const done = event.type === 'updated' && event.action.type === 'success';
-    if (done && event.mutation.options.mutationKey?.[0] === RECORDS_KEY) {
-      timer ??= setTimeout(copyNow, GATHER_MS);
-    }
+    if (!done || event.mutation.options.mutationKey?.[0] !== RECORDS_KEY) return;
+    // Most writes only remember a form, which is not worth reading every record for.
+    const tables = event.mutation.meta?.tables as Resource['tables'] | undefined;
+    if (tables?.every((table) => table === preferences) && settings === settingsNow()) return;
+    settings = settingsNow();
+    timer ??= setTimeout(copyNow, GATHER_MS);
   });
   const leaveLink = bridgeClient.subscribe(() => {
     if (!connected && isConnected()) copyNow();

@@ -1,11 +1,30 @@
 // expo-sqlite needs a secure context in a browser, which a page from the bridge is not. So the
 // database is held in memory, and stored before any transaction counts as done.
 import { Asset } from 'expo-asset';
-import initSqlJs, { type Database, type SqlValue } from 'sql.js';
+import initSqlJs, { type Database, type SqlValue, type Statement } from 'sql.js';
 import wasm from 'sql.js/dist/sql-wasm-browser.wasm';
 import { openBrowserFile, type BrowserFile } from './browserFile';
 import { moveOutOfOpfs } from './opfs';
 import type { DatabaseFile } from './sql';
+
+/** SQLite shares the page's thread, so a long read stops this often to let a press through. */
+const ROWS_PER_SLICE = 2000;
+
+async function rowsOf(statement: Statement): Promise<SqlValue[][]> {
+  try {
+    const rows = [];
+    while (statement.step()) {
+      rows.push(statement.get());
+      // A hidden page's timers are slowed down.
+      if (rows.length % ROWS_PER_SLICE === 0 && !document.hidden) {
+        await new Promise((resume) => setTimeout(resume));
+      }
+    }
+    return rows;
+  } finally {
+    statement.free();
+  }
+}
 
 async function storedFile(name: string): Promise<BrowserFile> {
   const file = await openBrowserFile(name);
@@ -24,16 +43,7 @@ export async function openFile(name: string): Promise<DatabaseFile> {
 
   return {
     exec: async (source) => void database.run(source),
-    async rows(source, params) {
-      const statement = database.prepare(source, params as SqlValue[]);
-      try {
-        const rows = [];
-        while (statement.step()) rows.push(statement.get());
-        return rows;
-      } finally {
-        statement.free();
-      }
-    },
+    rows: async (source, params) => rowsOf(database.prepare(source, params as SqlValue[])),
     async transaction(work) {
       try {
         database.run('BEGIN');
