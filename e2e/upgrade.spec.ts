@@ -6,7 +6,7 @@ import { VALID_KEY } from '@companion/testing/provider-server';
 import type { Page } from '@playwright/test';
 import { button, expect, field, heading, openTab, restart, shown, untilSaved } from './support/app';
 import { test } from './support/provider';
-import { legAt, routes, tile } from './support/trade';
+import { choose, legAt, routes, tile } from './support/trade';
 
 /** These steps follow the first release's screens, so they share no helper that follows today's. */
 async function playAnEvening(page: Page) {
@@ -82,6 +82,12 @@ test('records made by the first release open whole at the same address', async (
     /50 SCU Iron.*No ship · cost unknown/s,
   );
   await expect(tile(page, 'Cargo', '50 SCU')).toBeVisible();
+  await button(page, 'Edit Iron').click();
+  await choose(page, 'Ship', 'Andromeda');
+  await button(page, 'Save').click();
+  await openTab(page, 'Trade');
+  await expect(routes(page).first()).toContainText(/46 SCU.*Laranite/s);
+
   await openTab(page, 'Fleet');
   await expect(tile(page, 'Total cargo', '96 SCU')).toBeVisible();
   await openTab(page, 'Shop');

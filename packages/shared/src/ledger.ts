@@ -116,7 +116,7 @@ const PRICE = { whole: false, cents: true, max: MAX_PRICE };
 const choice = z.string().nullable();
 
 /** The log counts loose gems in amounts smaller than anyone would type, and those stay valid. */
-export const amountForm = (presentScu: number) =>
+export const cargoForm = (presentScu: number) =>
   z.object({
     scu: requiredAmount({
       whole: false,
@@ -124,17 +124,17 @@ export const amountForm = (presentScu: number) =>
       min: Math.min(0.01, presentScu || 1),
       max: MAX_SCU,
     }),
+    shipId: choice,
   });
 
 /** Only a purchase or sale needs a price. It may be 0, for cargo that was found or given away. */
 export const dealForm = ({ kind, scu }: Pick<Deal, 'kind' | 'scu'>) =>
-  amountForm(scu).extend({
+  cargoForm(scu).extend({
     commodityId: z.string().min(1, 'Choose a commodity.'),
     commodityName: z.string(),
     price: kind === 'buy' || kind === 'sell' ? requiredAmount(PRICE) : optionalAmount(PRICE),
     terminalId: choice,
     terminalName: choice,
-    shipId: choice,
     legId: choice,
   });
 

@@ -1,11 +1,12 @@
 import { entryFor, inOrder, type CargoLine, type Entry } from '@companion/rules/ledger';
 import { amountText } from '@companion/shared/amount';
-import { amountForm } from '@companion/shared/ledger';
+import { cargoForm } from '@companion/shared/ledger';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { FormNumber } from '@/components/forms/NumberField';
 import { Sheet } from '@/components/layout/Sheet';
+import { ShipField } from '@/components/ledger/DealFields';
 import { DealRow } from '@/components/ledger/DealRow';
 import { DealSheet } from '@/components/ledger/DealSheet';
 import { Button } from '@/components/ui/Button';
@@ -14,17 +15,17 @@ import { Text } from '@/components/ui/Text';
 import { useDealsOf } from '@/lib/cargo/hooks';
 import { useCargoChanges } from '@/lib/cargo/mutations';
 
-/** One line of Cargo Notes: its amount, and the deals that it comes from. */
+/** One line of Cargo Notes: its amount and ship, and the deals that it comes from. */
 export function CargoSheet({ line, onClose }: { line: CargoLine; onClose: () => void }) {
   const deals = useDealsOf(line) ?? [];
-  const { recount, writeOff } = useCargoChanges();
+  const { edit, writeOff } = useCargoChanges();
   const [deal, setDeal] = useState<Entry>();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(amountForm(line.scu)),
-    defaultValues: { scu: amountText(line.scu) },
+    resolver: zodResolver(cargoForm(line.scu)),
+    defaultValues: { scu: amountText(line.scu), shipId: line.shipId },
   });
   const { isDirty } = useFormState({ control });
-  const save = () => handleSubmit(async ({ scu }) => (await recount(line, scu)) && onClose())();
+  const save = () => handleSubmit(async (values) => (await edit(line, values)) && onClose())();
 
   if (deal) return <DealSheet deal={deal} onClose={onClose} />;
   return (
@@ -44,6 +45,7 @@ export function CargoSheet({ line, onClose }: { line: CargoLine; onClose: () => 
         selectTextOnFocus
         onSubmitEditing={save}
       />
+      <ShipField control={control} name="shipId" unset="No ship" />
       <Row wrap>
         <Button
           mode="contained-tonal"
@@ -59,7 +61,7 @@ export function CargoSheet({ line, onClose }: { line: CargoLine; onClose: () => 
       </Row>
       <Column gap="none">
         <Text variant="small" tone="muted">
-          Tap a deal to change its ship, goods or cost.
+          Tap a deal to change its goods or cost.
         </Text>
         {inOrder(deals).map((each) => (
           <DealRow key={each.id} deal={each} shipId={line.shipId} onPress={setDeal} />

@@ -1,7 +1,13 @@
 import { dotted } from '@companion/shared/format';
 import type { Deal } from '@companion/shared/ledger';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import {
+  useController,
+  useWatch,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { SelectField, type SelectFieldProps } from '@/components/forms/SelectField';
 import { CommodityPicker } from '@/components/market/CommodityPicker';
@@ -104,9 +110,19 @@ export function TerminalField({ control }: FieldProps) {
   );
 }
 
-export function ShipField({ control, unset }: FieldProps & { unset: string }) {
+interface ShipFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string | null>;
+  /** What leaving it empty means. */
+  unset: string;
+}
+
+export function ShipField<Values extends FieldValues, Output>({
+  unset,
+  ...binding
+}: ShipFieldProps<Values, Output>) {
   const { ships } = useFleet();
-  const { field } = useController({ control, name: 'shipId' });
+  const { field } = useController(binding);
   return (
     <OptionField
       label="Ship"

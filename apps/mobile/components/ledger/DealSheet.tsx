@@ -82,6 +82,7 @@ export function DealSheet({ deal, onSaved, onClose }: DealSheetProps) {
       )}
       {(recorded || isLoading(deal)) && (
         <ShipField
+          name="shipId"
           control={control}
           unset={recorded || deal.legId === null ? 'No ship' : 'As planned'}
         />

@@ -1,4 +1,11 @@
-import { isOfLine, recounted, takenOff, writtenOff, type CargoLine } from '@companion/rules/ledger';
+import {
+  isOfLine,
+  reassigned,
+  recounted,
+  takenOff,
+  writtenOff,
+  type CargoLine,
+} from '@companion/rules/ledger';
 import { removeWithUndo } from '@/lib/feedback/removal';
 import { useCheckedChange } from '@/lib/ledger/deals';
 import { announced, useLedger } from '@/lib/ledger/useLedger';
@@ -12,10 +19,12 @@ export function useCargoChanges() {
       change({}, (books, now, newId) => takenOff(books, kind, isOfLine(line), now, newId)),
     );
   return {
-    recount: (line: CargoLine, scu: number) =>
+    edit: (line: CargoLine, { scu, shipId }: Pick<CargoLine, 'scu' | 'shipId'>) =>
       announced(
         `Changed to ${cargoLabel({ ...line, scu })}`,
-        checkedChange({}, (books, now, newId) => recounted(books, line, scu, now, newId)),
+        checkedChange({}, (books, now, newId) =>
+          reassigned(recounted(books, line, scu, now, newId), line, shipId),
+        ),
       ),
     unload: takeOff('unload', 'deleted'),
     writeOff: takeOff('writeOff', 'written off'),

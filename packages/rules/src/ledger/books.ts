@@ -95,6 +95,15 @@ export const withoutDeals = (books: Books, drop: (deal: Deal) => boolean): Books
   deals: books.deals.filter((deal) => !drop(deal)),
 });
 
+/** Changes a deal's amount at the same price. */
+export function withAmount(books: Books, deal: Deal, scu: number): Books {
+  const total = deal.total === null ? null : (deal.total * scu) / deal.scu;
+  return {
+    ...books,
+    deals: books.deals.map((each) => (each === deal ? { ...deal, scu, total } : each)),
+  };
+}
+
 export const withLeg = (books: Books, legId: string, change: Partial<LegRecord>): Books => ({
   ...books,
   legs: books.legs.map((leg) => (leg.id === legId ? { ...leg, ...change } : leg)),

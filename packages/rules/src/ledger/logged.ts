@@ -1,5 +1,5 @@
 import type { Deal, Goods, Side } from '@companion/shared/ledger';
-import { changeBetween, withoutDeals, type Books, type NewId } from './books';
+import { changeBetween, withAmount, withoutDeals, type Books, type NewId } from './books';
 import { entered } from './entries';
 import { homeOfPurchase, homeOfSale, type Pilot, type Home } from './homes';
 import { actionOf } from './next-action';
@@ -66,9 +66,7 @@ function typedTwin(companions: readonly Deal[], trade: LoggedDeal): Deal[] {
 function withoutTwin(books: Books, twin: readonly Deal[], trade: LoggedDeal): Books {
   const note = twin.find(({ kind, scu }) => kind === 'note' && scu > trade.scu);
   if (!note) return withoutDeals(books, (deal) => twin.includes(deal));
-  const scu = roundScu(note.scu - trade.scu);
-  const rest = { ...note, scu, total: note.total === null ? null : (note.total * scu) / note.scu };
-  return { ...books, deals: books.deals.map((deal) => (deal === note ? rest : deal)) };
+  return withAmount(books, note, roundScu(note.scu - trade.scu));
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Deal, DealKind } from '@companion/shared/ledger';
-import { withDeals, type Books, type NewId } from './books';
+import { withAmount, withDeals, type Books, type NewId } from './books';
 import { cargoOf, type CargoLine, type Parcel } from './cargo';
 import { entered, type Entry } from './entries';
 import { roundScu } from './sums';
@@ -55,12 +55,31 @@ export function takenOff(
 export const writtenOff = (books: Books, shipId: string | null, at: number, newId: NewId): Books =>
   takenOff(books, 'writeOff', (parcel) => parcel.shipId === shipId, at, newId);
 
-/** Brings a line to the amount that is really aboard, by noting or unloading the difference. */
+/** The deals that a line is the sum of. */
+function dealsOfLine(books: Books, line: Cargo): Deal[] {
+  const parcels = cargoOf(books.deals).find(isOfLine(line))?.parcels ?? [];
+  return books.deals
+    .filter(isOfLine(line))
+    .filter((deal) => parcels.some(({ lotId }) => lotId === deal.lotId));
+}
+
+/** Puts a line's amount right. Unless it is a lone note, the difference is noted or unloaded. */
 export function recounted(books: Books, line: Cargo, scu: number, at: number, newId: NewId): Books {
+  const [note, ...others] = dealsOfLine(books, line);
+  if (note?.kind === 'note' && others.length === 0) return withAmount(books, note, scu);
   const more = roundScu(scu - (cargoOf(books.deals).find(isOfLine(line))?.scu ?? 0));
   return entered(
     books,
     entryFor(more > 0 ? 'note' : 'unload', { ...line, scu: Math.abs(more) }, at),
     newId,
   );
+}
+
+/** Says that a whole line is aboard another ship. */
+export function reassigned(books: Books, line: Cargo, shipId: string | null): Books {
+  const moved = shipId === line.shipId ? [] : dealsOfLine(books, line);
+  return {
+    ...books,
+    deals: books.deals.map((deal) => (moved.includes(deal) ? { ...deal, shipId } : deal)),
+  };
 }

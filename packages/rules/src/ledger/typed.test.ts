@@ -7,6 +7,8 @@ import {
   freeHold,
   nextAction,
   overloadOf,
+  reassigned,
+  recounted,
   usesShip,
   withoutRun,
   writtenOff,
@@ -183,6 +185,21 @@ describe('cargo', () => {
   test('that was never recorded is sold without eating into later purchases', () => {
     const desk = new Desk().type('sell', 30, 900).start().type('buy', 40, 4000, leg);
     expect(desk.holds()).toEqual({ 'cutlass gold': 40 });
+  });
+
+  test('is recounted with no cash, and a leg under way is the last to lose any', () => {
+    const recount = (desk, scu) =>
+      desk.do((books, now, newId) => recounted(books, desk.cargo()[0], scu, now, newId));
+    expect(recount(new Desk().type('note', 10, 500), 4).list()).toEqual([['note', 4, 200]]);
+    const desk = recount(bought().type('note', 6, null), 42);
+    expect([desk.holds(), desk.leg().real.leftScu]).toEqual([{ 'cutlass gold': 42 }, 40]);
+    expect(recount(desk, 45).figures().cash).toBe(16_000);
+  });
+
+  test('that is partly sold moves to another ship as what is left', () => {
+    const desk = bought().type('sell', 30, 4500, leg);
+    desk.do((books) => reassigned(books, desk.cargo()[0], 'c2'));
+    expect([desk.holds(), desk.figures().real]).toEqual([{ 'c2 gold': 10 }, 1500]);
   });
 
   test('follows a deal that is moved to another ship or leg', () => {
