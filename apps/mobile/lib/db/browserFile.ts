@@ -52,7 +52,7 @@ const read = (name: string) =>
     const reading = files.transaction(STORES);
     const { revision, size } = (await reading.objectStore('headers').get(name)) ?? NO_FILE;
     const blocks = await reading.objectStore('blocks').getAll(blocksFrom(name, 0));
-    const bytes = new Uint8Array(size);
+    const bytes: Uint8Array = new Uint8Array(size);
     blocks.forEach((block, index) => bytes.set(block, index * BLOCK_BYTES));
     return { revision, bytes };
   });
