@@ -4,7 +4,7 @@ import { DEMO_FLIGHT } from '@companion/bridge/journal/demo/script';
 import { projectRoot } from '@companion/testing/needs';
 import { button, expect, field, install, openTab, restart } from './support/app';
 import { allowLegs, boardShip, strip, writeLog } from './support/cockpit';
-import { keyLog, tile, tilesOf } from './support/controls';
+import { draftTile, keyLog, tile, tilesOf, turnTo } from './support/controls';
 import { test } from './support/pairing';
 import { addShip } from './support/provider';
 import { routes, searchFrom, takeTopRoute } from './support/trade';
@@ -60,7 +60,7 @@ test('the demo’s three legs take three taps, all on Controls, and the books ar
 
   fly('boarding');
   await expect(step(page)).toHaveText('Buy 96 SCU Tungsten here at HDMS-Bezdek');
-  await expect(strip(page)).toContainText(/Boxes3×32Price7,696.*Pays up to10,274/);
+  await expect(strip(page)).toContainText(/Boxes3×32Price · 4 h7,696.*Pays up to10,274/);
   await photographSizes(page, 'cockpit-kiosk');
   await expect(tilesOf(page)).toHaveCount(36);
   const tilesAtFirst = await tileBoxes(page);
@@ -97,6 +97,8 @@ test('the demo’s three legs take three taps, all on Controls, and the books ar
 
   await test.step('leg 3 has a part sale, and takes one', async () => {
     await expectStep('Buy 85 SCU Gold here at Shubin Mining Facility SAL-2');
+    await expect(strip(page)).toContainText('2×32, 1×16, 1×4, 1×1');
+    await photographSizes(page, 'cockpit-boxes');
     fly('partSale');
     await expectStep(/Sell 32 SCU Gold at TDD Orison/);
     await tap(page, 'Take it');
@@ -136,7 +138,7 @@ test('the strip works with no bridge, then asks about what the log reports', asy
   await tap(page, /^Price/);
   await field(page, /price/i).fill('10,000');
   await page.keyboard.press('Enter');
-  await expect(strip(page)).toContainText('Price10,000');
+  await expect(strip(page)).toContainText('Price · 0 min10,000');
   await expect(async () => {
     await tap(page, 'Re-plan');
     await expect(step(page)).toHaveText(/^Buy \d+ SCU Titanium/, { timeout: 2000 });
@@ -217,4 +219,20 @@ test('on every screen, tiles and the step are large enough, in view and uncut', 
     }, `${size.width} by ${size.height}`).toPass({ timeout: 10_000 });
   }
   await photographSizes(page, 'cockpit-no-bridge');
+
+  await button(page, 'Edit layout').click();
+  const label = 'Open every door and lower ramps';
+  await draftTile(page, label, ['Right Ctrl', 'Right Alt', 'Right Shift', 'Num Enter']);
+  await button(page, 'Save tile').click();
+  await button(page, 'Back').click();
+  for (const size of [SMALL_TABLET, sized(320, 568)]) {
+    await page.setViewportSize(size);
+    await expect(async () => {
+      await turnTo(page, 'My tiles');
+      expect(await tile(page, label).allTextContents()).toEqual([
+        expect.stringMatching(/Ctrl.*Alt.*Shift \+ Num Enter/),
+      ]);
+      expect(await tilesOf(page).or(page.getByRole('radio')).evaluateAll(cutWords)).toEqual([]);
+    }).toPass({ timeout: 10_000 });
+  }
 });

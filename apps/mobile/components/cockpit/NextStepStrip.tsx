@@ -7,7 +7,11 @@ import { SightingSheet } from '@/components/sightings/SightingSheet';
 import { useCardStyle } from '@/components/ui/Card';
 import { Box } from '@/components/ui/Flex';
 import { IconSquare } from '@/components/ui/Icon';
-import { usePrompt } from '@/lib/cockpit/usePrompt';
+import { useAnswers } from '@/lib/cockpit/useAnswers';
+import { useEvening } from '@/lib/cockpit/useEvening';
+import { useFlight } from '@/lib/cockpit/useFlight';
+import { usePrompt, type Situation } from '@/lib/cockpit/usePrompt';
+import type { KioskSheet } from '@/lib/cockpit/useRunTask';
 import { space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { StepWords } from './StepWords';
@@ -15,17 +19,16 @@ import { StripFacts } from './StripFacts';
 import { StripKeys } from './StripKeys';
 import { StripRemark } from './StripRemark';
 import { useStripShape } from './stripShape';
-import type { KioskSheet } from '@/lib/cockpit/useRunTask';
 
-function Contents() {
+type Standing = Omit<Situation, 'open'>;
+
+function Prompted(standing: Standing) {
   const { tones } = useScheme();
   const { wide, roomy } = useStripShape();
   const [sheet, setSheet] = useState<KioskSheet>();
-  const { prompt, report } = usePrompt(setSheet);
-  if (!prompt) return null;
-
+  const prompt = usePrompt({ ...standing, open: setSheet });
   const { tone, progress } = prompt;
-  const sheetProps = { onSaved: report, onClose: () => setSheet(undefined) };
+  const sheetProps = { onSaved: standing.answers.report, onClose: () => setSheet(undefined) };
   return (
     <>
       {roomy && (
@@ -55,6 +58,19 @@ function Contents() {
       )}
     </>
   );
+}
+
+/** A component of its own, so that the evening is not read again after every deal of a flight. */
+function AfterFlight(standing: Standing) {
+  const evening = useEvening();
+  return evening !== undefined && <Prompted {...standing} evening={evening} />;
+}
+
+function Contents() {
+  const flight = useFlight();
+  const answers = useAnswers();
+  const Shown = flight.run || flight.visit ? Prompted : AfterFlight;
+  return flight.loaded && <Shown flight={flight} answers={answers} />;
 }
 
 /** The run's or haul's next step, and whatever the log has to ask. It rests while out of sight. */

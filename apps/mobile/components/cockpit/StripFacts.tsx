@@ -9,15 +9,21 @@ import { STRIP_ZOOM, useStripShape } from './stripShape';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: STRIP_ZOOM };
 
+/** A longer value, such as many sizes of box, is set smaller. */
+const LONG = 18;
+
 function Fact({ label, value, tone, edit }: PromptFact) {
   const { wide, roomy } = useStripShape();
+  const [usual, smaller] = roomy
+    ? (['figure', 'strong'] as const)
+    : (['heading', 'label'] as const);
   const words = (
     <Box style={wide ? styles.inline : styles.fact}>
       <Text variant={roomy ? 'body' : wide ? 'small' : 'tiny'} tone="muted" {...ONE_LINE}>
         {label}
       </Text>
       <Row gap="xs" style={styles.fact}>
-        <Text variant={roomy ? 'figure' : 'heading'} tone={tone} {...ONE_LINE}>
+        <Text variant={value.length > LONG ? smaller : usual} tone={tone} {...ONE_LINE}>
           {value}
         </Text>
         {edit && <Icon name="pencil" size={14} tone="good" />}
@@ -37,7 +43,11 @@ export function StripFacts({ facts }: { facts: readonly PromptFact[] }) {
   const { wide, roomy, zoom } = useStripShape();
   const height = (roomy ? 28 : wide ? 22 : TOUCH_TARGET - space.xs) * zoom;
   return (
-    <Row gap={roomy ? 'xl' : 'lg'} justify={wide ? undefined : 'space-between'} style={{ height }}>
+    <Row
+      gap={roomy ? 'xl' : wide ? 'lg' : 'sm'}
+      justify={wide ? undefined : 'space-between'}
+      style={{ height }}
+    >
       {facts.map((fact, at) => (
         <Fact key={at} {...fact} />
       ))}

@@ -63,6 +63,6 @@ export function StripKeys({ prompt: { id, keys, tone, early } }: { prompt: Promp
 const styles = StyleSheet.create({
   keys: { gap: space.xs + 2, paddingVertical: space.xs },
   key: { alignItems: 'center', gap: 2, borderRadius: corner.md },
-  inRow: { height: 52, flexBasis: 64, flexShrink: 1 },
-  mainInRow: { flexGrow: 1, flexBasis: 72 },
+  inRow: { height: 52, flexBasis: 60, flexGrow: 1, flexShrink: 1 },
+  mainInRow: { flexGrow: 8, flexBasis: 76 },
 });

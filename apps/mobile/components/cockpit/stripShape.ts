@@ -5,8 +5,8 @@ import { useTextScale } from '@/lib/theme/textScale';
 /** The strip's type is large already, and every point that it grows is taken from the tiles. */
 export const STRIP_ZOOM = 1.15;
 const WIDE_FROM = 840;
-const GRAND_FROM = 700;
-const ROOMY_PHONE_FROM = 700;
+const TALL_FROM = 700;
+const FULL_COLUMN_FROM = 380;
 
 export interface StripShape {
   /** The keys stand beside the words rather than under them. */
@@ -24,7 +24,8 @@ const SHAPES = {
   wide: { wide: true, height: 108, stepHeight: 56 },
   stacked: { wide: false, height: 220, stepHeight: 82 },
   small: { wide: false, height: 194, stepHeight: 56 },
-  column: { wide: false, stepHeight: 116 },
+  column: { wide: false, stepHeight: 108 },
+  lowColumn: { wide: false, stepHeight: 82 },
 } satisfies Record<string, StripShape>;
 
 /** It depends on the screen alone, never on what the strip says, so that no tile ever moves. */
@@ -32,8 +33,9 @@ export function useStripShape(): StripShape & { zoom: number } {
   const { height } = useWindowDimensions();
   const { short, pageWidth } = useFormFactor();
   const zoom = Math.min(STRIP_ZOOM, Math.max(1, useTextScale()));
-  const wide = height >= GRAND_FROM ? SHAPES.grand : SHAPES.wide;
-  const stacked = height >= ROOMY_PHONE_FROM ? SHAPES.stacked : SHAPES.small;
-  const shape: StripShape = short ? SHAPES.column : pageWidth >= WIDE_FROM ? wide : stacked;
+  const wide = height >= TALL_FROM ? SHAPES.grand : SHAPES.wide;
+  const stacked = height >= TALL_FROM ? SHAPES.stacked : SHAPES.small;
+  const column = height >= FULL_COLUMN_FROM ? SHAPES.column : SHAPES.lowColumn;
+  const shape: StripShape = short ? column : pageWidth >= WIDE_FROM ? wide : stacked;
   return { ...shape, zoom, height: shape.height && shape.height * zoom };
 }

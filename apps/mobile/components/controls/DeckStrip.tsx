@@ -26,7 +26,7 @@ interface Line {
 }
 
 const MAX_ZOOM = 1.3;
-const THREE_LINES = 56;
+const THREE_LINES = 52;
 const FOUR_LINES = 74;
 
 const NOTICE_LOOKS = {
@@ -73,7 +73,7 @@ export function DeckStrip({ deck, onReview }: DeckStripProps) {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const fontScale = useTextScale();
-  const { short, tablet } = useFormFactor();
+  const { tablet } = useFormFactor();
   const link = useLinkState((state) => state);
   const paired = usePaired();
   const notice = useStore(deck.store, (state) => state.notice);
@@ -91,7 +91,7 @@ export function DeckStrip({ deck, onReview }: DeckStripProps) {
         : restingLine(link, onReview);
   const resting = tone === 'good' && !notice;
   const zoom = Math.min(MAX_ZOOM, Math.max(1, fontScale));
-  const height = tablet || short ? TOUCH_TARGET : width / zoom < 360 ? FOUR_LINES : THREE_LINES;
+  const height = tablet ? TOUCH_TARGET : width / zoom < 380 ? FOUR_LINES : THREE_LINES;
   const words = { tone, maxFontSizeMultiplier: MAX_ZOOM };
   return (
     <Row

@@ -13,15 +13,22 @@ import type { Prompt } from './prompt';
 
 const lastMoment = (run: Run) => Math.max(...earningsOf(run).map(({ at }) => at));
 
-/** The sum of this evening's runs and contracts, and the run that was flown last. */
-export function useEvening(): { prompt: Prompt; lastRun: Run | null } | null {
+export interface Evening {
+  prompt: Prompt;
+  lastRun: Run | null;
+}
+
+/** The sum of this evening's runs and contracts. Undefined while it loads, and null with none. */
+export function useEvening(): Evening | null | undefined {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const now = useNow();
   // To the hour, so that the minute's tick reads nothing again.
   const since = startOfHour(now).getTime() - LONGEST_EVENING_MS;
-  const runs = useRunsSince(since) ?? [];
-  const contracts = useContractsDoneSince(since) ?? [];
+  const runs = useRunsSince(since);
+  const contracts = useContractsDoneSince(since);
+  if (!runs || !contracts) return undefined;
+
   const payouts = contracts.flatMap(({ createdAt, finishedAt, status, payout }) => [
     { at: createdAt, profit: 0, planned: 0 },
     { at: finishedAt!, profit: status === 'done' ? payout : 0, planned: payout },

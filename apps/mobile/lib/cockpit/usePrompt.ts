@@ -1,5 +1,4 @@
 import { signed } from '@companion/shared/format';
-import { useEffect, useState } from 'react';
 import { usePreference } from '@/lib/db/preferences';
 import { useJournal } from '@/lib/journal/feed';
 import { useSuggestion, type ShownSuggestion } from '@/lib/journal/useSuggestion';
@@ -8,35 +7,14 @@ import { useReplan, type Replan } from '@/lib/runs/useReplan';
 import { gainTone } from '@/lib/runs/wording';
 import { declinedPlanPreference } from './preferences';
 import type { Prompt, PromptKey, Remark, Report } from './prompt';
-import { useEvening } from './useEvening';
-import { useFlight } from './useFlight';
+import { DONE, type Answers } from './useAnswers';
+import type { Evening } from './useEvening';
+import type { Flight } from './useFlight';
 import { useHaulTask } from './useHaulTask';
 import { useMishapPrompt } from './useMishapPrompt';
 import { takePlan, useRunTask, type KioskSheet } from './useRunTask';
 import { useTaskPrompt } from './useTaskPrompt';
 import { useWarning } from './useWarning';
-
-const ANSWER_MS = 10_000;
-const DONE = { icon: 'checkmark-circle', tone: 'good' } as const;
-
-/** The answer to the pilot's last tap. It stays in the strip, since a toast would cover tiles. */
-function useAnswer() {
-  const [answer, setAnswer] = useState<Remark | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setAnswer(null), ANSWER_MS);
-    return () => clearTimeout(timer);
-  }, [answer]);
-  const report: Report = (text, reverse) => {
-    if (!reverse) return;
-    const undo = () => {
-      setAnswer(null);
-      return reverse();
-    };
-    setAnswer({ ...DONE, text, undo });
-  };
-  const say = (text: string) => setAnswer({ text, icon: 'information-circle', tone: 'info' });
-  return { answer, report, say };
-}
 
 const suggestionPrompt = (suggestion: ShownSuggestion): Prompt => ({
   id: suggestion.key,
@@ -93,14 +71,17 @@ function useIdlePrompt(idle: boolean): Prompt {
   };
 }
 
-/** What the strip shows: a question if one is open, or else the next step. Null while it loads. */
-export function usePrompt(open: (sheet: KioskSheet) => void): {
-  prompt: Prompt | null;
-  report: Report;
-} {
-  const { answer, report, say } = useAnswer();
-  const flight = useFlight();
-  const evening = useEvening();
+export interface Situation {
+  flight: Flight;
+  /** Given only once there is nothing left to fly. */
+  evening?: Evening | null;
+  answers: Answers;
+  open(sheet: KioskSheet): void;
+}
+
+/** What the strip shows: a question if one is open, or else the next step. */
+export function usePrompt({ flight, evening, answers, open }: Situation): Prompt {
+  const { answer, report, say } = answers;
   // A part sale on the last leg ends the run with cargo still to sell.
   const replan = useReplan(flight.run ?? (flight.visit ? null : evening?.lastRun));
   const runTask = useRunTask(flight.run, { replan, report, say, open });
@@ -113,11 +94,10 @@ export function usePrompt(open: (sheet: KioskSheet) => void): {
   const suggestion = useSuggestion(step ? ['start'] : []);
   const mishap = useMishapPrompt(flight.run?.shipId ?? null, report);
   const rescue = useRescuePrompt(replan, snag, report);
-  if (!flight.loaded) return { prompt: null, report };
 
   const question =
     suggestion && !suggestion.done ? suggestionPrompt(suggestion) : (mishap ?? rescue);
-  if (question) return { prompt: { ...question, remark: answer ?? question.remark }, report };
+  if (question) return { ...question, remark: answer ?? question.remark };
 
   const prompt = step ?? idle;
   const gain = runTask && replan.offer?.gain;
@@ -132,5 +112,5 @@ export function usePrompt(open: (sheet: KioskSheet) => void): {
     },
     suggestion && { ...DONE, text: suggestion.title, undo: suggestion.actions[0]?.run },
   ];
-  return { prompt: { ...prompt, remark: remarks.find(Boolean) || prompt.remark }, report };
+  return { ...prompt, remark: remarks.find(Boolean) || prompt.remark };
 }

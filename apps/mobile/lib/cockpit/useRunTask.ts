@@ -1,14 +1,17 @@
 import { courseOf, kioskStep, type KioskStep } from '@companion/rules/cockpit';
 import { withStatus, type Action, type Run } from '@companion/rules/ledger';
-import { figure, scu, signed } from '@companion/shared/format';
+import { ageLabel, dotted, figure, scu, signed, staleBefore } from '@companion/shared/format';
 import { useQuotesOf } from '@/lib/cargo/hooks';
+import { usePreference } from '@/lib/db/preferences';
+import { useNow } from '@/lib/hooks/useNow';
 import { useLedger } from '@/lib/ledger/useLedger';
 import { cargoLabel, DEAL_VERBS } from '@/lib/ledger/wording';
 import { useConfirmAction } from '@/lib/runs/mutations';
 import type { Replan } from '@/lib/runs/useReplan';
+import { staleHoursPreference } from '@/lib/settings/general';
 import { useAddSighting } from '@/lib/sightings/hooks';
 import { SIDE_WORDS } from '@/lib/sightings/words';
-import { boxesLabel, priceLabel } from '@/lib/trade/wording';
+import { priceLabel } from '@/lib/trade/wording';
 import type { PromptFact, PromptKey, Report, Task } from './prompt';
 
 /** A sheet about one action. It keeps that action, whatever the log does while it is open. */
@@ -25,15 +28,17 @@ function snagOf({ kind, scu: wanted, onlyScu, price, breakEven }: KioskStep): st
   return loses ? 'At this price the leg loses money' : null;
 }
 
-function factsOf(step: KioskStep, edit: () => void): PromptFact[] {
+function factsOf(step: KioskStep, age: string, edit: () => void): PromptFact[] {
   const { kind, price, breakEven, boxes } = step;
-  const picks = boxes.flatMap((plan) => boxesLabel(plan)?.replace('boxes ', '') ?? []);
+  const picks = boxes
+    .map((plan) => plan.boxes.map(({ count, sizeScu }) => `${count}×${sizeScu}`).join(', '))
+    .filter(Boolean);
   const limit = kind === 'buy' ? 'Pays up to' : 'Pays down to';
   return [
     picks.length > 0
       ? { label: picks.length > 1 ? 'Boxes by ship' : 'Boxes', value: picks.join(' · ') }
       : { label: 'Total', value: figure(price * step.scu) },
-    { label: 'Price', value: priceLabel(price), edit },
+    { label: dotted('Price', age), value: priceLabel(price), edit },
     ...(breakEven === null ? [] : [{ label: limit, value: priceLabel(breakEven) }]),
   ];
 }
@@ -55,17 +60,23 @@ export function useRunTask(run: Run | null, { replan, report, say, open }: Desk)
   const quotesOf = useQuotesOf();
   const confirm = useConfirmAction();
   const addSighting = useAddSighting();
+  const now = useNow();
+  const [staleHours] = usePreference(staleHoursPreference);
   const step = run && kioskStep(run, quotesOf);
   if (!step) return null;
 
-  const { kind, leg, terminalId } = step;
+  const { kind, leg, terminalId, observedAt } = step;
   const cargo = step.scu > 0 ? cargoLabel({ ...leg, scu: step.scu }) : leg.commodityName;
   const { verb, none } = SIDE_WORDS[kind];
   const nothing = { terminalId, commodityId: leg.commodityId, side: kind, price: null, scu: 0 };
+  const age = dotted(
+    ageLabel(observedAt, now),
+    observedAt < staleBefore(now, staleHours) && 'stale',
+  );
   const { stopIds, reached } = courseOf(run);
   const skip = () =>
-    change({ runIds: [run.id] }, (books, now, newId) =>
-      withStatus(books, leg.id, 'deferred', now, newId),
+    change({ runIds: [run.id] }, (books, at, newId) =>
+      withStatus(books, leg.id, 'deferred', at, newId),
     );
   const done = DEAL_VERBS[kind];
   const main: PromptKey =
@@ -88,7 +99,7 @@ export function useRunTask(run: Run | null, { replan, report, say, open }: Desk)
     stage: `Leg ${leg.number} of ${run.legs.at(-1)!.number}`,
     progress: reached / stopIds.length,
     snag: snagOf(step),
-    facts: factsOf(step, () => open({ kind: 'sighting', action: step })),
+    facts: factsOf(step, age, () => open({ kind: 'sighting', action: step })),
     keys: [
       main,
       { label: 'Adjust', icon: 'create-outline', run: () => open({ kind: 'deal', action: step }) },

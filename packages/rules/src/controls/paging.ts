@@ -13,8 +13,8 @@ export const PANEL_GAP = 12;
 export const PANEL_HEADING = 20;
 
 const MAX_TILE: Size = { width: 260, height: 200 };
-/** Below this width a group keeps a page to itself: on a phone, large tiles beat many. */
-const SHARING_WIDTH = 520;
+/** In no more room than this a group keeps a page to itself: on a phone, large tiles beat many. */
+const PHONE: Size = { width: 520, height: 640 };
 /** A group past this size is split, so that one long group does not undo the sharing. */
 const WHOLE_GROUP = 12;
 /** Smaller groups leave blanks, so that tiles are the same size from group to group. */
@@ -70,7 +70,7 @@ function gridFor(slots: number, frame: Size): Grid {
 
 /** Every way to divide `area` into panels of which each shows a group of `slots`. */
 function sharedFrames(area: Size, slots: number) {
-  if (area.width < SHARING_WIDTH) return [];
+  if (area.width <= PHONE.width && area.height <= PHONE.height) return [];
   const frames = [];
   for (let across = 1; across <= howMany(area.width, MIN_TILE, PANEL_GAP); across++) {
     for (let down = 1; down <= howMany(area.height, MIN_TILE, PANEL_GAP); down++) {
