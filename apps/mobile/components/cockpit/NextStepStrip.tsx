@@ -24,7 +24,7 @@ type Standing = Omit<Situation, 'open'>;
 
 function Prompted(standing: Standing) {
   const { tones } = useScheme();
-  const { wide, roomy } = useStripShape();
+  const { roomy } = useStripShape();
   const [sheet, setSheet] = useState<KioskSheet>();
   const prompt = usePrompt({ ...standing, open: setSheet });
   const { tone, progress } = prompt;

@@ -19,7 +19,12 @@ function Fact({ label, value, tone, edit }: PromptFact) {
     : (['heading', 'label'] as const);
   const words = (
     <Box style={wide ? styles.inline : styles.fact}>
-      <Text variant={roomy ? 'body' : wide ? 'small' : 'tiny'} tone="muted" {...ONE_LINE}>
+      <Text
+        variant={roomy ? 'body' : wide ? 'small' : 'tiny'}
+        tone="muted"
+        style={styles.label}
+        {...ONE_LINE}
+      >
         {label}
       </Text>
       <Row gap="xs" style={styles.fact}>
@@ -57,5 +62,7 @@ export function StripFacts({ facts }: { facts: readonly PromptFact[] }) {
 
 const styles = StyleSheet.create({
   fact: { flexShrink: 1 },
+  // In a crowded line the label is cut, and not its figure.
+  label: { flexShrink: 1e6 },
   inline: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
 });

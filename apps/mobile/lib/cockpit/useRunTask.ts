@@ -70,7 +70,7 @@ export function useRunTask(run: Run | null, { replan, report, say, open }: Desk)
   const { verb, none } = SIDE_WORDS[kind];
   const nothing = { terminalId, commodityId: leg.commodityId, side: kind, price: null, scu: 0 };
   const age = dotted(
-    ageLabel(observedAt, now),
+    observedAt > 0 && ageLabel(observedAt, now),
     observedAt < staleBefore(now, staleHours) && 'stale',
   );
   const { stopIds, reached } = courseOf(run);

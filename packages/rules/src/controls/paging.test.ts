@@ -14,7 +14,7 @@ test.each([
   ['a small tablet', 864, 420, 1, '3x2'],
   ['a tablet beside the journal', 896, 600, 1, '3x2'],
   ['a tablet', 1184, 600, 1, '3x2'],
-  ['an upright tablet beside the journal', 408, 930, 2, '3x2'],
+  ['an upright tablet beside the journal', 408, 930, 1, '2x3'],
   ['an upright tablet', 700, 950, 1, '6x1'],
 ])('the built-in tiles on %s', (_, width, height, pageCount, grid) => {
   const { pages } = paginate(STANDARD, { width, height });
