@@ -128,7 +128,9 @@ test('a haul is split, shared with the fleet, shortened and flown a tap a visit'
   await expect(tick(page, /^Load 28 SCU/)).toContainText('Boxes: 1 × 16, 1 × 8, 1 × 4');
   await button(page, 'Undo').click();
   await button(page, 'Use the fleet').click();
-  await expect(tick(page, /^Load 124/)).toContainText(/Andromeda: 6 × 16\s+Freelancer MAX: 1 × 16/);
+  await expect(tick(page, /^Load 124/)).toContainText(
+    /Andromeda: 6\s×\s16\s+Freelancer MAX: 1\s×\s16/,
+  );
   await expect(visits(page)).toHaveText([/Everus/, /Baijini/, /Tressler/]);
 
   await expect(shown(page, /^\d+ Gm less than nearest next$/)).toBeVisible();

@@ -8,7 +8,17 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { replay } from './haul';
 
 const folder = mkdtempSync(join(tmpdir(), 'haul-'));
-saveFiles(smallMarket(), folder);
+saveFiles(
+  smallMarket({
+    terminals: {
+      Harbor: { planet: 'Home' },
+      Refinery: { planet: 'Home' },
+      Outpost: {},
+      Quarry: {},
+    },
+  }),
+  folder,
+);
 afterAll(() => rmSync(folder, { recursive: true }));
 
 function run(queries) {
@@ -30,6 +40,24 @@ test('gives an order or a shortfall for each query', async () => {
       { scu: 0, stops: [] },
     ]),
   ).toEqual([{ order: [7, 8, 'unload'], gm: 0 }, { exceedsBy: 4 }, { order: [], gm: 0 }]);
+});
+
+test('measures from the start, and gives the shortest order when asked', async () => {
+  const query = {
+    scu: 96,
+    start: 'Harbor',
+    stops: ['Refinery', 'Outpost', 'Quarry', 'Refinery'].map((place, id) => ({
+      id,
+      load: Math.floor(id / 2),
+      place,
+      kind: id % 2 ? 'drop' : 'pickup',
+      scu: 90,
+    })),
+  };
+  expect(await run([query, { ...query, shortest: true }])).toEqual([
+    { order: [0, 1, 2, 3], gm: 60.15 },
+    { order: [2, 3, 0, 1], gm: 60 },
+  ]);
 });
 
 test.each([

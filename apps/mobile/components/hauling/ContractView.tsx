@@ -1,5 +1,6 @@
-import { groupedBy, stopsDone } from '@companion/rules/hauling';
+import { stopsDone } from '@companion/rules/hauling';
 import type { ContractWithStops } from '@companion/shared/contracts';
+import { groupBy } from '@companion/shared/groups';
 import { auec } from '@companion/shared/format';
 import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
@@ -62,7 +63,7 @@ export function ContractView({ contract }: { contract: ContractWithStops }) {
         <Text tone="muted">{progressLine(contract)}</Text>
       </Card>
       <Section title="Stops">
-        {[...groupedBy(stops, (stop) => stop.load)].map(([load, own]) => (
+        {[...groupBy(stops, (stop) => stop.load)].map(([load, own]) => (
           <Card key={load}>
             {own.map((stop) => (
               <TickRow

@@ -7,6 +7,7 @@ import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { legLine, purposeLine, stopLine, stowageLines } from '@/lib/hauling/words';
+import { useSinglePress } from '@/lib/hooks/useSinglePress';
 import { useAtlas } from '@/lib/market/hooks';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
@@ -82,11 +83,8 @@ export function VisitStep({
   const styles = useStyles();
   const { name, stops, refuelling } = visit;
   const done = state === 'done';
-  const finish = () =>
-    onDone(
-      name,
-      stops.map(({ stop }) => stop),
-    );
+  const records = stops.map(({ stop }) => stop);
+  const finish = useSinglePress(() => onDone(name, records));
   return (
     <Box style={[styles.slice, first && styles.first, last && styles.last]}>
       <Step state={state} number={number} last={last}>

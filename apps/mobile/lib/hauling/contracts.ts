@@ -1,5 +1,4 @@
 import {
-  groupedBy,
   lastTicked,
   stopsFromEntry,
   withLoadsSplit,
@@ -15,6 +14,7 @@ import type {
   ContractStop,
   ContractWithStops,
 } from '@companion/shared/contracts';
+import { groupBy } from '@companion/shared/groups';
 import { desc, eq, inArray, isNotNull, max, or, type SQL } from 'drizzle-orm';
 import type { Sql } from '@/lib/db/sql';
 import { writePreference } from '@/lib/db/preferences';
@@ -43,7 +43,7 @@ export async function listContracts(sql: Sql, where?: SQL): Promise<ContractWith
     .from(contractStops)
     .where(inArray(contractStops.contractId, ids))
     .orderBy(contractStops.order);
-  const stopsOf = groupedBy(stops, (stop) => stop.contractId);
+  const stopsOf = groupBy(stops, (stop) => stop.contractId);
   return rows.map((row) => ({ ...row, stops: stopsOf.get(row.id) ?? [] }));
 }
 

@@ -12,12 +12,15 @@ export function useTicking(saved: HaulPlan) {
   const toggleStop = useToggleStop();
   const tickVisit = useTickVisit();
 
-  const showAndSave = (stops: readonly ContractStop[], save: () => Promise<unknown>) =>
+  function showAndSave(stops: readonly ContractStop[], save: () => Promise<unknown>) {
+    // Saving reads and plans the whole haul again, which would hold up the frame.
+    const saving = afterFrame().then(save).finally(holdUnload());
     startTransition(async () => {
       foresee(stops.filter(({ done }) => !done));
-      // Saving reads and plans the whole haul again, which would hold up the frame.
-      await afterFrame().then(save).finally(holdUnload());
+      await saving;
     });
+    return saving;
+  }
   return {
     plan,
     onToggle: (stop: ContractStop) => showAndSave([stop], () => toggleStop(stop)),

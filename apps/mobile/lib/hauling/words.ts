@@ -53,7 +53,9 @@ export function stopLine(stop: ContractStop): string {
 }
 
 const countsLabel = (counts: readonly BoxCount[]) =>
-  counts.map(({ boxes, scuPerBox }) => `${figure(boxes)} × ${figure(scuPerBox, 3)}`).join(', ');
+  counts
+    .map(({ boxes, scuPerBox }) => `${figure(boxes)}\u00a0×\u00a0${figure(scuPerBox, 3)}`)
+    .join(', ');
 
 /** The game states SCU, so where no size was read, one-SCU boxes only stand for the amount. */
 const knowsBoxes = ({ contract }: PlannedStop) =>

@@ -1,4 +1,5 @@
 import type { StopKind } from '@companion/shared/contracts';
+import { groupBy } from '@companion/shared/groups';
 import { toGrains } from './boxes';
 
 export interface HaulStop {
@@ -22,17 +23,6 @@ export interface Cargo {
   pickupsLeft: number;
   /** The split is not known, so the first pickup takes room for the whole load. */
   reservesWhole: boolean;
-}
-
-export function groupedBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }
 
 const grainsIn = (stops: HaulStop[]) => stops.reduce((sum, stop) => sum + toGrains(stop.scu), 0);
@@ -64,7 +54,7 @@ function cargoOf(load: string, stops: readonly HaulStop[]): Cargo {
 
 export const cargoesOf = (stops: readonly HaulStop[]): Map<string, Cargo> =>
   new Map(
-    [...groupedBy(stops, (stop) => stop.load)].map(([load, own]) => [load, cargoOf(load, own)]),
+    [...groupBy(stops, (stop) => stop.load)].map(([load, own]) => [load, cargoOf(load, own)]),
   );
 
 export const grainsAboard = (cargoes: readonly Cargo[]): number =>
@@ -86,3 +76,5 @@ export function makeStop(cargo: Cargo, kind: StopKind, grains: number): number {
   }
   return change;
 }
+
+export { groupBy as groupedBy };

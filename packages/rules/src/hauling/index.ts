@@ -1,6 +1,6 @@
 export * from './balance';
 export * from './boxes';
-export { groupedBy, type HaulStop } from './cargo';
+export type { HaulStop } from './cargo';
 export * from './form';
 export { haulMap, type HaulMap, type NamedPlace } from './haul-map';
 export { shortestHaul, type HaulRequest, type ShortestHaul } from './haul-order';

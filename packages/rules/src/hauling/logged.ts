@@ -1,8 +1,8 @@
 import type { Contract, ContractStop, ContractWithStops } from '@companion/shared/contracts';
+import { groupBy } from '@companion/shared/groups';
 import type { LoggedContract, LoggedPayout, LoggedStop } from '@companion/shared/journal';
 import { plainWords } from '@companion/shared/search';
 import { totalScu } from './boxes';
-import { groupedBy } from './cargo';
 
 /** Either may have more words, as "Everus Harbor above Hurston" has. */
 function isNamed({ locationName }: ContractStop, name: string): boolean {
@@ -35,8 +35,8 @@ export function contractsAwarded<Kept extends Contract>(
 
 /** The game's Deliver lines, each with its stops. A load that was split into trips is still one. */
 function objectivesOf({ stops }: ContractWithStops): ContractStop[][] {
-  const loads = [...groupedBy(stops, ({ load }) => load).values()];
-  const alike = groupedBy(loads, (own) => `${own[0]!.commodityName}|${own.at(-1)!.locationName}`);
+  const loads = [...groupBy(stops, ({ load }) => load).values()];
+  const alike = groupBy(loads, (own) => `${own[0]!.commodityName}|${own.at(-1)!.locationName}`);
   return [...alike.values()].map((same) => same.flat());
 }
 
@@ -44,7 +44,7 @@ const dropsIn = (stops: ContractStop[]) => stops.filter(({ kind }) => kind === '
 
 /** Two Deliver lines can differ by their amount alone. */
 function narrowedByAmount(stops: ContractStop[], scu: number | null): ContractStop[][] {
-  const loads = [...groupedBy(stops, ({ load }) => load).values()];
+  const loads = [...groupBy(stops, ({ load }) => load).values()];
   return orElse(
     loads.filter((own) => totalScu(dropsIn(own)) === scu),
     [stops],

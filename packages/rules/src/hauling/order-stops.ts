@@ -1,14 +1,7 @@
 import type { StopKind } from '@companion/shared/contracts';
+import { groupBy } from '@companion/shared/groups';
 import { fromGrains, toGrains } from './boxes';
-import {
-  cargoesOf,
-  grainsAboard,
-  groupedBy,
-  makeStop,
-  roomTakenBy,
-  type Cargo,
-  type HaulStop,
-} from './cargo';
+import { cargoesOf, grainsAboard, makeStop, roomTakenBy, type Cargo, type HaulStop } from './cargo';
 import { leavesWayToFinish, lowestPeak, wayToFinish } from './way-to-finish';
 
 export interface HaulSetting {
@@ -132,7 +125,7 @@ function sitesOf<Stop extends HaulStop>(
   stops: readonly Stop[],
   cargoByLoad: ReadonlyMap<string, Cargo>,
 ): Site<Stop>[] {
-  const sites = [...groupedBy(stops, (stop) => stop.place)].map(([place, here]) => {
+  const sites = [...groupBy(stops, (stop) => stop.place)].map(([place, here]) => {
     const left = (kind: StopKind) => here.filter((stop) => stop.kind === kind && !stop.done);
     const tasks = [...left('drop'), ...left('pickup')].map((stop) => ({
       stop,

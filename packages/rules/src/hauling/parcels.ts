@@ -4,8 +4,8 @@ import type {
   ContractWithStops,
   StopKind,
 } from '@companion/shared/contracts';
+import { groupBy } from '@companion/shared/groups';
 import { fromGrains, GAME_BOX_SIZES, scuOf, toGrains, type BoxCount } from './boxes';
-import { groupedBy } from './cargo';
 
 /** The boxes that go from one pickup to one drop. They are stowed, carried and split as they are. */
 export interface Parcel {
@@ -30,7 +30,7 @@ export function largestFirst(scu: number, largest: number): BoxCount[] {
 
 /** One count for each size, the largest first. */
 export const mergedBoxes = (counts: readonly BoxCount[]): BoxCount[] =>
-  [...groupedBy(counts, ({ scuPerBox }) => scuPerBox)]
+  [...groupBy(counts, ({ scuPerBox }) => scuPerBox)]
     .map(([scuPerBox, same]) => ({
       boxes: same.reduce((sum, { boxes }) => sum + boxes, 0),
       scuPerBox,
@@ -72,7 +72,7 @@ const known = new WeakMap<ContractWithStops, Parcel[]>();
 /** Kept for each contract, since a tick changes only one of them. */
 export function parcelsOf(contract: ContractWithStops): Parcel[] {
   if (!known.has(contract)) {
-    const loads = [...groupedBy(contract.stops, ({ load }) => load).values()];
+    const loads = [...groupBy(contract.stops, ({ load }) => load).values()];
     known.set(
       contract,
       loads.flatMap((stops) => parcelsOfLoad(contract, stops)),

@@ -1,6 +1,7 @@
 import type { ContractWithStops } from '@companion/shared/contracts';
+import { groupBy } from '@companion/shared/groups';
 import { fromGrains, toGrains } from './boxes';
-import { cargoesOf, grainsAboard, groupedBy, type Cargo } from './cargo';
+import { cargoesOf, grainsAboard, type Cargo } from './cargo';
 import { asBallast, entriesOf, scuAboard, type Entry } from './entries';
 import { orderStops, type HaulSetting } from './order-stops';
 import { withLoadsSplit } from './split-load';
@@ -52,7 +53,7 @@ export function orderDespiteShortfall(entries: readonly Entry[], setting: HaulSe
     return order.fits ? order.steps.map(({ stop }) => stop) : [];
   }
   const waiting = loadsInExcess(entries, toGrains(Math.max(setting.holdScu, scuAboard(entries))));
-  const loads = [...groupedBy(entries, ({ load }) => load)];
+  const loads = [...groupBy(entries, ({ load }) => load)];
   const flyable = loads.flatMap(([load, own]) => (waiting.has(load) ? asBallast(own) : own));
   const first = ordered(flyable, setting.start);
   const rest = entries.filter(({ load }) => waiting.has(load));
@@ -67,7 +68,7 @@ function splitFor(entries: readonly Entry[], hold: number): Split | null {
   const needsCut = ({ load, leftOut }: Entry) =>
     !leftOut && (waiting.has(load) || sizeOf(cargoes.get(load)!) > room);
 
-  const contracts = [...groupedBy(entries.filter(needsCut), ({ contract }) => contract)].flatMap(
+  const contracts = [...groupBy(entries.filter(needsCut), ({ contract }) => contract)].flatMap(
     ([contract, own]) => {
       const loads = [...new Set(own.map(({ record }) => record.load))];
       const stops = withLoadsSplit(contract, loads, holdScu, () => '');

@@ -5,8 +5,8 @@ import {
   type ContractStop,
   type ContractWithStops,
 } from '@companion/shared/contracts';
+import { groupBy } from '@companion/shared/groups';
 import { toGrains, totalScu, type BoxCount } from './boxes';
-import { groupedBy } from './cargo';
 import { parcelsOf, takeBoxes, type Parcel } from './parcels';
 
 /** Fills one hold after another. Null if a box fits none, or the trips are too many to store. */
@@ -35,7 +35,7 @@ const unticked = (stop: ContractStop | null) => stop && { ...stop, done: false, 
  * loaded but cannot have fitted are still to collect.
  */
 function tripsOf(parcels: readonly Parcel[], holdScu: number): Parcel[][] | null {
-  const stages = groupedBy(parcels, ({ pickup, drop }) =>
+  const stages = groupBy(parcels, ({ pickup, drop }) =>
     drop?.done ? 'delivered' : pickup?.done ? 'aboard' : 'waiting',
   );
   const loaded = packed(stages.get('aboard') ?? [], holdScu);
@@ -61,7 +61,7 @@ function countOf(stop: ContractStop, boxes: readonly BoxCount[]): BoxCount {
 
 const stopsOfTrip = (trip: readonly Parcel[]): ContractStop[] =>
   STOP_KINDS.flatMap((kind) =>
-    [...groupedBy(trip, (parcel) => parcel[kind])].flatMap(([stop, own]) =>
+    [...groupBy(trip, (parcel) => parcel[kind])].flatMap(([stop, own]) =>
       stop
         ? {
             ...stop,
@@ -84,9 +84,9 @@ export function withLoadsSplit(
   holdScu: number,
   newId: () => string,
 ): ContractStop[] | null {
-  const parcels = groupedBy(parcelsOf(contract), ({ pickup, drop }) => (pickup ?? drop)!.load);
+  const parcels = groupBy(parcelsOf(contract), ({ pickup, drop }) => (pickup ?? drop)!.load);
   const parts: ContractStop[][] = [];
-  for (const [load, stops] of groupedBy(contract.stops, (stop) => stop.load)) {
+  for (const [load, stops] of groupBy(contract.stops, (stop) => stop.load)) {
     if (!loads.includes(load)) {
       parts.push(stops);
       continue;

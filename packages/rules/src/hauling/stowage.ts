@@ -1,6 +1,6 @@
 import type { ContractStop } from '@companion/shared/contracts';
+import { groupBy } from '@companion/shared/groups';
 import { toGrains, totalScu, type BoxCount } from './boxes';
-import { groupedBy } from './cargo';
 import { mergedBoxes, takeBoxes, type Parcel } from './parcels';
 
 export interface HaulHull {
@@ -36,8 +36,8 @@ export function roomIn(hulls: readonly HaulHull[], boxScu: number): number {
 /** Each stop's parcels. */
 export function parcelsByStop(parcels: readonly Parcel[]): (stop: ContractStop) => Parcel[] {
   const ends = {
-    pickup: groupedBy(parcels, ({ pickup }) => pickup),
-    drop: groupedBy(parcels, ({ drop }) => drop),
+    pickup: groupBy(parcels, ({ pickup }) => pickup),
+    drop: groupBy(parcels, ({ drop }) => drop),
   };
   return (stop) => ends[stop.kind].get(stop) ?? [];
 }
@@ -87,7 +87,7 @@ export function stow(
   return new Map(
     order.map((stop) => {
       const shares = parcelsAt(stop).flatMap((parcel) => move(stop, parcel));
-      const byHull = [...groupedBy(shares, ({ hull }) => hull)].map(([hull, own]) => ({
+      const byHull = [...groupBy(shares, ({ hull }) => hull)].map(([hull, own]) => ({
         hull,
         boxes: mergedBoxes(own.flatMap(({ boxes }) => boxes)),
       }));
