@@ -1,12 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import {
-  bestRoutePerShip,
-  explainNoRoutes,
-  findNearbyStarts,
-  runInSlices,
-  runToEnd,
-  searchRoutes,
-} from '.';
+import { bestRoutePerShip, explainNoRoutes, findNearbyStarts, runInSlices, runToEnd } from '.';
 import {
   bid,
   HOUR,

@@ -3,7 +3,7 @@ import type { Supply } from '../market/supply';
 import type { CargoHold } from './hold';
 
 /** What is aboard for one hop. */
-export interface Cargo {
+interface Cargo {
   loads: Load[];
   scu: number;
   cost: number;

@@ -2,7 +2,7 @@ import type { Side, Trade, TradeIndex } from './market-index';
 import type { Supply } from './supply';
 
 /** The open bids for one good that a seller can reach, highest price first. */
-export interface Buyers {
+interface Buyers {
   bids: Side[];
   /** Where its bids begin in a table that has a cell for each bid of each list. */
   offset: number;

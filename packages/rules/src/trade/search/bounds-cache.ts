@@ -14,8 +14,9 @@ export class BoundsCache {
   private nextMakingAt = 0;
 
   constructor(
-    private readonly hops: HopFinder,
+    readonly hops: HopFinder,
     private readonly mostCash: MostCash,
+    private readonly partLoads: boolean,
   ) {}
 
   *get(homeId: string | null, rate: number): Task<Bounds> {
@@ -28,7 +29,13 @@ export class BoundsCache {
     const ends = space.index.terminals.map(
       (terminal) => isInside(terminal, homeId) && isInside(terminal, space.options.endId),
     );
-    const bounds = yield* new Bounds(this.hops, this.mostCash, ends, rate).prepare();
+    const bounds = yield* new Bounds(
+      this.hops,
+      this.mostCash,
+      ends,
+      rate,
+      this.partLoads,
+    ).prepare();
     this.byHome.set(
       homeId,
       [...made, bounds].sort((a, b) => b.rate - a.rate),

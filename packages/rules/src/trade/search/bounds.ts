@@ -6,7 +6,7 @@ import { UNREACHED, type MostCash } from './most-cash';
 
 /** A bound is pushed this far under its threshold, so that it also serves a slightly lower one. */
 const OVERSHOOT = 0.05;
-const STEPS = { look: 6, cell: 25 };
+const STEPS = { look: 9, cell: 25 };
 
 /**
  * Upper bounds on what the rest of a route is worth. They let every leg find the same supply,
@@ -27,6 +27,7 @@ export class Bounds {
     readonly ends: readonly boolean[],
     /** The charge for each minute. */
     readonly rate: number,
+    private readonly partLoads: boolean,
   ) {
     const stopping = ends.map((mayEnd) => (mayEnd ? 0 : -Infinity));
     this.tables = [new BoundTable(hops.space, stopping)];
@@ -34,13 +35,19 @@ export class Bounds {
 
   /** Works out the bounds for the richest arrivals, backward from the last leg. */
   *prepare(): Task<Bounds> {
-    const { hops, mostCash, rate, tables } = this;
+    const { hops, mostCash, rate, partLoads, tables } = this;
     const { space, pacer } = hops;
     for (let legs = 1; legs <= space.maxLegs; legs++) {
       const likely = space.forecasts[legs === space.maxLegs ? 'first' : 'later'];
       const forecast = space.options.rankBy === 'likely' ? likely : null;
       const rest = tables[legs - 1]!;
-      const outlook = (this.outlooks[legs] = { supply: space.supply, forecast, rate, rest });
+      const outlook = (this.outlooks[legs] = {
+        supply: space.supply,
+        forecast,
+        rate,
+        partLoads,
+        rest,
+      });
       const arriving = mostCash.arriving[legs]!;
       const row = tables[0]!.richest.slice();
       for (let terminal = 0; terminal < row.length; terminal++) {
@@ -102,11 +109,11 @@ export class Bounds {
    * parts under it.
    */
   private through({ cash, minutesLeft }: Position, legs: number, hop: Hop, best: number): number {
-    const handling = hop.scu * MINUTES_PER_SCU;
+    const handling = this.partLoads ? hop.scu * MINUTES_PER_SCU : 0;
     const parts = Math.max(1, Math.ceil(handling / this.tables[legs]!.minutesStep));
-    const charge = this.rate * hop.fixedMinutes;
+    const charge = this.rate * (hop.minutes - handling);
     for (let part = 1; part <= parts; part++) {
-      const minutes = minutesLeft - hop.fixedMinutes - (handling * (part - 1)) / parts;
+      const minutes = minutesLeft - hop.minutes + handling * (1 - (part - 1) / parts);
       if (minutes < 0) break;
       const share = part / parts;
       const worth = (hop.worth + charge) * share - charge;

@@ -1,10 +1,8 @@
-import { MINUTES_PER_SCU } from '../../travel';
 import { putBack, take, type Supply } from '../market/supply';
 import type { Task } from '../task';
 import type { Bounds } from './bounds';
-import { BoundsCache } from './bounds-cache';
+import type { BoundsCache } from './bounds-cache';
 import type { Hop, HopFinder } from './hop-finder';
-import type { MostCash } from './most-cash';
 import { planAfter, planAt, type Plan } from './plan';
 import type { SearchSpace } from './search-space';
 import { TIE, type Shortlist } from './shortlist';
@@ -22,7 +20,7 @@ const bestBoundFirst = (a: Candidate, b: Candidate) => b.bound - a.bound;
 /** Depth first, best bound first, leaving every branch that cannot get on the shortlist. */
 export class BranchAndBound {
   private readonly space: SearchSpace;
-  private readonly bounds: BoundsCache;
+  private readonly hops: HopFinder;
   /** What the plan in hand has left of the market. */
   private readonly supply: Supply;
   private readonly provenFirstLegs = new Set<number>();
@@ -30,15 +28,14 @@ export class BranchAndBound {
   private cuts = 0;
 
   constructor(
-    private readonly hops: HopFinder,
-    mostCash: MostCash,
+    private readonly bounds: BoundsCache,
     private readonly shortlist: Shortlist,
     /** It looks only for plans that would be among this many best. */
     private readonly places: number,
   ) {
-    this.space = hops.space;
-    this.bounds = new BoundsCache(hops, mostCash);
-    this.supply = hops.space.supply.slice();
+    this.hops = bounds.hops;
+    this.space = bounds.hops.space;
+    this.supply = this.space.supply.slice();
   }
 
   /** Tries every first leg, then the best `width` hops of each stop. True if none was left out. */
@@ -48,7 +45,9 @@ export class BranchAndBound {
     this.cuts = 0;
     if (starts.length === 1) yield* this.setOut(starts[0]!, width);
     if (starts.length > 1) {
-      const { richest } = (yield* bounds.get(null, 0)).tables[space.maxLegs]!;
+      const { richest } = (yield* bounds.get(null, this.rateFor(starts[0]!))).tables[
+        space.maxLegs
+      ]!;
       for (const start of starts.sort((a, b) => richest[b.terminal]! - richest[a.terminal]! || 0)) {
         const toAnyEnd = yield* bounds.get(null, this.rateFor(start));
         if (this.isPromising(start, toAnyEnd)) yield* this.setOut(start, width);
@@ -68,14 +67,18 @@ export class BranchAndBound {
       if (provenFirstLegs.has(plan.firstLeg)) continue;
       const { cuts } = this;
       yield* this.explore(plan, yield* this.bounds.get(homeId, this.rateFor(plan)), width);
-      if (this.cuts === cuts && !space.options.fill) provenFirstLegs.add(plan.firstLeg);
+      if (this.cuts === cuts) provenFirstLegs.add(plan.firstLeg);
     }
   }
 
   private *explore(plan: Plan, bounds: Bounds, width: number): Task<void> {
-    const { space, supply } = this;
+    const { space, supply, shortlist, places } = this;
     if (this.hops.pacer.due(STEPS.plan)) yield;
-    if (bounds.ends[plan.terminal]) this.shortlist.consider(plan, this.places);
+    if (bounds.ends[plan.terminal]) shortlist.consider(plan, places);
+    else if (plan.legsLeft > 1 && shortlist.scoreToBeat(plan.firstLeg, places) === 0) {
+      // A long route often misses its end, so until there is something to list, head there at once.
+      yield* this.explore({ ...plan, legsLeft: 1 }, bounds, width);
+    }
     if (plan.legsLeft === 0 || !this.isPromising(plan, bounds)) return;
 
     take(supply, plan.hop!.loads);
@@ -91,12 +94,11 @@ export class BranchAndBound {
     const { terminal, cash } = plan;
     const minutesLeft = this.space.maxMinutes - plan.minutes;
     const { forecast, rate, rest } = bounds.outlooks[plan.legsLeft]!;
-    const outlook = { supply: this.supply, forecast, rate, rest };
+    const outlook = { supply: this.supply, forecast, rate, partLoads: false, rest };
     const found: Candidate[] = [];
     let threshold = this.thresholdAfter(plan);
     this.hops.scan({ terminal, cash, minutesLeft }, outlook, threshold, (hop) => {
-      const minutes = minutesLeft - hop.fixedMinutes - hop.scu * MINUTES_PER_SCU;
-      const bound = hop.worth + rest.at(hop.to, cash + hop.profit, minutes);
+      const bound = hop.worth + rest.at(hop.to, cash + hop.profit, minutesLeft - hop.minutes);
       if (bound > threshold && found.push({ hop, bound }) >= width) {
         found.sort(bestBoundFirst).length = width;
         threshold = found[width - 1]!.bound;

@@ -15,8 +15,8 @@ export interface Hop {
   profit: number;
   /** What the ranking counts: the profit, or the likely profit. */
   value: number;
-  /** The flight and the two kiosks; 0 in a search that time plays no part in. */
-  fixedMinutes: number;
+  /** With loading and unloading; 0 in a search that time plays no part in. */
+  minutes: number;
   /** The value less the charge for time. */
   worth: number;
 }
@@ -35,6 +35,8 @@ export interface Outlook {
   forecast: Forecast | null;
   /** The charge for each minute. */
   rate: number;
+  /** Whether to allow for a real route finding less to load, which takes less time. */
+  partLoads: boolean;
   /** Bounds on what the rest of the route is worth after the hop. */
   rest: BoundTable;
 }
@@ -44,10 +46,15 @@ export type Visit = (hop: Hop) => number;
 
 export const KIOSK_MINUTES = cargoMinutes(0);
 
-/** A smaller load is never worth more than this, even where handling costs more than it earns. */
-export function worthOf(value: number, scu: number, fixedMinutes: number, rate: number): number {
-  const handled = value - rate * scu * MINUTES_PER_SCU;
-  return (handled > 0 ? handled : 0) - rate * fixedMinutes;
+export function worthOf(
+  value: number,
+  scu: number,
+  minutes: number,
+  { rate, partLoads }: Outlook,
+): number {
+  // Where handling costs more than it earns, the smallest part of a load is worth most.
+  const handling = partLoads ? rate * scu * MINUTES_PER_SCU : 0;
+  return (value > handling ? value : handling) - rate * minutes;
 }
 
 /** Finds the hops from a terminal that are worth looking at, without listing the others. */

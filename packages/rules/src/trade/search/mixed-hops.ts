@@ -1,3 +1,4 @@
+import { MINUTES_PER_SCU } from '../../travel';
 import { fillHold } from '../load/fill';
 import {
   HopFinder,
@@ -15,7 +16,7 @@ interface Ceilings {
   perCash: Float64Array;
 }
 
-const STEPS = { scan: 10, trade: 5, look: 8, flight: 4, fill: 20, filledTrade: 22 };
+const STEPS = { scan: 10, trade: 5, look: 8, flight: 4, fill: 20, filledTrade: 22, hull: 3 };
 
 /** Fills the hold for each buyer whose ceiling could be enough. */
 export class MixedHops extends HopFinder {
@@ -37,19 +38,20 @@ export class MixedHops extends HopFinder {
       if (most === 0 || most + richest[to]! <= threshold) continue;
       steps += STEPS.look + (timed ? STEPS.flight : 0);
       most = Math.min(most, cash * ceilings.perCash[to]!);
-      const fixedMinutes = timed ? space.flightMinutes(from, to) + KIOSK_MINUTES : 0;
-      const after = rest.at(to, cash + most, minutesLeft - fixedMinutes);
-      if (most - rate * fixedMinutes + after <= threshold) continue;
+      const leastMinutes = timed ? space.flightMinutes(from, to) + KIOSK_MINUTES : 0;
+      const after = rest.at(to, cash + most, minutesLeft - leastMinutes);
+      if (most - rate * leastMinutes + after <= threshold) continue;
 
       const trades = space.graph.between(from, to);
-      steps += STEPS.fill + STEPS.filledTrade * trades.length;
+      steps += STEPS.fill + STEPS.filledTrade * trades.length + STEPS.hull * hold.hulls.length;
       const { loads, scu, profit } = fillHold(trades, hold, supply, cash);
       const value = forecast
         ? loads.reduce((sum, load) => sum + forecast.profitOf(load.offer, load.bid, load.scu), 0)
         : profit;
-      const worth = worthOf(value, scu, fixedMinutes, rate);
+      const minutes = timed ? leastMinutes + scu * MINUTES_PER_SCU : 0;
+      const worth = worthOf(value, scu, minutes, outlook);
       if (scu === 0 || worth + after <= threshold) continue;
-      threshold = visit({ to, loads, scu, profit, value, fixedMinutes, worth });
+      threshold = visit({ to, loads, scu, profit, value, minutes, worth });
     }
     pacer.steps += steps;
   }

@@ -4,7 +4,8 @@ import type { HopFinder, Outlook } from './hop-finder';
 import type { SearchSpace } from './search-space';
 
 export const UNREACHED = -1;
-const ENOUGH = 1;
+/** The cash found so far rules out more of the hops to come, so its table is made anew at these. */
+const RENEWAL_RANKS = [8, 32];
 
 export interface MostCash {
   /** By legs left and terminal: the most that any route arrives with. */
@@ -16,11 +17,15 @@ export interface MostCash {
 function dearestCargo({ graph, hold, supply, options }: SearchSpace): number {
   let dearest = 0;
   for (const offers of graph.offersAt) {
-    let all = 0;
+    let [all, highestPrice] = [0, 0];
     for (const { offer } of offers) {
       const cost = Math.ceil(Math.min(hold.scu, supply[offer.at]!)) * offer.price;
       all += cost;
-      dearest = Math.max(dearest, options.fill ? all : cost);
+      highestPrice = Math.max(highestPrice, offer.price);
+      dearest = Math.max(
+        dearest,
+        options.fill ? Math.min(all, (hold.scu + 1) * highestPrice) : cost,
+      );
     }
   }
   return dearest;
@@ -33,7 +38,7 @@ export function* mostCash(hops: HopFinder): Task<MostCash> {
   let row = (arriving[maxLegs] = index.terminals.map((): number => UNREACHED));
   for (const { terminal } of starts) row[terminal] = budget;
   for (let legs = maxLegs - 1; legs > 0; legs--) {
-    const rich = Math.max(...row) >= useful * ENOUGH;
+    const rich = Math.max(...row) >= useful;
     arriving[legs] = row = rich ? row.map(() => Infinity) : yield* afterOneHop(hops, row);
   }
   return { arriving, useful };
@@ -48,11 +53,12 @@ function* afterOneHop(hops: HopFinder, before: readonly number[]): Task<number[]
     .sort((a, b) => before[b]! - before[a]!);
   let outlook: Outlook | undefined;
   for (const [rank, terminal] of richestFirst.entries()) {
-    if (!outlook || rank === 8 || rank === 32) {
+    if (!outlook || RENEWAL_RANKS.includes(rank)) {
       outlook = {
         supply: space.supply,
         forecast: null,
         rate: 0,
+        partLoads: true,
         rest: new BoundTable(space, minusCash),
       };
       pacer.steps += space.graph.bidCount;

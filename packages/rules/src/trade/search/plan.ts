@@ -1,4 +1,3 @@
-import { MINUTES_PER_SCU } from '../../travel';
 import type { Hop } from './hop-finder';
 import type { SearchSpace, Start } from './search-space';
 
@@ -44,7 +43,7 @@ export function planAfter({ options, index }: SearchSpace, plan: Plan, hop: Hop)
     legsLeft: plan.legsLeft - 1,
     cash: plan.cash + hop.profit,
     value: plan.value + hop.value,
-    minutes: plan.minutes + hop.fixedMinutes + hop.scu * MINUTES_PER_SCU,
+    minutes: plan.minutes + hop.minutes,
   };
 }
 

@@ -1,3 +1,4 @@
+import { MINUTES_PER_SCU } from '../../travel';
 import {
   HopFinder,
   KIOSK_MINUTES,
@@ -7,7 +8,7 @@ import {
   type Visit,
 } from './hop-finder';
 
-const STEPS = { scan: 10, offer: 5, load: 4, forecast: 3, flight: 4, hop: 8 };
+const STEPS = { scan: 10, offer: 5, load: 4, forecast: 6, flight: 10, hop: 8 };
 
 /** Goes down each good's bids by price, and stops where none that is left could be enough. */
 export class SingleGoodHops extends HopFinder {
@@ -18,7 +19,7 @@ export class SingleGoodHops extends HopFinder {
     visit: Visit,
   ): void {
     const { hold, space, timed } = this;
-    const { supply, forecast, rate, rest } = outlook;
+    const { supply, forecast, rate, partLoads, rest } = outlook;
     const { richest, richestBelow, poorer } = rest;
     const offers = space.graph.offersAt[from]!;
     const leastCharge = rate * KIOSK_MINUTES;
@@ -50,17 +51,18 @@ export class SingleGoodHops extends HopFinder {
         const scu = hold.fit(demand < onOffer ? demand : onOffer, offer.boxes & bid.boxes);
         const value = forecast ? forecast.profitOf(offer, bid, scu) : scu * margin;
         if (scu === 0 || value + richest[to]! <= bar) continue;
-        let fixedMinutes = 0;
+        let minutes = 0;
         let worth = value;
         if (timed) {
           steps += STEPS.flight;
-          fixedMinutes = space.flightMinutes(from, to) + KIOSK_MINUTES;
-          worth = worthOf(value, scu, fixedMinutes, rate);
-          if (fixedMinutes > minutesLeft || worth + richest[to]! <= threshold) continue;
+          minutes = space.flightMinutes(from, to) + KIOSK_MINUTES + scu * MINUTES_PER_SCU;
+          worth = worthOf(value, scu, minutes, outlook);
+          const left = minutesLeft - minutes + (partLoads ? scu * MINUTES_PER_SCU : 0);
+          if (worth + rest.at(to, cash + scu * margin, left) <= threshold) continue;
         }
         steps += STEPS.hop;
         const loads = [{ offer, bid, scu }];
-        threshold = visit({ to, loads, scu, profit: scu * margin, value, fixedMinutes, worth });
+        threshold = visit({ to, loads, scu, profit: scu * margin, value, minutes, worth });
         bar = threshold + leastCharge;
       }
       steps += at;
