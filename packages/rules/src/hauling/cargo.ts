@@ -76,5 +76,3 @@ export function makeStop(cargo: Cargo, kind: StopKind, grains: number): number {
   }
   return change;
 }
-
-export { groupBy as groupedBy };

@@ -10,9 +10,9 @@ import type {
   StopKind,
 } from '@companion/shared/contracts';
 import { figure } from '@companion/shared/format';
+import { groupBy } from '@companion/shared/groups';
 import type { ContractDraft, DraftLoad, DraftPlace } from '@companion/shared/scan';
 import { boxesFor, MOST_SCU, pickupShares, type BoxCount } from './boxes';
-import { groupedBy } from './cargo';
 
 export const blankStop = (kind: StopKind): StopForm => ({
   stopId: null,
@@ -108,7 +108,7 @@ const mirrorsItsDrop = (stop: ContractStop, load: readonly ContractStop[]) =>
 
 export function formFromContract(contract: ContractWithStops): ContractForm {
   const { title, payout, maxBoxScu, stops } = contract;
-  const loads = [...groupedBy(stops, (stop) => stop.load).values()].map((members) => ({
+  const loads = [...groupBy(stops, (stop) => stop.load).values()].map((members) => ({
     commodityId: members[0]!.commodityId,
     commodityName: members[0]!.commodityName,
     commodityDoubt: null,
@@ -137,7 +137,7 @@ const isProposed = ({ kind, proposed }: Share): boolean => proposed && kind === 
 
 /** A load's proposed pickups by place. One place has two where its share takes two box sizes. */
 export const proposedByPlace = <Stop extends Share>(load: readonly Stop[]): Stop[][] => [
-  ...groupedBy(load.filter(isProposed), (stop) => stop.locationName || stop).values(),
+  ...groupBy(load.filter(isProposed), (stop) => stop.locationName || stop).values(),
 ];
 
 /** A lone proposed pickup is no estimate: it brings exactly what the others do not. */

@@ -4,10 +4,10 @@ import {
   type ContractStop,
   type ContractWithStops,
 } from '@companion/shared/contracts';
+import { groupBy } from '@companion/shared/groups';
 import type { ContractDraft } from '@companion/shared/scan';
 import { plainWords } from '@companion/shared/search';
 import { totalScu } from './boxes';
-import { groupedBy } from './cargo';
 import { formFromDraft, stopsFromEntry } from './form';
 import { isOpenContract } from './progress';
 
@@ -16,7 +16,7 @@ import { isOpenContract } from './progress';
  * are left out, since the saved ones may have been corrected.
  */
 function outlineOf(stops: readonly ContractStop[]): string {
-  const alike = groupedBy(stops, ({ kind, locationName, commodityName }) =>
+  const alike = groupBy(stops, ({ kind, locationName, commodityName }) =>
     [kind, plainWords(locationName), plainWords(commodityName)].join('|'),
   );
   return [...alike]
