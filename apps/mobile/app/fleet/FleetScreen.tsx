@@ -1,6 +1,7 @@
 import type { OwnedShip } from '@companion/shared/fleet';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { UnpairedPageNotice } from '@/components/bridge/UnpairedPageNotice';
 import { ItemList } from '@/components/data/ItemList';
 import { EmptyFleet } from '@/components/fleet/EmptyFleet';
 import { FleetTiles } from '@/components/fleet/FleetTiles';
@@ -56,6 +57,7 @@ export function FleetScreen() {
       )}
       header={
         <>
+          <UnpairedPageNotice />
           <MarketBanners lists={[hulls]} />
           <FleetTiles {...fleet} />
         </>
@@ -84,6 +86,7 @@ export function FleetScreen() {
       {shown && <Panes left={list} right={twoPanes && pane} share={0.48} />}
       {fleet.loaded && !shown && (
         <Scroller wide>
+          <UnpairedPageNotice />
           <EmptyFleet onAdd={() => setAdding(true)} />
         </Scroller>
       )}

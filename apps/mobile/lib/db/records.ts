@@ -52,6 +52,7 @@ const mutationOf = ({ tables, scope }: Resource) => ({
   mutationKey: [RECORDS_KEY],
   networkMode: 'always' as const,
   gcTime: 0,
+  meta: { tables },
   async mutationFn(work: Work<unknown>) {
     const database = databaseOf(scope);
     const result = await database.write(work);
