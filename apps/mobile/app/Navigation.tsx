@@ -28,6 +28,7 @@ import { useReducedMotion } from '@/lib/device';
 import { SidebarFolded, useFormFactor } from '@/lib/hooks/useFormFactor';
 import type { StackParams, TabName, TabParams } from '@/lib/navigation/routes';
 import { useScheme } from '@/lib/theme/useScheme';
+import { fetchLaterScripts } from './later';
 import { linking, STACKED_SCREENS, TAB_SCREENS } from './linking';
 import { SCREENS, type StackedName } from './screens';
 
@@ -113,6 +114,7 @@ export function Navigation({ firstTab, navigationRef }: NavigationProps & { firs
       ref={navigationRef}
       linking={linking}
       theme={theme}
+      onReady={fetchLaterScripts}
       documentTitle={{ formatter: (options) => `${options?.title ?? 'Trade'} · Second Screen` }}
     >
       <PageSlots value={SLOTS}>

@@ -1,30 +1,8 @@
 import type { ComponentType } from 'react';
 import type { ScreenProps, StackParams, TabName } from '@/lib/navigation/routes';
 import { FleetScreen } from './fleet/FleetScreen';
-import { ShipScreen } from './fleet/ShipScreen';
-import { HaulRouteScreen } from './hauling/HaulRouteScreen';
-import { HaulingScreen } from './hauling/HaulingScreen';
-import { EditContractScreen, ScanReviewScreen } from './hauling/ReviewScreens';
-import { ScanScreen } from './hauling/scan/ScanScreen';
+import { later } from './later';
 import { MoreScreen } from './more/MoreScreen';
-import { ProfileScreen } from './more/ProfileScreen';
-import { ControlsScreen } from './more/controls/ControlsScreen';
-import { LayoutScreen } from './more/controls/LayoutScreen';
-import { PairingScreen } from './more/controls/PairingScreen';
-import { JournalScreen } from './more/journal/JournalScreen';
-import { MiningScreen } from './more/mining/MiningScreen';
-import { ContractScreen } from './more/missions/ContractScreen';
-import { MissionsScreen } from './more/missions/MissionsScreen';
-import { ShopItemScreen } from './more/shop/ShopItemScreen';
-import { ShopScreen } from './more/shop/ShopScreen';
-import { NavScreen } from './nav/NavScreen';
-import { TerminalScreen } from './nav/TerminalScreen';
-import { CargoNotesScreen } from './trade/CargoNotesScreen';
-import { ChainScreen } from './trade/ChainScreen';
-import { CommodityScreen } from './trade/CommodityScreen';
-import { RunScreen } from './trade/RunScreen';
-import { RunsScreen } from './trade/RunsScreen';
-import { SightingsScreen } from './trade/SightingsScreen';
 import { TradeScreen } from './trade/TradeScreen';
 
 export type StackedName = Exclude<keyof StackParams, 'Tabs'>;
@@ -46,35 +24,34 @@ type Screens = Record<TabName, ReturnType<typeof screen<object>>> & {
 
 export const SCREENS: Screens = {
   Trade: screen('trade', 'Trade', 'Trade', () => TradeScreen),
-  Runs: screen('runs', 'Runs', 'Trade', () => RunsScreen),
-  RunDetail: screen('runs/:runId', 'Run', 'Trade', () => RunScreen),
-  Chain: screen('runs/:runId/chain/:legId', 'Chain', 'Trade', () => ChainScreen),
-  CargoNotes: screen('cargo', 'Cargo Notes', 'Trade', () => CargoNotesScreen),
-  Commodity: screen('commodities/:commodityId', 'Commodity', 'Trade', () => CommodityScreen),
-  Sightings: screen('sightings', 'Sightings', 'Trade', () => SightingsScreen),
-  Fleet: screen('fleet', 'Fleet', 'Fleet', () => FleetScreen),
-  Ship: screen('fleet/:shipId', 'Ship', 'Fleet', () => ShipScreen),
-  Hauling: screen('hauling', 'Hauling', 'Hauling', () => HaulingScreen),
-  HaulRoute: screen('hauling/route', 'Haul route', 'Hauling', () => HaulRouteScreen),
-  HaulingScan: screen('hauling/scan', 'Scan a contract', 'Hauling', () => ScanScreen),
-  ScanReview: screen('hauling/review', 'Scan review', 'Hauling', () => ScanReviewScreen),
-  Nav: screen('nav', 'Nav', 'Nav', () => NavScreen),
-  Terminal: screen('terminals/:terminalId', 'Terminal', 'Nav', () => TerminalScreen),
-  More: screen('more', 'More', 'More', () => MoreScreen),
-  Controls: screen('controls', 'Controls', 'Controls', () => ControlsScreen),
-  LayoutEditor: screen('layout', 'Layout editor', 'Controls', () => LayoutScreen),
-  BridgePairing: screen('pair', 'Bridge pairing', 'Controls', () => PairingScreen),
-  Journal: screen('journal', 'Journal', 'Journal', () => JournalScreen),
-  Missions: screen('missions', 'Missions', 'Missions', () => MissionsScreen),
-  Contract: screen('contracts/:contractId', 'Contract', 'Missions', () => ContractScreen),
-  EditContract: screen(
-    'contracts/:contractId/edit',
-    'Edit contract',
-    'Missions',
-    () => EditContractScreen,
+  Runs: screen('runs', 'Runs', 'Trade', () => later('RunsScreen')),
+  RunDetail: screen('runs/:runId', 'Run', 'Trade', () => later('RunScreen')),
+  Chain: screen('runs/:runId/chain/:legId', 'Chain', 'Trade', () => later('ChainScreen')),
+  CargoNotes: screen('cargo', 'Cargo Notes', 'Trade', () => later('CargoNotesScreen')),
+  Commodity: screen('commodities/:commodityId', 'Commodity', 'Trade', () =>
+    later('CommodityScreen'),
   ),
-  Mining: screen('mining', 'Mining', 'Mining', () => MiningScreen),
-  Shop: screen('shop', 'Shop', 'Shop', () => ShopScreen),
-  ShopItem: screen('shop/:itemId', 'Where to buy', 'Shop', () => ShopItemScreen),
-  Profile: screen('profile', 'Profile', 'Profile', () => ProfileScreen),
+  Sightings: screen('sightings', 'Sightings', 'Trade', () => later('SightingsScreen')),
+  Fleet: screen('fleet', 'Fleet', 'Fleet', () => FleetScreen),
+  Ship: screen('fleet/:shipId', 'Ship', 'Fleet', () => later('ShipScreen')),
+  Hauling: screen('hauling', 'Hauling', 'Hauling', () => later('HaulingScreen')),
+  HaulRoute: screen('hauling/route', 'Haul route', 'Hauling', () => later('HaulRouteScreen')),
+  HaulingScan: screen('hauling/scan', 'Scan a contract', 'Hauling', () => later('ScanScreen')),
+  ScanReview: screen('hauling/review', 'Scan review', 'Hauling', () => later('ScanReviewScreen')),
+  Nav: screen('nav', 'Nav', 'Nav', () => later('NavScreen')),
+  Terminal: screen('terminals/:terminalId', 'Terminal', 'Nav', () => later('TerminalScreen')),
+  More: screen('more', 'More', 'More', () => MoreScreen),
+  Controls: screen('controls', 'Controls', 'Controls', () => later('ControlsScreen')),
+  LayoutEditor: screen('layout', 'Layout editor', 'Controls', () => later('LayoutScreen')),
+  BridgePairing: screen('pair', 'Bridge pairing', 'Controls', () => later('PairingScreen')),
+  Journal: screen('journal', 'Journal', 'Journal', () => later('JournalScreen')),
+  Missions: screen('missions', 'Missions', 'Missions', () => later('MissionsScreen')),
+  Contract: screen('contracts/:contractId', 'Contract', 'Missions', () => later('ContractScreen')),
+  EditContract: screen('contracts/:contractId/edit', 'Edit contract', 'Missions', () =>
+    later('EditContractScreen'),
+  ),
+  Mining: screen('mining', 'Mining', 'Mining', () => later('MiningScreen')),
+  Shop: screen('shop', 'Shop', 'Shop', () => later('ShopScreen')),
+  ShopItem: screen('shop/:itemId', 'Where to buy', 'Shop', () => later('ShopItemScreen')),
+  Profile: screen('profile', 'Profile', 'Profile', () => later('ProfileScreen')),
 };

@@ -1,2 +1,2 @@
-/** On phones the whole bundle is at hand. On web these need a `Suspense` around them. */
+/** On phones the whole bundle is at hand. */
 export * from './gestures';

@@ -1,8 +1,8 @@
 // Reanimated and the gesture libraries are a third of the app's code, so on web they are a file of
 // their own. It has to be one file: what two lazy files share is loaded at start-up.
-import { lazy } from 'react';
+import { onDemand } from './layout/onDemand';
 
-const load = () => import('./gestures');
+const { component } = onDemand(() => import('./gestures'));
 
-export const TileSorter = lazy(async () => ({ default: (await load()).TileSorter }));
-export const PictureViewer = lazy(async () => ({ default: (await load()).PictureViewer }));
+export const TileSorter = component('TileSorter');
+export const PictureViewer = component('PictureViewer');

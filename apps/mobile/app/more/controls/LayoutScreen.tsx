@@ -1,6 +1,6 @@
 import { inGroups, withGuards, type Tile, type TileGroup } from '@companion/rules/controls';
 import { MAX_TILES } from '@companion/shared/controls';
-import { Suspense, useState } from 'react';
+import { useState } from 'react';
 import { BindingsStatus } from '@/components/controls/BindingsStatus';
 import { GroupPreview } from '@/components/controls/GroupPreview';
 import { GROUP_CHOICES } from '@/components/controls/TileFields';
@@ -45,18 +45,16 @@ function Editor({ tiles }: { tiles: Tile[] }) {
     tiles.length < MAX_TILES ? setEditing({}) : announce(NO_ROOM_TEXT, { failure: true });
 
   const list = (
-    <Suspense>
-      <TileSorter tiles={listed} onEdit={(tile) => setEditing({ tile })}>
-        {listed.length === 0 && (
-          <EmptyView
-            icon="grid-outline"
-            title="No tiles here yet"
-            message="Add a tile for any key that you use in the game."
-          />
-        )}
-        <BindingsStatus tiles={tiles} />
-      </TileSorter>
-    </Suspense>
+    <TileSorter tiles={listed} onEdit={(tile) => setEditing({ tile })}>
+      {listed.length === 0 && (
+        <EmptyView
+          icon="grid-outline"
+          title="No tiles here yet"
+          message="Add a tile for any key that you use in the game."
+        />
+      )}
+      <BindingsStatus tiles={tiles} />
+    </TileSorter>
   );
 
   return (

@@ -5,7 +5,7 @@ import {
   type ContractForm,
 } from '@companion/shared/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Page } from '@/components/layout/Page';
@@ -88,9 +88,7 @@ export function ReviewPage(props: ReviewPageProps) {
       <View style={[styles.fill, beside && styles.sideBySide]}>
         {scan && pictured && (
           <View style={beside ? styles.fill : styles.above}>
-            <Suspense>
-              <PictureViewer picture={scan.picture} focus={scan.focus} />
-            </Suspense>
+            <PictureViewer picture={scan.picture} focus={scan.focus} />
           </View>
         )}
         <View style={styles.fill}>

@@ -1,0 +1,24 @@
+/** The screens that the app can start without. Take them from `later`. */
+export { ShipScreen } from './fleet/ShipScreen';
+export { HaulRouteScreen } from './hauling/HaulRouteScreen';
+export { HaulingScreen } from './hauling/HaulingScreen';
+export { EditContractScreen, ScanReviewScreen } from './hauling/ReviewScreens';
+export { ScanScreen } from './hauling/scan/ScanScreen';
+export { ProfileScreen } from './more/ProfileScreen';
+export { ControlsScreen } from './more/controls/ControlsScreen';
+export { LayoutScreen } from './more/controls/LayoutScreen';
+export { PairingScreen } from './more/controls/PairingScreen';
+export { JournalScreen } from './more/journal/JournalScreen';
+export { MiningScreen } from './more/mining/MiningScreen';
+export { ContractScreen } from './more/missions/ContractScreen';
+export { MissionsScreen } from './more/missions/MissionsScreen';
+export { ShopItemScreen } from './more/shop/ShopItemScreen';
+export { ShopScreen } from './more/shop/ShopScreen';
+export { NavScreen } from './nav/NavScreen';
+export { TerminalScreen } from './nav/TerminalScreen';
+export { CargoNotesScreen } from './trade/CargoNotesScreen';
+export { ChainScreen } from './trade/ChainScreen';
+export { CommodityScreen } from './trade/CommodityScreen';
+export { RunScreen } from './trade/RunScreen';
+export { RunsScreen } from './trade/RunsScreen';
+export { SightingsScreen } from './trade/SightingsScreen';
