@@ -20,15 +20,11 @@ import { StripKeys } from './StripKeys';
 import { StripRemark } from './StripRemark';
 import { useStripShape } from './stripShape';
 
-type Standing = Omit<Situation, 'open'>;
-
-function Prompted(standing: Standing) {
+function Prompted(situation: Situation) {
   const { tones } = useScheme();
   const { roomy } = useStripShape();
-  const [sheet, setSheet] = useState<KioskSheet>();
-  const prompt = usePrompt({ ...standing, open: setSheet });
+  const prompt = usePrompt(situation);
   const { tone, progress } = prompt;
-  const sheetProps = { onSaved: standing.answers.report, onClose: () => setSheet(undefined) };
   return (
     <>
       {roomy && (
@@ -47,6 +43,25 @@ function Prompted(standing: Standing) {
           <Box grow style={{ width: `${progress * 100}%`, backgroundColor: tones[tone].solid }} />
         </View>
       )}
+    </>
+  );
+}
+
+/** A component of its own, so that the evening is not read again after every deal of a flight. */
+function AfterFlight(situation: Situation) {
+  const evening = useEvening();
+  return evening !== undefined && <Prompted {...situation} evening={evening} />;
+}
+
+function Contents() {
+  const flight = useFlight();
+  const answers = useAnswers();
+  const [sheet, setSheet] = useState<KioskSheet>();
+  const Shown = flight.run || flight.visit ? Prompted : AfterFlight;
+  const sheetProps = { onSaved: answers.report, onClose: () => setSheet(undefined) };
+  return (
+    <>
+      {flight.loaded && <Shown flight={flight} answers={answers} open={setSheet} />}
       {sheet?.kind === 'deal' && <DealSheet deal={asPlanned(sheet.action)} {...sheetProps} />}
       {sheet?.kind === 'sighting' && (
         <SightingSheet
@@ -58,19 +73,6 @@ function Prompted(standing: Standing) {
       )}
     </>
   );
-}
-
-/** A component of its own, so that the evening is not read again after every deal of a flight. */
-function AfterFlight(standing: Standing) {
-  const evening = useEvening();
-  return evening !== undefined && <Prompted {...standing} evening={evening} />;
-}
-
-function Contents() {
-  const flight = useFlight();
-  const answers = useAnswers();
-  const Shown = flight.run || flight.visit ? Prompted : AfterFlight;
-  return flight.loaded && <Shown flight={flight} answers={answers} />;
 }
 
 /** The run's or haul's next step, and whatever the log has to ask. It rests while out of sight. */

@@ -1,8 +1,8 @@
+import { groupBy } from '@companion/shared/groups';
 import { sideOf } from '@companion/shared/market';
 import {
   actionOf,
   boxesOf,
-  groupBy,
   inOrder,
   isOpen,
   isTrade,

@@ -1,3 +1,4 @@
+import { groupBy } from '@companion/shared/groups';
 import type { Location, TravelTable } from '@companion/shared/market';
 import { orbitDistances } from '../travel/orbit-distances';
 import { embed } from './embed';
@@ -48,11 +49,7 @@ function middleOf(points: readonly Point[]): Point {
 /** Lays each system out from the provider's distances, when it is first asked for. */
 export function createChart(locations: readonly Location[], table: TravelTable): Chart {
   const byId = new Map(locations.map((location) => [location.id, location]));
-  const members = new Map<string, Location[]>();
-  for (const location of locations) {
-    if (!members.has(location.systemId)) members.set(location.systemId, []);
-    members.get(location.systemId)!.push(location);
-  }
+  const members = groupBy(locations, ({ systemId }) => systemId);
   const largest = [...members].sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
   const gateways = new Set(table.gateways.flatMap((pair) => [pair.fromOrbitId, pair.toOrbitId]));
   const stretch = orbitDistances(table.distances);
