@@ -1,3 +1,4 @@
+import { groupBy } from '@companion/shared/groups';
 import type { PriceQuote } from '@companion/shared/market';
 
 const BUYERS_SHOWN = 5;
@@ -13,12 +14,7 @@ export interface Buyer {
 
 /** Every quote, grouped by commodity, with the highest sell price first and then the newest. */
 export function quotesByCommodity(quotes: readonly PriceQuote[]): Map<string, PriceQuote[]> {
-  const groups = new Map<string, PriceQuote[]>();
-  for (const quote of quotes) {
-    const group = groups.get(quote.commodityId);
-    if (group) group.push(quote);
-    else groups.set(quote.commodityId, [quote]);
-  }
+  const groups = groupBy(quotes, ({ commodityId }) => commodityId);
   for (const group of groups.values()) {
     group.sort((a, b) => (b.sell ?? 0) - (a.sell ?? 0) || b.observedAt - a.observedAt);
   }

@@ -1,5 +1,6 @@
+import { groupBy } from '@companion/shared/groups';
 import type { Deal, Goods } from '@companion/shared/ledger';
-import { groupBy, lotsOf, lotSums, roundScu, scuOf, sum } from './sums';
+import { lotsOf, lotSums, roundScu, scuOf, sum } from './sums';
 
 /** What one ship has of one lot. */
 export interface Parcel extends Goods {

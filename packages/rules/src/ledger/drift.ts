@@ -1,7 +1,8 @@
+import { groupBy } from '@companion/shared/groups';
 import type { PriceQuote } from '@companion/shared/market';
 import { actionOf, type QuotesOf } from './next-action';
 import { isOpen, type Leg } from './run';
-import { groupBy, sum } from './sums';
+import { sum } from './sums';
 
 /** Prices wander by a few per cent between reports; a tenth of the profit is worth a warning. */
 const CLEARLY_WORSE = 0.1;

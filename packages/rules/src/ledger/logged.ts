@@ -1,10 +1,11 @@
+import { groupBy } from '@companion/shared/groups';
 import type { Deal, Goods, Side } from '@companion/shared/ledger';
 import { changeBetween, withAmount, withoutDeals, type Books, type NewId } from './books';
 import { entered } from './entries';
 import { homeOfPurchase, homeOfSale, type Pilot, type Home } from './homes';
 import { actionOf } from './next-action';
 import { findLeg, type Leg } from './run';
-import { groupBy, roundScu, scuOf } from './sums';
+import { roundScu, scuOf } from './sums';
 import { dealsOfVisit } from './visit';
 
 /** One trade from the game's log, in the market's terms. */

@@ -1,3 +1,4 @@
+import { groupBy } from '@companion/shared/groups';
 import type {
   Deal,
   Detour,
@@ -8,7 +9,7 @@ import type {
   Share,
 } from '@companion/shared/ledger';
 import type { Books } from './books';
-import { groupBy, inOrder, lotSums, sum, type LotSums } from './sums';
+import { inOrder, lotSums, sum, type LotSums } from './sums';
 
 /** What one ship is to load. An older whole-fleet run has one load, for no ship. */
 export type Load = Omit<Share, 'shipId'> & { shipId: string | null };

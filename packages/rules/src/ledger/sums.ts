@@ -1,3 +1,4 @@
+import { groupBy } from '@companion/shared/groups';
 import { LOADING_KINDS, type Deal, type DealKind } from '@companion/shared/ledger';
 
 /** The game counts cargo in millionths of an SCU. Rounding there keeps sums free of binary noise. */
@@ -8,17 +9,6 @@ export const sum = <Item>(items: readonly Item[], of: (item: Item) => number): n
 
 export const scuOf = (items: readonly { scu: number }[]): number =>
   roundScu(sum(items, ({ scu }) => scu));
-
-export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 export const isLoading = ({ kind }: { kind: DealKind }): boolean =>
   LOADING_KINDS.some((each) => each === kind);

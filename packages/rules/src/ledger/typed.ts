@@ -1,10 +1,11 @@
+import { groupBy } from '@companion/shared/groups';
 import type { Deal } from '@companion/shared/ledger';
 import { withLeg, withoutDeals, type Books, type NewId } from './books';
 import { aboardScu, cargoOf } from './cargo';
 import { entered, looseLotFor, type Entry } from './entries';
 import type { Pilot } from './homes';
 import type { Action } from './next-action';
-import { groupBy, roundScu, scuOf } from './sums';
+import { roundScu, scuOf } from './sums';
 import { dealsOfVisit } from './visit';
 
 /** An action done with the figures on show. Its ship is the run's, or each hull of a fleet. */
