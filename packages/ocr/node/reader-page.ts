@@ -27,7 +27,9 @@ const bundled = (name: string): string =>
  */
 export function writeReaderPage(path: string): void {
   const main = bundled('main');
-  const files = Object.entries({ ...engineFiles(), worker: Buffer.from(bundled('worker')) });
+  // In the order that the engine needs them.
+  const { recogniser, ...earlier } = engineFiles();
+  const files = Object.entries({ worker: Buffer.from(bundled('worker')), ...earlier, recogniser });
   const hash = createHash('sha256').update(POLICY).update(main);
   for (const [, file] of files) hash.update(file);
   const head = `<!doctype html><!-- ${hash.digest('hex')} -->`;
@@ -37,11 +39,11 @@ export function writeReaderPage(path: string): void {
     head,
     `<meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${POLICY}">`,
     '<title>Text reader</title>',
+    `<script>${main}</script>`,
     ...files.map(
       ([name, file]) =>
         `<script type="text/plain" id="${name}">${gzipSync(file).toString('base64')}</script>`,
     ),
-    `<script>${main}</script>`,
   ];
   mkdirSync(dirname(path), { recursive: true });
   // Two builds may run at once, and neither may see half a page.

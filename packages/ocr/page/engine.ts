@@ -3,7 +3,7 @@ import { alphabetOf, type EngineFiles, type Models } from '../src/models';
 import type { WorkerJob, WorkerResult } from './worker';
 
 /** Each lane holds its own copy of the engine, and a phone or tablet has the memory for only one. */
-const LANES = navigator.maxTouchPoints > 0 ? 1 : 2;
+const HAS_SECOND_LANE = navigator.maxTouchPoints === 0;
 
 export function bytesOf(base64: string): Uint8Array<ArrayBuffer> {
   const text = atob(base64);
@@ -12,9 +12,17 @@ export function bytesOf(base64: string): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
+/** This script comes first in the page. An element is whole once something follows it. */
+async function arrived(id: string): Promise<HTMLElement> {
+  while (document.readyState === 'loading' && !document.getElementById(id)?.nextSibling) {
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+  return document.getElementById(id)!;
+}
+
 /** A file that the build packed into this page. Its text is dropped, to free the memory. */
 async function unpacked(name: keyof EngineFiles | 'worker'): Promise<Uint8Array<ArrayBuffer>> {
-  const holder = document.getElementById(name)!;
+  const holder = await arrived(name);
   holder.remove();
   const packed = new Response(bytesOf(holder.textContent)).body!;
   const file = new Response(packed.pipeThrough(new DecompressionStream('gzip')));
@@ -37,23 +45,31 @@ function startLane(script: string) {
   };
 }
 
-/** Starts the networks in workers, so that this page stays free to hear a request to stop. */
+/**
+ * Starts the networks in workers, so that this page stays free to hear a request to stop. The
+ * detector loads while the recogniser, which is over half of the page, is still arriving.
+ */
 export async function startEngine(): Promise<Models> {
-  const [worker, runtime, detector, recogniser, alphabet] = await Promise.all([
+  const [worker, alphabet, runtime, detector] = await Promise.all([
     unpacked('worker'),
+    unpacked('alphabet'),
     unpacked('runtime'),
     unpacked('detector'),
-    unpacked('recogniser'),
-    unpacked('alphabet'),
   ]);
   const script = URL.createObjectURL(new Blob([worker], { type: 'text/javascript' }));
-  const lanes = Array.from({ length: LANES }, () => startLane(script));
   // A picture's two detections follow one another, so one lane does both.
-  const first = lanes[0]!;
-  await Promise.all([
+  const first = startLane(script);
+  const [model] = await Promise.all([
+    unpacked('recogniser'),
     first.run({ network: 'detector', runtime, model: detector }),
-    ...lanes.map((lane) => lane.run({ network: 'recogniser', runtime, model: recogniser })),
   ]);
+  const recogniser = { network: 'recogniser', runtime, model } as const;
+  const lanes = [first];
+  if (HAS_SECOND_LANE) {
+    const second = startLane(script);
+    void second.run(recogniser).then(() => lanes.push(second));
+  }
+  await first.run(recogniser);
 
   const freest = () =>
     lanes.reduce((best, lane) => (lane.backlog() < best.backlog() ? lane : best));
@@ -62,6 +78,6 @@ export async function startEngine(): Promise<Models> {
     recogniser: (plane, width, height) =>
       freest().run({ network: 'recogniser', plane, width, height }),
     alphabet: alphabetOf(alphabet),
-    lanes: LANES,
+    lanes: HAS_SECOND_LANE ? 2 : 1,
   };
 }
