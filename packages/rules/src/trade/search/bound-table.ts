@@ -1,7 +1,7 @@
 import type { SearchSpace } from './search-space';
 
 /** Cash is rounded up to levels at least this far apart. Finer ones cost more than they prune. */
-const CASH_STEP = 1.12;
+const CASH_STEP = 1.2;
 const TIME_LEVELS = 20;
 const MOST_CELLS = 640;
 

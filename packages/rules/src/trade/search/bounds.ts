@@ -6,7 +6,7 @@ import { UNREACHED, type MostCash } from './most-cash';
 
 /** A bound is pushed this far under its threshold, so that it also serves a slightly lower one. */
 const OVERSHOOT = 0.05;
-const STEPS = { look: 9, cell: 25 };
+const STEPS = { look: 9, cell: 60 };
 
 /**
  * Upper bounds on what the rest of a route is worth. They let every leg find the same supply,

@@ -5,7 +5,7 @@ import type { SearchSpace } from './search-space';
 
 export const UNREACHED = -1;
 /** The cash found so far rules out more of the hops to come, so its table is made anew at these. */
-const RENEWAL_RANKS = [8, 32];
+const RENEWAL_RANKS = [16, 64, 256];
 
 export interface MostCash {
   /** By legs left and terminal: the most that any route arrives with. */

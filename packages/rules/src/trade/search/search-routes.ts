@@ -8,7 +8,7 @@ import { searchSpaceOf, type SearchSpace } from './search-space';
 import { Shortlist } from './shortlist';
 
 /** In steps, for a market of up to the usual size. A larger one gets more in proportion. */
-const LIMIT_OF_EFFORT = 600 * STEPS_PER_MS;
+const LIMIT_OF_EFFORT = 550 * STEPS_PER_MS;
 const USUAL_QUOTES = 2_600;
 /** Most searches end sooner, so their list is drawn only once. */
 const FIRST_PROGRESS_STEPS = 55 * STEPS_PER_MS;
