@@ -34,17 +34,31 @@ export function boxesOf(leg: Leg, { scu, maxBoxScu }: Load, quotesOf: QuotesOf):
   return planBoxes(scu, sizesAt(leg.toTerminalId), sizesAt(leg.fromTerminalId), maxBoxScu);
 }
 
-/** The run with each planned load cut to the whole boxes that other cargo leaves room for. */
+/** Stock seen or reported since the plan. None at all blocks a leg, which is not the same as cutting it. */
+function newerStock(leg: Leg, quotesOf: QuotesOf): number {
+  const quote = quotesOf(leg.commodityId).find(
+    ({ terminalId }) => terminalId === leg.fromTerminalId,
+  );
+  return (quote && quote.observedAt > leg.buyObservedAt && quote.stockScu) || Infinity;
+}
+
+/** The run with each planned load cut to the whole boxes that there are stock and room for. */
 export function fitted(run: Run, cargo: readonly CargoLine[], quotesOf: QuotesOf): Run {
   function fit(leg: Leg): Leg {
     const earlier = run.legs.filter(
       ({ status, order }) => status === 'bought' && order < leg.order,
     );
     const staying = cargoAfter(cargo, earlier);
+    let stock = Math.floor(newerStock(leg, quotesOf));
     const loads = leg.loads.map((load) => {
       const room = load.shipId === null ? load.scu : freeScu(staying, load.shipId, load.cargoScu);
-      if (room >= load.scu) return load;
-      return { ...load, scu: room - boxesOf(leg, { ...load, scu: room }, quotesOf).looseScu };
+      const most = Math.min(room, stock);
+      const scu =
+        most >= load.scu
+          ? load.scu
+          : most - boxesOf(leg, { ...load, scu: most }, quotesOf).looseScu;
+      stock -= scu;
+      return { ...load, scu };
     });
     return { ...leg, loads };
   }

@@ -150,6 +150,16 @@ describe('cargo', () => {
     expect(nextAction(run())).toMatchObject({ kind: 'buy', scu });
   });
 
+  test('is bought only up to the stock that was seen since the plan', () => {
+    const desk = new Desk().start([{}]);
+    const { fromTerminalId, buyObservedAt } = desk.run().legs[0];
+    const toBuy = (observedAt) => {
+      const offer = quote(fromTerminalId, { stockScu: 19, boxSizes: [8], observedAt });
+      return nextAction(fitted(desk.run(), [], () => [offer])).scu;
+    };
+    expect([toBuy(buyObservedAt), toBuy(buyObservedAt + 1)]).toEqual([40, 16]);
+  });
+
   test('takes room in its own hull of a fleet', () => {
     const hulls = [{ shipId: 'c2', cargoScu: 696 }, CUTLASS];
     expect(freeHold({ shipId: null, cargoScu: 742, hulls }, bought().cargo())).toMatchObject({
