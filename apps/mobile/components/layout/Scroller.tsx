@@ -11,8 +11,9 @@ export function Scroller({ children, wide }: { children?: ReactNode; wide?: bool
       bottomOffset={space.xxl * 2}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
+      contentContainerStyle={styles.tall}
     >
-      <Column gap="lg" style={[styles.content, !wide && styles.readable]}>
+      <Column gap="lg" style={[styles.tall, styles.content, !wide && styles.readable]}>
         {children}
       </Column>
     </KeyboardAwareScrollView>
@@ -21,5 +22,6 @@ export function Scroller({ children, wide }: { children?: ReactNode; wide?: bool
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  tall: { flexGrow: 1 },
   readable: { width: '100%', maxWidth: 760 },
 });

@@ -32,7 +32,7 @@ export function RunView({ run }: { run: Run }) {
   const [selling, setSelling] = useState(false);
   const sell = () => setSelling(true);
   const current = nextAction(run)?.leg;
-  const map = <SystemMap {...courseOf(run)} />;
+  const map = <SystemMap {...courseOf(run)} fill={twoPanes} />;
 
   const now = (
     <>
