@@ -11,6 +11,7 @@ test('the tabs lead to Profile, where a threshold typed with a comma is kept', a
   fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
   fireEvent.changeText(await screen.findByLabelText('Prices are stale after'), ' 1,5 ');
   expect(preferenceValue(staleHoursPreference)).toBe(1.5);
+  fireEvent(screen.getByLabelText('Prices are stale after'), 'blur');
 
   fireEvent.changeText(screen.getByLabelText('Prices are stale after'), 'soon');
   expect(await screen.findByText('“soon” is not a number.')).toBeOnTheScreen();
