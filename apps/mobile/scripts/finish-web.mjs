@@ -1,5 +1,6 @@
 // Makes the exported web build quick to send to a tablet, and quick to start there.
 import { copyFileSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { relative, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 import { filesIn, trimFonts } from './trim-fonts.mjs';
@@ -16,6 +17,16 @@ for (const path of exported(/\.js$/)) {
 const packages = readdirSync(inApp('../../packages')).map((name) => `../../packages/${name}/src`);
 const sources = ['app', 'components', 'lib', ...packages].map(inApp).filter(existsSync);
 await trimFonts(exported(/\.ttf$/), sources);
+
+// Otherwise these would be asked for only once the script has run.
+const page = inApp('dist/web/index.html');
+const preload = (ending, kind) =>
+  exported(ending).map((path) => {
+    const href = relative(inApp('dist/web'), path).replaceAll(sep, '/');
+    return `<link rel="preload" href="/${href}" as="${kind}" crossorigin />`;
+  });
+const links = [...preload(/sql-wasm.*\.wasm$/, 'fetch'), ...preload(/\.ttf$/, 'font')].join('');
+writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links}</head>`));
 
 copyFileSync(inApp('assets/icon.png'), inApp('dist/web/icon.png'));
 
