@@ -22,6 +22,7 @@ import { PageSlots } from '@/components/layout/Page';
 import { Scene, STACKED_PRESENTATION } from '@/components/layout/Scene';
 import { Sidebar } from '@/components/layout/Sidebar';
 import { TabBar } from '@/components/layout/TabBar';
+import { InFrontProvider } from '@/components/layout/WhileInFront';
 import { SampleLabel } from '@/components/market/SampleLabel';
 import { Box, Row } from '@/components/ui/Flex';
 import { useReducedMotion } from '@/lib/device';
@@ -49,7 +50,9 @@ const foldsSidebar = (screen: string) => screen === 'Controls';
 const guarded = ({ children, route }: { children: ReactElement; route: { name: string } }) => (
   <Scene>
     <SidebarFolded value={foldsSidebar(route.name)}>
-      <FaultBoundary>{children}</FaultBoundary>
+      <InFrontProvider>
+        <FaultBoundary>{children}</FaultBoundary>
+      </InFrontProvider>
     </SidebarFolded>
   </Scene>
 );

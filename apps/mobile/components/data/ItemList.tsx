@@ -8,6 +8,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet } from 'react-native';
+import { WhileInFront } from '@/components/layout/WhileInFront';
 import { KeyboardAwareScrollView } from '@/lib/device';
 import { Box, Column } from '@/components/ui/Flex';
 import { space } from '@/lib/theme/tokens';
@@ -46,25 +47,27 @@ export function ItemList<Item>(props: ItemListProps<Item>) {
     if (topOn !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [topOn]);
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => render(item, index)}
-      ItemSeparatorComponent={dense ? undefined : Gap}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
-      ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
-      ListEmptyComponent={empty}
-      contentContainerStyle={dense ? undefined : styles.content}
-      // Otherwise a re-ranked list would scroll to follow the row that used to be first.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      renderScrollComponent={typing ? KeyboardAwareScrollView : undefined}
-      // Without it, a plain ScrollView on web reports only the start and the end of a scroll.
-      scrollEventThrottle={1}
-      drawDistance={DRAW_AHEAD}
-      {...rest}
-    />
+    <WhileInFront>
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => render(item, index)}
+        ItemSeparatorComponent={dense ? undefined : Gap}
+        ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+        ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
+        ListEmptyComponent={empty}
+        contentContainerStyle={dense ? undefined : styles.content}
+        // Otherwise a re-ranked list would scroll to follow the row that used to be first.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={typing ? KeyboardAwareScrollView : undefined}
+        // Without it, a plain ScrollView on web reports only the start and the end of a scroll.
+        scrollEventThrottle={1}
+        drawDistance={DRAW_AHEAD}
+        {...rest}
+      />
+    </WhileInFront>
   );
 }
 

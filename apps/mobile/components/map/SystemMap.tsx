@@ -2,6 +2,7 @@ import { sketchRoute, type Sketch } from '@companion/rules/map';
 import { counted } from '@companion/shared/format';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { WhileInFront } from '@/components/layout/WhileInFront';
 import { useCardStyle } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -59,12 +60,14 @@ export function SystemMap({ stopIds, reached = 0, fill, height = 260 }: SystemMa
     >
       {sketch && (
         <View role="img" aria-label={described(sketch)} style={StyleSheet.absoluteFill}>
-          <Svg {...size} aria-hidden>
-            {sketch.panels.map((panel) => (
-              <SystemBackdrop key={panel.id} panel={panel} />
-            ))}
-            <RouteOverlay sketch={sketch} />
-          </Svg>
+          <WhileInFront>
+            <Svg {...size} aria-hidden>
+              {sketch.panels.map((panel) => (
+                <SystemBackdrop key={panel.id} panel={panel} />
+              ))}
+              <RouteOverlay sketch={sketch} />
+            </Svg>
+          </WhileInFront>
           <Row gap="xs" style={styles.key}>
             {sketch.here && <Icon name="radio-button-on" size={13} tone="info" />}
             <Text variant="tiny" tone="muted" grow maxFontSizeMultiplier={1}>

@@ -14,14 +14,24 @@ export interface Database {
   write<Result>(work: Work<Result>): Promise<Result>;
 }
 
+const SLICE_MS = 8;
+
 export async function openDatabase(name: string): Promise<Database> {
   const file = await openFile(name);
   await migrate(file);
   const sql = sqlOn(file);
 
+  // In a browser SQLite shares the screen's thread, so a row of queries lets a tap through.
+  let pausedAt = -Infinity;
+  async function pause(): Promise<void> {
+    if (performance.now() - pausedAt < SLICE_MS) return;
+    await new Promise((resume) => setTimeout(resume));
+    pausedAt = performance.now();
+  }
+
   let queue: Promise<unknown> = Promise.resolve();
   function inTurn<Result>(work: () => PromiseLike<Result>): Promise<Result> {
-    const result = queue.then(work);
+    const result = queue.then(pause).then(work);
     queue = result.catch(() => {});
     return result;
   }
