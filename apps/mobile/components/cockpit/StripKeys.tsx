@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Prompt, PromptKey } from '@/lib/cockpit/prompt';
-import { useArmed } from '@/lib/hooks/useArmed';
+import { useArmed } from '@/lib/hooks/useSettled';
 import { useSinglePress } from '@/lib/hooks/useSinglePress';
 import { corner, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';

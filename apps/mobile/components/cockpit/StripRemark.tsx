@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Remark } from '@/lib/cockpit/prompt';
-import { useArmed } from '@/lib/hooks/useArmed';
+import { useArmed } from '@/lib/hooks/useSettled';
 import { corner, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { STRIP_ZOOM, useStripShape } from './stripShape';

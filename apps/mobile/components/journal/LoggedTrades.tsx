@@ -6,7 +6,7 @@ import { ItemRow } from '@/components/data/ItemRow';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Notice } from '@/components/ui/Notice';
-import { useArmed } from '@/lib/hooks/useArmed';
+import { useArmed } from '@/lib/hooks/useSettled';
 import { clockTime } from '@/lib/journal/looks';
 import { useAccept, useDismissAllTrades, useUnrecordTrade } from '@/lib/journal/mutations';
 import { useAsked } from '@/lib/journal/outcomes';

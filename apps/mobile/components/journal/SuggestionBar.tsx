@@ -2,7 +2,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useArmed } from '@/lib/hooks/useArmed';
+import { useArmed } from '@/lib/hooks/useSettled';
 import { useOutcomes } from '@/lib/journal/outcomes';
 import { useSuggestion, type SuggestionKind } from '@/lib/journal/useSuggestion';
 import { useWaiting } from '@/lib/journal/waiting';

@@ -1,12 +1,12 @@
 import { asPlanned, nextAction, runFigures, type Entry, type Run } from '@companion/rules/ledger';
 import { auec, dotted, scu, signed } from '@companion/shared/format';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useQuotesOf } from '@/lib/cargo/hooks';
+import { useArmed } from '@/lib/hooks/useSettled';
 import { announced } from '@/lib/ledger/useLedger';
 import { DEAL_VERBS } from '@/lib/ledger/wording';
 import { useAtlas } from '@/lib/market/hooks';
@@ -16,23 +16,11 @@ import { priceLabel } from '@/lib/trade/wording';
 import { ActionPrice } from './ActionPrice';
 import { LegLoads } from './LegLoads';
 
-/** The next action takes the button's place, where the second half of a double tap would land. */
-const DOUBLE_TAP_MS = 400;
-
-function useSettled(step: string | null): boolean {
-  const [settled, setSettled] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(step), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [step]);
-  return settled === step;
-}
-
 export function NextStepCard({ run, onDeal }: { run: Run; onDeal: (deal: Entry) => void }) {
   const [atlas, navigation, confirm] = [useAtlas(), useNavigation(), useConfirmAction()];
   const { real, cash } = runFigures(run);
   const next = nextAction(run, useQuotesOf());
-  const settled = useSettled(next && `${next.leg.id} ${next.leg.deals.length}`);
+  const settled = useArmed(next && `${next.leg.id} ${next.leg.deals.length}`);
   if (!next) {
     return (
       <Card>

@@ -3,14 +3,14 @@ import { signed } from '@companion/shared/format';
 import { useMemo } from 'react';
 import { filterName, rankingUnit, switchOff } from '@/lib/trade/filters';
 import { indexOf, type Found } from '@/lib/trade/search';
-import { useTask } from '@/lib/trade/useTask';
+import { useAfterthought } from '@/lib/trade/useAfterthought';
 import { Strip } from './Strip';
 
 function* weigh({ market, query, routes }: Found) {
   return yield* gainFromLifting(yield* indexOf(market), query, routes[0]);
 }
 
-/** What Legal only and Same system cost. It waits for the routes, so that it never delays them. */
+/** What Legal only and Same system cost. */
 export function LiftingLine({ found, searching }: { found: Found; searching: boolean }) {
   const { legalOnly, sameSystem, rankBy } = found.query.options ?? {};
   const wanted = (legalOnly || sameSystem) && found.routes.length > 0;
@@ -18,7 +18,7 @@ export function LiftingLine({ found, searching }: { found: Found; searching: boo
     () => (wanted && !searching ? () => weigh(found) : null),
     [wanted, searching, found],
   );
-  const { result } = useTask(start);
+  const { result } = useAfterthought(start);
   if (!wanted) return null;
   if (!result) {
     const title =

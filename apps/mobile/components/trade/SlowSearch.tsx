@@ -1,21 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useSettled } from '@/lib/hooks/useSettled';
 import { space } from '@/lib/theme/tokens';
 
 /** Most searches end sooner, and a notice would only flicker. */
 const PATIENCE_MS = 500;
 
 function LateNotice() {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!slow) return null;
+  if (!useSettled(null, PATIENCE_MS)) return null;
   return (
     <View style={styles.place}>
       <Card role="status" style={styles.card}>

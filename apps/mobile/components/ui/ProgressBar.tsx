@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
@@ -12,17 +11,21 @@ interface ProgressBarProps {
   tone?: Tone;
 }
 
+/** Not Paper's, which measures itself and then animates: a haul or a rock lists many. */
 export function ProgressBar({ label, value, max, tone = 'good' }: ProgressBarProps) {
-  const share = max > 0 ? Math.min(1, Math.max(0, value / max)) : 0;
+  const { colors, tones } = useScheme();
+  const percent = max > 0 ? Math.round(Math.min(1, Math.max(0, value / max)) * 100) : 0;
   return (
-    <View style={styles.track}>
-      <PaperProgressBar
-        progress={share}
-        color={useScheme().tones[tone].solid}
-        aria-label={label}
-        aria-valuenow={Math.round(share * 100)}
-        style={styles.track}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { backgroundColor: colors.line }]}
+    >
+      <View style={[styles.track, { width: `${percent}%`, backgroundColor: tones[tone].solid }]} />
     </View>
   );
 }

@@ -26,7 +26,7 @@ export type StackParams = {
   Ship: { shipId: string };
   HaulRoute: undefined;
   HaulingScan: { from: 'pc' } | undefined;
-  ScanReview: { from: 'scan' | 'log' | 'manual' } | undefined;
+  ScanReview: { from: 'log' | 'manual' } | undefined;
   Contract: { contractId: string };
   EditContract: { contractId: string };
   Commodity: { commodityId: string };

@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { useCargo } from '@/lib/cargo/hooks';
 import { useFleet } from '@/lib/fleet/hooks';
 import { indexOf, type Found } from './search';
-import { useTask } from './useTask';
+import { useAfterthought } from './useAfterthought';
 
 export interface ShipEarning {
   hold: Hold;
@@ -25,7 +25,7 @@ function* compare({ market, query }: Found<Hold>, holds: Hold[]): Task<ShipEarni
 
 /**
  * The fleet's flyable cargo ships, best earner first. `wanted` is false when there is no choice
- * to make. The comparison waits for the routes, so that it never delays them.
+ * to make.
  */
 export function useShipEarnings(found: Found<Hold> | undefined, searching: boolean) {
   const { ships } = useFleet();
@@ -42,6 +42,6 @@ export function useShipEarnings(found: Found<Hold> | undefined, searching: boole
     () => (wanted && found && !searching ? () => compare(found, holds) : null),
     [wanted, found, searching, holds],
   );
-  const { result, working } = useTask(start);
-  return { wanted, earnings: result ?? [], current: start !== null && !working };
+  const { result, current } = useAfterthought(start);
+  return { wanted, earnings: result ?? [], current };
 }
