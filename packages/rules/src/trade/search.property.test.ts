@@ -9,23 +9,36 @@ const RUNS = { seed: 1, numRuns: 600 };
 const SLOW = { timeout: 60_000 };
 const scoreOf = (route, { options }) => route?.[options.rankBy] ?? 0;
 
-test('finds what trying every route finds, fresh before stale', SLOW, () => {
-  fc.assert(
-    fc.property(anyQuotes, anyQuery, fc.constantFrom(3, 25), (quotes, query, count) => {
-      const { routes, exact } = runToEnd(searchRoutes(indexOf(quotes), query, { count }));
-      expect(exact).toBe(true);
-      expect(routes.map((route) => [scoreOf(route, query), route.stale, route.minutes])).toEqual(
-        bruteForce(quotes, query)
-          .slice(0, count)
-          .map(({ score, stale, minutes }) => [
-            expect.closeTo(score, 5),
-            stale,
-            expect.closeTo(minutes),
-          ]),
-      );
-    }),
-    RUNS,
+function expectBestOfAll(quotes, query, count) {
+  const { routes, exact } = runToEnd(searchRoutes(indexOf(quotes), query, { count }));
+  expect(exact).toBe(true);
+  expect(routes.map((route) => [scoreOf(route, query), route.stale, route.minutes])).toEqual(
+    bruteForce(quotes, query)
+      .slice(0, count)
+      .map(({ score, stale, minutes }) => [
+        expect.closeTo(score, 5),
+        stale,
+        expect.closeTo(minutes),
+      ]),
   );
+}
+
+const anyCount = fc.constantFrom(3, 25);
+
+test('finds what trying every route finds, fresh before stale', SLOW, () => {
+  fc.assert(fc.property(anyQuotes, anyQuery, anyCount, expectBestOfAll), RUNS);
+});
+
+test('so it does on six legs by profit, where stocks run out', SLOW, () => {
+  const longQuery = anyQuery.map((query) => ({
+    ...query,
+    maxLegs: 6,
+    options: { ...query.options, rankBy: 'profit', maxMinutes: null },
+  }));
+  fc.assert(fc.property(anyQuotes, longQuery, anyCount, expectBestOfAll), {
+    ...RUNS,
+    numRuns: 600,
+  });
 });
 
 test('a filled route can be flown, and the best is never worse than without fill', SLOW, () => {

@@ -1,11 +1,27 @@
 import type { SearchSpace } from './search-space';
 
-/** Cash is rounded up to levels at least this far apart. Finer ones cost more than they prune. */
-const CASH_STEP = 1.2;
+/**
+ * Cash is rounded up to levels about this far apart. Fine ones repay their cost only where many
+ * legs compound the rounding, and no levels of time multiply them.
+ */
+const CASH_STEP = { coarse: 1.2, fine: 1.12 };
+const MANY_LEGS = 6;
 const TIME_LEVELS = 20;
 const MOST_CELLS = 640;
 
 const NOTHING_KNOWN = new Float64Array(MOST_CELLS).fill(Infinity);
+
+function richestBelow(graph: SearchSpace['graph'], richest: readonly number[]): number[] {
+  const below = new Array(graph.bidCount).fill(-Infinity);
+  for (const { terminals, offset } of graph.buyerLists) {
+    let most = -Infinity;
+    for (let at = terminals.length - 1; at >= 0; at--) {
+      const there = richest[terminals[at]!]!;
+      below[offset + at] = most = there > most ? there : most;
+    }
+  }
+  return below;
+}
 
 /** Upper bounds on the rest of a route, by the terminal, cash and time that it arrives with. */
 export class BoundTable {
@@ -13,6 +29,8 @@ export class BoundTable {
   readonly richestBelow: number[];
   /** By terminal and cell: lower figures, where they have been worked out. */
   readonly poorer: Float64Array[];
+  /** The terminals whose row is its own. The others are shared, and copied before a change. */
+  private readonly owned = new Set<number>();
   private readonly cashLevels: number;
   private readonly logStep: number;
   readonly minutesStep: number;
@@ -20,30 +38,31 @@ export class BoundTable {
   private readonly leastCash: number;
 
   constructor(
-    { graph, budget, maxMinutes }: SearchSpace,
+    private readonly space: SearchSpace,
     /** By terminal, for the richest possible arrival with no limit on time. */
     readonly richest: number[],
     /** No more than this can arrive, or be of use. */
-    mostCash = budget,
+    private readonly mostCash = space.budget,
+    parent?: BoundTable,
   ) {
-    this.richestBelow = new Array(graph.bidCount).fill(-Infinity);
-    for (const { bids, offset } of graph.buyerLists) {
-      let most = -Infinity;
-      for (let at = bids.length - 1; at >= 0; at--) {
-        const there = richest[bids[at]!.terminal]!;
-        this.richestBelow[offset + at] = most = there > most ? there : most;
-      }
-    }
-    this.poorer = new Array(richest.length).fill(NOTHING_KNOWN);
+    const { graph, budget, maxLegs, maxMinutes } = space;
+    this.richestBelow = parent?.richestBelow ?? richestBelow(graph, richest);
+    this.poorer = parent?.poorer.slice() ?? new Array(richest.length).fill(NOTHING_KNOWN);
 
     const timeLevels = maxMinutes < Infinity ? TIME_LEVELS : 1;
     this.minutesStep = maxMinutes / timeLevels;
     this.leastCash = Math.max(budget, 1);
     const range = mostCash > this.leastCash ? Math.log(mostCash / this.leastCash) : 0;
-    const wanted = Math.ceil(range / Math.log(CASH_STEP));
+    const step = maxLegs >= MANY_LEGS && timeLevels === 1 ? CASH_STEP.fine : CASH_STEP.coarse;
+    const wanted = Math.ceil(range / Math.log(step));
     this.cashLevels = Math.max(1, Math.min(wanted, Math.floor(MOST_CELLS / timeLevels)));
     this.logStep = range / this.cashLevels;
     this.cells = timeLevels * this.cashLevels;
+  }
+
+  /** A table that starts from this one's figures, and is lowered apart from it. */
+  fork(): BoundTable {
+    return new BoundTable(this.space, this.richest, this.mostCash, this);
   }
 
   cellOf(cash: number, minutes: number): number {
@@ -77,9 +96,10 @@ export class BoundTable {
 
   /** Less cash or time never earns more, so a bound holds for every poorer cell too. */
   lower(terminal: number, cell: number, bound: number): void {
-    const { cashLevels } = this;
-    let known = this.poorer[terminal]!;
-    if (known === NOTHING_KNOWN) this.poorer[terminal] = known = known.slice(0, this.cells);
+    const { cashLevels, owned, poorer } = this;
+    if (!owned.has(terminal)) poorer[terminal] = poorer[terminal]!.slice(0, this.cells);
+    owned.add(terminal);
+    const known = poorer[terminal]!;
     const level = cell % cashLevels;
     for (let last = cell; last >= 0 && known[last]! > bound; last -= cashLevels) {
       let first = last;

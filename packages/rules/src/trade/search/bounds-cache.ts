@@ -3,6 +3,7 @@ import type { Task } from '../task';
 import { Bounds } from './bounds';
 import type { HopFinder } from './hop-finder';
 import type { MostCash } from './most-cash';
+import { ScarceStocks } from './scarce-stocks';
 
 /** Bounds made for one rate hold for every higher one, and are worth making anew this far above. */
 const RATE_STEP = 1.1;
@@ -12,6 +13,7 @@ export class BoundsCache {
   /** Highest rate first. */
   private readonly byHome = new Map<string | null, Bounds[]>();
   private nextMakingAt = 0;
+  private scarce?: ScarceStocks;
 
   constructor(
     readonly hops: HopFinder,
@@ -20,25 +22,22 @@ export class BoundsCache {
   ) {}
 
   *get(homeId: string | null, rate: number): Task<Bounds> {
-    const { space, pacer } = this.hops;
+    const { hops, mostCash, partLoads } = this;
+    const { space, pacer } = hops;
     const made = this.byHome.get(homeId) ?? [];
-    const kept = made.find((bounds) => bounds.rate <= rate);
-    if (kept && (rate <= kept.rate * RATE_STEP || pacer.steps < this.nextMakingAt)) return kept;
+    const kept = made.find((bounds) => bounds.basis.rate <= rate);
+    if (kept && (rate <= kept.basis.rate * RATE_STEP || pacer.steps < this.nextMakingAt))
+      return kept;
 
     const began = pacer.steps;
+    const scarce = (this.scarce ??= new ScarceStocks(hops));
     const ends = space.index.terminals.map(
       (terminal) => isInside(terminal, homeId) && isInside(terminal, space.options.endId),
     );
-    const bounds = yield* new Bounds(
-      this.hops,
-      this.mostCash,
-      ends,
-      rate,
-      this.partLoads,
-    ).prepare();
+    const bounds = yield* new Bounds({ hops, mostCash, scarce, ends, rate, partLoads }).prepare();
     this.byHome.set(
       homeId,
-      [...made, bounds].sort((a, b) => b.rate - a.rate),
+      [...made, bounds].sort((a, b) => b.basis.rate - a.basis.rate),
     );
     // Loose bounds are put up with until they have cost half as much as new ones would.
     this.nextMakingAt = pacer.steps + (pacer.steps - began) / 2;

@@ -3,40 +3,50 @@ import type { Task } from '../task';
 import { BoundTable } from './bound-table';
 import type { Hop, HopFinder, Outlook, Position } from './hop-finder';
 import { UNREACHED, type MostCash } from './most-cash';
+import { NOTHING_EARNED, type Earned, type ScarceStocks } from './scarce-stocks';
 
 /** A bound is pushed this far under its threshold, so that it also serves a slightly lower one. */
 const OVERSHOOT = 0.05;
-const STEPS = { look: 9, cell: 60 };
+const STEPS = { look: 9, cell: 60, fork: 200 };
+
+/** What a set of bounds is made for. */
+interface Basis {
+  hops: HopFinder;
+  mostCash: MostCash;
+  scarce: ScarceStocks;
+  /** By terminal: whether a route may end there. */
+  ends: readonly boolean[];
+  /** The charge for each minute. */
+  rate: number;
+  partLoads: boolean;
+}
 
 /**
  * Upper bounds on what the rest of a route is worth. They let every leg find the same supply,
- * whatever the legs between have taken, which is what allows them to be remembered.
+ * whatever the legs between have taken, which is what allows them to be remembered. Only what the
+ * scarce stocks have earned is followed: each such state has bounds of its own.
  */
 export class Bounds {
   /** By legs left. */
-  readonly tables: BoundTable[];
+  readonly tables: BoundTable[] = [];
   /** By legs left, the hop's own included. */
   readonly outlooks: Outlook[] = [];
   /** Cells that no further work would lower. */
   private readonly settled = new Set<number>();
 
   constructor(
-    private readonly hops: HopFinder,
-    private readonly mostCash: MostCash,
-    /** By terminal: whether a route may end there. */
-    readonly ends: readonly boolean[],
-    /** The charge for each minute. */
-    readonly rate: number,
-    private readonly partLoads: boolean,
-  ) {
-    const stopping = ends.map((mayEnd) => (mayEnd ? 0 : -Infinity));
-    this.tables = [new BoundTable(hops.space, stopping)];
-  }
+    readonly basis: Basis,
+    private readonly earned = NOTHING_EARNED,
+    private readonly byEarned = new Map<Earned, Bounds>(),
+  ) {}
 
   /** Works out the bounds for the richest arrivals, backward from the last leg. */
   *prepare(): Task<Bounds> {
-    const { hops, mostCash, rate, partLoads, tables } = this;
+    const { hops, mostCash, ends, rate, partLoads } = this.basis;
+    const { tables } = this;
     const { space, pacer } = hops;
+    const stopping = ends.map((mayEnd) => (mayEnd ? 0 : -Infinity));
+    tables[0] = new BoundTable(space, stopping);
     for (let legs = 1; legs <= space.maxLegs; legs++) {
       const likely = space.forecasts[legs === space.maxLegs ? 'first' : 'later'];
       const forecast = space.options.rankBy === 'likely' ? likely : null;
@@ -67,6 +77,24 @@ export class Bounds {
     return this;
   }
 
+  /** The bounds for a route that has also flown this hop. */
+  after(hop: Hop, profit = hop.profit): Bounds {
+    const earned = this.basis.scarce.after(this.earned, hop, profit);
+    return earned === this.earned ? this : (this.byEarned.get(earned) ?? this.fork(earned));
+  }
+
+  /** With less left to earn these bounds still hold, so the new ones start from them. */
+  private fork(earned: Earned): Bounds {
+    const next = new Bounds(this.basis, earned, this.byEarned);
+    next.tables.push(...this.tables.map((table) => table.fork()));
+    this.outlooks.forEach((outlook, legs) => {
+      next.outlooks[legs] = { ...outlook, rest: next.tables[legs - 1]! };
+    });
+    this.basis.hops.pacer.steps += (STEPS.fork + this.basis.ends.length) * this.tables.length;
+    this.byEarned.set(earned, next);
+    return next;
+  }
+
   /** The bound for one arrival. It is lowered to `threshold` at most, and until a pause is due. */
   tighten(
     terminal: number,
@@ -75,7 +103,8 @@ export class Bounds {
     minutes: number,
     threshold: number,
   ): number {
-    const { hops, settled } = this;
+    const { basis, settled } = this;
+    const { hops } = basis;
     const { pacer } = hops;
     const table = this.tables[legs]!;
     const bound = table.at(terminal, cash, minutes);
@@ -85,10 +114,10 @@ export class Bounds {
     const key = (cell * this.tables.length + legs) * table.richest.length + terminal;
     if (settled.has(key)) return bound;
     const limits = table.limitsOf(cell);
-    if (limits.cash === Infinity && limits.minutes === Infinity) return bound;
+    if (limits.cash === Infinity && limits.minutes === Infinity && !basis.scarce.any) return bound;
 
     pacer.steps += STEPS.cell;
-    const richest = this.mostCash.arriving[legs]![terminal]!;
+    const richest = basis.mostCash.arriving[legs]![terminal]!;
     const from = { terminal, cash: Math.min(limits.cash, richest), minutesLeft: limits.minutes };
     const floor = threshold - Math.abs(threshold) * OVERSHOOT;
     let best = Math.max(floor, this.tables[0]!.richest[terminal]!);
@@ -109,15 +138,19 @@ export class Bounds {
    * parts under it.
    */
   private through({ cash, minutesLeft }: Position, legs: number, hop: Hop, best: number): number {
-    const handling = this.partLoads ? hop.scu * MINUTES_PER_SCU : 0;
+    const { scarce, rate, partLoads } = this.basis;
+    const left = scarce.left(this.earned, hop);
+    const handling = partLoads ? hop.scu * MINUTES_PER_SCU : 0;
     const parts = Math.max(1, Math.ceil(handling / this.tables[legs]!.minutesStep));
-    const charge = this.rate * (hop.minutes - handling);
+    const charge = rate * (hop.minutes - handling);
     for (let part = 1; part <= parts; part++) {
       const minutes = minutesLeft - hop.minutes + handling * (1 - (part - 1) / parts);
       if (minutes < 0) break;
       const share = part / parts;
-      const worth = (hop.worth + charge) * share - charge;
-      const rest = this.tighten(hop.to, legs - 1, cash + hop.profit * share, minutes, best - worth);
+      const profit = Math.min(hop.profit * share, left);
+      const worth = Math.min((hop.worth + charge) * share, left) - charge;
+      const next = left < Infinity ? this.after(hop, profit) : this;
+      const rest = next.tighten(hop.to, legs - 1, cash + profit, minutes, best - worth);
       if (worth + rest > best) best = worth + rest;
     }
     return best;

@@ -66,7 +66,8 @@ export class BranchAndBound {
       const plan = planAfter(space, start, hop);
       if (provenFirstLegs.has(plan.firstLeg)) continue;
       const { cuts } = this;
-      yield* this.explore(plan, yield* this.bounds.get(homeId, this.rateFor(plan)), width);
+      const onward = yield* this.bounds.get(homeId, this.rateFor(plan));
+      yield* this.explore(plan, onward.after(hop), width);
       if (this.cuts === cuts) provenFirstLegs.add(plan.firstLeg);
     }
   }
@@ -74,7 +75,7 @@ export class BranchAndBound {
   private *explore(plan: Plan, bounds: Bounds, width: number): Task<void> {
     const { space, supply, shortlist, places } = this;
     if (this.hops.pacer.due(STEPS.plan)) yield;
-    if (bounds.ends[plan.terminal]) shortlist.consider(plan, places);
+    if (bounds.basis.ends[plan.terminal]) shortlist.consider(plan, places);
     else if (plan.legsLeft > 1 && shortlist.scoreToBeat(plan.firstLeg, places) === 0) {
       // A long route often misses its end, so until there is something to list, head there at once.
       yield* this.explore({ ...plan, legsLeft: 1 }, bounds, width);
@@ -84,7 +85,7 @@ export class BranchAndBound {
     take(supply, plan.hop!.loads);
     for (const { hop, bound } of this.candidates(plan, bounds, width)) {
       if (bound <= this.thresholdAfter(plan)) break;
-      yield* this.explore(planAfter(space, plan, hop), bounds, width);
+      yield* this.explore(planAfter(space, plan, hop), bounds.after(hop), width);
     }
     putBack(supply, plan.hop!.loads);
   }

@@ -1,5 +1,5 @@
 import { CargoHold } from '../load/hold';
-import { STEPS_PER_MS, type Pacer, type Task } from '../task';
+import type { Pacer, Task } from '../task';
 import { BoundsCache } from './bounds-cache';
 import { BranchAndBound } from './branch-and-bound';
 import type { HopFinder } from './hop-finder';
@@ -10,11 +10,11 @@ import type { Shortlist } from './shortlist';
 import { SingleGoodHops } from './single-good-hops';
 
 /** How many hops each pass tries at each stop after the first. */
-const WIDTHS = [1, 3, 9, Infinity];
+const WIDTHS = [1, 4, Infinity];
 const WARM_UP_LEGS = 2;
 const LARGE_HOLD_SCU = 100;
 /** The best route takes far less work than the list, so a search that may not finish favours it. */
-const LONG_SEARCH_STEPS = 100 * STEPS_PER_MS;
+const LONG_SEARCH_SHARE = 0.18;
 const FIRST_PLACE_TURNS = 3;
 
 /** Improves the shortlist until it is proven. It can be dropped at any pause. */
@@ -46,7 +46,7 @@ function* searchWith(
   const wholeList = broaden([new BranchAndBound(bounds, shortlist, shortlist.size)]);
   while (!wholeList.next().done) {
     yield;
-    if (hops.pacer.steps < LONG_SEARCH_STEPS) continue;
+    if (hops.pacer.steps < hops.space.maxSteps * LONG_SEARCH_SHARE) continue;
     for (let turn = 0; turn < FIRST_PLACE_TURNS && !firstPlace.next().done; turn++) yield;
   }
   yield* broaden(lighter.map(forFirstPlace));

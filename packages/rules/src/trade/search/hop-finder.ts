@@ -64,7 +64,7 @@ export abstract class HopFinder {
   constructor(
     readonly space: SearchSpace,
     readonly pacer: Pacer,
-    protected readonly hold: CargoHold,
+    readonly hold: CargoHold,
   ) {
     this.timed = space.maxMinutes < Infinity || space.options.rankBy === 'profitPerHour';
   }

@@ -7,9 +7,6 @@ import { findPlans } from './find-plans';
 import { searchSpaceOf, type SearchSpace } from './search-space';
 import { Shortlist } from './shortlist';
 
-/** In steps, for a market of up to the usual size. A larger one gets more in proportion. */
-const LIMIT_OF_EFFORT = 550 * STEPS_PER_MS;
-const USUAL_QUOTES = 2_600;
 /** Most searches end sooner, so their list is drawn only once. */
 const FIRST_PROGRESS_STEPS = 55 * STEPS_PER_MS;
 const PROGRESS_SPACING = 3;
@@ -29,12 +26,11 @@ export function* searchRoutes(
   const space = searchSpaceOf(index, query);
   yield;
   const pacer = new Pacer();
-  const limit = LIMIT_OF_EFFORT * Math.max(1, index.sides.length / USUAL_QUOTES);
   const shortlist = new Shortlist(space, count);
   const search = findPlans(space, pacer, shortlist);
   let progressAt = FIRST_PROGRESS_STEPS;
   let finished = false;
-  while (!finished && pacer.steps < limit) {
+  while (!finished && pacer.steps < space.maxSteps) {
     if (onProgress && pacer.steps >= progressAt && shortlist.plans.length > 0) {
       progressAt = pacer.steps * PROGRESS_SPACING;
       onProgress({ routes: yield* describe(space, shortlist), exact: false });

@@ -6,12 +6,16 @@ import { isInside, type TradeIndex } from '../market/market-index';
 import { supplyFor, type Supply } from '../market/supply';
 import { TradeGraph } from '../market/trade-graph';
 import { MAX_LEGS, optionsOf, type RouteOptions } from '../options';
+import { STEPS_PER_MS } from '../task';
 import type { RouteQuery } from '../types';
 
 /** The longest flight that counts as "nearby" for an empty first hop. */
 export const EMPTY_HOP_MINUTES = 10;
 /** A route that takes exactly the time allowed fits, in whatever order its minutes are added. */
 const ROUNDING_MINUTES = 1e-6;
+/** In steps, for a market of up to the usual size. A larger one gets more in proportion. */
+const LIMIT_OF_EFFORT = 550 * STEPS_PER_MS;
+const USUAL_QUOTES = 2_600;
 
 export interface Start {
   terminal: number;
@@ -31,6 +35,8 @@ export interface SearchSpace {
   budget: number;
   maxLegs: number;
   maxMinutes: number;
+  /** The limit of effort. */
+  maxSteps: number;
   staleBefore: number;
   /** Before the route takes any. */
   supply: Supply;
@@ -83,6 +89,7 @@ export function searchSpaceOf(index: TradeIndex, query: RouteQuery): SearchSpace
     budget: query.budget === null ? Infinity : query.budget > 0 ? query.budget : 0,
     maxLegs: query.maxLegs >= 1 ? Math.min(Math.floor(query.maxLegs), MAX_LEGS) : 1,
     maxMinutes: (options.maxMinutes ?? Infinity) + ROUNDING_MINUTES,
+    maxSteps: LIMIT_OF_EFFORT * Math.max(1, index.sides.length / USUAL_QUOTES),
     staleBefore: staleBefore(now, query.staleHours),
     supply,
     graph: new TradeGraph(index, supply, joins),

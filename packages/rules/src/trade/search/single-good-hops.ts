@@ -26,7 +26,7 @@ export class SingleGoodHops extends HopFinder {
     let steps = STEPS.scan + STEPS.offer * offers.length;
     for (let each = 0; each < offers.length; each++) {
       const { offer, buyers } = offers[each]!;
-      const { bids, offset } = buyers;
+      const { bids, prices, terminals, offset } = buyers;
       const { price } = offer;
       let onOffer = supply[offer.at]!;
       if (onOffer > hold.scu) onOffer = hold.scu;
@@ -35,18 +35,18 @@ export class SingleGoodHops extends HopFinder {
       const weight = forecast ? onOffer * forecast.of(offer).share : onOffer;
       let cell = -1;
       let at = 0;
-      for (let bar = threshold + leastCharge; at < bids.length; at++) {
-        const bid = bids[at]!;
-        const margin = bid.price - price;
+      for (let bar = threshold + leastCharge; at < prices.length; at++) {
+        const margin = prices[at]! - price;
         const restNeeded = bar - weight * margin;
         if (margin <= 0 || richestBelow[offset + at]! <= restNeeded) break;
-        const to = bid.terminal;
+        const to = terminals[at]!;
         if (richest[to]! <= restNeeded) continue;
         // Later bids pay less, so the first one's cell serves for them too.
         if (cell < 0) cell = rest.cellOf(cash + onOffer * margin, minutesLeft - KIOSK_MINUTES);
         if (poorer[to]![cell]! <= restNeeded || to === from) continue;
 
         steps += STEPS.load + (forecast ? STEPS.forecast : 0);
+        const bid = bids[at]!;
         const demand = supply[bid.at]!;
         const scu = hold.fit(demand < onOffer ? demand : onOffer, offer.boxes & bid.boxes);
         const value = forecast ? forecast.profitOf(offer, bid, scu) : scu * margin;
