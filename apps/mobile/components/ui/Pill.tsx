@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import type { PillProps } from '@/lib/theme/parts';
-import type { Tone } from '@/lib/theme/schemes';
 import { corner, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { Row } from './Flex';

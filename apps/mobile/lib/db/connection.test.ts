@@ -15,10 +15,15 @@ const keys = async () =>
 test('overlapping writes take turns, and a failed one leaves nothing behind', async () => {
   await openRecords();
   const pair = (first, second) =>
-    save(async (sql) => {
-      await put(sql, first);
-      await put(sql, second);
-    });
+    databaseOf()
+      .write(async (sql) => {
+        await put(sql, first);
+        await put(sql, second);
+      })
+      .then(
+        () => ({ ok: true }),
+        () => ({ ok: false }),
+      );
   const outcomes = await Promise.all([pair('a', 'b'), pair('c', 'a'), keys(), pair('d', 'e')]);
   expect(outcomes).toMatchObject([{ ok: true }, { ok: false }, ['a', 'b'], { ok: true }]);
   expect(await keys()).toEqual(['a', 'b', 'd', 'e']);
