@@ -47,7 +47,7 @@ export function NextStepCard({ run, onDeal }: { run: Run; onDeal: (deal: Entry) 
           Next
         </Text>
         <Text variant="title" role="heading" aria-level={2}>
-          {next.scu > 0 ? actionLabel(next) : `No room for ${leg.commodityName}`}
+          {next.scu > 0 ? actionLabel(next) : `No room or no cash for ${leg.commodityName}`}
         </Text>
         <Text tone="muted">
           {dotted(atlas?.where(next.terminalId), next.scu > 0 && auec(price * next.scu))}

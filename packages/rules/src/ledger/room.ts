@@ -1,8 +1,8 @@
 import type { Hold } from '@companion/shared/fleet';
 import { planBoxes, type BoxPlan } from '../trade';
 import { aboardScu, type CargoLine } from './cargo';
-import type { QuotesOf } from './next-action';
-import type { Leg, Load, Run } from './run';
+import { actionOf, type QuotesOf } from './next-action';
+import { isOpen, runFigures, type Leg, type Load, type Run } from './run';
 import { scuOf, sum } from './sums';
 
 /** Part of an SCU takes the room of a whole one. */
@@ -42,22 +42,36 @@ function newerStock(leg: Leg, quotesOf: QuotesOf): number {
   return (quote && quote.observedAt > leg.buyObservedAt && quote.stockScu) || Infinity;
 }
 
-/** The run with each planned load cut to the whole boxes that there are stock and room for. */
+/** Whoever has spent past the budget has more than it says. The half allows for rounded cash. */
+function spendable(run: Run): number {
+  const { cash } = runFigures(run);
+  return cash === null || cash < 0 ? Infinity : cash + 0.5;
+}
+
+/**
+ * The run with each planned load cut to the whole boxes that there are stock, room and cash for.
+ * Cash cuts only the next hop, since a later one is paid for by sales that are still to come.
+ */
 export function fitted(run: Run, cargo: readonly CargoLine[], quotesOf: QuotesOf): Run {
+  const nextHop = run.legs.find(isOpen)?.order;
+  let cash = spendable(run);
   function fit(leg: Leg): Leg {
     const earlier = run.legs.filter(
       ({ status, order }) => status === 'bought' && order < leg.order,
     );
     const staying = cargoAfter(cargo, earlier);
-    let stock = Math.floor(newerStock(leg, quotesOf));
+    const { price } = actionOf(leg, 'buy', quotesOf);
+    const affordable = leg.order === nextHop ? cash / price : Infinity;
+    let available = Math.floor(Math.min(newerStock(leg, quotesOf), affordable));
     const loads = leg.loads.map((load) => {
       const room = load.shipId === null ? load.scu : freeScu(staying, load.shipId, load.cargoScu);
-      const most = Math.min(room, stock);
+      const most = Math.min(room, available);
       const scu =
         most >= load.scu
           ? load.scu
           : most - boxesOf(leg, { ...load, scu: most }, quotesOf).looseScu;
-      stock -= scu;
+      available -= scu;
+      cash -= scu * price;
       return { ...load, scu };
     });
     return { ...leg, loads };

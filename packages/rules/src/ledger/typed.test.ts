@@ -160,6 +160,29 @@ describe('cargo', () => {
     expect([toBuy(buyObservedAt), toBuy(buyObservedAt + 1)]).toEqual([40, 16]);
   });
 
+  test.each([
+    ['the plan’s profit', 6000, 40],
+    ['a smaller one', 4500, 30],
+    ['a loss of nearly all', 100, 0],
+  ])('is bought only up to the cash, after %s', (_, income, scu) => {
+    const desk = new Desk().start([{}, { id: 'tin', good: 'tin', buyPrice: 150 }], {
+      budget: 4000,
+    });
+    const planned = () => fitted(desk.run(), desk.cargo(), () => []).legs[1].loads[0].scu;
+    desk.type('buy', 40, 4000, { leg: 'leg' });
+    expect(planned()).toBe(40);
+    desk.type('sell', 40, income, { leg: 'leg' });
+    expect(planned()).toBe(scu);
+  });
+
+  test('of one hop shares the cash, at the prices seen since the plan', () => {
+    const desk = new Desk().start([{}, { id: 'tin', good: 'tin', order: 1, scu: 6 }], {
+      budget: 4600,
+    });
+    const dearer = (id) => (id === 'gold' ? [quote('A', { buy: 110, observedAt: 2000 })] : []);
+    expect(fitted(desk.run(), [], dearer).legs.map(({ loads }) => loads[0].scu)).toEqual([40, 2]);
+  });
+
   test('takes room in its own hull of a fleet', () => {
     const hulls = [{ shipId: 'c2', cargoScu: 696 }, CUTLASS];
     expect(freeHold({ shipId: null, cargoScu: 742, hulls }, bought().cargo())).toMatchObject({
