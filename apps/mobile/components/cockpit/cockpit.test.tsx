@@ -83,6 +83,15 @@ test('a haul is flown from the strip, with its refuel stop, and counts in the ev
   await says('Unload 40 SCU Waste here');
 });
 
+test('a haul with no start begins where the log last saw the pilot', async () => {
+  const emit = await connected();
+  await write((sql) => addContract(sql, HAUL, 'manual'));
+  await visit('Hauling');
+  await screen.findByLabelText('Start: At the first stop');
+  await emit([], at('Everus Harbor'));
+  expect(await screen.findByLabelText('Start: Everus Harbor')).toBeOnTheScreen();
+});
+
 test('a run and a haul share the strip, and a leg that cannot be bought is skipped', async () => {
   const emit = await connected();
   await write(addRun);

@@ -6,6 +6,7 @@ import { SelectField } from '@/components/forms/SelectField';
 import { LocationPicker } from '@/components/market/LocationPicker';
 import { useStartFrom } from '@/lib/hauling/mutations';
 import type { Haul } from '@/lib/hauling/useHaul';
+import { useLastKnownPlace } from '@/lib/map/hooks';
 import { useAtlas } from '@/lib/market/hooks';
 
 const ANYWHERE = 'At the first stop';
@@ -20,6 +21,7 @@ export function StartField({ haul: { open, start, reached } }: { haul: Haul }) {
   const [picking, setPicking] = useState(false);
   const atlas = useAtlas();
   const startFrom = useStartFrom();
+  const unchosen = useLastKnownPlace() ? 'Where the game last saw me' : ANYWHERE;
   const here = reached ?? start;
   const onClose = () => setPicking(false);
   const clear = () => {
@@ -29,7 +31,7 @@ export function StartField({ haul: { open, start, reached } }: { haul: Haul }) {
   const sheet = {
     title: 'Start',
     onClose,
-    above: () => <ItemRow bare title={ANYWHERE} selected={!here} onPress={clear} />,
+    above: () => <ItemRow bare title={unchosen} selected={!here} onPress={clear} />,
   };
   return (
     <>

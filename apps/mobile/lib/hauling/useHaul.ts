@@ -2,6 +2,8 @@ import { isHauled, isOpenContract, lastTicked, type NamedPlace } from '@companio
 import type { ContractWithStops } from '@companion/shared/contracts';
 import { useMemo } from 'react';
 import { usePreference } from '@/lib/db/preferences';
+import { useLastKnownPlace } from '@/lib/map/hooks';
+import { useAtlas } from '@/lib/market/hooks';
 import { useRecordsQuery } from '@/lib/db/records';
 import { CONTRACT_TABLES, listHaulContracts } from './contracts';
 import { leftOutPreference, startPreference } from './preferences';
@@ -24,7 +26,12 @@ export function useHaul(): Haul | undefined {
     read: listHaulContracts,
   });
   const [leftOutIds] = usePreference(leftOutPreference);
-  const [start] = usePreference(startPreference);
+  const [chosenStart] = usePreference(startPreference);
+  const hereId = useLastKnownPlace();
+  const atlas = useAtlas();
+  // Once a stop is ticked the route goes on from it, and no landing plans it again.
+  const begun = !!chosenStart || !!(data && lastTicked(data));
+  const here = begun || !hereId ? undefined : atlas?.byId(hereId);
   return useMemo(() => {
     if (!data) return undefined;
     const chosen = data.filter(
@@ -32,6 +39,7 @@ export function useHaul(): Haul | undefined {
     );
     const open = data.filter(isOpenContract);
     const leftOut = open.filter(({ id }) => leftOutIds.includes(id));
+    const start = here ? { locationId: here.id, locationName: here.name } : chosenStart;
     return { open, chosen, leftOut, start, reached: lastTicked(chosen) };
-  }, [data, leftOutIds, start]);
+  }, [data, leftOutIds, chosenStart, here]);
 }
