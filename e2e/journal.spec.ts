@@ -42,6 +42,10 @@ test('logged trades take a planned leg to bought, then sold, and Chain offers th
 
   play(bridge, log.gameStart(), log.arriveAt('RR_ARC_LEO'));
   await expect(bar(page)).toContainText('You are at Baijini Point');
+  await openTab(page, 'Hauling');
+  await expect(heading(page, 'Hauling')).toBeVisible();
+  await expect(bar(page)).toBeHidden();
+  await openTab(page, 'Trade');
   await tap(page, 'Start here');
   await expect(bar(page)).toContainText('Trade starts at Baijini Point');
   await takeTopRoute(page);

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -22,7 +23,8 @@ const ICONS: Record<SuggestionKind, IconName> = {
 
 function Bar() {
   const styles = useStyles();
-  const shown = useSuggestion();
+  // Every landing suggests a start, which is only in the way on other screens.
+  const shown = useSuggestion(useRoute().name === 'Trade' ? [] : ['start']);
   const armed = useArmed(shown?.key);
   if (!shown) return null;
   const { kind, done, title, detail, actions } = shown;
