@@ -60,7 +60,7 @@ test('the demo’s three legs take three taps, all on Controls, and the books ar
 
   fly('boarding');
   await expect(step(page)).toHaveText('Buy 96 SCU Tungsten here at HDMS-Bezdek');
-  await expect(strip(page)).toContainText(/Boxes3×32Price · 4 h7,696.*Pays up to10,274/);
+  await expect(strip(page)).toContainText(/Boxes3×32Price · 4 h7,696.*Break-even10,274/);
   await photographSizes(page, 'cockpit-kiosk');
   await expect(tilesOf(page)).toHaveCount(36);
   const tilesAtFirst = await tileBoxes(page);
@@ -78,7 +78,7 @@ test('the demo’s three legs take three taps, all on Controls, and the books ar
     await photographSizes(page, 'cockpit-off-plan');
     fly('firstArrival');
     await expectStep('Sell 96 SCU Tungsten here at TDD Area 18');
-    await expect(strip(page)).toContainText('Pays down to7,696');
+    await expect(strip(page)).toContainText('Break-even7,696');
     await expect(strip(page)).not.toContainText('Off the plan');
     await expect(map).toHaveAccessibleName(/Last seen at Area 18$/);
     fly('firstSale');
@@ -98,6 +98,10 @@ test('the demo’s three legs take three taps, all on Controls, and the books ar
   await test.step('leg 3 has a part sale, and takes one', async () => {
     await expectStep('Buy 85 SCU Gold here at Shubin Mining Facility SAL-2');
     await expect(strip(page)).toContainText('2×32, 1×16, 1×4, 1×1');
+    await page.setViewportSize(sized(1180, 820));
+    await expect.poll(() => strip(page).evaluateAll(cutWords)).toEqual([]);
+    await page.setViewportSize(TABLET);
+    await expect.poll(() => tileBoxes(page)).toEqual(tilesAtFirst);
     await photographSizes(page, 'cockpit-boxes');
     fly('partSale');
     await expectStep(/Sell 32 SCU Gold at TDD Orison/);

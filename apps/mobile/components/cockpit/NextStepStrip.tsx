@@ -22,12 +22,12 @@ import { useStripShape } from './stripShape';
 
 function Prompted(situation: Situation) {
   const { tones } = useScheme();
-  const { roomy } = useStripShape();
+  const { withIcon } = useStripShape();
   const prompt = usePrompt(situation);
   const { tone, progress } = prompt;
   return (
     <>
-      {roomy && (
+      {withIcon && (
         <Box justify="center">
           <IconSquare name={prompt.icon} tone={tone} size={72} />
         </Box>

@@ -48,11 +48,7 @@ export function StripFacts({ facts }: { facts: readonly PromptFact[] }) {
   const { wide, roomy, zoom } = useStripShape();
   const height = (roomy ? 28 : wide ? 22 : TOUCH_TARGET - space.xs) * zoom;
   return (
-    <Row
-      gap={roomy ? 'xl' : wide ? 'lg' : 'sm'}
-      justify={wide ? undefined : 'space-between'}
-      style={{ height }}
-    >
+    <Row gap={wide ? 'lg' : 'sm'} justify={wide ? undefined : 'space-between'} style={{ height }}>
       {facts.map((fact, at) => (
         <Fact key={at} {...fact} />
       ))}

@@ -5,6 +5,8 @@ import { useTextScale } from '@/lib/theme/textScale';
 /** The strip's type is large already, and every point that it grows is taken from the tiles. */
 export const STRIP_ZOOM = 1.15;
 const WIDE_FROM = 840;
+/** On a narrower page the icon would cut the labels of the figures. */
+const ICON_FROM = 1200;
 const TALL_FROM = 700;
 const FULL_COLUMN_FROM = 380;
 
@@ -29,7 +31,7 @@ const SHAPES = {
 } satisfies Record<string, StripShape>;
 
 /** It depends on the screen alone, never on what the strip says, so that no tile ever moves. */
-export function useStripShape(): StripShape & { zoom: number } {
+export function useStripShape(): StripShape & { zoom: number; withIcon: boolean } {
   const { height } = useWindowDimensions();
   const { short, pageWidth } = useFormFactor();
   const zoom = Math.min(STRIP_ZOOM, Math.max(1, useTextScale()));
@@ -37,5 +39,6 @@ export function useStripShape(): StripShape & { zoom: number } {
   const stacked = height >= TALL_FROM ? SHAPES.stacked : SHAPES.small;
   const column = height >= FULL_COLUMN_FROM ? SHAPES.column : SHAPES.lowColumn;
   const shape: StripShape = short ? column : pageWidth >= WIDE_FROM ? wide : stacked;
-  return { ...shape, zoom, height: shape.height && shape.height * zoom };
+  const withIcon = !!shape.roomy && pageWidth >= ICON_FROM;
+  return { ...shape, zoom, withIcon, height: shape.height && shape.height * zoom };
 }

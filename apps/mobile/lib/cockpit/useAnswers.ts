@@ -14,9 +14,10 @@ export function useAnswers() {
   useEffect(() => {
     if (!answer) return;
     const timer = setTimeout(() => setAnswer(null), ANSWER_MS);
-    // Once the log has recorded a trade on top of it, it is too late to take back.
+    // Once the log has recorded a trade or a stop on top of it, it is too late to take back.
     const stop = useOutcomes.subscribe(({ fresh }, before) => {
-      if (fresh?.kind === 'trade' && fresh !== before.fresh) setAnswer(null);
+      const recorded = fresh?.kind === 'trade' || fresh?.kind === 'contract';
+      if (recorded && fresh !== before.fresh) setAnswer(null);
     });
     return () => {
       clearTimeout(timer);

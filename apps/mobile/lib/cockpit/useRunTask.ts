@@ -21,7 +21,7 @@ export interface KioskSheet {
 }
 
 function snagOf({ kind, scu: wanted, onlyScu, price, breakEven }: KioskStep): string | null {
-  if (wanted === 0) return 'The hold is full of other cargo';
+  if (wanted === 0) return 'No room or no cash for this load';
   if (onlyScu === 0) return kind === 'buy' ? 'The kiosk is sold out' : 'The kiosk won’t buy it';
   if (onlyScu !== null) return `The kiosk ${kind === 'buy' ? 'has' : 'takes'} only ${scu(onlyScu)}`;
   const loses = breakEven !== null && (kind === 'buy' ? price > breakEven : price < breakEven);
@@ -29,17 +29,16 @@ function snagOf({ kind, scu: wanted, onlyScu, price, breakEven }: KioskStep): st
 }
 
 function factsOf(step: KioskStep, age: string, edit: () => void): PromptFact[] {
-  const { kind, price, breakEven, boxes } = step;
+  const { price, breakEven, boxes } = step;
   const picks = boxes
     .map((plan) => plan.boxes.map(({ count, sizeScu }) => `${count}×${sizeScu}`).join(', '))
     .filter(Boolean);
-  const limit = kind === 'buy' ? 'Pays up to' : 'Pays down to';
   return [
     picks.length > 0
       ? { label: picks.length > 1 ? 'Boxes by ship' : 'Boxes', value: picks.join(' · ') }
       : { label: 'Total', value: figure(price * step.scu) },
     { label: dotted('Price', age), value: priceLabel(price), edit },
-    ...(breakEven === null ? [] : [{ label: limit, value: priceLabel(breakEven) }]),
+    ...(breakEven === null ? [] : [{ label: 'Break-even', value: priceLabel(breakEven) }]),
   ];
 }
 
