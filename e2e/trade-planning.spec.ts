@@ -135,8 +135,12 @@ test('a new player finds the first good sold out, takes the new plan and flies i
   test.skip(lackingRecordings(), 'The recordings are not here');
   await page.clock.setSystemTime(RECORDED_AT);
   await startWithKey(page, provider, { market: recordedFiles(), ship: 'Cutlass Black' });
-  await searchFrom(page, 'ArcCorp 056');
+  await openTab(page, 'Trade');
   await field(page, 'Budget').fill('60,000');
+  await expect(button(page, 'Start: Stanton')).toBeVisible();
+  await expect(routes(page).first()).toContainText('Over 80% of cash');
+  expect((await routes(page).allInnerTexts()).join()).not.toMatch(/Illegal|Lawless/);
+  await searchFrom(page, 'ArcCorp 056');
   await button(page, 'More legs').click();
   await expect(routes(page).first()).toHaveText(/→.*→.*→/s);
   await photograph(page, 'trade-beginner');

@@ -1,3 +1,4 @@
+import { HOME_SYSTEM_ID } from '@companion/market/uex/ids';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from '@/lib/device';
@@ -10,14 +11,19 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { setPreference } from '@/lib/db/preferences';
+import { savePreference, setPreference } from '@/lib/db/preferences';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { onboardedPreference } from '@/lib/settings/general';
 import { setSampleMode } from '@/lib/settings/sampleMode';
 import { space } from '@/lib/theme/tokens';
+import { tradeStartPreference } from '@/lib/trade/preferences';
 import { Welcome } from './Welcome';
 
-const finish = () => setPreference(onboardedPreference, true);
+async function finish(): Promise<void> {
+  // From anywhere, a newcomer's best routes would lie inside Pyro. The sample market has other ids.
+  await savePreference({ ...tradeStartPreference, scope: 'device' }, HOME_SYSTEM_ID);
+  await setPreference(onboardedPreference, true);
+}
 
 async function trySample(): Promise<void> {
   if (await setSampleMode(true)) await finish();

@@ -6,3 +6,6 @@ export const idIn = (space: IdSpace, number: number): string => `${space}:${numb
 
 /** The provider's number behind any id of ours. Hull and commodity ids are the bare number. */
 export const providerNumber = (id: string): number => Number(id.slice(id.indexOf(':') + 1));
+
+/** Stanton, the lawful system in which players begin. */
+export const HOME_SYSTEM_ID = idIn('system', 68);
