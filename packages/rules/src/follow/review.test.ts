@@ -102,7 +102,12 @@ test('boarding offers the very hull, unless one of its kind is active', () => {
 });
 
 test('trades are offered oldest first, and a place only while the player is there', () => {
-  const [old, bought, sold, here] = [arrival('Levski', 'Nyx'), buy(1, 1), sell(1, 1), arrival('Levski', 'Nyx')];
+  const [old, bought, sold, here] = [
+    arrival('Levski', 'Nyx'),
+    buy(1, 1),
+    sell(1, 1),
+    arrival('Levski', 'Nyx'),
+  ];
   const outcome = (present) => {
     const { suggestions, passed } = review([old, bought, sold, here], situation({ present }));
     return [suggestions.flatMap(({ events }) => events), passed];
