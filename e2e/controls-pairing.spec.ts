@@ -76,3 +76,16 @@ test('a PC that has moved needs no new code, but one that forgot the device does
   await field(page, '6-digit code').press('Enter');
   await expect(button(page, 'Open Controls')).toBeVisible();
 });
+
+test('tiles fill their room after pairing was left for another tab', async ({ page, bridge }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await install(page, 'Skip');
+  await restart(page, `/pair?host=${bridge.host}&port=${bridge.port}&code=${bridge.code}`);
+  await button(page, 'Pair').click();
+  await expect(button(page, 'Open Controls')).toBeVisible();
+  await page.getByRole('tab', { name: 'Fleet' }).click();
+  await expect(page).toHaveURL(/fleet$/);
+  await page.getByRole('tab', { name: 'Controls' }).click();
+  const width = async () => (await page.getByTestId('tile-engines').boundingBox())?.width;
+  await expect.poll(width).toBeGreaterThan(115);
+});

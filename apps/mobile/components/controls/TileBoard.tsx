@@ -1,5 +1,5 @@
 import { PANEL_GAP, pageTabs, paginate, type Size, type Tile } from '@companion/rules/controls';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -63,7 +63,9 @@ export function TileBoard(props: TileBoardProps) {
   const navigation = useNavigation();
   const [room, onLayout] = useMeasured();
   return (
-    <View testID="board" onLayout={onLayout} style={styles.board}>
+    <View testID="board" style={styles.board}>
+      {/* Measured at each visit: beneath another screen the sidebar is open, and the room smaller. */}
+      {useIsFocused() && <View onLayout={onLayout} style={styles.ruler} />}
       {room && <Pages {...props} room={room} />}
       {props.tiles.length === 0 && (
         <EmptyView
@@ -78,6 +80,7 @@ export function TileBoard(props: TileBoardProps) {
 
 const styles = StyleSheet.create({
   board: { flex: 1 },
+  ruler: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   pages: { position: 'absolute', top: 0, left: 0, right: -1, gap: space.sm },
   page: { flexDirection: 'row', flexWrap: 'wrap', gap: PANEL_GAP },
 });

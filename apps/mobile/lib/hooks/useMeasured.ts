@@ -8,8 +8,10 @@ export function useMeasured(): [Size | undefined, (event: LayoutChangeEvent) => 
   const [size, setSize] = useState<Size>();
   return [
     size,
-    ({ nativeEvent: { layout } }) => {
-      if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+    ({ nativeEvent }) => {
+      const { width, height } = nativeEvent.layout;
+      if (width > 0 && (width !== size?.width || height !== size.height))
+        setSize({ width, height });
     },
   ];
 }
