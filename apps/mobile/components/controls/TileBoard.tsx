@@ -63,9 +63,9 @@ export function TileBoard(props: TileBoardProps) {
   const navigation = useNavigation();
   const [room, onLayout] = useMeasured();
   return (
-    <View testID="board" style={styles.board}>
+    <View style={styles.board}>
       {/* Measured at each visit: beneath another screen the sidebar is open, and the room smaller. */}
-      {useIsFocused() && <View onLayout={onLayout} style={styles.ruler} />}
+      {useIsFocused() && <View testID="board" onLayout={onLayout} style={styles.ruler} />}
       {room && <Pages {...props} room={room} />}
       {props.tiles.length === 0 && (
         <EmptyView
