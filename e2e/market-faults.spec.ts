@@ -50,6 +50,8 @@ test('the prices get over a refused key, a short reply, a hang and airplane mode
   provider,
 }) => {
   await startTrading(page, provider);
+  // A download that was still under way would meet the 403 first.
+  await expect.poll(() => stored(page, 'travel')).toBeTruthy();
   const refresh = () => button(page, 'Refresh prices').click();
   const keyTests = () =>
     provider.requests.filter(({ resource }) => resource === 'commodities_averages').length;
