@@ -1,5 +1,6 @@
 import { sketchRoute, type Sketch } from '@companion/rules/map';
 import { counted } from '@companion/shared/format';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { WhileInFront } from '@/components/layout/WhileInFront';
@@ -39,7 +40,7 @@ export function SystemMap({ stopIds, reached = 0, fill, height = 260 }: SystemMa
   const [size, onLayout] = useMeasured();
   const chart = useChart();
   const travel = useTravelModel();
-  const hereId = useLastKnownPlace();
+  const hereId = useDeferredValue(useLastKnownPlace());
   if (!chart || !travel) return null;
 
   const sketch =

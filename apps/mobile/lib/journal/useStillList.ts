@@ -1,7 +1,7 @@
 import type { JournalEvent } from '@companion/shared/journal';
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useJournal } from './feed';
 
@@ -11,7 +11,10 @@ const TOP_ZONE = 8;
 export function useJournalInFront() {
   const inFront = useIsFocused();
   const last = useRef(useJournal.getState());
-  return useJournal((journal) => (inFront ? (last.current = journal) : last.current));
+  // Deferred, so that a key press can interrupt the drawing.
+  return useDeferredValue(
+    useJournal((journal) => (inFront ? (last.current = journal) : last.current)),
+  );
 }
 
 /** Keeps a list's content as it was for as long as the list is scrolled away from its top. */
