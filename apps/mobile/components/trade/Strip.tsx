@@ -19,7 +19,7 @@ interface StripProps {
 export function Strip({ icon, label, title, action, onPress }: StripProps) {
   const Ground = onPress ? Touchable : Box;
   return (
-    <Ground onPress={onPress} style={[useCardStyle(), styles.strip]}>
+    <Ground testID="aside" onPress={onPress} style={[useCardStyle(), styles.strip]}>
       <IconSquare name={icon} size={32} />
       <Column grow gap="none">
         <Text variant="tiny" tone="muted" numberOfLines={1}>
