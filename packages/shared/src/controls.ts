@@ -151,13 +151,11 @@ export const controlTileSchema = z.object({
   hidden: z.boolean(),
   builtIn: z.boolean(),
 });
-export type ControlTile = z.infer<typeof controlTileSchema>;
 
 /** What the player enters for a new tile. */
 export const tileDraftSchema = controlTileSchema
   .pick({ label: true, mode: true })
   .extend({ keys: combinationSchema });
-export type TileDraft = z.infer<typeof tileDraftSchema>;
 
 /** A game action as "action map/action": the same action name occurs in several maps. */
 export const actionIdSchema = z.string().regex(/^[\w-]{1,60}\/[\w-]{1,80}$/);

@@ -175,7 +175,6 @@ export type JournalKind = JournalEvent['kind'];
 export type LoggedPlace = z.infer<typeof placeSchema>;
 export type LoggedTrade = z.infer<typeof tradeSchema>;
 export type LoggedContract = z.infer<typeof contractSchema>;
-export type LoggedTravel = z.infer<typeof travelSchema>;
 export type LoggedDelivery = z.infer<typeof deliverySchema>;
 export type LoggedHaul = z.infer<typeof haulSchema>;
 export type LoggedStop = z.infer<typeof stopSchema>;

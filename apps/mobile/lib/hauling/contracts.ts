@@ -49,9 +49,6 @@ export async function listContracts(sql: Sql, where?: SQL): Promise<ContractWith
 
 const OPEN = inArray(contracts.status, ['accepted', 'inProgress']);
 
-export const listOpenContracts = (sql: Sql): Promise<ContractWithStops[]> =>
-  listContracts(sql, OPEN);
-
 /** The open contracts and those with a stop ticked on the present haul, oldest first. */
 export async function listHaulContracts(sql: Sql): Promise<ContractWithStops[]> {
   const ticked = sql
