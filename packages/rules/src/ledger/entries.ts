@@ -2,7 +2,7 @@ import type { Deal } from '@companion/shared/ledger';
 import { withDeals, type Books, type NewId } from './books';
 import { cargoOf, parcelsOf, type Parcel } from './cargo';
 import { findLeg, type LegOfRun } from './run';
-import { isLoading, roundScu, scuOf } from './sums';
+import { isLoading, roundScu, scuLoadedOn, scuOf } from './sums';
 
 /** A deal before it has been given its lot. */
 export type Entry = Omit<Deal, 'id' | 'lotId'>;
@@ -47,8 +47,8 @@ function onLeg({ run, leg }: LegOfRun, entry: Entry): Part[] {
   const shipId = entry.shipId ?? run.shipId;
   if (shipId !== null || leg.shares.length === 0) return [{ ...lot, shipId, scu: entry.scu }];
   return leg.shares.map((share) => {
-    const loaded = leg.deals.filter((deal) => deal.shipId === share.shipId && isLoading(deal));
-    return { ...lot, shipId: share.shipId, scu: Math.max(0, share.scu - scuOf(loaded)) };
+    const loaded = scuLoadedOn(leg.deals, share.shipId);
+    return { ...lot, shipId: share.shipId, scu: Math.max(0, share.scu - loaded) };
   });
 }
 

@@ -3,7 +3,7 @@ import type { Books } from './books';
 import { cargoOf, type Parcel } from './cargo';
 import { actionOf } from './next-action';
 import { legsOf, usesShip, type LegOfRun } from './run';
-import { isLoading, scuOf } from './sums';
+import { isLoading, scuLoadedOn, scuOf } from './sums';
 
 export interface Pilot {
   ships: readonly { id: string; cargoScu: number }[];
@@ -77,8 +77,7 @@ export function homeOfPurchase(
   function hullOf({ run, leg }: LegOfRun): string | null {
     if (run.shipId !== null) return run.shipId;
     const wanted = (share: { shipId: string; scu: number }) =>
-      share.scu -
-      scuOf(leg.deals.filter((deal) => deal.shipId === share.shipId && isLoading(deal)));
+      share.scu - scuLoadedOn(leg.deals, share.shipId);
     const share = likeliest(
       leg.shares,
       ({ shipId }) => mayTake(shipId),

@@ -13,6 +13,10 @@ export const scuOf = (items: readonly { scu: number }[]): number =>
 export const isLoading = ({ kind }: { kind: DealKind }): boolean =>
   LOADING_KINDS.some((each) => each === kind);
 
+/** What these deals put aboard one ship. */
+export const scuLoadedOn = (deals: readonly Deal[], shipId: string): number =>
+  scuOf(deals.filter((deal) => deal.shipId === shipId && isLoading(deal)));
+
 export const isTrade = ({ kind }: { kind: DealKind }): boolean => kind === 'buy' || kind === 'sell';
 
 export const priceOf = ({ scu, total }: Pick<Deal, 'scu' | 'total'>): number | null =>
