@@ -1,9 +1,10 @@
-import { asPlanned, type Action, type Entry } from '@companion/rules/ledger';
+import type { Action, Entry } from '@companion/rules/ledger';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import type { NextStep } from '@/lib/theme/parts';
+import { AdjustButton } from './AdjustButton';
 
 interface BlockedStepCardProps {
   next: Action;
@@ -32,12 +33,7 @@ export function BlockedStepCard({ next, advice, searching, onDeal }: BlockedStep
       </Column>
       <Row align="stretch" wrap>
         <Button grow {...advice.action} loading={searching} />
-        <Button
-          mode="contained-tonal"
-          icon="create-outline"
-          label="Adjust"
-          onPress={() => onDeal(asPlanned(next))}
-        />
+        <AdjustButton next={next} onDeal={onDeal} />
       </Row>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { asPlanned, nextAction, runFigures, type Entry, type Run } from '@companion/rules/ledger';
+import { nextAction, runFigures, type Entry, type Run } from '@companion/rules/ledger';
 import { auec, dotted, scu, signed } from '@companion/shared/format';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +14,7 @@ import { useConfirmAction } from '@/lib/runs/mutations';
 import { actionLabel, gainTone } from '@/lib/runs/wording';
 import { priceLabel } from '@/lib/trade/wording';
 import { ActionPrice } from './ActionPrice';
+import { AdjustButton } from './AdjustButton';
 import { LegLoads } from './LegLoads';
 
 export function NextStepCard({ run, onDeal }: { run: Run; onDeal: (deal: Entry) => void }) {
@@ -74,12 +75,7 @@ export function NextStepCard({ run, onDeal }: { run: Run; onDeal: (deal: Entry) 
         ) : (
           <Button grow label="Open Cargo Notes" onPress={() => navigation.navigate('CargoNotes')} />
         )}
-        <Button
-          mode="contained-tonal"
-          icon="create-outline"
-          label="Adjust"
-          onPress={() => onDeal(asPlanned(next))}
-        />
+        <AdjustButton next={next} onDeal={onDeal} />
       </Row>
     </Card>
   );
