@@ -4,21 +4,15 @@ import {
   rangeWarning,
   type RangeWarning,
 } from '@companion/rules/cockpit';
-import { useShip } from '@/lib/fleet/hooks';
-import type { NextVisit } from '@/lib/hauling/useNextVisit';
+import { shortestDrive } from '@companion/rules/nav';
+import { WHOLE_FLEET } from '@companion/shared/fleet';
+import { useFleet, useHold } from '@/lib/fleet/hooks';
 import { useJournal } from '@/lib/journal/feed';
 import { useLocator } from '@/lib/map/hooks';
 import { useAtlas, useTravelModel } from '@/lib/market/hooks';
 import { useFuelStops } from '@/lib/nav/useFlightPlan';
 import type { Remark } from './prompt';
 import type { Flight } from './useFlight';
-
-/** A haul's own fuel plan carries the tank from stop to stop, so it can know of more stops. */
-function haulRange({ refuelling, locationId: toId }: NextVisit): RangeWarning | null {
-  if (!refuelling || !toId) return null;
-  const { stopIds } = refuelling;
-  return stopIds.length > 0 ? { kind: 'refuel', toId, stopIds } : { kind: 'beyond', toId };
-}
 
 function rangeText(range: RangeWarning, name: (id: string) => string): string {
   if (range.kind === 'refuel') {
@@ -34,19 +28,23 @@ export function useWarning({ run, visit, course, otherStopIds, hereId }: Flight)
   const atlas = useAtlas();
   const travel = useTravelModel();
   const fuelStops = useFuelStops();
-  const ship = useShip((run ?? visit)?.shipId ?? null);
+  const { ships } = useFleet();
+  const hold = useHold((run ?? visit)?.shipId ?? WHOLE_FLEET);
   const locate = useLocator();
   const targetId = useJournal(({ events }) => locate(quantumTarget(events)));
   if (!atlas || !travel || !fuelStops) return null;
 
-  const [tankScu, scuPerGm] = [ship?.fuelQuantumCapacity, ship?.fuelPerGm];
-  const drive = tankScu && scuPerGm ? { tankScu, scuPerGm } : null;
+  const hulls = hold?.hulls ?? [hold];
+  const drive = shortestDrive(ships.filter(({ id }) => hulls.some((hull) => hull?.shipId === id)));
   const around = { byId: atlas.byId, travel, fuelStops, drive, hereId };
-  const stopIds = [...course.stopIds, ...otherStopIds, ...(visit?.refuelling?.stopIds ?? [])];
-  if (targetId && isOffPlan(targetId, { ...course, stopIds }, around)) {
+  const flownIds = visit?.flownIds ?? [];
+  const reached = flownIds.length + course.reached;
+  const stopIds = [...flownIds, ...course.stopIds];
+  const bothPlans = { stopIds: [...stopIds, ...otherStopIds], reached };
+  if (targetId && isOffPlan(targetId, bothPlans, around)) {
     const text = `Off the plan: route set to ${atlas.name(targetId)}`;
     return { text, icon: 'compass-outline', tone: 'warn' };
   }
-  const range = (visit && haulRange(visit)) ?? rangeWarning(course, around);
+  const range = rangeWarning({ stopIds, reached }, around);
   return range && { text: rangeText(range, atlas.name), icon: 'water-outline', tone: 'warn' };
 }

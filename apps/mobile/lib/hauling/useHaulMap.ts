@@ -1,6 +1,6 @@
 import { placeFinder } from '@companion/rules/contract-text';
 import { fuelPlanner, haulMap, type FuelPlanner, type HaulMap } from '@companion/rules/hauling';
-import { fuelStopsIn } from '@companion/rules/nav';
+import { fuelStopsIn, shortestDrive } from '@companion/rules/nav';
 import { createTravelModel, type TravelModel } from '@companion/rules/travel';
 import type { OwnedShip } from '@companion/shared/fleet';
 import type { Location } from '@companion/shared/market';
@@ -22,17 +22,12 @@ export function useHaulMap(): HaulMap {
   return atlas && travel ? mapOf(atlas.all)(travel) : NO_MAP;
 }
 
-/** Ships that fly together stop when the one with the shortest known range must. */
 export function useFuelPlanner(ships: readonly OwnedShip[]): FuelPlanner | undefined {
   const atlas = useAtlas();
   const travel = useTravelModel();
   const table = useTravelTable().data;
   return useMemo(() => {
-    const [drive] = ships
-      .flatMap(({ fuelQuantumCapacity: tankScu, fuelPerGm: scuPerGm }) =>
-        tankScu && scuPerGm ? { tankScu, scuPerGm } : [],
-      )
-      .sort((a, b) => a.tankScu / a.scuPerGm - b.tankScu / b.scuPerGm);
+    const drive = shortestDrive(ships);
     if (!drive || !atlas || !travel || !table) return undefined;
     return fuelPlanner(travel, fuelStopsIn(atlas.byId, table.refuelTerminalIds), drive);
   }, [ships, atlas, travel, table]);

@@ -1,4 +1,4 @@
-import { scuOf, type PlannedStop, type Refuelling } from '@companion/rules/hauling';
+import { scuOf, type PlannedStop } from '@companion/rules/hauling';
 import type { StopKind } from '@companion/shared/contracts';
 import { tickStops } from './contracts';
 import { useUndoableChange } from './mutations';
@@ -23,7 +23,8 @@ export interface NextVisit {
   /** What is still to do there, in working order. */
   unload: VisitLine[];
   load: VisitLine[];
-  refuelling: Refuelling | null;
+  /** The haul's start, and the locations of the visits that are done. */
+  flownIds: string[];
   visitsDone: number;
   visitCount: number;
   /** The locations of this visit and those after it. */
@@ -60,7 +61,7 @@ export function useNextVisit(): NextVisit | null | undefined {
     placeName: visit.name,
     unload: lines('drop'),
     load: lines('pickup'),
-    refuelling: visit.refuelling,
+    flownIds: [planned.haul.start, ...visits.slice(0, next)].flatMap((at) => at?.locationId ?? []),
     visitsDone: next,
     visitCount: visits.length,
     stopIds: visits.slice(next).flatMap(({ locationId }) => locationId ?? []),

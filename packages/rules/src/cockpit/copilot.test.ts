@@ -1,7 +1,7 @@
 import { sampleId, sampleLocations, sampleTravel } from '@companion/market/sample/map';
 import { describe, expect, test } from 'vitest';
 import { isOffPlan, locator, mishapSince, quantumTarget, rangeWarning, sumUpEvening } from '.';
-import { fuelStopsIn } from '../nav';
+import { fuelStopsIn, shortestDrive } from '../nav';
 import { createTravelModel } from '../travel';
 
 const [locations, table] = [sampleLocations(), sampleTravel()];
@@ -112,6 +112,53 @@ describe('the tank’s range', () => {
     const [stopId] = rangeWarning(far, around('Port Tressler', 60)).stopIds;
     expect(isOffPlan(stopId, far, around('Port Tressler', 60))).toBe(false);
     expect(isOffPlan(stopId, far, around('Port Tressler', 500))).toBe(true);
+  });
+
+  describe('along a course', () => {
+    // An outpost sells no fuel. Each way is 23 Gm, and a sale and a purchase share each end.
+    const ends = ['HDMS-Bezdek', 'ArcCorp Mining Area 045'];
+    const stops = [0, 1, 1, 0, 0, 1, 1, 0].map((end) => ends[end]);
+    const warned = (reached, here, rangeGm = 60) =>
+      rangeWarning(course(reached, ...stops), { ...around(null, rangeGm), hereId: here ?? null });
+    const refuel = (place, to) => ({ kind: 'refuel', toId: terminal(to), stopIds: [at(place)] });
+
+    test('is not filled by landing, so the third hop needs the pump nearest its start', () => {
+      const third = refuel('Everus Harbor', ends[1]);
+      expect([1, 3, 5].map((reached) => warned(reached))).toEqual([null, null, third]);
+      expect([1, 3, 5, 7].map((reached) => warned(reached, null, 120))).toEqual(
+        Array(4).fill(null),
+      );
+    });
+
+    test('is judged on arrival, and stands through the sale and the purchase there', () => {
+      for (const reached of [3, 4, 5]) {
+        expect(warned(reached, terminal(ends[0]))).toEqual(refuel('Everus Harbor', ends[1]));
+      }
+    });
+
+    test('is full again from the refuel stop that was named', () => {
+      expect(warned(5, at('Everus Harbor'))).toBeNull();
+      expect(warned(7)).toBeNull();
+    });
+
+    test('counts a flight off the course', () => {
+      expect(warned(1, at('Port Tressler'), 200)).toBeNull();
+      expect(warned(1, at('Port Tressler'), 90)).toEqual(refuel('Port Tressler', ends[1]));
+    });
+
+    test('keeps enough to leave a stop that has no pump near it', () => {
+      const fuelStops = () => [at('Baijini Point'), at('Everus Harbor')];
+      const there = { ...around('Baijini Point', 80), fuelStops };
+      const andBack = course(1, 'Baijini Point', 'Port Tressler', 'Baijini Point');
+      expect(rangeWarning(andBack, there)).toEqual(refuel('Everus Harbor', 'Port Tressler'));
+      expect(rangeWarning(course(1, 'Baijini Point', 'Port Tressler'), there)).toBeNull();
+    });
+  });
+
+  test('of a fleet is that of its shortest-ranged ship whose figures are known', () => {
+    const ship = (fuelQuantumCapacity, fuelPerGm) => ({ fuelQuantumCapacity, fuelPerGm });
+    const fleet = [ship(2, 0.01), ship(null, 1), ship(3, 0.03)];
+    expect(shortestDrive(fleet)).toEqual({ tankScu: 3, scuPerGm: 0.03 });
   });
 });
 

@@ -1,4 +1,5 @@
 import type { Location } from '@companion/shared/market';
+import { fuelPlanner, type Refuelling } from '../hauling/refuelling';
 import { planFlight, type FuelStops, type QuantumDrive } from '../nav';
 import type { TravelModel } from '../travel';
 
@@ -12,8 +13,8 @@ export interface Surroundings {
   byId: (id: string) => Location | undefined;
   travel: TravelModel;
   fuelStops: FuelStops;
-  /** Null where the ship's tank or fuel rate is unknown. */
-  drive: QuantumDrive | null;
+  /** None where the ship's tank or fuel rate is unknown. */
+  drive?: QuantumDrive;
   /** The last known place. */
   hereId: string | null;
 }
@@ -35,16 +36,42 @@ function nextHop({ stopIds, reached }: Course, { travel, hereId }: Surroundings)
   return toId ? { fromId, toId } : null;
 }
 
-/** The log does not give the fuel aboard, so this is what even a full tank cannot safely do. */
+/** What to do about fuel on the first hop of `ahead`, for a ship that was full at the first place. */
+function refuellingOn(
+  behind: readonly string[],
+  ahead: readonly string[],
+  { travel, fuelStops }: Surroundings,
+  drive: QuantumDrive,
+): Refuelling | null {
+  // A sale and the next purchase are two stops at one place, where no advice would be shown.
+  const places = (ids: readonly string[]) =>
+    ids.filter((id, at) => at === 0 || !samePlace(travel, ids[at - 1]!, id));
+  const hops = fuelPlanner(travel, fuelStops, drive)(places([...behind, ...ahead]));
+  return hops[places(behind).length - 1] ?? null;
+}
+
+/**
+ * The log does not give the fuel aboard. So the tank is taken to be full at the course's first
+ * place, and to have been filled wherever an earlier warning said, and nowhere else.
+ */
 export function rangeWarning(course: Course, around: Surroundings): RangeWarning | null {
+  const { travel, drive } = around;
   const hop = nextHop(course, around);
-  if (!hop || !around.drive) return null;
-  const { fits, stages } = planFlight({ ...around, drive: around.drive, ...hop });
-  const { toId } = hop;
-  if (!fits) return { kind: 'beyond', toId };
-  const stopIds = stages.slice(1).map(({ steps }) => steps[0]!.fromId);
-  if (stopIds.length > 0) return { kind: 'refuel', toId, stopIds };
-  return stages[0]!.low ? { kind: 'low', toId } : null;
+  if (!hop || !drive) return null;
+  const { fromId, toId } = hop;
+  const behind = course.stopIds.slice(0, course.reached);
+  const ahead = course.stopIds.slice(course.reached);
+  const isHere = (id: string) => samePlace(travel, id, fromId);
+  const cameToRefuel =
+    ![...behind.slice(-1), ahead[0]!].some(isHere) &&
+    refuellingOn(behind, ahead, around, drive)?.stopIds.some(isHere);
+
+  const refuelling = refuellingOn([...(cameToRefuel ? [] : behind), fromId], ahead, around, drive);
+  if (!refuelling) {
+    return planFlight({ ...around, drive, ...hop }).stages[0]!.low ? { kind: 'low', toId } : null;
+  }
+  const { stopIds } = refuelling;
+  return stopIds.length > 0 ? { kind: 'refuel', toId, stopIds } : { kind: 'beyond', toId };
 }
 
 /**

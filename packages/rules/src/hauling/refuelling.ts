@@ -17,7 +17,7 @@ const PUMP_MINUTES = 2;
 
 /**
  * Starts on a full tank and fills it as late as is safe: before a leg after which the nearest pump
- * could not be reached without the reserve.
+ * could not be reached without the reserve. No stop but the last is reached with too little to leave.
  */
 export function fuelPlanner(
   travel: TravelModel,
@@ -30,17 +30,20 @@ export function fuelPlanner(
   return ([start = null, ...onward]) => {
     let here = start;
     let flownGm = 0;
-    return onward.map((toId) => {
+    return onward.map((toId, index) => {
       const fromId = here;
       here = toId ?? here;
       if (fromId === null || toId === null) return null;
       const direct = travel.between(fromId, toId);
       const wasFull = flownGm === 0;
       flownGm += direct.gm;
-      if (flownGm + (pumpNear(toId)?.trip.gm ?? 0) <= rangeGm) return null;
+      const toPumpGm = pumpNear(toId)?.trip.gm ?? 0;
+      if (flownGm + toPumpGm <= rangeGm) return null;
 
       const pump = wasFull ? null : pumpNear(fromId);
-      const flight = planFlight({ travel, fuelStops, drive, fromId: pump?.id ?? fromId, toId });
+      const way = { fromId: pump?.id ?? fromId, toId };
+      const spareGm = index < onward.length - 1 ? toPumpGm : 0;
+      const flight = planFlight({ travel, fuelStops, drive, ...way, spareGm });
       if (!flight.fits || !(pump || wasFull)) {
         flownGm = 0;
         return { stopIds: [], minutes: 0 };

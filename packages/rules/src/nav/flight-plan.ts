@@ -1,3 +1,4 @@
+import type { OwnedShip } from '@companion/shared/fleet';
 import type { TravelModel, TravelStep, Trip } from '../travel';
 import type { FuelStops } from './fuel-stops';
 
@@ -28,6 +29,19 @@ interface Flight {
   drive: QuantumDrive;
   fromId: string;
   toId: string;
+  /** The range that has to be left on arrival. */
+  spareGm?: number;
+}
+
+/** Ships that fly together stop when the one with the shortest known range must. */
+export function shortestDrive(
+  ships: readonly Pick<OwnedShip, 'fuelQuantumCapacity' | 'fuelPerGm'>[],
+): QuantumDrive | undefined {
+  return ships
+    .flatMap(({ fuelQuantumCapacity: tankScu, fuelPerGm: scuPerGm }) =>
+      tankScu && scuPerGm ? { tankScu, scuPerGm } : [],
+    )
+    .sort((a, b) => a.tankScu / a.scuPerGm - b.tankScu / b.scuPerGm)[0];
 }
 
 const REFUEL_MINUTES = 2;
@@ -38,9 +52,11 @@ export const FUEL_RESERVE = 0.1;
  * The quickest chain of stops with no stage beyond the tank's range, by A* search. It keeps to the
  * systems on the direct way, so its cost does not grow with the rest of the map.
  */
-function quickestStops({ travel, fuelStops, drive, fromId, toId }: Flight): string[] | null {
-  const inRange = ({ gm }: Trip) => gm * drive.scuPerGm <= drive.tankScu;
-  if (inRange(travel.between(fromId, toId))) return [];
+function quickestStops(flight: Flight): string[] | null {
+  const { travel, fuelStops, drive, fromId, toId, spareGm = 0 } = flight;
+  const inRange = (gm: number) => gm * drive.scuPerGm <= drive.tankScu;
+  const arrives = ({ gm }: Trip) => inRange(gm + spareGm);
+  if (arrives(travel.between(fromId, toId))) return [];
 
   const passed = travel.path(fromId, toId).map((step) => step.toId);
   const open = fuelStops([fromId, ...passed]).map((id) => ({
@@ -49,7 +65,7 @@ function quickestStops({ travel, fuelStops, drive, fromId, toId }: Flight): stri
     minutes: Infinity,
     via: [] as string[],
   }));
-  if (!open.some(({ onward }) => inRange(onward))) return null;
+  if (!open.some(({ onward }) => arrives(onward))) return null;
 
   let at = { id: fromId, minutes: 0, via: [] as string[] };
   for (;;) {
@@ -58,7 +74,7 @@ function quickestStops({ travel, fuelStops, drive, fromId, toId }: Flight): stri
     for (const stop of open) {
       const trip = travel.between(at.id, stop.id);
       const minutes = at.minutes + trip.minutes + REFUEL_MINUTES;
-      if (minutes < stop.minutes && inRange(trip)) {
+      if (minutes < stop.minutes && inRange(trip.gm)) {
         stop.minutes = minutes;
         stop.via = [...at.via, stop.id];
       }
@@ -68,7 +84,7 @@ function quickestStops({ travel, fuelStops, drive, fromId, toId }: Flight): stri
       }
     }
     if (!best) return null;
-    if (inRange(best.onward)) return best.via;
+    if (arrives(best.onward)) return best.via;
     open.splice(open.indexOf(best), 1);
     at = best;
   }

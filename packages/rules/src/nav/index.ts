@@ -1,6 +1,7 @@
 export {
   FUEL_RESERVE,
   planFlight,
+  shortestDrive,
   type FlightPlan,
   type FlightStage,
   type QuantumDrive,
