@@ -1,25 +1,12 @@
 import { z } from 'zod';
-import { BackupProblem, checkedList, damaged } from './problem';
-import { checkRunsHaveLegs } from './subjects/runs';
-import type { Row } from './subjects/subject';
+import { FORMAT_1_LISTS, upgradedLists } from './format1';
+import { anyRow, BackupProblem, checkedList, damaged } from './problem';
 import { backedUp, type Records } from './tables';
 
 const APP = 'second-screen';
 /** Raise it when a table changes, and have `parseBackup` bring the older rows up to date. */
 export const BACKUP_FORMAT = 2;
-export const MAX_BACKUP_MB = 50;
-
-const FORMAT_1_LISTS = [
-  'ships',
-  'runs',
-  'legs',
-  'cargoNotes',
-  'contracts',
-  'contractStops',
-  'loadouts',
-  'tiles',
-  'settings',
-];
+const MAX_BACKUP_MB = 50;
 
 export interface Backup {
   createdAt: number;
@@ -27,7 +14,6 @@ export interface Backup {
 }
 
 const headerSchema = z.object({ app: z.literal(APP), format: z.int().min(1) });
-const anyRow = z.custom<Row>((row) => typeof row === 'object' && row !== null);
 const bodySchema = z.object({ createdAt: z.iso.datetime(), records: anyRow });
 
 export const backupText = ({ createdAt, records }: Backup): string =>
@@ -62,13 +48,10 @@ function parseJson(text: string): unknown {
   }
 }
 
-function upgraded(given: Row): Row {
-  const lists = Object.fromEntries(
-    FORMAT_1_LISTS.map((name) => [name, checkedList(name, given[name], anyRow)]),
-  );
-  return Object.fromEntries(
-    backedUp.map(([name, { fromFormat1 }]) => [name, fromFormat1?.(lists) ?? lists[name] ?? []]),
-  );
+function checkRunsHaveLegs({ runs, legs }: Records): void {
+  const withLegs = new Set(legs.map(({ runId }) => runId));
+  const bare = runs.findIndex(({ id }) => !withLegs.has(id));
+  if (bare >= 0) throw damaged(`entry ${bare + 1} of its runs has no legs`);
 }
 
 export function parseBackup(text: string): Backup {
@@ -80,11 +63,11 @@ export function parseBackup(text: string): Backup {
   }
   const body = bodySchema.safeParse(json).data;
   if (!body) throw damaged('its date or its records are missing');
-  const known: string[] = format === 1 ? FORMAT_1_LISTS : backedUp.map(([name]) => name);
-  if (Object.keys(body.records).some((name) => !known.includes(name))) {
+  const known = new Set<string>(format === 1 ? FORMAT_1_LISTS : backedUp.map(([name]) => name));
+  if (Object.keys(body.records).some((name) => !known.has(name))) {
     throw damaged('it has a kind of record that this app does not know');
   }
-  const lists = format === 1 ? upgraded(body.records) : body.records;
+  const lists = format === 1 ? upgradedLists(body.records) : body.records;
   const records = Object.fromEntries(
     backedUp.map(([name, { row }]) => [name, checkedList(name, lists[name], row)]),
   ) as Records;

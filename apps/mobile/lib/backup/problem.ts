@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import type { Row } from './tables';
 
 /** An unusable file. The message is for the player. */
 export class BackupProblem extends Error {}
@@ -9,11 +10,13 @@ export const damaged = (how: string) => new BackupProblem(`That backup is damage
 export const spelled = (name: PropertyKey): string =>
   String(name).replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 
+export const anyRow = z.custom<Row>((row) => typeof row === 'object' && row !== null);
+
 /** No real record comes near it. Zod lists every fault of a larger one, which can take minutes. */
 const MAX_ROW_LENGTH = 65_536;
 
 /** One list of a backup, checked a row at a time so that the first fault ends the work. */
-export function checkedList<Row>(name: string, list: unknown, schema: z.ZodType<Row>): Row[] {
+export function checkedList<Item>(name: string, list: unknown, schema: z.ZodType<Item>): Item[] {
   // A missing list must not read as an empty one, since a restore would then erase those records.
   if (!Array.isArray(list)) throw damaged(`its ${spelled(name)} are missing`);
   return list.map((row, index) => {
