@@ -1,6 +1,6 @@
 import type { CatalogueEntry } from '@companion/rules/shop';
 import { figure } from '@companion/shared/format';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ItemList } from '@/components/data/ItemList';
 import { ItemRow } from '@/components/data/ItemRow';
 import { SearchField } from '@/components/forms/SearchField';
@@ -9,7 +9,7 @@ import { PriceAge } from '@/components/market/PriceAge';
 import { UexCredit } from '@/components/market/UexCredit';
 import { NoMatches } from '@/components/ui/EmptyView';
 import { Choices } from '@/components/ui/Chip';
-import type { Catalogue } from '@/lib/shop/useCatalogue';
+import { searchOf } from '@/lib/shop/useCatalogue';
 import { itemSummary, rarityFigure, rarityTone, stockSummary } from '@/lib/shop/words';
 
 const KINDS = [
@@ -19,18 +19,16 @@ const KINDS = [
 ];
 
 interface ShopResultsProps {
-  catalogue: Catalogue;
-  selectedId?: string;
+  entries: readonly CatalogueEntry[];
+  selected?: CatalogueEntry;
   onOpen: (itemId: string) => void;
 }
 
-export function ShopResults({ catalogue, selectedId, onOpen }: ShopResultsProps) {
+export function ShopResults({ entries, selected, onOpen }: ShopResultsProps) {
   const [typed, setTyped] = useState('');
   const [kind, setKind] = useState('all');
-  const found = useMemo(
-    () => catalogue.search(typed).filter(({ item }) => kind === 'all' || item.kind === kind),
-    [catalogue, typed, kind],
-  );
+  const matches = typed ? searchOf(entries)(typed) : entries;
+  const found = kind === 'all' ? matches : matches.filter(({ item }) => item.kind === kind);
 
   const rowOf = ({ item, offers: [cheapest], rarity }: CatalogueEntry) => (
     <ItemRow
@@ -39,7 +37,7 @@ export function ShopResults({ catalogue, selectedId, onOpen }: ShopResultsProps)
       detail={stockSummary(rarity)}
       figure={cheapest ? figure(cheapest.price) : rarity.index === 100 ? 'Not stocked' : undefined}
       pills={[{ label: `Rarity ${rarityFigure(rarity)}`, tone: rarityTone(rarity) }]}
-      selected={item.id === selectedId}
+      selected={item === selected?.item}
       onPress={() => onOpen(item.id)}
     >
       {cheapest && <PriceAge observedAt={cheapest.observedAt} />}
@@ -49,7 +47,12 @@ export function ShopResults({ catalogue, selectedId, onOpen }: ShopResultsProps)
   return (
     <>
       <Inset>
-        <SearchField label="Search components and ships" value={typed} onChangeText={setTyped} />
+        <SearchField
+          label="Search components and ships"
+          value={typed}
+          onChangeText={setTyped}
+          onFocus={() => searchOf(entries)}
+        />
         <Choices label="Kind" options={KINDS} value={kind} onChange={setKind} />
       </Inset>
       <ItemList

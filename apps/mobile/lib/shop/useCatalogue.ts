@@ -3,17 +3,16 @@ import type { ShopList } from '@companion/shared/market';
 import { sortedByName } from '@companion/shared/names';
 import { oncePer, useShopList } from '@/lib/market/hooks';
 
-const searchableOf = oncePer((list: ShopList) => {
-  const entries = sortedByName(catalogueOf(list), ({ item }) => item.name);
-  return {
-    search: catalogueSearch(entries),
-    byId: (id: string | undefined) => entries.find(({ item }) => item.id === id),
-  };
-});
+const entriesOf = oncePer((list: ShopList) =>
+  sortedByName(catalogueOf(list), ({ item }) => item.name),
+);
 
-export type Catalogue = ReturnType<typeof searchableOf>;
+/** Indexing takes longer than the first rows take to draw, so it waits until the field is focused. */
+export const searchOf = oncePer(catalogueSearch);
 
-export function useCatalogue() {
+/** Every item in order of name, and the one with this id. */
+export function useCatalogue(itemId: string | undefined) {
   const list = useShopList();
-  return { list, catalogue: list.data && searchableOf(list.data) };
+  const entries = list.data && entriesOf(list.data);
+  return { list, entries, entry: entries?.find(({ item }) => item.id === itemId) };
 }

@@ -7,8 +7,7 @@ import { useCatalogue } from '@/lib/shop/useCatalogue';
 import { itemSummary } from '@/lib/shop/words';
 
 export function ShopItemScreen({ route }: ScreenProps<'ShopItem'>) {
-  const { list, catalogue } = useCatalogue();
-  const entry = catalogue?.byId(route.params.itemId);
+  const { list, entry } = useCatalogue(route.params.itemId);
   return (
     <Page
       title={entry?.item.name ?? 'Where to buy'}

@@ -8,33 +8,16 @@ import { ShopResults } from '@/components/shop/ShopResults';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
-import { useCatalogue, type Catalogue } from '@/lib/shop/useCatalogue';
+import { useCatalogue } from '@/lib/shop/useCatalogue';
 
-function Browser({ catalogue }: { catalogue: Catalogue }) {
+export function ShopScreen() {
   const navigation = useNavigation();
   const { twoPanes } = useFormFactor();
   const [selectedId, setSelectedId] = useState<string>();
-  const entry = twoPanes ? catalogue.byId(selectedId) : undefined;
-  const open = twoPanes
-    ? setSelectedId
-    : (itemId: string) => navigation.navigate('ShopItem', { itemId });
-  const offers = entry ? (
-    <ItemOffers entry={entry} titled />
-  ) : (
-    <EmptyView icon="storefront-outline" title="Pick an item to see where it is sold" />
-  );
-  return (
-    <Panes
-      share={0.5}
-      left={<ShopResults catalogue={catalogue} selectedId={entry?.item.id} onOpen={open} />}
-      right={twoPanes && offers}
-    />
-  );
-}
-
-export function ShopScreen() {
-  const { list, catalogue } = useCatalogue();
-  const refresh = catalogue && (
+  const { list, entries, entry } = useCatalogue(twoPanes ? selectedId : undefined);
+  const open = (itemId: string) =>
+    twoPanes ? setSelectedId(itemId) : navigation.navigate('ShopItem', { itemId });
+  const refresh = entries && (
     <IconButton
       icon="refresh-outline"
       label="Refresh stock"
@@ -42,10 +25,16 @@ export function ShopScreen() {
       onPress={list.refresh}
     />
   );
+  const results = entries && <ShopResults entries={entries} selected={entry} onOpen={open} />;
+  const offers = entry ? (
+    <ItemOffers entry={entry} titled />
+  ) : (
+    <EmptyView icon="storefront-outline" title="Pick an item to see where it is sold" />
+  );
   return (
     <Page title="Shop" fill actions={refresh}>
       <MarketGate lists={[list]} fill>
-        {catalogue && <Browser catalogue={catalogue} />}
+        <Panes share={0.5} left={results} right={twoPanes && offers} />
       </MarketGate>
     </Page>
   );
