@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { ShipButtons, ShipEditor } from '@/components/fleet/ShipEditor';
 import { Page } from '@/components/layout/Page';
 import { EmptyView } from '@/components/ui/EmptyView';
-import { useRemoveShip } from '@/lib/fleet/mutations';
 import { useFleet } from '@/lib/fleet/hooks';
 import { useShipForm } from '@/lib/fleet/useShipForm';
 import { shipSubtitle } from '@/lib/fleet/words';
@@ -12,14 +11,13 @@ import type { ScreenProps } from '@/lib/navigation/routes';
 import { useOpenTab } from '@/lib/navigation/useOpenTab';
 
 function ShipPage({ ship, active }: { ship: OwnedShip; active: boolean }) {
-  const remove = useRemoveShip(ship);
   const form = useShipForm(ship, () => leave());
   const leave: () => void = useLeaveGuard(form.unsaved);
   return (
     <Page
       title={ship.name}
       subtitle={(active ? 'Active ship · ' : '') + shipSubtitle(ship)}
-      footer={<ShipButtons form={form} onDelete={async () => (await remove()) && leave()} />}
+      footer={<ShipButtons form={form} />}
     >
       <ShipEditor ship={ship} form={form} />
     </Page>

@@ -1,7 +1,7 @@
 import { hullText, sortedHulls } from '@companion/market/hull-search';
 import { scu } from '@companion/shared/format';
 import type { Hull } from '@companion/shared/market';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { WaitingSheet } from '@/components/market/WaitingSheet';
 import { Choices } from '@/components/ui/Chip';
@@ -21,17 +21,13 @@ const OPTIONS = (Object.keys(FILTERS) as Filter[]).map((label) => ({ value: labe
 export function HullPicker(props: { onPick: (hull: Hull) => unknown; onClose: () => void }) {
   const hulls = useHulls();
   const [filter, setFilter] = useState<Filter>('All');
-  const items = useMemo(
-    () => sortedHulls(hulls.data?.filter(FILTERS[filter]) ?? []),
-    [hulls.data, filter],
-  );
   const sheet = { ...props, title: 'Add a ship' };
   if (!hulls.data) return <WaitingSheet {...sheet} list={hulls} />;
   return (
     <PickerSheet
       {...sheet}
       searchLabel="Search by ship or maker"
-      items={items}
+      items={sortedHulls(hulls.data.filter(FILTERS[filter]))}
       textOf={hullText}
       keyOf={({ id }) => id}
       rowOf={(hull) => ({

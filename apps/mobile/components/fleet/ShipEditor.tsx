@@ -55,7 +55,6 @@ export function ShipEditor({ ship, form }: { ship: OwnedShip; form: ShipForm }) 
                   key={field.name}
                   {...shared}
                   {...field}
-
                   placeholder={orUnknown(stock[field.name], (value) => `Hull: ${figure(value, 6)}`)}
                 />
               ))}
@@ -67,7 +66,7 @@ export function ShipEditor({ ship, form }: { ship: OwnedShip; form: ShipForm }) 
   );
 }
 
-export function ShipButtons({ form, onDelete }: { form: ShipForm; onDelete: () => unknown }) {
+export function ShipButtons({ form }: { form: ShipForm }) {
   return (
     <>
       <Button
@@ -75,7 +74,7 @@ export function ShipButtons({ form, onDelete }: { form: ShipForm; onDelete: () =
         tone="bad"
         icon="trash-outline"
         label="Delete ship"
-        onPress={onDelete}
+        onPress={form.remove}
       />
       <Button grow label="Save" disabled={!form.unsaved} onPress={form.save} />
     </>

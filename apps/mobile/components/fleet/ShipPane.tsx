@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Scroller } from '@/components/layout/Scroller';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { useRemoveShip } from '@/lib/fleet/mutations';
 import { useShipForm } from '@/lib/fleet/useShipForm';
 import { space } from '@/lib/theme/tokens';
 import { ShipButtons, ShipEditor } from './ShipEditor';
@@ -17,7 +16,6 @@ interface ShipPaneProps {
 
 /** The ship beside the list on a tablet. */
 export function ShipPane({ ship, onEditing }: ShipPaneProps) {
-  const remove = useRemoveShip(ship);
   const form = useShipForm(ship);
   useEffect(() => {
     onEditing(form.unsaved ? ship.id : null);
@@ -32,7 +30,7 @@ export function ShipPane({ ship, onEditing }: ShipPaneProps) {
         <ShipEditor ship={ship} form={form} />
       </Scroller>
       <Row gap="md" style={styles.buttons}>
-        <ShipButtons form={form} onDelete={remove} />
+        <ShipButtons form={form} />
       </Row>
     </Column>
   );

@@ -22,13 +22,7 @@ interface NumberFieldProps extends TextFieldProps {
 }
 
 /** The one field for numbers. `value` is text for `parseAmount`, and is shown grouped. */
-export function NumberField({
-  decimal,
-  scales,
-  value = '',
-  onChangeText,
-  ...field
-}: NumberFieldProps) {
+function NumberField({ decimal, scales, value = '', onChangeText, ...field }: NumberFieldProps) {
   const [edited, setEdited] = useState<string>();
   const draft =
     edited !== undefined && plainDraft(edited) === value ? edited : draftOf(value, !decimal);

@@ -56,14 +56,6 @@ export function TextBox(props: TextFieldProps) {
   );
 }
 
-export function TextField(props: TextFieldProps) {
-  return (
-    <Labelled {...props}>
-      <TextBox {...props} />
-    </Labelled>
-  );
-}
-
 export interface FormBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
@@ -95,7 +87,12 @@ export function useFormBinding<Values extends FieldValues, Output>({
 export function FormText<Values extends FieldValues, Output>(
   props: TextFieldProps & FormBinding<Values, Output>,
 ) {
-  return <TextField {...useFormBinding(props)} />;
+  const field = useFormBinding(props);
+  return (
+    <Labelled {...field}>
+      <TextBox {...field} />
+    </Labelled>
+  );
 }
 
 const styles = StyleSheet.create({

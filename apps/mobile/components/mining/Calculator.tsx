@@ -6,7 +6,7 @@ import {
   tooManyGadgets,
 } from '@companion/rules/mining';
 import { figure } from '@companion/shared/format';
-import { loadoutFormSchema, MAX_LOADOUT_NAME, type Consumable } from '@companion/shared/mining';
+import { loadoutFormSchema, MAX_LOADOUT_NAME } from '@companion/shared/mining';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { FormNumber } from '@/components/forms/NumberField';
@@ -26,30 +26,6 @@ const FIGURES = [
   { name: 'instability', mod: 'instabilityMod', icon: 'pulse-outline' },
 ] as const;
 
-interface ResultProps {
-  of: (typeof FIGURES)[number];
-  typed: string;
-  chosen: Consumable[];
-}
-
-function Result({ of: { name, mod, icon }, typed, chosen }: ResultProps) {
-  const base = loadoutFormSchema.shape[name].safeParse(typed).data ?? null;
-  if (base === null) return null;
-  const { final, unclamped } = applyMods(
-    base,
-    chosen.map((item) => item[mod]),
-  );
-  return (
-    <FigureTile
-      label={`Final ${name}`}
-      value={`${figure(final, 2)}%`}
-      icon={icon}
-      tone={final === unclamped ? 'good' : 'warn'}
-      note={final === unclamped ? undefined : `${figure(unclamped, 2)} before the 0 to 100 limit`}
-    />
-  );
-}
-
 export function Calculator({ form }: { form: LoadoutFormApi }) {
   const { control } = form;
   const values = { ...BLANK_LOADOUT, ...useWatch({ control }) };
@@ -58,6 +34,24 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
   const chosen = consumablesOf(values.consumableIds);
   const dangerous = tooManyGadgets(chosen);
   const clear = <Button label="Clear" mode="text" onPress={() => form.reset(BLANK_LOADOUT)} />;
+
+  function result({ name, mod, icon }: (typeof FIGURES)[number]) {
+    const base = loadoutFormSchema.shape[name].safeParse(values[name]).data ?? null;
+    if (base === null) return null;
+    const mods = chosen.map((item) => item[mod]);
+    const { final, unclamped } = applyMods(base, mods);
+    return (
+      <FigureTile
+        key={name}
+        label={`Final ${name}`}
+        value={`${figure(final, 2)}%`}
+        icon={icon}
+        tone={final === unclamped ? 'good' : 'warn'}
+        note={final === unclamped ? undefined : `${figure(unclamped, 2)} before the 0 to 100 limit`}
+      />
+    );
+  }
+
   return (
     <Section title="Calculator" aside={clear}>
       <Card>
@@ -84,11 +78,7 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
             message="Remove all but one to save this loadout."
           />
         )}
-        <FigureTiles>
-          {FIGURES.map((of) => (
-            <Result key={of.name} of={of} typed={values[of.name]} chosen={chosen} />
-          ))}
-        </FigureTiles>
+        <FigureTiles>{FIGURES.map(result)}</FigureTiles>
         <FormText
           control={control}
           name="name"

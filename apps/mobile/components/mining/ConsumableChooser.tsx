@@ -1,7 +1,7 @@
 import { CONSUMABLES, consumablesOf } from '@companion/rules/mining';
-import { figure } from '@companion/shared/format';
+import { dotted, figure } from '@companion/shared/format';
 import { MAX_CONSUMABLES, type Consumable } from '@companion/shared/mining';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { Button } from '@/components/ui/Button';
 import { Chip, Chips } from '@/components/ui/Chip';
@@ -12,12 +12,9 @@ const textOf = ({ name }: Consumable) => ({ name });
 
 function effectOf({ resistanceMod, instabilityMod }: Consumable): string {
   const change = (label: string, mod: number) =>
-    mod === 0 ? [] : [`${label} ${mod > 0 ? '+' : ''}${figure(mod * 100, 1)}%`];
-  const changes = [
-    ...change('Resistance', resistanceMod),
-    ...change('Instability', instabilityMod),
-  ];
-  return changes.join(' · ') || 'Changes neither figure';
+    mod !== 0 && `${label} ${mod > 0 ? '+' : ''}${figure(mod * 100, 1)}%`;
+  const changes = [change('Resistance', resistanceMod), change('Instability', instabilityMod)];
+  return dotted(...changes) || 'Changes neither figure';
 }
 
 interface ConsumableChooserProps {
@@ -27,7 +24,6 @@ interface ConsumableChooserProps {
 
 export function ConsumableChooser({ ids, onChange }: ConsumableChooserProps) {
   const [adding, setAdding] = useState<Consumable['kind']>();
-  const offered = useMemo(() => CONSUMABLES.filter(({ kind }) => kind === adding), [adding]);
   const chosen = consumablesOf(ids);
   const full = chosen.length >= MAX_CONSUMABLES;
   return (
@@ -62,7 +58,7 @@ export function ConsumableChooser({ ids, onChange }: ConsumableChooserProps) {
       {adding && (
         <PickerSheet
           title={`Add a ${adding}`}
-          items={offered}
+          items={CONSUMABLES.filter(({ kind }) => kind === adding)}
           textOf={textOf}
           keyOf={({ id }) => id}
           rowOf={(item) => ({ title: item.name, detail: effectOf(item) })}

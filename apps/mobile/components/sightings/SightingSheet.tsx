@@ -22,13 +22,8 @@ interface SightingSheetProps extends Kiosk {
 }
 
 /** Takes what a kiosk really shows. Render it only while it is open. */
-export function SightingSheet({
-  terminalId,
-  commodityId,
-  side,
-  onSaved,
-  onClose,
-}: SightingSheetProps) {
+export function SightingSheet(props: SightingSheetProps) {
+  const { terminalId, commodityId, side, onSaved = announceWithUndo, onClose } = props;
   const good = useCommodities()?.name(commodityId) ?? 'This good';
   const place = useAtlas()?.name(terminalId) ?? 'this kiosk';
   const quote = usePrices().data?.quotes.find(
@@ -47,7 +42,7 @@ export function SightingSheet({
     const undo = await addSighting({ terminalId, commodityId, side, ...figures });
     if (!undo) return;
     onClose();
-    (onSaved ?? announceWithUndo)(`${good}: ${sightingLabel({ side, ...figures })}`, undo);
+    onSaved(`${good}: ${sightingLabel({ side, ...figures })}`, undo);
   }
   const save = () => handleSubmit(record)();
   const field = { control, decimal: true, onSubmitEditing: save };

@@ -1,4 +1,3 @@
-import type { ShipEdit } from '@companion/rules/fleet';
 import { aboardScu } from '@companion/rules/ledger';
 import type { OwnedShip } from '@companion/shared/fleet';
 import { counted, scu } from '@companion/shared/format';
@@ -10,7 +9,7 @@ import { ask } from '@/lib/feedback/question';
 import { removeWithUndo } from '@/lib/feedback/removal';
 import { announce } from '@/lib/feedback/toast';
 import { activeRunsOfShip } from '@/lib/runs/hooks';
-import { activeShipPreference, addShip, deleteShip, editShip, setActiveShip, SHIPS } from './store';
+import { activeShipPreference, addShip, deleteShip, setActiveShip, SHIPS } from './store';
 
 /** Only the first ship becomes active by itself, so a later one offers to. */
 export function useAddShip() {
@@ -25,11 +24,6 @@ export function useAddShip() {
   };
 }
 
-export function useEditShip() {
-  const save = useRecordsMutation(SHIPS);
-  return (shipId: string, edit: ShipEdit) => save((sql) => editShip(sql, shipId, edit));
-}
-
 /** Asks first if runs or cargo use the ship, and offers Undo. Resolves to whether it is gone. */
 export function useRemoveShip(ship: OwnedShip): () => Promise<boolean> {
   const save = useRecordsMutation(SHIPS);
@@ -41,15 +35,8 @@ export function useRemoveShip(ship: OwnedShip): () => Promise<boolean> {
         `It is flying ${counted(runs.length, 'active run')}. Runs keep their SCU figures.`,
       aboard > 0 && `It has ${scu(aboard)} aboard, which stays in Cargo Notes.`,
     ].filter(Boolean);
-    if (uses.length > 0) {
-      const sure = await ask({
-        title: `Delete ${ship.name}?`,
-        message: uses.join(' '),
-        yes: 'Delete',
-        destructive: true,
-      });
-      if (!sure) return false;
-    }
+    const question = { title: `Delete ${ship.name}?`, message: uses.join(' '), yes: 'Delete' };
+    if (uses.length > 0 && !(await ask({ ...question, destructive: true }))) return false;
     return removeWithUndo(`${ship.name} deleted`, async () => {
       const deleted = await save((sql) => deleteShip(sql, ship));
       return deleted.ok && (() => save(deleted.value));

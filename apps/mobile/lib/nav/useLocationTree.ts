@@ -1,21 +1,21 @@
 import { locationText, type Atlas } from '@companion/market/atlas';
 import { treeRows } from '@companion/rules/nav';
 import { searchOver } from '@companion/shared/search';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { oncePer } from '@/lib/market/hooks';
+
+const searchOf = oncePer((atlas: Atlas) =>
+  searchOver(atlas.all, (each) => locationText(atlas, each)),
+);
 
 /** The tree with its open branches or, while something is typed, the matches as a flat list. */
 export function useLocationTree(atlas: Atlas) {
   const [typed, setTyped] = useState('');
   const [open, setOpen] = useState<ReadonlySet<string>>(new Set());
   const searching = typed.trim() !== '';
-  const search = useMemo(() => searchOver(atlas.all, (each) => locationText(atlas, each)), [atlas]);
-  const rows = useMemo(
-    () =>
-      searching
-        ? search(typed).map((location) => ({ location, depth: 0 }))
-        : treeRows(atlas.children, (id) => open.has(id)),
-    [atlas, search, searching, typed, open],
-  );
+  const rows = searching
+    ? searchOf(atlas)(typed).map((location) => ({ location, depth: 0 }))
+    : treeRows(atlas.children, (id) => open.has(id));
 
   function toggle(id: string): void {
     const next = new Set(open);
