@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ShipField } from '@/components/fleet/ShipField';
-import { AddContract, NoContracts } from '@/components/hauling/AddContract';
+import { AddContract } from '@/components/hauling/AddContract';
 import { ContractChoices } from '@/components/hauling/ContractChoices';
 import { HaulRoute } from '@/components/hauling/HaulRoute';
 import { StartField } from '@/components/hauling/StartField';
@@ -21,7 +21,7 @@ export function HaulingScreen() {
   const [ship, chooseShip] = useShipChoice('haul');
   const haul = useHeldWhileHidden(useHaul());
   if (!haul || (haul.open.length === 0 && !(twoPanes && haul.chosen.length > 0))) {
-    return <Page title="Hauling">{haul ? <NoContracts /> : <Skeleton />}</Page>;
+    return <Page title="Hauling">{haul ? <AddContract first /> : <Skeleton />}</Page>;
   }
 
   const setUp = (

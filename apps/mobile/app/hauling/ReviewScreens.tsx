@@ -5,7 +5,7 @@ import { ReviewPage } from '@/components/hauling/review/ReviewPage';
 import { DraftReview } from '@/components/scan/DraftReview';
 import { announce } from '@/lib/feedback/toast';
 import { useContract } from '@/lib/hauling/hooks';
-import { useSaveEdit } from '@/lib/hauling/reviewForm';
+import { useContractChanges } from '@/lib/hauling/mutations';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { useConfirmContract } from '@/lib/scan/drafts';
 
@@ -25,7 +25,7 @@ export function ScanReviewScreen({ navigation, route }: ScreenProps<'ScanReview'
 
 export function EditContractScreen({ route }: ScreenProps<'EditContract'>) {
   const contract = useContract(route.params.contractId);
-  const saveEdit = useSaveEdit();
+  const { edit } = useContractChanges();
   if (!contract) return <MissingContract loading={contract === undefined} />;
   return (
     <ReviewPage
@@ -33,7 +33,7 @@ export function EditContractScreen({ route }: ScreenProps<'EditContract'>) {
       title="Edit contract"
       initial={formFromContract(contract)}
       contractId={contract.id}
-      onConfirm={(entry) => saveEdit(contract.id, entry)}
+      onConfirm={(entry) => edit(contract.id, entry)}
     />
   );
 }

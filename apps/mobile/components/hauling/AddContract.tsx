@@ -4,54 +4,40 @@ import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Row } from '@/components/ui/Flex';
 
-function useWaysIn() {
+/** The ways to a new contract. With no other contract, they are all that the page shows. */
+export function AddContract({ first }: { first?: boolean }) {
   const navigation = useNavigation();
-  return {
-    scan: () => navigation.navigate('HaulingScan'),
-    enter: () => navigation.navigate('ScanReview', { from: 'manual' }),
+  const scan = { label: 'Scan a contract', onPress: () => navigation.navigate('HaulingScan') };
+  const enter = {
+    label: 'Enter a contract',
+    onPress: () => navigation.navigate('ScanReview', { from: 'manual' }),
   };
-}
-
-export function AddContract() {
-  const { scan, enter } = useWaysIn();
-  return (
-    <>
-      <Row align="stretch">
-        <Button
-          grow
-          mode="contained-tonal"
-          icon="scan-outline"
-          label="Scan"
-          aria-label="Scan a contract"
-          onPress={scan}
-        />
-        <Button
-          grow
-          mode="contained-tonal"
-          icon="create-outline"
-          label="Enter"
-          aria-label="Enter a contract"
-          onPress={enter}
-        />
-      </Row>
-      <Arrivals />
-    </>
-  );
-}
-
-export function NoContracts() {
-  const { scan, enter } = useWaysIn();
-  return (
+  const short = { grow: true, mode: 'contained-tonal' } as const;
+  return first ? (
     <>
       <Arrivals />
       <EmptyView
         icon="cube-outline"
         title="No open contracts"
         message="Scan a hauling contract from the game, and get its stops in an order that fits your ship."
-        action={{ label: 'Scan a contract', onPress: scan }}
+        action={scan}
       >
-        <Button mode="text" label="Enter a contract" onPress={enter} />
+        <Button mode="text" {...enter} />
       </EmptyView>
+    </>
+  ) : (
+    <>
+      <Row align="stretch">
+        <Button {...short} {...scan} icon="scan-outline" label="Scan" aria-label={scan.label} />
+        <Button
+          {...short}
+          {...enter}
+          icon="create-outline"
+          label="Enter"
+          aria-label={enter.label}
+        />
+      </Row>
+      <Arrivals />
     </>
   );
 }

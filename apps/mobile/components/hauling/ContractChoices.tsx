@@ -11,7 +11,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePutOnRoute } from '@/lib/hauling/mutations';
+import { putOnRoute } from '@/lib/hauling/preferences';
 import type { Haul } from '@/lib/hauling/useHaul';
 import { cargoLine } from '@/lib/hauling/words';
 import { space } from '@/lib/theme/tokens';
@@ -19,7 +19,6 @@ import { TickRow } from './TickRow';
 
 function Choice({ contract, onRoute }: { contract: ContractWithStops; onRoute: boolean }) {
   const navigation = useNavigation();
-  const putOnRoute = usePutOnRoute();
   const card = useCardStyle();
   return (
     <Row gap="none" style={[card, styles.row]}>

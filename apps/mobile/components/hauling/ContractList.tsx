@@ -2,7 +2,7 @@ import { contractTitle, openFirst, payoutTotals } from '@companion/rules/hauling
 import type { ContractWithStops } from '@companion/shared/contracts';
 import { auec, figure } from '@companion/shared/format';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ItemList } from '@/components/data/ItemList';
 import { ItemRow } from '@/components/data/ItemRow';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -18,7 +18,7 @@ interface ContractListProps {
 
 export function ContractList({ contracts, header }: ContractListProps) {
   const navigation = useNavigation();
-  const items = useMemo(() => openFirst(contracts ?? []), [contracts]);
+  const items = openFirst(contracts ?? []);
   const { earned, pending } = payoutTotals(items);
   const totals = items.length > 0 && (
     <FigureTiles>

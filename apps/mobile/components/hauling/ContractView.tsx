@@ -9,48 +9,39 @@ import { Row } from '@/components/ui/Flex';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { useChangeStatus, useToggleStop } from '@/lib/hauling/mutations';
+import type { ChosenStatus } from '@/lib/hauling/contracts';
+import { useContractChanges } from '@/lib/hauling/mutations';
 import { progressLine, STATUS_PILLS, stopLine } from '@/lib/hauling/words';
 import { TickRow } from './TickRow';
 
-function StatusActions({ contract }: { contract: ContractWithStops }) {
-  const changeStatus = useChangeStatus();
-  if (contract.status === 'done')
+function StatusActions({ contract: { id, status } }: { contract: ContractWithStops }) {
+  const { setStatus } = useContractChanges();
+  if (status === 'done')
     return (
       <Text variant="small" tone="muted">
         Untick a stop to reopen this contract.
       </Text>
     );
-  if (contract.status === 'abandoned') {
-    return (
-      <Button
-        mode="contained-tonal"
-        label="Reopen"
-        onPress={() => changeStatus(contract.id, 'open')}
-      />
-    );
-  }
+  const button = (label: string, to: ChosenStatus, tone?: 'neutral') => (
+    <Button
+      grow
+      mode="contained-tonal"
+      tone={tone}
+      label={label}
+      onPress={() => setStatus(id, to)}
+    />
+  );
+  if (status === 'abandoned') return <Row>{button('Reopen', 'open')}</Row>;
   return (
     <Row align="stretch">
-      <Button
-        grow
-        mode="contained-tonal"
-        label="Mark done"
-        onPress={() => changeStatus(contract.id, 'done')}
-      />
-      <Button
-        grow
-        mode="contained-tonal"
-        tone="neutral"
-        label="Abandon"
-        onPress={() => changeStatus(contract.id, 'abandoned')}
-      />
+      {button('Mark done', 'done')}
+      {button('Abandon', 'abandoned', 'neutral')}
     </Row>
   );
 }
 
 export function ContractView({ contract }: { contract: ContractWithStops }) {
-  const toggleStop = useToggleStop();
+  const { tick } = useContractChanges();
   const { payout, status, stops } = contract;
   return (
     <>
@@ -72,7 +63,7 @@ export function ContractView({ contract }: { contract: ContractWithStops }) {
                 detail={stopLine(stop)}
                 ticked={stop.done}
                 faded={stop.done}
-                onPress={() => toggleStop(stop)}
+                onPress={() => tick([stop], !stop.done)}
               />
             ))}
           </Card>

@@ -7,33 +7,23 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useStayAwake } from '@/lib/display/useStayAwake';
-import { useStartFrom } from '@/lib/hauling/mutations';
+import { useContractChanges } from '@/lib/hauling/mutations';
 import { useHaulPlan, type PlannedHaul } from '@/lib/hauling/useHaulPlan';
 import { useTicking } from '@/lib/hauling/useTicking';
 import { routeNote } from '@/lib/hauling/words';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
-import { HaulSummary } from './HaulSummary';
+import { HaulSummary, TradeCargoNotice } from './HaulSummary';
 import { VisitList } from './VisitList';
-
-function HaulOnMap({ plan: { visits, next } }: Pick<PlannedHaul, 'plan'>) {
-  const stopIds = visits.map(({ locationId, name }) => locationId ?? name);
-  return <SystemMap stopIds={stopIds} reached={next} height={200} />;
-}
-
-function ClearDoneStops({ haul: { reached } }: Pick<PlannedHaul, 'haul'>) {
-  const startFrom = useStartFrom();
-  return (
-    reached && (
-      <Button mode="contained-tonal" label="Clear done stops" onPress={() => startFrom(reached)} />
-    )
-  );
-}
 
 function PlannedRoute({ planned, header }: { planned: PlannedHaul; header: ReactNode }) {
   const { twoPanes } = useFormFactor();
-  const ticking = useTicking(planned.plan);
-  useStayAwake(planned.plan.stopsLeft > 0);
-  const map = <HaulOnMap plan={planned.plan} />;
+  const { plan, haul } = planned;
+  const { startFrom } = useContractChanges();
+  const ticking = useTicking(plan);
+  useStayAwake(plan.stopsLeft > 0);
+  const stopIds = plan.visits.map(({ locationId, name }) => locationId ?? name);
+  const map = <SystemMap stopIds={stopIds} reached={plan.next} height={200} />;
+  const clearDone = () => startFrom(haul.reached);
   return (
     <VisitList
       {...ticking}
@@ -41,6 +31,7 @@ function PlannedRoute({ planned, header }: { planned: PlannedHaul; header: React
         <>
           {header}
           <DistancesNotice />
+          <TradeCargoNotice hold={planned.hold} />
           <HaulSummary {...planned} plan={ticking.plan} />
           {twoPanes && map}
         </>
@@ -49,9 +40,11 @@ function PlannedRoute({ planned, header }: { planned: PlannedHaul; header: React
         <>
           {!twoPanes && map}
           <Text variant="small" tone="muted">
-            {routeNote(planned.plan)}
+            {routeNote(plan)}
           </Text>
-          <ClearDoneStops haul={planned.haul} />
+          {haul.reached && (
+            <Button mode="contained-tonal" label="Clear done stops" onPress={clearDone} />
+          )}
         </>
       }
     />

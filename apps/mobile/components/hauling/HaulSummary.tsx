@@ -12,7 +12,7 @@ import { outlookLine, savingLine, visitsLine } from '@/lib/hauling/words';
 import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { ShortfallNotice } from './ShortfallNotice';
 
-function TradeCargoNotice({ hold }: Pick<PlannedHaul, 'hold'>) {
+export function TradeCargoNotice({ hold }: Pick<PlannedHaul, 'hold'>) {
   const navigation = useNavigation();
   const free = useFreeHold(hold);
   if (!hold || !free || free.cargoScu === hold.cargoScu) return null;
@@ -28,17 +28,9 @@ function TradeCargoNotice({ hold }: Pick<PlannedHaul, 'hold'>) {
 export function HaulSummary({ haul, hold, plan, shortest }: PlannedHaul) {
   const openTab = useOpenTab();
   const [wantsShortest, setWantsShortest] = usePreference(wantsShortestPreference);
-  if (plan.shortfall) {
-    return (
-      <>
-        <TradeCargoNotice hold={hold} />
-        <ShortfallNotice haul={haul} shortfall={plan.shortfall} />
-      </>
-    );
-  }
+  if (plan.shortfall) return <ShortfallNotice haul={haul} shortfall={plan.shortfall} />;
   return (
     <>
-      <TradeCargoNotice hold={hold} />
       {!hold && (
         <Notice
           tone="warn"

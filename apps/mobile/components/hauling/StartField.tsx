@@ -4,7 +4,7 @@ import { ItemRow } from '@/components/data/ItemRow';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { SelectField } from '@/components/forms/SelectField';
 import { LocationPicker } from '@/components/market/LocationPicker';
-import { useStartFrom } from '@/lib/hauling/mutations';
+import { useContractChanges } from '@/lib/hauling/mutations';
 import type { Haul } from '@/lib/hauling/useHaul';
 import { useLastKnownPlace } from '@/lib/map/hooks';
 import { useAtlas } from '@/lib/market/hooks';
@@ -20,7 +20,7 @@ const placesIn = (contracts: Haul['open']) => [
 export function StartField({ haul: { open, start, reached } }: { haul: Haul }) {
   const [picking, setPicking] = useState(false);
   const atlas = useAtlas();
-  const startFrom = useStartFrom();
+  const { startFrom } = useContractChanges();
   const unchosen = useLastKnownPlace() ? 'Where the game last saw me' : ANYWHERE;
   const here = reached ?? start;
   const onClose = () => setPicking(false);

@@ -1,44 +1,51 @@
 import { counted } from '@companion/shared/format';
 import { useNavigation } from '@react-navigation/native';
 import { ItemRow } from '@/components/data/ItemRow';
-import { useLoggedDrafts } from '@/lib/scan/drafts';
+import { usePaired } from '@/lib/bridge/status';
+import { useLoggedDrafts, useWaitingHauls } from '@/lib/scan/drafts';
 import { useNewScreenshots } from '@/lib/scan/screenshots';
 import { goodsLine } from '@/lib/scan/words';
 
-export function ScreenshotsRow({ count, onPress }: { count: number; onPress: () => unknown }) {
-  if (count === 0) return null;
+/** It opens the scan screen on the screenshots, or has that screen read them if it is in front. */
+export function ScreenshotsRow() {
+  const navigation = useNavigation();
+  const { length } = useNewScreenshots();
+  if (length === 0) return null;
   return (
     <ItemRow
       icon="desktop-outline"
-      title={`Read ${counted(count, 'screenshot')}`}
+      title={`Read ${counted(length, 'screenshot')}`}
       detail="New on your PC"
       chevron
-      onPress={onPress}
+      onPress={() => navigation.navigate('HaulingScan', { from: 'pc' })}
     />
   );
 }
 
-/** What has come from the PC by itself: new screenshots, and hauls accepted in the game. */
-export function Arrivals() {
+function DraftsRow() {
   const navigation = useNavigation();
-  const screenshots = useNewScreenshots();
-  const drafts = useLoggedDrafts() ?? [];
+  const drafts = useLoggedDrafts();
+  if (!drafts?.length) return null;
+  return (
+    <ItemRow
+      icon="document-text-outline"
+      iconTone="info"
+      title={`Review ${counted(drafts.length, 'draft')}`}
+      detail={goodsLine(drafts)}
+      chevron
+      onPress={() => navigation.navigate('ScanReview', { from: 'log' })}
+    />
+  );
+}
+
+/** What has come from the PC by itself. Each row is costly to ask, so it is drawn only if it may apply. */
+export function Arrivals() {
+  const paired = usePaired();
+  const hauls = useWaitingHauls();
   return (
     <>
-      <ScreenshotsRow
-        count={screenshots.length}
-        onPress={() => navigation.navigate('HaulingScan', { from: 'pc' })}
-      />
-      {drafts.length > 0 && (
-        <ItemRow
-          icon="document-text-outline"
-          iconTone="info"
-          title={`Review ${counted(drafts.length, 'draft')}`}
-          detail={goodsLine(drafts)}
-          chevron
-          onPress={() => navigation.navigate('ScanReview', { from: 'log' })}
-        />
-      )}
+      {paired && <ScreenshotsRow />}
+      {!!hauls?.length && <DraftsRow />}
     </>
   );
 }

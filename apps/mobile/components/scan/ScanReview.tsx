@@ -7,7 +7,6 @@ import { Notice } from '@/components/ui/Notice';
 import { removeWithUndo } from '@/lib/feedback/removal';
 import { useConfirmContract, type LoggedDraft } from '@/lib/scan/drafts';
 import type { Scan } from '@/lib/scan/readPictures';
-import { setDealtWith } from '@/lib/scan/screenshots';
 import type { ScanQueue } from '@/lib/scan/useScan';
 import { queueLine } from '@/lib/scan/words';
 
@@ -15,11 +14,10 @@ interface ScanReviewProps {
   scan: Scan;
   queue: ScanQueue;
   logged: readonly LoggedDraft[];
-  onSettled: (saved: boolean) => void;
 }
 
 /** The scan at the head of the queue, completed by what the game's log knows of its contract. */
-export function ScanReview({ scan, queue, logged, onSettled }: ScanReviewProps) {
+export function ScanReview({ scan, queue, logged }: ScanReviewProps) {
   const confirmContract = useConfirmContract();
   const { source } = scan;
   // Fixed when the form opens: later scans and log lines must not change what is being checked.
@@ -27,30 +25,20 @@ export function ScanReview({ scan, queue, logged, onSettled }: ScanReviewProps) 
     () => [...pairWithScans(logged, queue.scans)].find(([, paired]) => paired === scan)?.[0],
   );
   const draft = match ? completeDraft(match.draft, scan.draft) : scan.draft;
-  const mark = (dealt: boolean) => source.from === 'pc' && setDealtWith(source.file, dealt);
-
-  function settle(saved: boolean) {
-    void mark(true);
-    queue.remove(scan);
-    onSettled(saved);
-  }
 
   async function confirm(entry: ContractEntry) {
     const from = source.from === 'camera' ? 'camera' : 'photo';
     const saved = await confirmContract(entry, from, match?.mission);
-    if (saved) settle(true);
+    if (saved) queue.settle(scan, 'saved');
     return saved;
   }
 
   function discard() {
     // The last picked picture is deleted as its screen closes, so there is nothing to bring back.
-    if (source.from !== 'pc' && queue.scans.length === 1) return settle(false);
+    if (source.from !== 'pc' && queue.scans.length === 1) return queue.settle(scan, 'discarded');
     return removeWithUndo('Scan discarded', () => {
-      settle(false);
-      return () => {
-        queue.putBack(scan);
-        return mark(false);
-      };
+      queue.settle(scan, 'discarded');
+      return () => queue.putBack(scan);
     });
   }
 

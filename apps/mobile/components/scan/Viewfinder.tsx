@@ -9,17 +9,19 @@ import { corner, space } from '@/lib/theme/tokens';
 
 interface ViewfinderProps {
   onPhoto(picture: ScanPicture): void;
-  onClose(): void;
-  onUnavailable(): void;
+  onEnd(camera: 'closed' | 'unavailable'): void;
 }
 
-export function Viewfinder({ onPhoto, onClose, onUnavailable }: ViewfinderProps) {
+export function Viewfinder({ onPhoto, onEnd }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);
   const [ready, setReady] = useState(false);
+  const close = () => onEnd('closed');
 
   async function shoot() {
     const photo = await camera.current?.takePictureAsync({ quality: 0.95, shutterSound: false });
-    if (photo) onPhoto({ uri: photo.uri, width: photo.width, height: photo.height });
+    if (!photo) return;
+    close();
+    onPhoto({ uri: photo.uri, width: photo.width, height: photo.height });
   }
 
   return (
@@ -30,7 +32,7 @@ export function Viewfinder({ onPhoto, onClose, onUnavailable }: ViewfinderProps)
           facing="back"
           responsiveOrientationWhenOrientationLocked
           onCameraReady={() => setReady(true)}
-          onMountError={onUnavailable}
+          onMountError={() => onEnd('unavailable')}
           style={StyleSheet.absoluteFill}
         />
       </Column>
@@ -38,7 +40,7 @@ export function Viewfinder({ onPhoto, onClose, onUnavailable }: ViewfinderProps)
         Fill the frame with the contract, from its title to its last objective.
       </Text>
       <Row gap="md">
-        <Button label="Cancel" mode="contained-tonal" tone="neutral" onPress={onClose} />
+        <Button label="Cancel" mode="contained-tonal" tone="neutral" onPress={close} />
         <Button label="Take photo" icon="camera-outline" grow disabled={!ready} onPress={shoot} />
       </Row>
     </Column>

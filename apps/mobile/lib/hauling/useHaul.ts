@@ -4,8 +4,7 @@ import { useMemo } from 'react';
 import { usePreference } from '@/lib/db/preferences';
 import { useLastKnownPlace } from '@/lib/map/hooks';
 import { useAtlas } from '@/lib/market/hooks';
-import { useRecordsQuery } from '@/lib/db/records';
-import { CONTRACT_TABLES, listHaulContracts } from './contracts';
+import { useHaulContracts } from './hooks';
 import { leftOutPreference, startPreference } from './preferences';
 
 export interface Haul {
@@ -20,11 +19,7 @@ export interface Haul {
 
 /** Undefined while it loads. */
 export function useHaul(): Haul | undefined {
-  const { data } = useRecordsQuery({
-    key: ['contracts', 'haul'],
-    tables: CONTRACT_TABLES,
-    read: listHaulContracts,
-  });
+  const data = useHaulContracts();
   const [leftOutIds] = usePreference(leftOutPreference);
   const [chosenStart] = usePreference(startPreference);
   const hereId = useLastKnownPlace();

@@ -1,7 +1,6 @@
 import { scuOf, type PlannedStop } from '@companion/rules/hauling';
 import type { StopKind } from '@companion/shared/contracts';
-import { tickStops } from './contracts';
-import { useUndoableChange } from './mutations';
+import { useContractChanges } from './mutations';
 import { useHaulPlan } from './useHaulPlan';
 import { boxesLine } from './words';
 
@@ -46,7 +45,7 @@ const lineOf = (row: PlannedStop): VisitLine => ({
 /** Undefined while it loads, and null when no haul has a visit left. */
 export function useNextVisit(): NextVisit | null | undefined {
   const planned = useHaulPlan({ offering: false });
-  const make = useUndoableChange();
+  const { tick } = useContractChanges();
   if (!planned) return undefined;
   const { visits, next } = planned.plan;
   const visit = visits[next];
@@ -66,6 +65,6 @@ export function useNextVisit(): NextVisit | null | undefined {
     visitCount: visits.length,
     stopIds: visits.slice(next).flatMap(({ locationId }) => locationId ?? []),
     shipId: planned.hold?.shipId ?? null,
-    tick: () => make((sql) => tickStops(sql, stops, true)),
+    tick: () => tick(stops, true),
   };
 }

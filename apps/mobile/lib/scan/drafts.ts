@@ -17,9 +17,12 @@ export interface LoggedDraft {
   draft: ContractDraft;
 }
 
+export const useWaitingHauls = () =>
+  useRecordsQuery({ ...DRAFTS, key: ['drafts'], read: listWaitingHauls }).data;
+
 /** Accepted hauls that wait for review, less any that were saved before the log told of them. */
 export function useLoggedDrafts(): LoggedDraft[] | undefined {
-  const hauls = useRecordsQuery({ ...DRAFTS, key: ['drafts'], read: listWaitingHauls }).data;
+  const hauls = useWaitingHauls();
   const contracts = useContracts();
   const gazetteer = useGazetteer();
   if (!hauls || !contracts) return undefined;

@@ -1,10 +1,14 @@
+import type { RemoteFile } from '@companion/link/file-messages';
+import type { ScanPicture } from '@companion/shared/scan';
 import {
   CameraType,
   launchCameraAsync,
   launchImageLibraryAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import type { PictureSource } from './readPictures';
+
+export type PictureSource =
+  { from: 'camera' | 'photo'; picture: ScanPicture } | { from: 'pc'; file: RemoteFile };
 
 const sourcesOf = (from: 'camera' | 'photo', { assets }: ImagePickerResult): PictureSource[] =>
   (assets ?? []).map(({ uri, width, height }) => ({ from, picture: { uri, width, height } }));

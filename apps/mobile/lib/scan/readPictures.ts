@@ -9,11 +9,9 @@ import { figuresBoxOf } from '@companion/shared/scan-layout';
 import { Image } from 'react-native';
 import { bridgeClient } from '@/lib/bridge/client';
 import { arrivedGazetteer } from './names';
+import type { PictureSource } from './picker';
 import { holdPicture } from './pictureFile';
 import { setDealtWith } from './screenshots';
-
-export type PictureSource =
-  { from: 'camera' | 'photo'; picture: ScanPicture } | { from: 'pc'; file: RemoteFile };
 
 export interface Scan {
   source: PictureSource;
@@ -23,7 +21,7 @@ export interface Scan {
   focus: Box | null;
 }
 
-export interface Batch {
+interface Batch {
   reader: ScanReader;
   signal: AbortSignal;
   /** The open contracts, which one picture among several need not bring up again. */
@@ -81,7 +79,7 @@ export async function readPictures(sources: readonly PictureSource[], batch: Bat
   const cutOff: Scan[] = [];
   function skip(source: PictureSource, reason: string) {
     batch.onSkipped(reason);
-    if (source.from === 'pc') void setDealtWith(source.file, true);
+    setDealtWith(source, true);
   }
 
   for (const [index, source] of sources.entries()) {

@@ -11,6 +11,7 @@ import {
   setPreference,
   usePreference,
 } from '@/lib/db/preferences';
+import type { PictureSource } from './picker';
 
 const POLL_MS = 3000;
 /** More than a bridge lists at once. */
@@ -19,9 +20,11 @@ const REMEMBERED = 300;
 const dealtWith = definePreference('scan.screenshots', z.array(z.string()), [], 'records');
 
 /** A screenshot is offered until its contract is confirmed or discarded, or it proves to be none. */
-export function setDealtWith({ id }: RemoteFile, dealt: boolean): Promise<boolean> {
+export function setDealtWith(source: PictureSource, dealt: boolean): void {
+  if (source.from !== 'pc') return;
+  const { id } = source.file;
   const others = preferenceValue(dealtWith).filter((other) => other !== id);
-  return setPreference(dealtWith, dealt ? [...others, id].slice(-REMEMBERED) : others);
+  void setPreference(dealtWith, dealt ? [...others, id].slice(-REMEMBERED) : others);
 }
 
 /** This game session's screenshots that are still to be read, oldest first. None without a bridge. */

@@ -3,7 +3,9 @@ import type { ScanPicture, ScanReader } from '@companion/shared/scan';
 import { useEffect, useRef, useState } from 'react';
 import { useContracts } from '@/lib/hauling/hooks';
 import { discardPictures } from './pictureFile';
-import { readPictures, type PictureSource, type Scan } from './readPictures';
+import type { PictureSource } from './picker';
+import { readPictures, type Scan } from './readPictures';
+import { setDealtWith } from './screenshots';
 
 export interface Reading {
   /** Which picture, from 0, and of how many. */
@@ -14,6 +16,8 @@ export interface Reading {
   picture?: ScanPicture;
 }
 
+type Outcome = 'saved' | 'discarded';
+
 /**
  * Reads pictures into a queue, which can be reviewed while the later ones are still being read.
  * Nothing is stored, and the pictures are discarded when they yield nothing or the screen closes.
@@ -23,6 +27,7 @@ export function useScan(reader: ScanReader) {
   const [reading, setReading] = useState<Reading | null>(null);
   const [scans, setScans] = useState<Scan[]>([]);
   const [skipped, setSkipped] = useState<string[]>([]);
+  const [outcomes, setOutcomes] = useState<Outcome[]>([]);
   const [failure, setFailure] = useState<string>();
   const underWay = useRef<AbortController>(null);
   const pictures = useRef<ScanPicture[]>([]);
@@ -68,9 +73,17 @@ export function useScan(reader: ScanReader) {
     skipped,
     /** Why the last batch stopped early. */
     failure,
+    outcomes,
     read: (sources: PictureSource[]) => void read(sources),
-    remove: (scan: Scan) => setScans((queue) => queue.filter((other) => other !== scan)),
-    putBack: (scan: Scan) => setScans((queue) => [scan, ...queue]),
+    settle(scan: Scan, outcome: Outcome): void {
+      setDealtWith(scan.source, true);
+      setScans((queue) => queue.filter((other) => other !== scan));
+      setOutcomes((earlier) => [...earlier, outcome]);
+    },
+    putBack(scan: Scan): void {
+      setDealtWith(scan.source, false);
+      setScans((queue) => [scan, ...queue]);
+    },
     cancel(): void {
       underWay.current?.abort();
       setReading(null);

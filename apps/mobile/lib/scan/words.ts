@@ -12,8 +12,10 @@ export const queueLine = ({ scans, reading, skipped }: ScanQueue): string =>
     skippedLine(skipped),
   );
 
-export const savedLine = (saved: number, skipped: readonly string[]): string =>
-  dotted(saved === 1 ? 'Contract saved' : `${saved} contracts saved`, skippedLine(skipped));
+export function savedLine({ outcomes, skipped }: ScanQueue): string {
+  const saved = outcomes.filter((outcome) => outcome === 'saved').length;
+  return dotted(saved === 1 ? 'Contract saved' : `${saved} contracts saved`, skippedLine(skipped));
+}
 
 export function goodsLine(drafts: readonly LoggedDraft[]): string {
   const goods = drafts.flatMap(({ draft }) =>

@@ -4,17 +4,17 @@ import { MissingContract } from '@/components/hauling/MissingContract';
 import { Page } from '@/components/layout/Page';
 import { IconButton } from '@/components/ui/Button';
 import { useContract } from '@/lib/hauling/hooks';
-import { useDeleteContract } from '@/lib/hauling/mutations';
+import { useContractChanges } from '@/lib/hauling/mutations';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function ContractScreen({ route, navigation }: ScreenProps<'Contract'>) {
   const { contractId } = route.params;
   const contract = useContract(contractId);
-  const deleteContract = useDeleteContract();
+  const changes = useContractChanges();
   if (!contract) return <MissingContract loading={contract === undefined} />;
   const remove = () => {
     navigation.goBack();
-    return deleteContract(contract);
+    return changes.remove(contract);
   };
   return (
     <Page

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ItemRow, type ItemRowProps } from '@/components/data/ItemRow';
 import { useCardStyle } from '@/components/ui/Card';
@@ -6,18 +6,27 @@ import { Box, Column } from '@/components/ui/Flex';
 import { space } from '@/lib/theme/tokens';
 
 interface FoldingCardProps extends Pick<ItemRowProps, 'title' | 'subtitle' | 'trailing'> {
-  expanded: boolean;
-  onToggle: () => void;
-  /** False where nothing shows under the line. */
-  children: ReactNode;
+  /** How it starts. */
+  folded: boolean;
+  /** Some of its fields show even while it is folded. */
+  doubted: boolean;
+  children: (expanded: boolean) => ReactNode;
 }
 
 /** One line that sums up a part of the form, above those of its fields that are open. */
-export function FoldingCard({ onToggle, children, ...line }: FoldingCardProps) {
+export function FoldingCard({ folded, doubted, trailing, children, ...line }: FoldingCardProps) {
+  const [expanded, setExpanded] = useState(!folded);
+  const toggle = () => setExpanded(!expanded);
   return (
     <Box style={useCardStyle()}>
-      <ItemRow bare {...line} onPress={onToggle} />
-      {!!children && <Column style={styles.fields}>{children}</Column>}
+      <ItemRow
+        bare
+        {...line}
+        expanded={expanded}
+        trailing={expanded && trailing}
+        onPress={toggle}
+      />
+      {(expanded || doubted) && <Column style={styles.fields}>{children(expanded)}</Column>}
     </Box>
   );
 }

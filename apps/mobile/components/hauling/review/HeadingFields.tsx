@@ -1,26 +1,21 @@
 import { standingDoubt } from '@companion/rules/hauling';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormNumber } from '@/components/forms/NumberField';
 import { FormText } from '@/components/forms/TextField';
 import type { ReviewForm } from '@/lib/hauling/reviewForm';
-import { headingSummary } from '@/lib/hauling/reviewSummary';
+import { headingSummary } from '@/lib/hauling/reviewWords';
 import { FoldingCard } from './FoldingCard';
 
 export function HeadingFields({ form, folded }: { form: ReviewForm; folded: boolean }) {
   const { control } = form;
-  const [expanded, setExpanded] = useState(!folded);
   const [title, titleDoubt, payout, payoutDoubt, maxBoxScu] = useWatch({
     control,
     name: ['title', 'titleDoubt', 'payout', 'payoutDoubt', 'maxBoxScu'],
   });
+  const summary = headingSummary(title, payout, maxBoxScu);
   return (
-    <FoldingCard
-      {...headingSummary({ title, payout, maxBoxScu })}
-      expanded={expanded}
-      onToggle={() => setExpanded(!expanded)}
-    >
-      {(expanded || titleDoubt || payoutDoubt) && (
+    <FoldingCard {...summary} folded={folded} doubted={!!(titleDoubt || payoutDoubt)}>
+      {(expanded) => (
         <>
           {(expanded || titleDoubt) && (
             <FormText

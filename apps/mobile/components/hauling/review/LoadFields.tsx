@@ -1,17 +1,15 @@
 import { blankStop, imbalanceOf, isEstimate } from '@companion/rules/hauling';
 import type { LoadForm, StopKind } from '@companion/shared/contracts';
-import { Fragment, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Divider } from 'react-native-paper';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { removeWithUndo } from '@/lib/feedback/removal';
 import { useStopRows, type ReviewForm } from '@/lib/hauling/reviewForm';
-import { loadSummary } from '@/lib/hauling/reviewSummary';
+import { loadSummary } from '@/lib/hauling/reviewWords';
 import { CommodityInput } from './CommodityInput';
 import { FoldingCard } from './FoldingCard';
-import { StopFields } from './StopFields';
+import { STOP_CHOICES, StopFields } from './StopFields';
 
 const wasDoubted = ({ commodityDoubt, stops }: LoadForm) =>
   !!commodityDoubt || stops.some((stop) => stop.locationDoubt || stop.boxesDoubt);
@@ -29,7 +27,6 @@ export function LoadFields({ form, load, folded, onRemove }: LoadFieldsProps) {
   const at = `loads.${load}` as const;
   const values = useWatch({ control: form.control, name: at });
   const { fields, insert, remove, proposeShares } = useStopRows(form, load);
-  const [expanded, setExpanded] = useState(!folded);
   // Rows and their watched values are one render apart when a row is added or removed.
   if (!values) return null;
   const { stops } = values;
@@ -56,52 +53,45 @@ export function LoadFields({ form, load, folded, onRemove }: LoadFieldsProps) {
   return (
     <FoldingCard
       {...loadSummary(values, load)}
-      expanded={expanded}
-      onToggle={() => setExpanded(!expanded)}
+      folded={folded}
+      doubted={wasDoubted(values) || !!imbalance}
       trailing={
-        expanded &&
         onRemove && (
           <IconButton icon="trash-outline" label={`Remove load ${load + 1}`} onPress={onRemove} />
         )
       }
     >
-      {(expanded || wasDoubted(values) || !!imbalance) && (
+      {(expanded) => (
         <>
           {(expanded || values.commodityDoubt) && (
             <CommodityInput form={form} at={at} load={values} />
           )}
           {fields.map((row, index) => (
-            <Fragment key={row.id}>
-              {expanded && <Divider />}
-              <StopFields
-                form={form}
-                load={load}
-                index={index}
-                stop={stops[index] ?? row}
-                estimated={isEstimate(stops[index] ?? row, stops)}
-                expanded={expanded}
-                onAmountChange={proposeShares}
-                onRemove={fields.length > 1 ? () => removeStop(index) : undefined}
-              />
-            </Fragment>
+            <StopFields
+              key={row.id}
+              form={form}
+              load={load}
+              index={index}
+              stop={stops[index] ?? row}
+              estimated={isEstimate(stops[index] ?? row, stops)}
+              expanded={expanded}
+              onAmountChange={proposeShares}
+              onRemove={fields.length > 1 ? () => removeStop(index) : undefined}
+            />
           ))}
           {imbalance && <Notice tone="warn" title={imbalance} />}
           {expanded && (
             <Row wrap gap="none">
-              <Button
-                mode="text"
-                icon="add"
-                label="Pickup"
-                aria-label="Add a pickup"
-                onPress={() => add('pickup')}
-              />
-              <Button
-                mode="text"
-                icon="add"
-                label="Drop"
-                aria-label="Add a drop"
-                onPress={() => add('drop')}
-              />
+              {STOP_CHOICES.map(({ value, label }) => (
+                <Button
+                  key={value}
+                  mode="text"
+                  icon="add"
+                  label={label}
+                  aria-label={`Add a ${value}`}
+                  onPress={() => add(value)}
+                />
+              ))}
             </Row>
           )}
         </>

@@ -8,7 +8,7 @@ import { FormText } from '@/components/forms/TextField';
 import { LocationPicker } from '@/components/market/LocationPicker';
 import { Chip, Chips } from '@/components/ui/Chip';
 import { AS_TYPED, type ReviewForm } from '@/lib/hauling/reviewForm';
-import { oncePer, useAtlas, useLocations } from '@/lib/market/hooks';
+import { oncePer, useAtlas } from '@/lib/market/hooks';
 
 const meaningsIn = oncePer(placeMeanings);
 
@@ -20,19 +20,14 @@ interface LocationInputProps {
 }
 
 /** Takes any name, says where it is, and asks which place is meant where two have that name. */
-export function LocationInput({
-  form: { control, setValue },
-  at,
-  stop,
-  label,
-}: LocationInputProps) {
+export function LocationInput({ form, at, stop, label }: LocationInputProps) {
+  const { control, setValue } = form;
   const [picking, setPicking] = useState(false);
   const atlas = useAtlas();
-  const locations = useLocations().data;
   const ids = stop.locationId
     ? [stop.locationId]
-    : locations && meaningsIn(locations)(stop.locationName);
-  const meant = locations?.filter(({ id }) => ids?.includes(id)) ?? [];
+    : atlas && meaningsIn(atlas.all)(stop.locationName);
+  const meant = atlas?.all.filter(({ id }) => ids?.includes(id)) ?? [];
   const ambiguous = meant.length > 1;
   const [place] = meant;
   const whereabouts = place

@@ -1,17 +1,16 @@
 import { contractTitle, sameContractAmong, standingDoubts } from '@companion/rules/hauling';
 import { contractFormSchema, type ContractForm } from '@companion/shared/contracts';
 import { counted } from '@companion/shared/format';
-import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useContracts } from '@/lib/hauling/hooks';
-import { problemLine, type ReviewForm } from '@/lib/hauling/reviewForm';
+import type { ReviewForm } from '@/lib/hauling/reviewForm';
+import { problemLine } from '@/lib/hauling/reviewWords';
 import { STATUS_PILLS } from '@/lib/hauling/words';
-
-const DOUBLE_TAP_MS = 300;
+import { useArmed } from '@/lib/hooks/useSettled';
 
 interface ReviewStatusProps {
   form: ReviewForm;
@@ -24,18 +23,9 @@ interface ReviewStatusProps {
 }
 
 /** The form's buttons, under whatever should be known before pressing Confirm. */
-export function ReviewStatus({
-  form,
-  contractId,
-  queued,
-  onDiscard,
-  onConfirm,
-}: ReviewStatusProps) {
-  const [ready, setReady] = useState(!queued);
-  useEffect(() => {
-    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+export function ReviewStatus(props: ReviewStatusProps) {
+  const { form, contractId, queued, onDiscard, onConfirm } = props;
+  const ready = useArmed(form.control) || !queued;
   const values = useWatch({ control: form.control }) as ContractForm;
   const others = useContracts()?.filter(({ id }) => id !== contractId) ?? [];
   const { data, error } = contractFormSchema.safeParse(values);

@@ -1,14 +1,16 @@
 import { standingDoubt } from '@companion/rules/hauling';
 import type { StopForm, StopKind } from '@companion/shared/contracts';
+import { Divider } from 'react-native-paper';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { FormNumber } from '@/components/forms/NumberField';
 import { IconButton } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { AS_TYPED, type ReviewForm } from '@/lib/hauling/reviewForm';
+import { space } from '@/lib/theme/tokens';
 import { LocationInput } from './LocationInput';
 
-const KINDS: { value: StopKind; label: string }[] = [
+export const STOP_CHOICES: { value: StopKind; label: string }[] = [
   { value: 'pickup', label: 'Pickup' },
   { value: 'drop', label: 'Drop' },
 ];
@@ -33,23 +35,26 @@ export function StopFields(props: StopFieldsProps) {
   const at = `loads.${load}.stops.${index}` as const;
   if (!expanded && !stop.locationDoubt && !stop.boxesDoubt) return null;
 
-  const amountTyped = () => {
+  function amountTyped() {
     setValue(`${at}.proposed`, false);
     onAmountChange();
-  };
+  }
+  function setKind(kind: StopKind) {
+    setValue(`${at}.kind`, kind, AS_TYPED);
+    if (stop.boxes !== '') setValue(`${at}.proposed`, false);
+    onAmountChange();
+  }
+  const amount = { control, selectTextOnFocus: true, onChangeText: amountTyped };
   return (
     <Column gap="sm" role="group" aria-label={`Load ${load + 1}, stop ${index + 1}`}>
+      {expanded && <Divider style={{ marginBottom: space.xs }} />}
       {expanded && (
         <Row justify="space-between">
           <Choices
             label="Kind of stop"
-            options={KINDS}
+            options={STOP_CHOICES}
             value={stop.kind}
-            onChange={(kind) => {
-              setValue(`${at}.kind`, kind, AS_TYPED);
-              if (stop.boxes !== '') setValue(`${at}.proposed`, false);
-              onAmountChange();
-            }}
+            onChange={setKind}
           />
           {onRemove && <IconButton icon="close" label="Remove this stop" onPress={onRemove} />}
         </Row>
@@ -65,22 +70,13 @@ export function StopFields(props: StopFieldsProps) {
       {(expanded || stop.boxesDoubt) && (
         <FieldRow>
           <FormNumber
-            control={control}
+            {...amount}
             name={`${at}.boxes`}
             label="Boxes"
-            selectTextOnFocus
             warning={standingDoubt(stop.boxesDoubt, stop.boxes)}
             hint={estimated ? 'Estimated share' : undefined}
-            onChangeText={amountTyped}
           />
-          <FormNumber
-            control={control}
-            name={`${at}.scuPerBox`}
-            label="SCU per box"
-            decimal
-            selectTextOnFocus
-            onChangeText={amountTyped}
-          />
+          <FormNumber {...amount} name={`${at}.scuPerBox`} label="SCU per box" decimal />
         </FieldRow>
       )}
     </Column>

@@ -1,38 +1,56 @@
 import { bridgeLacks } from '@companion/link/features';
 import { UPDATE_BRIDGE_TEXT } from '@companion/link/wording';
+import { Camera } from 'expo-camera';
+import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { ItemRow } from '@/components/data/ItemRow';
+import { Page } from '@/components/layout/Page';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useLinkState } from '@/lib/bridge/status';
-import type { CameraState } from '@/lib/scan/useCamera';
+import { reportFailure } from '@/lib/feedback/toast';
+import { needsCameraApp, photoFromCameraApp, pickPictures } from '@/lib/scan/picker';
+import type { ScanQueue } from '@/lib/scan/useScan';
 import { ScreenshotsRow } from './Arrivals';
+import { ReadingCard } from './ReadingCard';
+import { Viewfinder } from './Viewfinder';
 
-interface ScanChoicesProps {
-  camera: CameraState;
-  /** Why the last reading stopped early. */
-  failure?: string;
-  /** Why its pictures gave no contract. */
-  skipped: readonly string[];
-  /** How many are new on the PC. */
-  screenshots: number;
-  onScreenshots(): unknown;
-  onCamera(): unknown;
-  onPick(): unknown;
-  onType(): unknown;
-}
-
+const TITLE = 'Scan a contract';
 const INSTEAD = 'Choose a screenshot, or enter the contract by hand.';
 const SETTINGS = Platform.select({
   native: { label: 'Settings', onPress: () => Linking.openSettings() },
 });
 
-export function ScanChoices(props: ScanChoicesProps) {
-  const { camera, failure, skipped, screenshots, onScreenshots, onCamera, onPick, onType } = props;
+/** Gets pictures for the queue, and shows how their reading goes. */
+export function ScanSources({ queue, onType }: { queue: ScanQueue; onType: () => void }) {
+  const { read, reading, failure, skipped } = queue;
+  const [camera, setCamera] = useState<'closed' | 'open' | 'denied' | 'unavailable'>('closed');
   const outdated = useLinkState((state) => bridgeLacks(state, 'screenshots'));
   const problem = failure ?? [...new Set(skipped)].join(' ');
+
+  // The permission is asked for only when the player reaches for the camera.
+  async function openCamera() {
+    if (needsCameraApp()) return photoFromCameraApp().then(read, reportFailure);
+    const { granted } = await Camera.requestCameraPermissionsAsync();
+    setCamera(granted ? 'open' : 'denied');
+  }
+
+  if (camera === 'open') {
+    return (
+      <Page title={TITLE} fill>
+        <Viewfinder onPhoto={(picture) => read([{ from: 'camera', picture }])} onEnd={setCamera} />
+      </Page>
+    );
+  }
+  if (reading) {
+    return (
+      <Page title={TITLE}>
+        <ReadingCard {...reading} onCancel={queue.cancel} />
+      </Page>
+    );
+  }
   return (
-    <>
+    <Page title={TITLE}>
       {!!problem && (
         <Notice
           tone="bad"
@@ -47,20 +65,20 @@ export function ScanChoices(props: ScanChoicesProps) {
         <Notice tone="warn" title="The camera could not start" message={INSTEAD} />
       )}
       {outdated && <Notice title="No screenshots from the PC" message={UPDATE_BRIDGE_TEXT} />}
-      <ScreenshotsRow count={screenshots} onPress={onScreenshots} />
+      <ScreenshotsRow />
       <ItemRow
         icon="image-outline"
         title="Choose a screenshot"
         detail="One or several, from this device"
         chevron
-        onPress={onPick}
+        onPress={() => pickPictures().then(read, reportFailure)}
       />
       <ItemRow
         icon="camera-outline"
         title="Use the camera"
         detail="Photograph your monitor"
         chevron
-        onPress={onCamera}
+        onPress={openCamera}
       />
       <ItemRow
         icon="create-outline"
@@ -73,6 +91,6 @@ export function ScanChoices(props: ScanChoicesProps) {
         Open the contract in your mobiGlas and wait until all its objectives show. The text is read
         on this device, and no picture is kept.
       </Text>
-    </>
+    </Page>
   );
 }
