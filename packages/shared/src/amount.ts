@@ -9,6 +9,17 @@ const SHAPE = /^([-−+]?)([\d.,' ’]*\d[\d.,' ’]*)(k|million|mil|m|bn|b)?$/;
 const GROUPED = /^(\d*|[1-9]\d{0,2}([.,' ’])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
 const UNIT = /^¤ ?| ?(a?uec|scu|gm|hours?|h|%)$/g;
 
+/** The zeros of the scripts whose keypads have digits of their own: Arabic, Persian, Devanagari and Bengali. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
+/** Their digits, and Arabic's decimal and group marks. */
+const LATIN: Record<string, string> = { '\u066b': '.', '\u066c': ' ' };
+for (const zero of ZEROS) {
+  for (let digit = 0; digit < 10; digit++) LATIN[String.fromCharCode(zero + digit)] = String(digit);
+}
+
+const inLatinDigits = (typed: string): string =>
+  typed.replace(/[^ -~]/g, (sign) => LATIN[sign] ?? sign);
+
 const refusal = (message: string): ParsedAmount => ({ ok: false, message });
 
 /** The digits of a whole number grouped by one kind of mark, in threes or by lakh, or null. */
@@ -28,7 +39,12 @@ function asDecimal(text: string): string | null {
  */
 export function parseAmount(typed: string, { whole, cents, small }: AmountRule): ParsedAmount {
   if (typed.length > MAX_LENGTH) return refusal('That is too long to be a number.');
-  const text = typed.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim().replace(UNIT, '');
+  const text = inLatinDigits(typed)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(UNIT, '');
   const [, sign, body, suffix] = SHAPE.exec(text) ?? [];
   const decimal = body === undefined ? null : asDecimal(body.trim());
   const grouped = body === undefined || (small && decimal) ? null : ungrouped(body.trim());

@@ -51,7 +51,7 @@ function NumberField({ decimal, scales, value = '', onChangeText, ...field }: Nu
           <Touchable
             key={suffix}
             aria-label={`${suffix}: ${field.label} in ${name}`}
-            disabled={!/\d/.test(value)}
+            disabled={!value.trim()}
             onPress={() => onChangeText?.(value.replace(/[km]?$/i, suffix))}
             style={styles.key}
           >
