@@ -40,6 +40,20 @@ test('check 9: two gadgets raise a red warning and block Save', ACCEPTANCE, asyn
   await expect(button(page, 'Save')).toBeEnabled();
 });
 
+test('a double tap removes one item, and it and Clear can be undone', async ({ page }) => {
+  const items = button(page, /^Remove \w+ module/);
+  for (const name of ['Rime', 'Rime', 'Surge']) await add(page, 'module', name);
+  await items.first().dblclick();
+  await expect(items).toHaveText([/Rime/, /Surge/]);
+  await button(page, 'Undo').click();
+  await expect(items).toHaveText([/Rime/, /Rime/, /Surge/]);
+
+  await button(page, 'Clear').dblclick();
+  await expect(items).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await expect(items).toHaveCount(3);
+});
+
 test('a loadout is worked out, saved, reopened and deleted with no key or network', async ({
   page,
 }) => {

@@ -18,7 +18,7 @@ import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useLoadouts, useSaveLoadout } from '@/lib/mining/loadouts';
-import { BLANK_LOADOUT, type LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
+import { BLANK_LOADOUT, fill, type LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
 import { ConsumableChooser } from './ConsumableChooser';
 
 const FIGURES = [
@@ -33,7 +33,13 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
   const saved = useLoadouts();
   const chosen = consumablesOf(values.consumableIds);
   const dangerous = tooManyGadgets(chosen);
-  const clear = <Button label="Clear" mode="text" onPress={() => form.reset(BLANK_LOADOUT)} />;
+  const clear = (
+    <Button
+      label="Clear"
+      mode="text"
+      onPress={() => fill(form, BLANK_LOADOUT, 'Calculator cleared')}
+    />
+  );
 
   function result({ name, mod, icon }: (typeof FIGURES)[number]) {
     const base = loadoutFormSchema.shape[name].safeParse(values[name]).data ?? null;
@@ -67,10 +73,7 @@ export function Calculator({ form }: { form: LoadoutFormApi }) {
             />
           ))}
         </FieldRow>
-        <ConsumableChooser
-          ids={values.consumableIds}
-          onChange={(ids) => form.setValue('consumableIds', ids)}
-        />
+        <ConsumableChooser form={form} chosen={chosen} />
         {dangerous && (
           <Notice
             tone="bad"

@@ -1,4 +1,4 @@
-import { CONSUMABLES, consumablesOf } from '@companion/rules/mining';
+import { CONSUMABLES } from '@companion/rules/mining';
 import { dotted, figure } from '@companion/shared/format';
 import { MAX_CONSUMABLES, type Consumable } from '@companion/shared/mining';
 import { useState } from 'react';
@@ -7,6 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Chip, Chips } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { removeWithUndo } from '@/lib/feedback/removal';
+import type { LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
 
 const textOf = ({ name }: Consumable) => ({ name });
 
@@ -17,15 +19,26 @@ function effectOf({ resistanceMod, instabilityMod }: Consumable): string {
   return dotted(...changes) || 'Changes neither figure';
 }
 
-interface ConsumableChooserProps {
-  ids: string[];
-  onChange: (ids: string[]) => void;
-}
-
-export function ConsumableChooser({ ids, onChange }: ConsumableChooserProps) {
+export function ConsumableChooser({
+  form,
+  chosen,
+}: {
+  form: LoadoutFormApi;
+  chosen: Consumable[];
+}) {
   const [adding, setAdding] = useState<Consumable['kind']>();
-  const chosen = consumablesOf(ids);
   const full = chosen.length >= MAX_CONSUMABLES;
+  function insert(id: string, index: number) {
+    const ids = form.getValues('consumableIds');
+    if (ids.length >= MAX_CONSUMABLES) return;
+    form.setValue('consumableIds', [...ids.slice(0, index), id, ...ids.slice(index)]);
+  }
+  const remove = ({ id, name }: Consumable, index: number) =>
+    removeWithUndo(`${name} removed`, () => {
+      const others = chosen.filter((_, at) => at !== index).map((item) => item.id);
+      form.setValue('consumableIds', others);
+      return () => insert(id, index);
+    });
   return (
     <Column gap="xs">
       <Row>
@@ -51,7 +64,7 @@ export function ConsumableChooser({ ids, onChange }: ConsumableChooserProps) {
             key={index}
             removable
             label={`${item.name} ${item.kind}`}
-            onPress={() => onChange(chosen.filter((_, at) => at !== index).map(({ id }) => id))}
+            onPress={() => remove(item, index)}
           />
         ))}
       </Chips>
@@ -62,7 +75,7 @@ export function ConsumableChooser({ ids, onChange }: ConsumableChooserProps) {
           textOf={textOf}
           keyOf={({ id }) => id}
           rowOf={(item) => ({ title: item.name, detail: effectOf(item) })}
-          onPick={({ id }) => onChange([...ids, id])}
+          onPick={({ id }) => insert(id, chosen.length)}
           onClose={() => setAdding(undefined)}
         />
       )}

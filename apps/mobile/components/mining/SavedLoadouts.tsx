@@ -5,19 +5,16 @@ import { ItemRow } from '@/components/data/ItemRow';
 import { Section } from '@/components/layout/Section';
 import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { announceWithUndo } from '@/lib/feedback/toast';
 import { useDeleteLoadout, useLoadouts } from '@/lib/mining/loadouts';
-import type { LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
+import { fill, type LoadoutFormApi } from '@/lib/mining/useLoadoutForm';
 
 export function SavedLoadouts({ form }: { form: LoadoutFormApi }) {
   const saved = useLoadouts();
   const deleteLoadout = useDeleteLoadout();
 
   function open({ name, resistance, instability, consumableIds }: Loadout) {
-    const before = form.getValues();
     const bases = { resistance: amountText(resistance), instability: amountText(instability) };
-    form.reset({ name, consumableIds, ...bases });
-    announceWithUndo(`“${name}” is in the calculator`, () => form.reset(before));
+    fill(form, { name, consumableIds, ...bases }, `“${name}” is in the calculator`);
   }
 
   return (

@@ -1,9 +1,11 @@
 import { loadoutFormSchema, type LoadoutForm, type LoadoutValues } from '@companion/shared/mining';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { definePreference, preferenceValue, setPreference } from '@/lib/db/preferences';
+import { announceWithUndo } from '@/lib/feedback/toast';
 
 export type LoadoutFormApi = UseFormReturn<LoadoutForm, unknown, LoadoutValues>;
 
@@ -33,4 +35,12 @@ export function useLoadoutForm(): LoadoutFormApi {
     return watching.unsubscribe;
   }, [form]);
   return form;
+}
+
+/** Replaces all that the form holds, with Undo. A second tap changes nothing, and keeps that Undo. */
+export function fill(form: LoadoutFormApi, values: LoadoutForm, message: string): void {
+  const before = form.getValues();
+  if (replaceEqualDeep(before, values) === before) return;
+  form.reset(values);
+  announceWithUndo(message, () => form.reset(before));
 }
