@@ -97,6 +97,12 @@ test('check 8: 150 SCU are ordered within a hold of 96', ACCEPTANCE, async ({ pa
   await photograph(page, 'hauling-route');
   await button(page, 'Clear done stops').click();
   await expect(visits(page)).toHaveText(order.slice(2));
+  await button(page, 'Undo').click();
+  await expect(visits(page)).toHaveText(order);
+  // Any sooner, it would be taken for the second half of a double tap.
+  await page.waitForTimeout(500);
+  await button(page, 'Clear done stops').click();
+  await expect(visits(page)).toHaveText(order.slice(2));
 
   await openTab(page, 'Hauling');
   await expect(button(page, 'Start: Port Tressler')).toBeVisible();
@@ -235,4 +241,21 @@ test('the form keeps each value with its field, and notices a saved contract', a
   await expect(shown(page, 'This contract is already saved')).toBeVisible();
   await button(page, 'Confirm').click();
   await expect(shown(page, '2 of 2 on the route')).toBeVisible();
+});
+
+test('a stop comes back after its whole load was removed and brought back', async ({ page }) => {
+  await install(page, 'Skip');
+  await openTab(page, 'Hauling');
+  await typeContract(page, 'First', 12, 'Everus Harbor', 'Port Tressler');
+  await button(page, 'Add a load').click();
+  await button(page, 'Remove this stop').first().dblclick();
+  await expect(field(page, 'Location')).toHaveCount(3);
+  await page.waitForTimeout(500);
+  await button(page, 'Remove load 1').click();
+  await button(page, 'Undo').click();
+  await expect(shown(page, 'Stop removed')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(location(page, 1, 1)).toHaveValue('Everus Harbor');
+  await expect(boxes(page, 1, 1)).toHaveValue('12');
+  await expect(location(page, 1, 2)).toHaveValue('Port Tressler');
 });

@@ -18,12 +18,12 @@ import { VisitList } from './VisitList';
 function PlannedRoute({ planned, header }: { planned: PlannedHaul; header: ReactNode }) {
   const { twoPanes } = useFormFactor();
   const { plan, haul } = planned;
-  const { startFrom } = useContractChanges();
+  const { clearDoneStops } = useContractChanges();
   const ticking = useTicking(plan);
   useStayAwake(plan.stopsLeft > 0);
   const stopIds = plan.visits.map(({ locationId, name }) => locationId ?? name);
   const map = <SystemMap stopIds={stopIds} reached={plan.next} height={200} />;
-  const clearDone = () => startFrom(haul.reached);
+  const clearDone = () => clearDoneStops(haul.reached);
   return (
     <VisitList
       {...ticking}

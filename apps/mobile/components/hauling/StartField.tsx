@@ -20,7 +20,8 @@ const placesIn = (contracts: Haul['open']) => [
 export function StartField({ haul: { open, start, reached } }: { haul: Haul }) {
   const [picking, setPicking] = useState(false);
   const atlas = useAtlas();
-  const { startFrom } = useContractChanges();
+  const changes = useContractChanges();
+  const startFrom = reached ? changes.clearDoneStops : changes.startFrom;
   const unchosen = useLastKnownPlace() ? 'Where the game last saw me' : ANYWHERE;
   const here = reached ?? start;
   const onClose = () => setPicking(false);

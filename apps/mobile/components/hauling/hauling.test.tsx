@@ -5,6 +5,7 @@ import { databaseOf } from '@/lib/db/databases';
 import { contractStops } from '@/lib/db/tables/contracts';
 import {
   addContract,
+  clearDoneStops,
   listContracts,
   setContractStatus,
   setPayout,
@@ -74,4 +75,14 @@ test('status and ticks agree after each change, and each undo gives back what wa
     await databaseOf().write(undo);
     expect(await saved()).toEqual(before);
   }
+});
+
+test('cleared stops return ahead of those ticked since', async () => {
+  const { stops } = await saved();
+  await databaseOf().write((sql) => tickStops(sql, [stops[0]], true));
+  const undo = await databaseOf().write((sql) => clearDoneStops(sql, stops[0]));
+  await databaseOf().write((sql) => tickStops(sql, [stops[1]], true));
+  expect((await saved()).stops.map(({ turn }) => turn)).toEqual([null, 1]);
+  await databaseOf().write(undo);
+  expect((await saved()).stops.map(({ turn }) => turn)).toEqual([1, 2]);
 });

@@ -15,9 +15,9 @@ import type {
   ContractWithStops,
 } from '@companion/shared/contracts';
 import { groupBy } from '@companion/shared/groups';
-import { desc, eq, inArray, isNotNull, max, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, max, or, sql as raw, type SQL } from 'drizzle-orm';
 import type { Sql } from '@/lib/db/sql';
-import { writePreference } from '@/lib/db/preferences';
+import { preferenceValue, writePreference } from '@/lib/db/preferences';
 import { newId } from '@/lib/db/records';
 import { contracts, contractStops } from '@/lib/db/tables/contracts';
 import { marksPreference, startPreference } from './preferences';
@@ -48,13 +48,12 @@ export async function listContracts(sql: Sql, where?: SQL): Promise<ContractWith
 }
 
 const OPEN = inArray(contracts.status, ['accepted', 'inProgress']);
+/** Done on the present haul. */
+const TICKED = isNotNull(contractStops.turn);
 
 /** The open contracts and those with a stop ticked on the present haul, oldest first. */
 export async function listHaulContracts(sql: Sql): Promise<ContractWithStops[]> {
-  const ticked = sql
-    .select({ id: contractStops.contractId })
-    .from(contractStops)
-    .where(isNotNull(contractStops.turn));
+  const ticked = sql.select({ id: contractStops.contractId }).from(contractStops).where(TICKED);
   return (await listContracts(sql, or(OPEN, inArray(contracts.id, ticked)))).reverse();
 }
 
@@ -74,13 +73,32 @@ export async function insertContract(sql: Sql, { stops, ...contract }: ContractW
 
 /** Takes the done stops off the route, which then begins at `start`. They stay done. */
 export async function restartHaul(sql: Sql, start: NamedPlace | null) {
-  await sql.update(contractStops).set({ turn: null }).where(isNotNull(contractStops.turn));
+  await sql.update(contractStops).set({ turn: null }).where(TICKED);
   const place = start && {
     locationId: start.locationId,
     locationName: start.locationName,
     bodyName: start.bodyName,
   };
   await writePreference(sql, startPreference, place);
+}
+
+/** The same, with a way back. Stops ticked since then come after those that return. */
+export async function clearDoneStops(sql: Sql, start: NamedPlace | null): Promise<Undo> {
+  const startBefore = preferenceValue(startPreference);
+  const cleared = await sql.select().from(contractStops).where(TICKED);
+  const lastTurn = Math.max(0, ...cleared.map(({ turn }) => turn!));
+  await restartHaul(sql, start);
+  return async (later) => {
+    await later
+      .update(contractStops)
+      .set({ turn: raw`${contractStops.turn} + ${lastTurn}` })
+      .where(TICKED);
+    for (const { id, turn } of cleared) {
+      const stillDone = and(eq(contractStops.id, id), eq(contractStops.done, true));
+      await later.update(contractStops).set({ turn }).where(stillDone);
+    }
+    await writePreference(later, startPreference, startBefore);
+  };
 }
 
 export async function addContract(

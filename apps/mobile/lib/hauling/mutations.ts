@@ -33,6 +33,8 @@ export function useContractChanges() {
     splitLoads: (split: Split) =>
       announce('Split into trips', (sql) => stored.splitLoads(sql, split)),
     startFrom: (start: NamedPlace | null) => save((sql) => stored.restartHaul(sql, start)),
+    clearDoneStops: (start: NamedPlace | null) =>
+      removeWithUndo('Done stops cleared', () => make((sql) => stored.clearDoneStops(sql, start))),
     edit: async (id: string, entry: ContractEntry) =>
       (await save((sql) => stored.editContract(sql, id, entry))).ok,
     remove: (contract: Contract) =>

@@ -1,6 +1,7 @@
-import { withProposedShares } from '@companion/rules/hauling';
-import type { ContractEntry, ContractForm, StopForm } from '@companion/shared/contracts';
+import { blankStop, withProposedShares } from '@companion/rules/hauling';
+import type { ContractEntry, ContractForm, StopForm, StopKind } from '@companion/shared/contracts';
 import { useFieldArray, type UseFormReturn } from 'react-hook-form';
+import { removeWithUndo } from '@/lib/feedback/removal';
 
 export type ReviewForm = UseFormReturn<ContractForm, unknown, ContractEntry>;
 
@@ -32,5 +33,24 @@ export function useStopRows(form: ReviewForm, load: number) {
     while (stops().length > wanted.length) remove(wanted.length);
   }
 
-  return { fields, insert, remove, proposeShares };
+  function add(kind: StopKind): void {
+    const firstDrop = stops().findIndex((stop) => stop.kind === 'drop');
+    const index = kind === 'pickup' && firstDrop >= 0 ? firstDrop : stops().length;
+    insert(index, blankStop(kind), { shouldFocus: false });
+    proposeShares();
+  }
+
+  const removeAt = (index: number) =>
+    removeWithUndo('Stop removed', () => {
+      const stop = stops()[index]!;
+      remove(index);
+      proposeShares();
+      // Not `insert`, which is dead once the whole load has been removed and brought back.
+      return () => {
+        const restored = [...stops().slice(0, index), stop, ...stops().slice(index)];
+        form.setValue(name, [...withProposedShares(restored)], AS_TYPED);
+      };
+    });
+
+  return { fields, add, removeAt, proposeShares };
 }

@@ -1,10 +1,9 @@
-import { blankStop, imbalanceOf, isEstimate } from '@companion/rules/hauling';
-import type { LoadForm, StopKind } from '@companion/shared/contracts';
+import { imbalanceOf, isEstimate } from '@companion/rules/hauling';
+import type { LoadForm } from '@companion/shared/contracts';
 import { useWatch } from 'react-hook-form';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
-import { removeWithUndo } from '@/lib/feedback/removal';
 import { useStopRows, type ReviewForm } from '@/lib/hauling/reviewForm';
 import { loadSummary } from '@/lib/hauling/reviewWords';
 import { CommodityInput } from './CommodityInput';
@@ -26,29 +25,11 @@ interface LoadFieldsProps {
 export function LoadFields({ form, load, folded, onRemove }: LoadFieldsProps) {
   const at = `loads.${load}` as const;
   const values = useWatch({ control: form.control, name: at });
-  const { fields, insert, remove, proposeShares } = useStopRows(form, load);
+  const { fields, add, removeAt, proposeShares } = useStopRows(form, load);
   // Rows and their watched values are one render apart when a row is added or removed.
   if (!values) return null;
   const { stops } = values;
   const imbalance = imbalanceOf(stops);
-
-  function add(kind: StopKind) {
-    const firstDrop = stops.findIndex((stop) => stop.kind === 'drop');
-    const index = kind === 'pickup' && firstDrop >= 0 ? firstDrop : stops.length;
-    insert(index, blankStop(kind), { shouldFocus: false });
-    proposeShares();
-  }
-
-  const removeStop = (index: number) =>
-    removeWithUndo('Stop removed', () => {
-      const stop = form.getValues(`${at}.stops.${index}`);
-      remove(index);
-      proposeShares();
-      return () => {
-        insert(index, stop, { shouldFocus: false });
-        proposeShares();
-      };
-    });
 
   return (
     <FoldingCard
@@ -76,7 +57,7 @@ export function LoadFields({ form, load, folded, onRemove }: LoadFieldsProps) {
               estimated={isEstimate(stops[index] ?? row, stops)}
               expanded={expanded}
               onAmountChange={proposeShares}
-              onRemove={fields.length > 1 ? () => removeStop(index) : undefined}
+              onRemove={fields.length > 1 ? () => removeAt(index) : undefined}
             />
           ))}
           {imbalance && <Notice tone="warn" title={imbalance} />}
