@@ -70,6 +70,7 @@ export class Connection {
 
   async press(tile: LiveTile): Promise<PressResult> {
     if (!this.bridgeCanPress(tile)) return { ok: false, refusal: { cause: 'update-bridge' } };
+    this.files.giveWay();
     return this.presses.press(tile, this.heartbeat.bridgeTime());
   }
 

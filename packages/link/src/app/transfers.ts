@@ -12,6 +12,8 @@ export class TransferError extends Error {
 
 /** One connection's file requests that await their reply. */
 export class FileRequests {
+  /** How many chunks the present download may ask for at once. */
+  lanes = CHUNKS_IN_FLIGHT;
   private nextId = 0;
   private ended = false;
   private readonly unanswered = new Map<number, (outcome: FileReply | TransferFailure) => void>();
@@ -37,6 +39,11 @@ export class FileRequests {
     this.unanswered.delete(id);
   }
 
+  /** A press is answered behind whatever was asked for, so the rest of a download takes one lane. */
+  giveWay(): void {
+    this.lanes = 1;
+  }
+
   abandon(): void {
     this.ended = true;
     for (const id of this.unanswered.keys()) this.answer(id, 'offline');
@@ -60,8 +67,8 @@ async function download(
   let asked = 0;
   let received = 0;
 
-  async function readOn(): Promise<void> {
-    while (asked < size) {
+  async function readOn(lane: number): Promise<void> {
+    while (asked < size && lane < requests.lanes) {
       if (signal?.aborted) throw new TransferError('cancelled');
       const offset = asked;
       asked += CHUNK_BYTES;
@@ -73,7 +80,8 @@ async function download(
     }
   }
 
-  const readers = Array.from({ length: CHUNKS_IN_FLIGHT }, readOn);
+  requests.lanes = CHUNKS_IN_FLIGHT;
+  const readers = Array.from({ length: CHUNKS_IN_FLIGHT }, (_, lane) => readOn(lane));
   try {
     await Promise.all(readers);
     return bytes;
