@@ -1,4 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { groupBy } from './groups';
 import type { MarketSide, PriceList, PriceQuote } from './market';
 
 /** What the player saw at a kiosk, typed or taken from a deal: a price, an amount or both. */
@@ -55,15 +56,12 @@ export function withSightings(
   now: number,
 ): PriceList {
   if (sightings.length === 0) return prices;
-  const keyOf = (of: Sighting | PriceQuote) => `${of.terminalId} ${of.commodityId}`;
-  const byQuote = new Map<string, Sighting[]>();
-  for (const sighting of [...sightings].sort((a, b) => a.seenAt - b.seenAt)) {
-    const earlier = byQuote.get(keyOf(sighting));
-    if (earlier) earlier.push(sighting);
-    else byQuote.set(keyOf(sighting), [sighting]);
-  }
+  const inTurn = [...sightings].sort((a, b) => a.seenAt - b.seenAt);
+  const byTerminal = groupBy(inTurn, ({ terminalId }) => terminalId);
   const quotes = prices.quotes.map((quote) => {
-    const standing = byQuote.get(keyOf(quote))?.filter((each) => standsIn(each, quote, now));
+    const standing = byTerminal
+      .get(quote.terminalId)
+      ?.filter((each) => each.commodityId === quote.commodityId && standsIn(each, quote, now));
     return standing?.length ? corrected(quote, standing, now) : quote;
   });
   return { ...prices, quotes };

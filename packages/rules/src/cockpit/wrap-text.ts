@@ -1,14 +1,15 @@
 /** A little over Poppins' widths, as a share of the font's size. */
-const LETTER_WIDTHS: [RegExp, number][] = [
-  [/ /, 0.26],
-  [/[ijlI.,:']/, 0.3],
-  [/[frt1]/, 0.42],
-  [/[mwMW]/, 1.06],
-  [/[ceksvxyzEFLPST]/, 0.62],
-];
+const LETTER_WIDTHS = new Map(
+  Object.entries({
+    ' ': 0.26,
+    "ijlI.,:'": 0.3,
+    frt1: 0.42,
+    mwMW: 1.06,
+    ceksvxyzEFLPST: 0.62,
+  }).flatMap(([letters, width]) => [...letters].map((letter) => [letter, width] as const)),
+);
 
-const letterWidth = (letter: string) =>
-  LETTER_WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 0.7;
+const letterWidth = (letter: string) => LETTER_WIDTHS.get(letter) ?? 0.7;
 
 /**
  * Estimates how text will wrap, erring towards more lines. Phones and browsers can only tell after
