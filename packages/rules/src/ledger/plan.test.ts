@@ -214,6 +214,16 @@ describe('the best plan from where the ship is', () => {
     expect(pilot.offer()).toMatchObject({ kind: 'sale', gain: 6 * 40 + 20 * 20 });
   });
 
+  it('counts the flying that selling a leftover adds on the way to the next purchase', () => {
+    const hop = travel.between('B', 'C').minutes;
+    const leftOver = (maxLegs) => new Pilot().open({ maxLegs }).go().log('sell', 86, 12_900);
+    expect(leftOver(1).offer().detourMinutes).toBeCloseTo(2 * hop);
+    // The second leg loads where the ship already is, so it has to come back.
+    expect(leftOver(2).offer().detourMinutes).toBeCloseTo(3 * hop);
+    const refused = new Pilot().open().go().see('B', 'sell', { scu: 0 });
+    expect(refused.offer().detourMinutes).toBeCloseTo(hop);
+  });
+
   it('sells the rest after a part sale, stop by stop, within each buyer’s room', () => {
     const pilot = new Pilot().open().go().log('sell', 86, 12_900).take();
     const stops = [pilot.next(), pilot.go().next()].map(({ terminalId, scu }) => [terminalId, scu]);

@@ -38,8 +38,12 @@ export interface Conditions {
 
 export type NewPlan = ({ kind: 'route' } & Onward) | { kind: 'sale'; plan: SalePlan };
 
-/** `gain` is the profit that it adds to the present plan's. */
-export type Offer = NewPlan & { gain: number };
+export type Offer = NewPlan & {
+  /** The profit that it adds to the present plan's. */
+  gain: number;
+  /** The flying that a sale adds, as far as the next planned purchase. */
+  detourMinutes?: number;
+};
 
 const legsThatAre = ({ legs }: Run, status: Leg['status']) =>
   legs.filter((leg) => leg.status === status);
@@ -70,8 +74,19 @@ export function saleQueryOf(
   };
 }
 
+function detourOf(run: Run, plan: SalePlan, startId: string | null, { travel }: TradeMarket) {
+  const nextSeller = legsThatAre(run, 'planned')[0]?.fromTerminalId;
+  const minutesVia = (buyers: readonly { terminalId: string }[]) => {
+    const way = [startId, ...buyers.map(({ terminalId }) => terminalId), nextSeller];
+    const ids = way.flatMap((id) => id ?? []);
+    return ids.slice(1).reduce((total, id, at) => total + travel.between(ids[at]!, id).minutes, 0);
+  };
+  return minutesVia(plan.stops) - minutesVia(legsThatAre(run, 'bought').map(destinationOf));
+}
+
 function saleOffer(run: Run, conditions: Conditions): Offer | null {
-  const plan = planSale(conditions.market, saleQueryOf(run, conditions));
+  const query = saleQueryOf(run, conditions);
+  const plan = planSale(conditions.market, query);
   const costOf = (id: string) =>
     carrying(run).find((leg) => leg.commodityId === id)?.real.unitCost ?? 0;
   const present = legsThatAre(run, 'bought').map((leg) =>
@@ -80,7 +95,8 @@ function saleOffer(run: Run, conditions: Conditions): Offer | null {
   if (plan.total <= sum(present, incomeOf) + 0.5) return null;
   const sales = plan.stops.flatMap((stop) => stop.sales);
   const profit = sum(sales, ({ commodityId, scu, total }) => total - scu * costOf(commodityId));
-  return { kind: 'sale', plan, gain: profit - sum(present, (each) => each.now) };
+  const detourMinutes = detourOf(run, plan, query.startId, conditions.market);
+  return { kind: 'sale', plan, gain: profit - sum(present, (each) => each.now), detourMinutes };
 }
 
 function* routeOffer(run: Run, conditions: Conditions): Task<Offer | null> {
