@@ -6,15 +6,18 @@ import { RunView } from '@/components/runs/RunView';
 import { RefreshPrices } from '@/components/trade/RefreshPrices';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { removeWithUndo } from '@/lib/feedback/removal';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { useRun } from '@/lib/runs/hooks';
-import { useDeleteRun } from '@/lib/runs/mutations';
+import { useRunChanges } from '@/lib/runs/mutations';
 
 export function RunScreen({ route, navigation }: ScreenProps<'RunDetail'>) {
   const { runId } = route.params;
   const run = useRun(runId);
-  const deleteRun = useDeleteRun();
+  const { remove } = useRunChanges();
   if (!run) return <Page title="Run">{run === null ? <MissingRun /> : <Skeleton />}</Page>;
+  const deleteRun = async () =>
+    (await removeWithUndo('Run deleted', () => remove(runId))) && navigation.goBack();
   const sold = chainPoint(run);
   return (
     <Page
@@ -24,11 +27,7 @@ export function RunScreen({ route, navigation }: ScreenProps<'RunDetail'>) {
       actions={
         <>
           <RefreshPrices />
-          <IconButton
-            icon="trash-outline"
-            label="Delete run"
-            onPress={async () => (await deleteRun(runId)) && navigation.goBack()}
-          />
+          <IconButton icon="trash-outline" label="Delete run" onPress={deleteRun} />
         </>
       }
       footer={

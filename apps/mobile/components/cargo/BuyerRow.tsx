@@ -1,13 +1,14 @@
 import type { Buyer } from '@companion/rules/cargo';
 import { dotted, figure } from '@companion/shared/format';
 import { isLawless, sideOf, type Location } from '@companion/shared/market';
+import { use } from 'react';
 import { PriceAge } from '@/components/market/PriceAge';
+import { OpenSighting } from '@/components/sightings/SightingHost';
 import { FigureLine } from '@/components/ui/FigureLine';
 import { Box } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Kiosk } from '@/lib/sightings/store';
 import { amountLabel } from '@/lib/sightings/words';
 import { LAWLESS_PILL } from '@/lib/trade/badges';
 import { priceLabel } from '@/lib/trade/wording';
@@ -18,10 +19,10 @@ interface BuyerRowProps {
   system?: Location;
   /** The cargo on offer, which the buyer may not take all of. */
   scu: number;
-  onPrice: (kiosk: Kiosk) => void;
 }
 
-export function BuyerRow({ buyer, title, system, scu, onPrice }: BuyerRowProps) {
+export function BuyerRow({ buyer, title, system, scu }: BuyerRowProps) {
+  const openSighting = use(OpenSighting);
   const { quote, price, takesScu, value } = buyer;
   const { terminalId, commodityId } = quote;
   const bid = sideOf(quote, 'sell')!;
@@ -30,7 +31,7 @@ export function BuyerRow({ buyer, title, system, scu, onPrice }: BuyerRowProps) 
     <Box role="listitem">
       <Touchable
         accessibilityHint="Enter what the kiosk shows"
-        onPress={() => onPrice({ terminalId, commodityId, side: 'sell' })}
+        onPress={() => openSighting({ terminalId, commodityId, side: 'sell' })}
       >
         <FigureLine words={<Text variant="label">{title}</Text>}>
           <Text variant="label">{`${priceLabel(price)} each`}</Text>

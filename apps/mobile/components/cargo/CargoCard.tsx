@@ -9,7 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import type { Kiosk } from '@/lib/sightings/store';
 import { ILLEGAL_PILL } from '@/lib/trade/badges';
 import { BuyerRow } from './BuyerRow';
 
@@ -21,11 +20,10 @@ interface CargoCardProps {
   atlas: Atlas | undefined;
   onEdit: (line: CargoLine) => void;
   onDelete: (line: CargoLine) => unknown;
-  onPrice: (kiosk: Kiosk) => void;
 }
 
 export function CargoCard(props: CargoCardProps) {
-  const { line, shipName, quotes, illegal, atlas, onEdit, onDelete, onPrice } = props;
+  const { line, shipName, quotes, illegal, atlas, onEdit, onDelete } = props;
   const name = line.commodityName;
   const best = bestBuyer(quotes, line.scu);
   const where = best && atlas ? ` at ${atlas.name(best.quote.terminalId)}` : '';
@@ -62,7 +60,6 @@ export function CargoCard(props: CargoCardProps) {
             title={atlas?.name(buyer.quote.terminalId)}
             system={atlas?.path(buyer.quote.terminalId)[0]}
             scu={line.scu}
-            onPrice={onPrice}
           />
         ))}
       </Column>

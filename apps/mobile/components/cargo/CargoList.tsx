@@ -7,7 +7,6 @@ import { Panes } from '@/components/layout/Panes';
 import { Scroller } from '@/components/layout/Scroller';
 import { MarketBanners } from '@/components/market/MarketBanners';
 import { UexCredit } from '@/components/market/UexCredit';
-import { SightingSheet } from '@/components/sightings/SightingSheet';
 import { Button } from '@/components/ui/Button';
 import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 import { useQuotesOf } from '@/lib/cargo/hooks';
@@ -16,7 +15,6 @@ import { useFleet } from '@/lib/fleet/hooks';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { shipLabel } from '@/lib/ledger/wording';
 import { useAtlas, useCommodities, useLocations, usePrices } from '@/lib/market/hooks';
-import type { Kiosk } from '@/lib/sightings/store';
 import { CargoCard } from './CargoCard';
 import { CargoSheet } from './CargoSheet';
 import { SellCargoSheet } from './SellCargoSheet';
@@ -29,7 +27,6 @@ export function CargoList({ cargo }: { cargo: readonly CargoLine[] }) {
   const { ships } = useFleet();
   const { unload } = useCargoChanges();
   const [editing, setEditing] = useState<CargoLine>();
-  const [kiosk, setKiosk] = useState<Kiosk>();
   const [selling, setSelling] = useState(false);
   const worth = sum(cargo, (line) => bestBuyer(quotesOf(line.commodityId), line.scu)?.value ?? 0);
 
@@ -65,7 +62,6 @@ export function CargoList({ cargo }: { cargo: readonly CargoLine[] }) {
           atlas={atlas}
           onEdit={setEditing}
           onDelete={unload}
-          onPrice={setKiosk}
         />
       )}
       header={!twoPanes && summary}
@@ -78,7 +74,6 @@ export function CargoList({ cargo }: { cargo: readonly CargoLine[] }) {
     <>
       <Panes share={0.33} left={twoPanes && <Scroller>{summary}</Scroller>} right={list} />
       {editing && <CargoSheet line={editing} onClose={() => setEditing(undefined)} />}
-      {kiosk && <SightingSheet {...kiosk} onClose={() => setKiosk(undefined)} />}
       {selling && <SellCargoSheet cargo={cargo} onClose={() => setSelling(false)} />}
     </>
   );

@@ -11,6 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { Toggle } from '@/components/forms/Toggle';
 import { Sheet } from '@/components/layout/Sheet';
 import { MarketGate } from '@/components/market/MarketGate';
+import { SightingHost } from '@/components/sightings/SightingHost';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Flex';
@@ -73,7 +74,9 @@ export function SaleSheet({ queryOf, onTake, onClose, children }: SaleSheetProps
                 {dotted(counted(plan.stops.length, 'stop'), `about ${minutesLabel(plan.minutes)}`)}
               </Text>
             </Column>
-            <SaleStops stops={plan.stops} names={market} />
+            <SightingHost>
+              <SaleStops stops={plan.stops} names={market} />
+            </SightingHost>
           </>
         )}
         {unsold.length > 0 && (

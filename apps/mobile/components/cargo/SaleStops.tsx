@@ -1,20 +1,16 @@
 import type { Planning } from '@companion/rules/ledger';
 import type { SaleStop } from '@companion/rules/trade';
 import { scu } from '@companion/shared/format';
-import { useState } from 'react';
-import { SightingSheet } from '@/components/sightings/SightingSheet';
 import { FigureLine } from '@/components/ui/FigureLine';
 import { Column } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
-import type { Kiosk } from '@/lib/sightings/store';
 import { LAWLESS_PILL } from '@/lib/trade/badges';
 import { distanceLabel } from '@/lib/trade/wording';
 import { BuyerRow } from './BuyerRow';
 
 export function SaleStops({ stops, names }: { stops: readonly SaleStop[]; names: Planning }) {
-  const [kiosk, setKiosk] = useState<Kiosk>();
   return (
     <Column gap="none">
       {stops.map(({ terminalId, trip, lawless, sales }, at) => (
@@ -30,13 +26,11 @@ export function SaleStops({ stops, names }: { stops: readonly SaleStop[]; names:
                 buyer={{ ...sale, takesScu: sale.scu, value: sale.total }}
                 title={`${scu(sale.scu)} ${names.commodityName(sale.commodityId)}`}
                 scu={sale.scu}
-                onPrice={setKiosk}
               />
             ))}
           </Column>
         </Step>
       ))}
-      {kiosk && <SightingSheet {...kiosk} onClose={() => setKiosk(undefined)} />}
     </Column>
   );
 }

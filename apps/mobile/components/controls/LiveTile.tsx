@@ -1,5 +1,5 @@
 import { pressText, type Size, type Tile } from '@companion/rules/controls';
-import { memo, useCallback, useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Deck } from '@/lib/controls/deck';
 import { TileFace } from './TileFace';
@@ -23,18 +23,16 @@ const hintFor = (tile: Tile) =>
 
 export const LiveTile = memo(function LiveTile({ tile, size, deck, disabled }: LiveTileProps) {
   const signal = useStore(deck.store, ({ signals }) => signals[tile.id]);
-  const onDown = useCallback(() => deck.touchDown(tile), [deck, tile]);
-  const onUp = useCallback(() => deck.touchUp(tile.id), [deck, tile.id]);
   // A tile that leaves the screen, as when the device is turned, never hears of the finger lifting.
-  useEffect(() => onUp, [onUp]);
+  useEffect(() => () => deck.touchUp(tile.id), [deck, tile.id]);
   return (
     <TouchPad
       label={tile.label}
       hint={hintFor(tile)}
       testID={`tile-${tile.id}`}
       disabled={disabled}
-      onDown={onDown}
-      onUp={onUp}
+      onDown={() => deck.touchDown(tile)}
+      onUp={() => deck.touchUp(tile.id)}
       onActivate={() => deck.activate(tile)}
     >
       <TileFace tile={tile} size={size} signal={signal} greyed={disabled} />

@@ -37,27 +37,23 @@ function lampShape(width: number, top: number, hazard: boolean): string {
 }
 
 /** The drawn body of a tile. */
-export function Plate({ face, edge, lamp, hazard, sunk, ...size }: PlateProps) {
+export function Plate({ face, edge, lamp, hazard, sunk, width, height }: PlateProps) {
+  const size = { width, height };
   const top = sunk ? TRAVEL : 0;
+  const shape = outline(size, top);
   const glow = useId().replace(/\W/g, '');
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       <Path d={outline(size, TRAVEL)} fill={edge} opacity={0.4} />
-      <Path
-        d={outline(size, top)}
-        fill={face}
-        stroke={edge}
-        strokeWidth={EDGE}
-        strokeLinejoin="round"
-      />
+      <Path d={shape} fill={face} stroke={edge} strokeWidth={EDGE} strokeLinejoin="round" />
       <Defs>
         <LinearGradient id={glow} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={lamp} stopOpacity={0.2} />
           <Stop offset="0.6" stopColor={lamp} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Path d={outline(size, top)} fill={`url(#${glow})`} />
-      <Path d={lampShape(size.width, top, hazard)} fill={lamp} />
+      <Path d={shape} fill={`url(#${glow})`} />
+      <Path d={lampShape(width, top, hazard)} fill={lamp} />
     </Svg>
   );
 }

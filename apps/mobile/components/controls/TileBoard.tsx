@@ -3,6 +3,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyView } from '@/components/ui/EmptyView';
+import { Column, Row } from '@/components/ui/Flex';
 import type { Deck } from '@/lib/controls/deck';
 import { useMeasured } from '@/lib/hooks/useMeasured';
 import { space } from '@/lib/theme/tokens';
@@ -39,9 +40,9 @@ function Pages({ tiles, deck, disabled, room }: TileBoardProps & { room: Size })
   }
 
   return (
-    <View style={styles.pages}>
+    <Column gap="sm" style={styles.pages}>
       {pages.length > 1 && <PageTabs tabs={pageTabs(paging)} page={page} onTurn={turnTo} />}
-      <View style={styles.page}>
+      <Row wrap align="stretch" style={styles.page}>
         {pages[page]?.map((panel) => (
           <TilePanel
             key={panel.tiles[0]!.id}
@@ -53,8 +54,8 @@ function Pages({ tiles, deck, disabled, room }: TileBoardProps & { room: Size })
             )}
           />
         ))}
-      </View>
-    </View>
+      </Row>
+    </Column>
   );
 }
 
@@ -62,12 +63,13 @@ function Pages({ tiles, deck, disabled, room }: TileBoardProps & { room: Size })
 export function TileBoard(props: TileBoardProps) {
   const navigation = useNavigation();
   const [room, onLayout] = useMeasured();
+  const shown = props.tiles.filter(({ hidden }) => !hidden);
   return (
     <View style={styles.board}>
       {/* Measured at each visit: beneath another screen the sidebar is open, and the room smaller. */}
       {useIsFocused() && <View testID="board" onLayout={onLayout} style={styles.ruler} />}
-      {room && <Pages {...props} room={room} />}
-      {props.tiles.length === 0 && (
+      {room && shown.length > 0 && <Pages {...props} tiles={shown} room={room} />}
+      {props.tiles.length > 0 && shown.length === 0 && (
         <EmptyView
           icon="eye-off-outline"
           title="Every tile is hidden"
@@ -81,6 +83,6 @@ export function TileBoard(props: TileBoardProps) {
 const styles = StyleSheet.create({
   board: { flex: 1 },
   ruler: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  pages: { position: 'absolute', top: 0, left: 0, right: -1, gap: space.sm },
-  page: { flexDirection: 'row', flexWrap: 'wrap', gap: PANEL_GAP },
+  pages: { position: 'absolute', top: 0, left: 0, right: -1 },
+  page: { gap: PANEL_GAP },
 });

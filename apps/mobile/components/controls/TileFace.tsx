@@ -1,6 +1,7 @@
 import { fitTileWords, TILE_LINE, TILE_PADDING } from '@companion/rules/cockpit';
 import { pressText, type Size, type TileForm } from '@companion/rules/controls';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { TileSignal } from '@/lib/controls/deck';
@@ -54,66 +55,54 @@ function paintOf({ colors, tones }: Scheme, { tile, signal, greyed }: TileFacePr
 
 /** How a tile looks. It takes no touches itself. */
 export function TileFace(props: TileFaceProps) {
-  const { tile, size, signal, greyed } = props;
-  const scheme = useScheme();
-  const paint = paintOf(scheme, props);
+  const { tile, size, signal, greyed, caption } = props;
+  const paint = paintOf(useScheme(), props);
   const lit = signal && !greyed ? LIT[signal] : undefined;
   const zoom = Math.min(MAX_ZOOM, Math.max(1, useTextScale()));
   // Sized for the keys alone, so that nothing shifts when a press lights the tile.
-  const fit = fitTileWords(tile.label, props.caption ?? pressText(tile), size, zoom);
+  const fit = fitTileWords(tile.label, caption ?? pressText(tile), size, zoom);
   const sunk = signal === 'pressing' || signal === 'held';
+  const ring = { width: fit.icon, height: fit.icon, backgroundColor: paint.ring };
   const words = (fontSize: number) => ({
     center: true,
     allowFontScaling: false,
     style: { fontSize, lineHeight: fontSize * TILE_LINE },
   });
   return (
-    <View style={size}>
-      <Plate
-        {...size}
-        face={paint.face}
-        edge={paint.edge}
-        lamp={paint.lamp}
-        hazard={tile.guarded}
-        sunk={sunk}
-      />
-      <View style={[styles.content, sunk && styles.sunk]}>
+    <Box style={[styles.tile, size]}>
+      <Plate {...size} {...paint} hazard={tile.guarded} sunk={sunk} />
+      <Box grow align="center" justify="center" style={[styles.content, sunk && styles.sunk]}>
         {fit.icon > 0 && (
-          <View
-            style={[
-              styles.ring,
-              { width: fit.icon, height: fit.icon, backgroundColor: paint.ring },
-            ]}
-          >
+          <Box align="center" justify="center" style={[styles.ring, ring]}>
             <Icon
               name={lit?.icon ?? tile.icon}
               size={Math.round(fit.icon * (fit.icon < ROOMY_RING ? 0.8 : 0.62))}
               color={paint.icon}
             />
-          </View>
+          </Box>
         )}
-        <View style={[styles.words, { minHeight: fit.height + TILE_PADDING.between }]}>
+        <Box style={[styles.words, { minHeight: fit.height + TILE_PADDING.between }]}>
           <Text variant="strong" color={paint.label} {...words(fit.label)}>
             {tile.label}
           </Text>
           <Text variant="tiny" color={paint.caption} {...words(fit.caption)}>
             {lit?.caption ?? fit.captionText}
           </Text>
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
+  tile: { position: 'relative' },
+  // Positioned, to lie above the plate.
   content: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
+    position: 'relative',
     gap: TILE_PADDING.between,
     paddingHorizontal: TILE_PADDING.across,
   },
   words: { alignSelf: 'stretch', gap: TILE_PADDING.between },
   sunk: { transform: [{ translateY: TRAVEL }] },
-  ring: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
+  ring: { borderRadius: corner.pill },
 });

@@ -7,8 +7,7 @@ import {
   type Tile,
 } from '@companion/rules/controls';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Row } from '@/components/ui/Flex';
+import { Box, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
@@ -31,29 +30,28 @@ export function TilePanel({ panel, frame, headed, render }: TilePanelProps) {
   const tone = GROUP_TONES[group];
   const width = columns * (size.width + TILE_GAP) - TILE_GAP;
   return (
-    <View role="group" aria-label={name} style={[styles.panel, { width: frame.width }]}>
+    <Box role="group" aria-label={name} align="center" style={{ width: frame.width }}>
       {headed && (
         <Row style={[styles.heading, { width }]}>
           <Icon name={icon} size={14} tone={tone} />
           <Text variant="overline" tone={tone} maxFontSizeMultiplier={1.2}>
             {name}
           </Text>
-          <View style={styles.rule} />
+          <Box style={styles.rule} />
         </Row>
       )}
       {/* One point of slack, or rounding to pixels could wrap a row early. */}
-      <View style={[styles.grid, { width: width + 1, height: frame.height }]}>
+      <Box style={[styles.grid, { width: width + 1, height: frame.height }]}>
         {tiles.map((tile) => render(tile, size))}
         {Array.from({ length: columns * rows - tiles.length }, (_, at) => (
           <Socket key={at} {...size} edge={colors.line} />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  panel: { alignItems: 'center' },
   heading: { height: PANEL_HEADING, paddingBottom: 4 },
   rule: { flex: 1, height: 1, backgroundColor: colors.line },
   grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start', gap: TILE_GAP },

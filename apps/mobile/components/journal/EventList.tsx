@@ -1,13 +1,15 @@
 import { eventsMatching, type Topic } from '@companion/rules/follow';
 import { eventId, type SessionTotals } from '@companion/shared/journal';
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ItemList } from '@/components/data/ItemList';
 import { Button } from '@/components/ui/Button';
 import { EmptyView, NoMatches } from '@/components/ui/EmptyView';
+import { Box } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
+import { useJournal } from '@/lib/journal/feed';
 import { useStanding } from '@/lib/journal/looks';
-import { useJournalInFront, useStillList } from '@/lib/journal/useStillList';
+import { useStillList } from '@/lib/journal/useStillList';
 import { space } from '@/lib/theme/tokens';
 import { EventRow } from './EventRow';
 
@@ -21,17 +23,15 @@ interface EventListProps {
 
 /** The journal, newest first. Scrolled away from its top, it holds still and counts what is new. */
 export function EventList({ topic = null, query = '', wide, header }: EventListProps) {
-  const { events: all, totals: liveTotals } = useJournalInFront();
+  // Deferred, so that a key press can interrupt the drawing.
+  const { events: all, totals: liveTotals } = useDeferredValue(useJournal());
   const standing = useStanding();
   const list = useStillList({ events: all, totals: liveTotals, trouble: standing.trouble });
   const { events, totals, trouble } = list.content;
 
-  const shown = useMemo(() => eventsMatching(events, topic, query), [events, topic, query]);
-  const unseen = useMemo(() => {
-    if (all === events) return 0;
-    const seen = new Set(events);
-    return eventsMatching(all, topic, query).filter((event) => !seen.has(event)).length;
-  }, [all, events, topic, query]);
+  const shown = eventsMatching(events, topic, query);
+  const arrived = all === events ? [] : all.filter((event) => !events.includes(event));
+  const unseen = eventsMatching(arrived, topic, query).length;
 
   const any = events.length > 0;
   const top = (
@@ -46,7 +46,7 @@ export function EventList({ topic = null, query = '', wide, header }: EventListP
     message: 'Places, trades and contracts appear here as you play.',
   };
   return (
-    <View style={styles.fill}>
+    <Box grow style={styles.frame}>
       <ItemList
         ref={list.ref}
         onScroll={list.onScroll}
@@ -58,15 +58,15 @@ export function EventList({ topic = null, query = '', wide, header }: EventListP
         empty={any ? <NoMatches /> : <EmptyView {...nothing} />}
       />
       {unseen > 0 && (
-        <View style={styles.float}>
+        <Box style={styles.float}>
           <Button label={`${unseen} new`} icon="arrow-up" onPress={list.showNewest} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  frame: { position: 'relative' },
   float: { position: 'absolute', top: space.sm, alignSelf: 'center' },
 });

@@ -3,25 +3,13 @@ import { balanceChange, eventId, type JournalEvent } from '@companion/shared/jou
 import { ItemRow } from '@/components/data/ItemRow';
 import { IconButton } from '@/components/ui/Button';
 import { clockTime, lookOf } from '@/lib/journal/looks';
-import { useUndoOutcome } from '@/lib/journal/mutations';
-import { useOutcomes, type Outcome } from '@/lib/journal/outcomes';
+import { undoOutcome } from '@/lib/journal/mutations';
+import { useOutcomes } from '@/lib/journal/outcomes';
 
 interface EventRowProps {
   event: JournalEvent;
   /** There is room for the money in a column of its own. */
   wide?: boolean;
-}
-
-function UndoButton({ outcome }: { outcome: Outcome }) {
-  const undo = useUndoOutcome();
-  return (
-    <IconButton
-      icon="arrow-undo-outline"
-      label={`Undo: ${outcome.text}`}
-      tone="good"
-      onPress={() => undo(outcome)}
-    />
-  );
 }
 
 export function EventRow({ event, wide }: EventRowProps) {
@@ -38,7 +26,16 @@ export function EventRow({ event, wide }: EventRowProps) {
       detail={outcome ? `${time} · Applied` : time}
       figure={money === 0 ? undefined : signed(money)}
       figureTone={money > 0 ? 'good' : undefined}
-      trailing={outcome && <UndoButton outcome={outcome} />}
+      trailing={
+        outcome && (
+          <IconButton
+            icon="arrow-undo-outline"
+            label={`Undo: ${outcome.text}`}
+            tone="good"
+            onPress={() => undoOutcome(outcome)}
+          />
+        )
+      }
     />
   );
 }

@@ -1,4 +1,4 @@
-import { isQuestion, suggestForTrade } from '@companion/rules/follow';
+import { suggestForTrade } from '@companion/rules/follow';
 import { counted, dotted, signed } from '@companion/shared/format';
 import { balanceChange } from '@companion/shared/journal';
 import { ItemList } from '@/components/data/ItemList';
@@ -8,8 +8,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { Notice } from '@/components/ui/Notice';
 import { useArmed } from '@/lib/hooks/useSettled';
 import { clockTime } from '@/lib/journal/looks';
-import { useAccept, useDismissAllTrades, useUnrecordTrade } from '@/lib/journal/mutations';
-import { useAsked } from '@/lib/journal/outcomes';
+import { dismissAllTrades, takeUp, unrecord } from '@/lib/journal/mutations';
 import { useLoggedTrades, useReview, type ListedTrade } from '@/lib/journal/queries';
 import { useWaiting } from '@/lib/journal/waiting';
 import { dealLabel } from '@/lib/ledger/wording';
@@ -55,17 +54,12 @@ export function LoggedTrades() {
   const trades = useLoggedTrades();
   const waiting = useWaiting().trades;
   const situation = useReview()?.situation;
-  const accept = useAccept();
-  const unrecord = useUnrecordTrade();
-  const dismissAll = useDismissAllTrades();
   // Record turns into Undo, which the second half of a double tap must not press.
   const armed = useArmed(`${trades?.filter(({ recorded }) => recorded).length}`);
 
   async function record(trade: ListedTrade) {
     const suggestion = situation && suggestForTrade([trade], situation);
-    if (!suggestion) return;
-    if (isQuestion(suggestion.change)) useAsked.setState({ asked: suggestion });
-    else await accept(suggestion.change, suggestion.events, situation);
+    if (suggestion) await takeUp(suggestion, situation);
   }
 
   return (
@@ -84,7 +78,7 @@ export function LoggedTrades() {
           <Notice
             tone={waiting > 0 ? 'warn' : 'neutral'}
             title={waiting > 0 ? `${counted(waiting, 'trade')} to answer` : 'No trade is waiting'}
-            action={waiting > 0 ? { label: 'Dismiss all', onPress: dismissAll } : undefined}
+            action={waiting > 0 ? { label: 'Dismiss all', onPress: dismissAllTrades } : undefined}
           />
         )
       }

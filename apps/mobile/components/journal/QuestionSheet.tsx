@@ -6,7 +6,7 @@ import { ItemRow } from '@/components/data/ItemRow';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { Sheet } from '@/components/layout/Sheet';
 import { Column } from '@/components/ui/Flex';
-import { useAccept, useNameGoods } from '@/lib/journal/mutations';
+import { accept, answerGoods } from '@/lib/journal/mutations';
 import { useReview } from '@/lib/journal/queries';
 import { useCommodities } from '@/lib/market/hooks';
 
@@ -19,7 +19,6 @@ interface AskingProps {
 function ContractChooser(props: AskingProps & { choices: readonly ContractEdit[] }) {
   const { choices, events, onClose } = props;
   const situation = useReview()?.situation;
-  const accept = useAccept();
   async function choose(edit: ContractEdit) {
     if (!situation) return;
     await accept({ kind: 'contract', edits: [edit] }, events, situation);
@@ -51,8 +50,7 @@ const NO_COMMODITIES: readonly Commodity[] = [];
 const textOf = ({ name }: Commodity) => ({ name });
 
 function GoodsChooser({ events, onClose }: AskingProps) {
-  const nameGoods = useNameGoods();
-  const choose = (name: string) => nameGoods(events[0]!, name);
+  const choose = (name: string) => answerGoods(events[0]!, name);
   return (
     <PickerSheet
       title="Which commodity was it?"

@@ -4,11 +4,7 @@ import { FigureTile, FigureTiles } from '@/components/ui/FigureTile';
 
 const UNKNOWN = 'Not logged yet';
 
-export function SessionTiles({
-  totals: { place, ship, earned, spent },
-}: {
-  totals: SessionTotals;
-}) {
+export function SessionTiles({ place, ship, earned, spent }: SessionTotals) {
   const where = place?.name.replace(/^an? \w/, (start) => `A${start.slice(1)}`);
   return (
     <FigureTiles>

@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -69,7 +69,8 @@ function Bar() {
 export function SuggestionBar() {
   const { events } = useWaiting();
   const hasOutcome = useOutcomes(({ fresh }) => fresh !== null);
-  return (events > 0 || hasOutcome) && <Bar />;
+  // Every page has one, and those out of sight would each work the suggestion out again.
+  return useIsFocused() && (events > 0 || hasOutcome) && <Bar />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -24,7 +24,7 @@ import { useCargo } from '@/lib/cargo/hooks';
 import { usePreference } from '@/lib/db/preferences';
 import { announced } from '@/lib/ledger/useLedger';
 import { useRunHold } from '@/lib/runs/hooks';
-import { useTakePlan } from '@/lib/runs/mutations';
+import { useRunChanges } from '@/lib/runs/mutations';
 import { chainLegsPreference } from '@/lib/trade/preferences';
 import { useRouteSearch } from '@/lib/trade/search';
 import { useTradingLocations } from '@/lib/trade/useTradingLocations';
@@ -34,7 +34,7 @@ export function ChainFinder({ run, sold }: { run: Run; sold: Leg }) {
   const navigation = useNavigation();
   const [maxLegs] = usePreference(chainLegsPreference);
   const [startId, setStartId] = useState(destinationOf(sold).terminalId);
-  const [hold, cargo, takePlan] = [useRunHold(run)!, useCargo(), useTakePlan()];
+  const [hold, cargo, { takePlan }] = [useRunHold(run)!, useCargo(), useRunChanges()];
   const { cash } = runFigures(run);
   const wish = useMemo(
     () => ({ ...chainQuery(run, hold, cargo ?? []), startId, maxLegs }),

@@ -21,11 +21,11 @@ import { Pill } from '@/components/ui/Pill';
 import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
 import { useQuotesOf } from '@/lib/cargo/hooks';
+import { announced } from '@/lib/ledger/useLedger';
 import { useAtlas } from '@/lib/market/hooks';
-import { useLegStatus } from '@/lib/runs/mutations';
-import { gainTone, STATUS_LABELS } from '@/lib/runs/wording';
-import { ILLEGAL_PILL } from '@/lib/trade/badges';
-import { LAWLESS_PILL } from '@/lib/trade/badges';
+import { useRunChanges } from '@/lib/runs/mutations';
+import { gainTone, STATUS_LABELS, statusLabel } from '@/lib/runs/wording';
+import { ILLEGAL_PILL, LAWLESS_PILL } from '@/lib/trade/badges';
 import { ActionPrice } from './ActionPrice';
 import { LegLoads } from './LegLoads';
 
@@ -44,7 +44,7 @@ interface LegStepProps {
 
 export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell }: LegStepProps) {
   const [atlas, quotesOf] = [useAtlas(), useQuotesOf()];
-  const { set, resume } = useLegStatus();
+  const { setStatus, resume } = useRunChanges();
   const { status, commodityName, number, real } = leg;
   const [sold, deferred] = [status === 'sold', status === 'deferred'];
   const profit = expectedProfit(leg, quotesOf);
@@ -56,8 +56,22 @@ export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell 
     if (next === 'bought' && real.loadedScu === 0 && !sold) return add('buy');
     if (next === 'sold' && real.soldScu === 0 && (real.leftScu > 0 || leg.deals.length === 0))
       return add('sell');
-    return next === status || set(leg, next);
+    return next === status || announced(statusLabel(leg, next), setStatus(leg, next));
   }
+
+  const carrying = !deferred && aboardScu > 0;
+  const offers = [
+    deferred && {
+      label: 'Resume',
+      onPress: () => announced(`${commodityName} resumed`, resume(leg)),
+    },
+    (status === 'bought' || real.leftScu < 0) && {
+      label: 'Bought more',
+      onPress: () => add('buy'),
+    },
+    carrying && sold && { label: 'Sold more', onPress: () => add('sell') },
+    carrying && { label: sold ? 'Sell what is aboard' : 'Other buyers', onPress: onSell },
+  ];
 
   return (
     <Step
@@ -116,22 +130,8 @@ export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell 
         )}
         <Choices even label="Status" options={STATUSES} value={status} onChange={choose} />
         <Row wrap>
-          {deferred && (
-            <Button grow mode="contained-tonal" label="Resume" onPress={() => resume(leg)} />
-          )}
-          {(status === 'bought' || real.leftScu < 0) && (
-            <Button grow mode="contained-tonal" label="Bought more" onPress={() => add('buy')} />
-          )}
-          {sold && aboardScu > 0 && (
-            <Button grow mode="contained-tonal" label="Sold more" onPress={() => add('sell')} />
-          )}
-          {!deferred && aboardScu > 0 && (
-            <Button
-              grow
-              mode="contained-tonal"
-              label={sold ? 'Sell what is aboard' : 'Other buyers'}
-              onPress={onSell}
-            />
+          {offers.map(
+            (offer) => offer && <Button key={offer.label} grow mode="contained-tonal" {...offer} />,
           )}
         </Row>
       </Column>

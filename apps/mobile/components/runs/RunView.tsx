@@ -18,7 +18,7 @@ import { useCargo } from '@/lib/cargo/hooks';
 import { useStayAwake } from '@/lib/display/useStayAwake';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { announced } from '@/lib/ledger/useLedger';
-import { useTakePlan } from '@/lib/runs/mutations';
+import { useRunChanges } from '@/lib/runs/mutations';
 import { LegStep } from './LegStep';
 import { RunAdvice } from './RunAdvice';
 import { RunTiles } from './RunTiles';
@@ -27,7 +27,7 @@ export function RunView({ run }: { run: Run }) {
   useStayAwake(run.status === 'active');
   const { twoPanes } = useFormFactor();
   const cargo = useCargo() ?? [];
-  const takePlan = useTakePlan();
+  const { takePlan } = useRunChanges();
   const [deal, setDeal] = useState<Entry>();
   const [selling, setSelling] = useState(false);
   const sell = () => setSelling(true);

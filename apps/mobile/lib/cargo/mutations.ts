@@ -6,6 +6,7 @@ import {
   writtenOff,
   type CargoLine,
 } from '@companion/rules/ledger';
+import { newId } from '@/lib/db/records';
 import { removeWithUndo } from '@/lib/feedback/removal';
 import { useCheckedChange } from '@/lib/ledger/deals';
 import { announced, useLedger } from '@/lib/ledger/useLedger';
@@ -16,13 +17,13 @@ export function useCargoChanges() {
   const [change, checkedChange] = [useLedger(), useCheckedChange()];
   const takeOff = (kind: 'unload' | 'writeOff', done: string) => (line: CargoLine) =>
     removeWithUndo(`${line.commodityName} ${done}`, () =>
-      change({}, (books, now, newId) => takenOff(books, kind, isOfLine(line), now, newId)),
+      change({}, (books, now) => takenOff(books, kind, isOfLine(line), now, newId)),
     );
   return {
     edit: (line: CargoLine, { scu, shipId }: Pick<CargoLine, 'scu' | 'shipId'>) =>
       announced(
         `Changed to ${cargoLabel({ ...line, scu })}`,
-        checkedChange({}, (books, now, newId) =>
+        checkedChange({}, (books, now) =>
           reassigned(recounted(books, line, scu, now, newId), line, shipId),
         ),
       ),
@@ -35,5 +36,5 @@ export function useCargoChanges() {
 export function useWriteOff() {
   const change = useLedger();
   return (shipId: string | null) =>
-    change({}, (books, now, newId) => writtenOff(books, shipId, now, newId));
+    change({}, (books, now) => writtenOff(books, shipId, now, newId));
 }

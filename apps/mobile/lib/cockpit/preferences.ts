@@ -18,3 +18,5 @@ export const declinedPlanPreference = definePreference(
 
 /** The time, on the PC's clock, of the last mishap after which the pilot kept the cargo. */
 export const survivedPreference = definePreference('cockpit.survived', z.number(), 0, 'records');
+
+export const journalBesidePreference = definePreference('journalBesideControls', z.boolean(), true);

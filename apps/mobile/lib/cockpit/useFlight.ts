@@ -2,7 +2,7 @@ import { courseOf, samePlace, type Course } from '@companion/rules/cockpit';
 import { usePreference } from '@/lib/db/preferences';
 import { useNextVisit } from '@/lib/hauling/useNextVisit';
 import { useLastKnownPlace } from '@/lib/map/hooks';
-import { useTravelModel } from '@/lib/market/hooks';
+import { useAtlas, useTravelModel } from '@/lib/market/hooks';
 import { useCurrentRun } from '@/lib/runs/hooks';
 import { chosenTaskPreference } from './preferences';
 
@@ -13,6 +13,7 @@ export function useFlight() {
   const run = useCurrentRun();
   const visit = useNextVisit();
   const hereId = useLastKnownPlace();
+  const atlas = useAtlas();
   const travel = useTravelModel();
   const [chosen, choose] = usePreference(chosenTaskPreference);
 
@@ -27,6 +28,8 @@ export function useFlight() {
   const hauling = !!visit && (!run || (undecided ? chosen.haul : isDue(haulCourse)));
   return {
     loaded: run !== undefined && visit !== undefined,
+    atlas,
+    travel,
     hereId,
     run: (!hauling && run) || null,
     visit: (hauling && visit) || null,

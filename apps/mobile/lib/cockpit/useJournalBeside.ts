@@ -1,7 +1,7 @@
 import { usePaired } from '@/lib/bridge/status';
-import { journalBesidePreference } from '@/lib/controls/settings';
 import { usePreference } from '@/lib/db/preferences';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
+import { journalBesidePreference } from './preferences';
 
 /** Whether the journal stands beside the tiles. Null where there is no room for it, or no bridge. */
 export function useJournalBeside() {

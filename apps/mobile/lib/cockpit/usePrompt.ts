@@ -1,19 +1,20 @@
 import { signed } from '@companion/shared/format';
+import { useNavigation } from '@react-navigation/native';
 import { usePreference } from '@/lib/db/preferences';
 import { useJournal } from '@/lib/journal/feed';
 import { useSuggestion, type ShownSuggestion } from '@/lib/journal/useSuggestion';
 import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { useReplan, type Replan } from '@/lib/runs/useReplan';
-import { gainTone } from '@/lib/runs/wording';
+import { detourLabel, gainTone } from '@/lib/runs/wording';
+import { haulTask } from './haulTask';
 import { declinedPlanPreference } from './preferences';
 import type { Prompt, PromptKey, Remark, Report } from './prompt';
+import { taskPrompt } from './taskPrompt';
 import { DONE, type Answers } from './useAnswers';
 import type { Evening } from './useEvening';
 import type { Flight } from './useFlight';
-import { useHaulTask } from './useHaulTask';
 import { useMishapPrompt } from './useMishapPrompt';
 import { takePlan, useRunTask, type KioskSheet } from './useRunTask';
-import { useTaskPrompt } from './useTaskPrompt';
 import { useWarning } from './useWarning';
 
 const suggestionPrompt = (suggestion: ShownSuggestion): Prompt => ({
@@ -37,6 +38,7 @@ function useRescuePrompt(replan: Replan, snag: string | null, report: Report): P
   const [declined, decline] = usePreference(declinedPlanPreference);
   const { offer } = replan;
   if (!offer || offer.label === declined || (offer.kind === 'route' && !snag)) return null;
+  const detour = detourLabel(offer);
   return {
     id: offer.label,
     tone: 'good',
@@ -44,7 +46,10 @@ function useRescuePrompt(replan: Replan, snag: string | null, report: Report): P
     remark: { text: snag ?? 'Cargo needs another buyer', icon: 'warning-outline', tone: 'warn' },
     title: 'New plan:',
     detail: offer.label,
-    facts: [{ label: 'It gains', value: signed(offer.gain), tone: gainTone(offer.gain) }],
+    facts: [
+      { label: 'It gains', value: signed(offer.gain), tone: gainTone(offer.gain) },
+      ...(detour ? [{ label: 'Detour', value: detour }] : []),
+    ],
     keys: [
       { label: 'Take it', icon: 'checkmark', run: () => takePlan(replan, report) },
       { label: 'Dismiss', icon: 'close', run: () => decline(offer.label) },
@@ -81,12 +86,14 @@ export interface Situation {
 
 /** What the strip shows: a question if one is open, or else the next step. */
 export function usePrompt({ flight, evening, answers, open }: Situation): Prompt {
+  const navigation = useNavigation();
   const { answer, report, say } = answers;
   // A part sale on the last leg ends the run with cargo still to sell.
   const replan = useReplan(flight.run ?? (flight.visit ? null : evening?.lastRun));
   const runTask = useRunTask(flight.run, { replan, report, say, open });
-  const haulTask = useHaulTask(flight.visit, report);
-  const step = useTaskPrompt(runTask ?? haulTask, flight) ?? evening?.prompt;
+  const openHaul = () => navigation.navigate('HaulRoute');
+  const task = runTask ?? (flight.visit && haulTask(flight.visit, report, openHaul));
+  const step = task ? taskPrompt(task, flight) : evening?.prompt;
   const idle = useIdlePrompt(!step);
   const warning = useWarning(flight);
   const snag = runTask?.snag ?? null;

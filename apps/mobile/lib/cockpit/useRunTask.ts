@@ -1,12 +1,11 @@
 import { courseOf, kioskStep, type KioskStep } from '@companion/rules/cockpit';
-import { withStatus, type Action, type Run } from '@companion/rules/ledger';
+import type { Action, Run } from '@companion/rules/ledger';
 import { ageLabel, dotted, figure, scu, signed, staleBefore } from '@companion/shared/format';
 import { useQuotesOf } from '@/lib/cargo/hooks';
 import { usePreference } from '@/lib/db/preferences';
 import { useNow } from '@/lib/hooks/useNow';
-import { useLedger } from '@/lib/ledger/useLedger';
 import { cargoLabel, DEAL_VERBS } from '@/lib/ledger/wording';
-import { useConfirmAction } from '@/lib/runs/mutations';
+import { useRunChanges } from '@/lib/runs/mutations';
 import type { Replan } from '@/lib/runs/useReplan';
 import { staleHoursPreference } from '@/lib/settings/general';
 import { useAddSighting } from '@/lib/sightings/hooks';
@@ -55,9 +54,8 @@ interface Desk {
 }
 
 export function useRunTask(run: Run | null, { replan, report, say, open }: Desk): Task | null {
-  const change = useLedger();
   const quotesOf = useQuotesOf();
-  const confirm = useConfirmAction();
+  const { confirm, setStatus } = useRunChanges();
   const addSighting = useAddSighting();
   const now = useNow();
   const [staleHours] = usePreference(staleHoursPreference);
@@ -73,23 +71,18 @@ export function useRunTask(run: Run | null, { replan, report, say, open }: Desk)
     observedAt < staleBefore(now, staleHours) && 'stale',
   );
   const { stopIds, reached } = courseOf(run);
-  const skip = () =>
-    change({ runIds: [run.id] }, (books, at, newId) =>
-      withStatus(books, leg.id, 'deferred', at, newId),
-    );
+  const skip = async () =>
+    report(`${leg.commodityName} deferred`, await setStatus(leg, 'deferred'));
   const done = DEAL_VERBS[kind];
+  const record = async () => report(`${done} ${cargo}`, await confirm(step));
+  const markNone = async () =>
+    report(`${leg.commodityName}: ${none.toLowerCase()}`, await addSighting(nothing));
+  const noPlan = replan.searching ? 'Still looking for a better plan' : 'No better plan from here';
+  const replanNow = () => (replan.offer ? takePlan(replan, report) : say(noPlan));
   const main: PromptKey =
     step.scu === 0 || step.onlyScu === 0
-      ? {
-          label: 'Skip leg',
-          icon: 'play-skip-forward',
-          run: async () => report(`${leg.commodityName} deferred`, await skip()),
-        }
-      : {
-          label: done,
-          icon: 'checkmark',
-          run: async () => report(`${done} ${cargo}`, await confirm(step)),
-        };
+      ? { label: 'Skip leg', icon: 'play-skip-forward', run: skip }
+      : { label: done, icon: 'checkmark', run: record };
   return {
     id: `${leg.id} ${main.label} ${leg.deals.length}`,
     action: `${verb} ${cargo}`,
@@ -102,22 +95,8 @@ export function useRunTask(run: Run | null, { replan, report, say, open }: Desk)
     keys: [
       main,
       { label: 'Adjust', icon: 'create-outline', run: () => open({ kind: 'deal', action: step }) },
-      {
-        label: none,
-        icon: 'ban-outline',
-        run: async () =>
-          report(`${leg.commodityName}: ${none.toLowerCase()}`, await addSighting(nothing)),
-      },
-      {
-        label: 'Re-plan',
-        icon: 'git-branch-outline',
-        run: () =>
-          replan.offer
-            ? takePlan(replan, report)
-            : say(
-                replan.searching ? 'Still looking for a better plan' : 'No better plan from here',
-              ),
-      },
+      { label: none, icon: 'ban-outline', run: markNone },
+      { label: 'Re-plan', icon: 'git-branch-outline', run: replanNow },
     ],
   };
 }

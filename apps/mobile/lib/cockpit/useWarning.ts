@@ -9,7 +9,6 @@ import { WHOLE_FLEET } from '@companion/shared/fleet';
 import { useFleet, useHold } from '@/lib/fleet/hooks';
 import { useJournal } from '@/lib/journal/feed';
 import { useLocator } from '@/lib/map/hooks';
-import { useAtlas, useTravelModel } from '@/lib/market/hooks';
 import { useFuelStops } from '@/lib/nav/useFlightPlan';
 import type { Remark } from './prompt';
 import type { Flight } from './useFlight';
@@ -24,9 +23,8 @@ function rangeText(range: RangeWarning, name: (id: string) => string): string {
 }
 
 /** What the co-pilot has to say about the way ahead: a wrong quantum target, or too long a hop. */
-export function useWarning({ run, visit, course, otherStopIds, hereId }: Flight): Remark | null {
-  const atlas = useAtlas();
-  const travel = useTravelModel();
+export function useWarning(flight: Flight): Remark | null {
+  const { atlas, travel, run, visit, course, otherStopIds, hereId } = flight;
   const fuelStops = useFuelStops();
   const { ships } = useFleet();
   const hold = useHold((run ?? visit)?.shipId ?? WHOLE_FLEET);

@@ -26,7 +26,9 @@ export function useDeck(tiles: readonly Tile[], connected: boolean): Deck {
   );
 
   useStayAwake();
-  useEffect(() => bridgeClient.setTiles(tiles.filter(isPressable)), [tiles]);
+  useEffect(() => {
+    if (connected) bridgeClient.setTiles(tiles.filter(isPressable));
+  }, [tiles, connected]);
   useEffect(() => (connected ? deck.letGo : undefined), [deck, connected]);
   useFocusEffect(
     useCallback(() => {

@@ -9,8 +9,8 @@ import { deals } from '@/lib/db/tables/runs';
 import { activeShipPreference } from '@/lib/fleet/store';
 import { setContractStatus, setPayout, tickStops } from '@/lib/hauling/contracts';
 import { lotsWhere, readBooks } from '@/lib/ledger/read';
-import { writeBooks } from '@/lib/ledger/write';
-import { recordTrades, undoReceipt, type Receipt } from '@/lib/runs/logged';
+import { undoReceipt, writeBooks, type Receipt } from '@/lib/ledger/write';
+import { recordTrades } from '@/lib/runs/logged';
 import { tradeStartPreference } from '@/lib/trade/preferences';
 import { setState } from './store';
 

@@ -1,71 +1,84 @@
-import { wordingOf, type Change, type KeptEvent, type Situation } from '@companion/rules/follow';
-import { useRecordsMutation } from '@/lib/db/records';
+// No component owns these writes: the follower makes them too, and an Undo outlives its screen.
+import {
+  isQuestion,
+  wordingOf,
+  type Change,
+  type KeptEvent,
+  type Situation,
+  type Suggestion,
+} from '@companion/rules/follow';
+import { saveRecords, type Resource } from '@/lib/db/records';
 import { ask } from '@/lib/feedback/question';
+import { CONTRACT_TABLES } from '@/lib/hauling/contracts';
+import { LEDGER_TABLES } from '@/lib/ledger/write';
 import { makeChange, unrecordTrade } from './changes';
-import { addOutcome, dropOutcomeOf, useOutcomes, type Outcome } from './outcomes';
-import { FOLLOWED } from './queries';
+import { addOutcome, dropOutcomeOf, useAsked, useOutcomes, type Outcome } from './outcomes';
 import { claim, nameGoods, settle, settleAllTrades } from './store';
 import { LOGGED } from './waiting';
 
+const WITH_BOOKS = { tables: [...LOGGED.tables, ...LEDGER_TABLES] };
+
+/** What each kind of change can write, so that an arrival has no books read again. */
+const WRITTEN: Record<Change['kind'], Resource> = {
+  start: LOGGED,
+  ship: LOGGED,
+  trade: WITH_BOOKS,
+  withdrawal: WITH_BOOKS,
+  contract: { tables: [...LOGGED.tables, ...CONTRACT_TABLES] },
+};
+
 /** The change and the mark that its events are answered are one transaction: both, or neither. */
-export function useAccept() {
-  const save = useRecordsMutation(FOLLOWED);
-  return async (change: Change, events: readonly KeptEvent[], situation: Situation) => {
-    const saved = await save(
-      async (sql) => (await claim(sql, events)) && makeChange(sql, change, situation),
-    );
-    if (!saved.ok || !saved.value) return;
-    const { undo, placements = [] } = saved.value;
-    const sold = change.kind === 'trade' && change.trades[0]!.side === 'sell' && placements[0]?.leg;
-    const outcome = {
-      kind: change.kind,
-      eventIds: events.map(({ id }) => id),
-      text: wordingOf({ change, events }, placements, situation.ships).done,
-      madeAt: Date.now(),
-      chain: sold ? { runId: sold.runId, legId: sold.id } : undefined,
-      undo,
-    };
-    if (change.kind === 'withdrawal') dropOutcomeOf(change.tradeId);
-    addOutcome(outcome, events[0]!.at);
+export async function accept(change: Change, events: readonly KeptEvent[], situation: Situation) {
+  const saved = await saveRecords(
+    WRITTEN[change.kind],
+    async (sql) => (await claim(sql, events)) && makeChange(sql, change, situation),
+  );
+  if (!saved.ok || !saved.value) return;
+  const { undo, placements = [] } = saved.value;
+  const sold = change.kind === 'trade' && change.trades[0]!.side === 'sell' && placements[0]?.leg;
+  const outcome = {
+    kind: change.kind,
+    eventIds: events.map(({ id }) => id),
+    text: wordingOf({ change, events }, placements, situation.ships).done,
+    madeAt: Date.now(),
+    chain: sold ? { runId: sold.runId, legId: sold.id } : undefined,
+    undo,
   };
+  if (change.kind === 'withdrawal') dropOutcomeOf(change.tradeId);
+  addOutcome(outcome, events[0]!.at);
 }
 
-export function useDismiss() {
-  const save = useRecordsMutation(LOGGED);
-  return (events: readonly KeptEvent[]) => save((sql) => settle(sql, events));
+/** Makes the change, or opens the sheet that asks what the log left open. */
+export const takeUp = (suggestion: Suggestion, situation: Situation) =>
+  isQuestion(suggestion.change)
+    ? useAsked.setState({ asked: suggestion })
+    : accept(suggestion.change, suggestion.events, situation);
+
+export const dismiss = (events: readonly KeptEvent[]) =>
+  saveRecords(LOGGED, (sql) => settle(sql, events));
+
+export async function dismissAllTrades() {
+  const title = 'Dismiss every waiting trade?';
+  const message = 'They stay in this list, and each can still be recorded.';
+  if (await ask({ title, message, yes: 'Dismiss them' }))
+    await saveRecords(LOGGED, settleAllTrades);
 }
 
-export function useDismissAllTrades() {
-  const save = useRecordsMutation(LOGGED);
-  return async () => {
-    const title = 'Dismiss every waiting trade?';
-    const message = 'They stay in this list, and each can still be recorded.';
-    if (await ask({ title, message, yes: 'Dismiss them' })) await save(settleAllTrades);
-  };
-}
-
-export function useNameGoods() {
-  const save = useRecordsMutation(LOGGED);
-  return (trade: KeptEvent, name: string) => save((sql) => nameGoods(sql, trade, name));
-}
+export const answerGoods = (trade: KeptEvent, name: string) =>
+  saveRecords(LOGGED, (sql) => nameGoods(sql, trade, name));
 
 const undoing = new WeakSet<Outcome>();
 
 /** The events stay answered, or they would be applied again at once. */
-export function useUndoOutcome() {
-  const save = useRecordsMutation(FOLLOWED);
-  return async (outcome: Outcome) => {
-    // The bar and the journal's row both offer it.
-    if (undoing.has(outcome) || !useOutcomes.getState().all.includes(outcome)) return;
-    undoing.add(outcome);
-    if ((await save(outcome.undo)).ok) dropOutcomeOf(outcome.eventIds[0]!);
-    undoing.delete(outcome);
-  };
+export async function undoOutcome(outcome: Outcome) {
+  // The bar and the journal's row both offer it.
+  if (undoing.has(outcome) || !useOutcomes.getState().all.includes(outcome)) return;
+  undoing.add(outcome);
+  const { ok } = await saveRecords(WRITTEN[outcome.kind], outcome.undo);
+  if (ok) dropOutcomeOf(outcome.eventIds[0]!);
+  undoing.delete(outcome);
 }
 
-export function useUnrecordTrade() {
-  const save = useRecordsMutation(FOLLOWED);
-  return async ({ id }: KeptEvent) => {
-    if ((await save((sql) => unrecordTrade(sql, id))).ok) dropOutcomeOf(id);
-  };
+export async function unrecord({ id }: KeptEvent) {
+  if ((await saveRecords(WITH_BOOKS, (sql) => unrecordTrade(sql, id))).ok) dropOutcomeOf(id);
 }

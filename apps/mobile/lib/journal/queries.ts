@@ -3,7 +3,6 @@ import {
   placeFinder,
   review,
   wordingOf,
-  type Review,
   type Situation,
   type Suggestion,
   type Wording,
@@ -18,15 +17,18 @@ import { drafts } from '@/lib/db/tables/drafts';
 import { loggedEvents } from '@/lib/db/tables/journal';
 import { useFleet } from '@/lib/fleet/hooks';
 import { CONTRACT_TABLES, listHaulContracts } from '@/lib/hauling/contracts';
+import { LEDGER_TABLES } from '@/lib/ledger/write';
 import { oncePer, useLocations, usePrices, type MarketList } from '@/lib/market/hooks';
-import { LEDGER_TABLES, previewTrades, recordedEvents } from '@/lib/runs/logged';
+import { previewTrades, recordedEvents } from '@/lib/runs/logged';
 import { listWaitingHauls } from '@/lib/scan/loggedHauls';
+import { useSampleMode } from '@/lib/settings/sampleMode';
 import { tradeStartPreference } from '@/lib/trade/preferences';
 import { useJournal } from './feed';
+import { autoApplyPreference } from './preferences';
 import { readTrades, readWaiting } from './store';
 
 /** The events, and every table that a suggestion depends on. */
-export const FOLLOWED = { tables: [loggedEvents, drafts, ...LEDGER_TABLES, ...CONTRACT_TABLES] };
+const FOLLOWED = { tables: [loggedEvents, drafts, ...LEDGER_TABLES, ...CONTRACT_TABLES] };
 
 const NO_LOCATIONS: readonly Location[] = [];
 const NO_PRICES = { commodities: [], quotes: [] };
@@ -58,12 +60,14 @@ const isComing = ({ data, restoring, refreshing }: MarketList<unknown>) =>
   !data && (restoring || refreshing);
 
 /** Null until everything has loaded. With no market at all, trades and contracts still match. */
-export function useReview(): (Review & { situation: Situation }) | null {
+export function useReview() {
   const { data } = useRecordsQuery({ ...FOLLOWED, key: ['followed'], read: readFollowed });
   const { loaded, ships, active } = useFleet();
   const locations = useLocations();
   const prices = usePrices();
   const [tradeStartId] = usePreference(tradeStartPreference);
+  const [autoApply] = usePreference(autoApplyPreference);
+  const sample = useSampleMode();
   const present = useJournal(
     useShallow(({ caughtUp, totals: { place, ship } }) =>
       caughtUp ? { place: place?.name ?? null, ship } : null,
@@ -77,7 +81,13 @@ export function useReview(): (Review & { situation: Situation }) | null {
     prices: prices.data ?? NO_PRICES,
     findPlace: placeFinderOf(locations.data ?? NO_LOCATIONS),
   };
-  return { ...review(waiting, situation), situation };
+  const { suggestions, passed } = review(waiting, situation);
+  // The demo's trades never happened, so they reach real records only by a tap.
+  const automatic = suggestions.filter(
+    ({ certain, events }) => autoApply && certain && (sample || !events[0]!.demo),
+  );
+  const offered = suggestions.filter((suggestion) => !automatic.includes(suggestion));
+  return { situation, passed, automatic, offered };
 }
 
 export interface Offer extends Suggestion {

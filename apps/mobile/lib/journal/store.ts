@@ -67,6 +67,11 @@ export const setState = (sql: Sql, ids: readonly string[], to: KeptEvent['state'
 const WAITING = eq(state, 'waiting');
 const WAITING_TRADE = and(WAITING, eq(isTrade, true));
 
+export const countWaiting = async (sql: Sql) => ({
+  events: await sql.$count(loggedEvents, WAITING),
+  trades: await sql.$count(loggedEvents, WAITING_TRADE),
+});
+
 /** Passes over those of the events that still wait. */
 export const settle = (sql: Sql, events: readonly KeptEvent[]) =>
   sql

@@ -1,7 +1,7 @@
-import { isQuestion, type Suggestion } from '@companion/rules/follow';
+import type { Suggestion } from '@companion/rules/follow';
 import { useNavigation } from '@react-navigation/native';
-import { useAccept, useDismiss, useUndoOutcome } from './mutations';
-import { givesWay, putAway, useAsked, useOutcomes, type Outcome } from './outcomes';
+import { accept, dismiss, takeUp, undoOutcome } from './mutations';
+import { givesWay, putAway, useOutcomes, type Outcome } from './outcomes';
 import { useOffer, useReview } from './queries';
 
 export type SuggestionKind = Suggestion['change']['kind'];
@@ -23,20 +23,14 @@ function useShownOffer(
   fresh: Outcome | null,
 ): ShownSuggestion | null {
   const review = useReview();
-  const suggestion = review?.suggestions.find(
+  const suggestion = review?.offered.find(
     ({ change: { kind }, events }) => !skip.includes(kind) && !givesWay(kind, events[0]!.at, fresh),
   );
   const offer = useOffer(suggestion, review?.situation);
-  const accept = useAccept();
-  const dismiss = useDismiss();
   if (!review || !offer) return null;
 
   const { change, events, wording } = offer;
-  const run = () =>
-    isQuestion(change)
-      ? useAsked.setState({ asked: offer })
-      : accept(change, events, review.situation);
-  const actions = [{ label: wording.verb, run }];
+  const actions = [{ label: wording.verb, run: () => takeUp(offer, review.situation) }];
   if (offer.replacesTyped && change.kind === 'trade') {
     const addBeside = () => accept({ ...change, separate: true }, events, review.situation);
     actions.unshift({ label: 'Keep both', run: addBeside });
@@ -51,19 +45,18 @@ function useShownOffer(
 
 function useShownOutcome(outcome: Outcome | null): ShownSuggestion | null {
   const navigation = useNavigation();
-  const undo = useUndoOutcome();
   if (!outcome) return null;
   const { kind, chain, text, eventIds } = outcome;
-  const dismiss = () => putAway(outcome);
-  const actions = [{ label: 'Undo', run: (): unknown => undo(outcome) }];
+  const hide = () => putAway(outcome);
+  const actions = [{ label: 'Undo', run: (): unknown => undoOutcome(outcome) }];
   if (chain) {
     const openChain = () => {
-      dismiss();
+      hide();
       navigation.navigate('Chain', chain);
     };
     actions.push({ label: 'Chain', run: openChain });
   }
-  return { key: `done ${eventIds.join()}`, kind, done: true, title: text, actions, dismiss };
+  return { key: `done ${eventIds.join()}`, kind, done: true, title: text, actions, dismiss: hide };
 }
 
 /** What the game log suggests, or what has just been done about it, less the kinds in `skip`. */

@@ -6,6 +6,7 @@ import {
   overloadOf,
   typedIn,
   withoutDeal,
+  type Books,
   type Correction,
   type Entry,
 } from '@companion/rules/ledger';
@@ -13,13 +14,13 @@ import { scu } from '@companion/shared/format';
 import type { Deal } from '@companion/shared/ledger';
 import { desc, eq, sql as raw } from 'drizzle-orm';
 import { databaseOf } from '@/lib/db/databases';
-import { useRecordsQuery } from '@/lib/db/records';
+import { newId, useRecordsQuery } from '@/lib/db/records';
 import { deals, legs, runs } from '@/lib/db/tables/runs';
 import { ask } from '@/lib/feedback/question';
 import { removeWithUndo } from '@/lib/feedback/removal';
 import { useFleet } from '@/lib/fleet/hooks';
 import { BOOKS, idsOf, readBooks, type Part } from './read';
-import { tryRule, useLedger, type Rule } from './useLedger';
+import { booksAtHand, useLedger, type Rule } from './useLedger';
 import { shipLabel } from './wording';
 
 export const PAGE = 20;
@@ -59,15 +60,16 @@ export const useLegsFor = ({ commodityId, legId, at }: Entry) =>
     },
   }).data;
 
-const trial = (part: Part, rule: Rule) => databaseOf().read((sql) => tryRule(sql, part, rule));
+/** Reads the books once, for every question that has to be asked before they are changed. */
+const booksNow = (part: Part) => databaseOf().read((sql) => booksAtHand(sql, part));
 
 /** Like `useLedger`, but it asks first if the change would overfill a hold. */
 export function useCheckedChange() {
   const change = useLedger();
   const { ships } = useFleet();
-  return async (part: Part, rule: Rule) => {
-    const { before, after } = await trial(part, rule);
-    const overload = overloadOf(before, after, ships);
+  return async (part: Part, rule: Rule, books?: Books) => {
+    const before = books ?? (await booksNow(part));
+    const overload = overloadOf(before, rule(before, Date.now()), ships);
     const meant =
       !overload ||
       (await ask({
@@ -86,7 +88,7 @@ export function useEnterDeal() {
   return async (draft: Entry) => {
     const entry = { ...draft, at: Date.now() };
     const part = { lotIds: entry.legId ? [entry.legId] : [] };
-    const { before } = await trial(part, (books) => books);
+    const before = await booksNow(part);
     const another =
       loggedTwin(before, entry).length > 0 &&
       (await ask({
@@ -95,14 +97,14 @@ export function useEnterDeal() {
         yes: 'Add another',
         no: 'It is the same deal',
       }));
-    return change(part, (books, _now, newId) => (another ? entered : typedIn)(books, entry, newId));
+    return change(part, (books) => (another ? entered : typedIn)(books, entry, newId), before);
   };
 }
 
 export function useCorrectDeal() {
   const change = useCheckedChange();
   return ({ id, lotId }: Deal, correction: Correction) =>
-    change({ lotIds: [lotId, correction.legId ?? lotId] }, (books, _now, newId) =>
+    change({ lotIds: [lotId, correction.legId ?? lotId] }, (books) =>
       corrected(books, id, correction, newId),
     );
 }

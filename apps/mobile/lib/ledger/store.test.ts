@@ -6,10 +6,11 @@ import { parseBackup } from '@/lib/backup/format';
 import { readRecords, restoreRecords } from '@/lib/backup/records';
 import { readCargo } from '@/lib/cargo/store';
 import { openRecords } from '@/lib/db/databases';
+import { newId } from '@/lib/db/records';
 import { recordedEvents, recordTrades } from '@/lib/runs/logged';
 import { readProfitSince, readRunTotals } from '@/lib/runs/store';
 import { readSightings } from '@/lib/sightings/store';
-import { tryRule } from './useLedger';
+import { booksAtHand } from './useLedger';
 import { undoReceipt, writeBooks } from './write';
 
 const GOODS = { commodityId: '47', commodityName: 'Laranite' };
@@ -38,8 +39,8 @@ async function begin() {
 afterEach(() => jest.restoreAllMocks());
 
 const apply = (rule) => async (sql) => {
-  const { before, after } = await tryRule(sql, { runIds: ['run0', 'run1'] }, rule);
-  return writeBooks(sql, before, after);
+  const books = await booksAtHand(sql, { runIds: ['run0', 'run1'] });
+  return writeBooks(sql, books, rule(books, Date.now(), newId));
 };
 
 const log =

@@ -1,22 +1,21 @@
-import { VISIT_MS, type Books, type NewId } from '@companion/rules/ledger';
+import { VISIT_MS, type Books } from '@companion/rules/ledger';
 import { between } from 'drizzle-orm';
-import { newId, useRecordsMutation } from '@/lib/db/records';
+import { useRecordsMutation } from '@/lib/db/records';
 import type { Sql } from '@/lib/db/sql';
 import { deals } from '@/lib/db/tables/runs';
 import { announceWithUndo } from '@/lib/feedback/toast';
 import { lotsAboard, lotsWhere, readBooks, type Part } from './read';
 import { LEDGER_TABLES, undoReceipt, writeBooks } from './write';
 
-export type Rule = (books: Books, now: number, newId: NewId) => Books;
+export type Rule = (books: Books, now: number) => Books;
 export type Undo = () => Promise<unknown>;
 
-/** Tries a rule on `part` of the books, with all that is aboard and the deals of the last minutes. */
-export async function tryRule(sql: Sql, part: Part, rule: Rule) {
+/** `part` of the books, with all that is aboard and the deals of the last minutes. */
+export async function booksAtHand(sql: Sql, part: Part): Promise<Books> {
   const now = Date.now();
   const recent = await lotsWhere(sql, between(deals.at, now - VISIT_MS, now + VISIT_MS));
   const lotIds = [...(part.lotIds ?? []), ...recent, ...(await lotsAboard(sql))];
-  const before = await readBooks(sql, { ...part, lotIds });
-  return { before, after: rule(before, now, newId) };
+  return readBooks(sql, { ...part, lotIds });
 }
 
 /**
@@ -27,8 +26,8 @@ export function useLedger(): (part: Part, rule: Rule) => Promise<Undo | null> {
   const save = useRecordsMutation({ tables: LEDGER_TABLES });
   return async (part, rule) => {
     const saved = await save(async (sql) => {
-      const { before, after } = await tryRule(sql, part, rule);
-      return writeBooks(sql, before, after);
+      const books = await booksAtHand(sql, part);
+      return writeBooks(sql, books, rule(books, Date.now()));
     });
     return saved.ok ? () => save((sql) => undoReceipt(sql, saved.value)) : null;
   };

@@ -13,8 +13,6 @@ import { deals, legs, runs } from '@/lib/db/tables/runs';
 import { among, idsOf, lotsAboard, lotsWhere, readBooks } from '@/lib/ledger/read';
 import { writeBooks, type Receipt } from '@/lib/ledger/write';
 
-export { LEDGER_TABLES, undoReceipt, type Receipt } from '@/lib/ledger/write';
-
 type Context = Omit<Pilot, 'now'> & { separate?: boolean };
 /** One for each trade: null where the books hold it already. */
 type Placements = (Placement | null)[];
@@ -45,7 +43,7 @@ async function booksAround(sql: Sql, trades: readonly LoggedDeal[]) {
 }
 
 async function place(sql: Sql, trades: readonly LoggedDeal[], context: Context) {
-  const before = await (trades.length > 0 ? booksAround(sql, trades) : readBooks(sql, {}));
+  const before = await booksAround(sql, trades);
   let after = before;
   const placements = trades.map((trade) => {
     const placement = placeTrade(after, trade, { ...context, now: Date.now(), newId });

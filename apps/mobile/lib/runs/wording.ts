@@ -1,5 +1,6 @@
 import {
   actionOf,
+  dealsAgainst,
   destinationOf,
   type Action,
   type DriftCause,
@@ -10,6 +11,7 @@ import {
 } from '@companion/rules/ledger';
 import { counted, scu, signed } from '@companion/shared/format';
 import type { LegStatus } from '@companion/shared/ledger';
+import { minutesLabel } from '@/lib/trade/wording';
 
 export const STATUS_LABELS: Record<LegStatus, string> = {
   planned: 'Planned',
@@ -20,6 +22,12 @@ export const STATUS_LABELS: Record<LegStatus, string> = {
 
 export const actionLabel = (action: Action): string =>
   `${action.kind === 'buy' ? 'Buy' : 'Sell'} ${scu(action.scu)} ${action.leg.commodityName} at ${action.terminalName}`;
+
+/** What giving a leg that status does to it. */
+export function statusLabel(leg: Leg, status: LegStatus): string {
+  const dropped = dealsAgainst(leg, status).length;
+  return `${leg.commodityName} is ${status}${dropped ? `: ${counted(dropped, 'deal')} removed` : ''}`;
+}
 
 export const courseLabel = (legs: readonly Leg[]): string =>
   legs.length === 0
@@ -40,6 +48,10 @@ export function driftLabel(leg: Leg, { was, now, causes }: Outlook): string {
   };
   return `${causes.map((cause) => reasons[cause]).join(' ')} Profit was ${signed(was)}, now ${signed(now)}.`;
 }
+
+/** The time that an offer's gain costs, if that is a minute or more. */
+export const detourLabel = ({ detourMinutes = 0 }: Offer): string | null =>
+  detourMinutes < 1 ? null : minutesLabel(detourMinutes);
 
 /** An offer's first step, and how many follow. */
 export function offerLabel(offer: Offer, { terminalName, commodityName }: Planning): string {

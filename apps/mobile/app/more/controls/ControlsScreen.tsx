@@ -16,36 +16,31 @@ import { useDeck } from '@/lib/controls/useDeck';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { space } from '@/lib/theme/tokens';
 
-function Cockpit({ tiles }: { tiles: readonly Tile[] }) {
-  const { short } = useFormFactor();
+const NO_TILES: readonly Tile[] = [];
+
+/** It does not wait for its tiles, so the board is measured and the strip's records read meanwhile. */
+export function ControlsScreen() {
+  const { short, tablet } = useFormFactor();
   const { roomy } = useStripShape();
   const connected = useBridgeStatus() === 'connected';
+  const tiles = useTiles() ?? NO_TILES;
   const deck = useDeck(tiles, connected);
   const bindings = useBindings();
   const journal = useJournalBeside();
-  const shown = withGuards(tiles, bindings).filter(({ hidden }) => !hidden);
-  return (
-    <Row grow align="stretch" style={[styles.page, roomy && styles.roomy]}>
-      {short && <NextStepStrip />}
-      <Column grow gap="sm">
-        <ControlsHeader tiles={tiles} deck={deck} />
-        {!short && <NextStepStrip />}
-        <Row grow align="stretch">
-          <TileBoard tiles={shown} deck={deck} disabled={!connected} />
-          {journal?.open && <SidePane />}
-        </Row>
-      </Column>
-    </Row>
-  );
-}
-
-export function ControlsScreen() {
-  const { tablet } = useFormFactor();
-  const tiles = useTiles();
   return (
     <Frame except={{ left: tablet, bottom: !tablet }}>
       {!tablet && <SampleLabel />}
-      {tiles && <Cockpit tiles={tiles} />}
+      <Row grow align="stretch" style={[styles.page, roomy && styles.roomy]}>
+        {short && <NextStepStrip />}
+        <Column grow gap="sm">
+          <ControlsHeader tiles={tiles} deck={deck} />
+          {!short && <NextStepStrip />}
+          <Row grow align="stretch">
+            <TileBoard tiles={withGuards(tiles, bindings)} deck={deck} disabled={!connected} />
+            {journal?.open && <SidePane />}
+          </Row>
+        </Column>
+      </Row>
     </Frame>
   );
 }

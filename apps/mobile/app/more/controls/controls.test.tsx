@@ -73,6 +73,7 @@ test('Controls follows two fingers, and lets go whenever it stops getting touche
   const layout = { width: 1200, height: 900 };
   fireEvent(await screen.findByTestId('board'), 'layout', { nativeEvent: { layout } });
   await screen.findByText('Connected to Test PC');
+  await screen.findByTestId('tile-space-brake');
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
 
   await finger('space-brake', 'onStart');

@@ -39,7 +39,7 @@ export function JournalScreen() {
         wide={twoPanes}
         header={(totals) => (
           <>
-            <SessionTiles totals={totals} />
+            <SessionTiles {...totals} />
             <Column gap="none">
               <SearchField label="Search the journal" value={query} onChangeText={setQuery} />
               <Choices

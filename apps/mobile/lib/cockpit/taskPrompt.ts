@@ -1,16 +1,11 @@
 import { samePlace } from '@companion/rules/cockpit';
 import { dotted } from '@companion/shared/format';
-import { useAtlas, useTravelModel } from '@/lib/market/hooks';
 import { distanceLabel } from '@/lib/trade/wording';
 import type { Prompt, PromptKey, Task } from './prompt';
 import type { Flight } from './useFlight';
 
 /** Leads with where to fly while the log has the ship elsewhere, and otherwise with what to do. */
-export function useTaskPrompt(task: Task | null, { hereId, visit, swap }: Flight): Prompt | null {
-  const atlas = useAtlas();
-  const travel = useTravelModel();
-  if (!task) return null;
-
+export function taskPrompt(task: Task, { atlas, travel, hereId, visit, swap }: Flight): Prompt {
   const { action, placeId, placeName } = task;
   const known = travel && hereId && placeId;
   const trip = known && !samePlace(travel, hereId, placeId) && travel.between(hereId, placeId);
@@ -28,12 +23,6 @@ export function useTaskPrompt(task: Task | null, { hereId, visit, swap }: Flight
     return { ...common, tone: 'good', icon: 'cube', title: action, detail };
   }
   const detail = `to ${action[0]!.toLowerCase()}${action.slice(1)}`;
-  return {
-    ...common,
-    tone: 'info',
-    icon: 'navigate',
-    title: `Fly to ${placeName}`,
-    detail,
-    early: true,
-  };
+  const title = `Fly to ${placeName}`;
+  return { ...common, tone: 'info', icon: 'navigate', title, detail, early: true };
 }

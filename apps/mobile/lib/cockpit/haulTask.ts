@@ -1,6 +1,5 @@
 import { scuOf } from '@companion/rules/ledger';
 import { counted, scu } from '@companion/shared/format';
-import { useNavigation } from '@react-navigation/native';
 import type { NextVisit, VisitLine } from '@/lib/hauling/useNextVisit';
 import type { PromptFact, Report, Task } from './prompt';
 
@@ -29,9 +28,7 @@ function factsOf({ unload, load }: NextVisit): PromptFact[] {
   return [...all, { label: 'And', value: counted(rest.length, 'more', 'more') }];
 }
 
-export function useHaulTask(visit: NextVisit | null, report: Report): Task | null {
-  const navigation = useNavigation();
-  if (!visit) return null;
+export function haulTask(visit: NextVisit, report: Report, openDetails: () => void): Task {
   const { placeName, visitsDone, visitCount } = visit;
   return {
     id: visit.key,
@@ -48,7 +45,7 @@ export function useHaulTask(visit: NextVisit | null, report: Report): Task | nul
         icon: 'checkmark',
         run: async () => report(`${placeName} done`, await visit.tick()),
       },
-      { label: 'Details', icon: 'list-outline', run: () => navigation.navigate('HaulRoute') },
+      { label: 'Details', icon: 'list-outline', run: openDetails },
     ],
   };
 }
