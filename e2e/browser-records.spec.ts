@@ -72,7 +72,7 @@ test('a page closed in the middle of a write keeps the old records, never a mix'
   await pickBackup(page, backupOf(300));
   await expect(button(page, 'Replace records')).toBeVisible();
   // Only the first blocks are written, and then the browser's transaction is kept busy for good.
-  const stalled = page.evaluate(
+  const stalled = page.workers()[0]!.evaluate(
     () =>
       new Promise<void>((resolve) => {
         const { put } = IDBObjectStore.prototype;

@@ -18,15 +18,13 @@ const packages = readdirSync(inApp('../../packages')).map((name) => `../../packa
 const sources = ['app', 'components', 'lib', ...packages].map(inApp).filter(existsSync);
 await trimFonts(exported(/\.ttf$/), sources);
 
-// Otherwise these would be asked for only once the script has run.
+// Otherwise the fonts would be asked for only once the script has run.
 const page = inApp('dist/web/index.html');
-const preload = (ending, kind) =>
-  exported(ending).map((path) => {
-    const href = relative(inApp('dist/web'), path).replaceAll(sep, '/');
-    return `<link rel="preload" href="/${href}" as="${kind}" crossorigin />`;
-  });
-const links = [...preload(/sql-wasm.*\.wasm$/, 'fetch'), ...preload(/\.ttf$/, 'font')].join('');
-writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links}</head>`));
+const links = exported(/\.ttf$/).map((path) => {
+  const href = relative(inApp('dist/web'), path).replaceAll(sep, '/');
+  return `<link rel="preload" href="/${href}" as="font" crossorigin />`;
+});
+writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
 
 copyFileSync(inApp('assets/icon.png'), inApp('dist/web/icon.png'));
 

@@ -29,6 +29,34 @@ test('overlapping writes take turns, and a failed one leaves nothing behind', as
   expect(await keys()).toEqual(['a', 'b', 'd', 'e']);
 });
 
+test('reads that are asked for together answer together, and never pass a write', async () => {
+  const database = await openRecords();
+  const events = [];
+  const counting = (name, times) =>
+    database
+      .readTogether(async (sql) => {
+        while (--times) await sql.$count(preferences);
+        events.push(`${name} read`);
+        return sql.$count(preferences);
+      })
+      .then((count) => events.push(`${name} saw ${count}`));
+  await Promise.allSettled([
+    counting('quick', 1),
+    database.readTogether((sql) => sql.run('no such statement')),
+    counting('slow', 5),
+    database.write((sql) => put(sql, 'a')),
+    counting('late', 1),
+  ]);
+  expect(events).toEqual([
+    'quick read',
+    'slow read',
+    'quick saw 0',
+    'slow saw 0',
+    'late read',
+    'late saw 1',
+  ]);
+});
+
 test('a full disk is said to be so, and loses nothing', async () => {
   await openRecords();
   await save((sql) => put(sql, 'kept'));

@@ -6,6 +6,7 @@ const MESSAGES = {
   otherTab: 'The app is open in another tab of this browser. Close that tab, then try again.',
   changedElsewhere:
     'That was not saved, because another tab or the browser has changed your records. Reload this page.',
+  notFetched: 'Part of the app could not be fetched. Check that the bridge is running, or reload.',
   full: 'This device’s storage is full, so that was not saved. Free some space and try again.',
 };
 

@@ -29,7 +29,7 @@ export const RECORDS_KEY = 'records';
 const queryOf = <Result>(database: Database, query: RecordsQuery<Result>) =>
   queryOptions({
     queryKey: [RECORDS_KEY, database.name, ...query.key],
-    queryFn: () => database.read(query.read),
+    queryFn: () => database.readTogether(query.read),
     meta: { tables: query.tables },
     enabled: query.enabled,
     networkMode: 'always',
