@@ -36,6 +36,9 @@ interface ItemListProps<Item> extends Omit<
 /** Points drawn beyond each edge. Every row out of sight delays those in sight. */
 const DRAW_AHEAD = 75;
 
+/** FlashList would draw a new list two rows at a time, and lay the page out after each. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 const Gap = () => <Box style={styles.gap} />;
 
 /** A virtual list that fills its parent. Rows are recycled, so keep no state inside them. */
@@ -65,6 +68,7 @@ export function ItemList<Item>(props: ItemListProps<Item>) {
         // Without it, a plain ScrollView on web reports only the start and the end of a scroll.
         scrollEventThrottle={1}
         drawDistance={DRAW_AHEAD}
+        overrideProps={FIRST_DRAW}
         {...rest}
       />
     </WhileInFront>

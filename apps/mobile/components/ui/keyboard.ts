@@ -1,6 +1,3 @@
-/** Phones turn the keyboard's Space into a press by themselves. */
-export const spaceKeyProps = (_press: () => unknown): object => ({});
-
 /** Phones keep a screen reader inside a modal view, and have a Back of their own. */
 export const holdFocus = (_view: unknown, _onEscape: () => void) => () => {};
 

@@ -1,14 +1,5 @@
 import type { KeyboardEvent } from 'react';
 
-/** react-native-web takes Space only on a button. Tabs, checkboxes and radio buttons need it too. */
-export const spaceKeyProps = (press: () => unknown): object => ({
-  onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    if (!event.repeat) press();
-  },
-});
-
 /** Gives a dialog the focus and the Escape key, until the function that it returns is called. */
 export function holdFocus(view: HTMLElement, onEscape: () => void): () => void {
   const opener = document.activeElement as HTMLElement | null;

@@ -20,3 +20,14 @@
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }
+:where(.pressable) {
+  align-items: stretch;
+  background: none;
+  touch-action: manipulation;
+}
+:where(.pressable:not([aria-disabled])) {
+  cursor: pointer;
+}
+:where(.pressable:not([aria-disabled]):active) {
+  opacity: 0.6;
+}

@@ -1,9 +1,10 @@
 // react-native-web gives every view and text a dozen hooks, for measuring and touch handling that
 // most never use. These are the same elements without them. They are not positioned either, since a
 // browser paints each positioned element as a layer of its own.
-import type { ComponentType } from 'react';
-import { Text, View, type TextProps } from 'react-native';
+import type { ComponentType, KeyboardEvent, MouseEvent } from 'react';
+import { Text, View, type TextProps, type ViewProps } from 'react-native';
 import { unstable_createElement as createWebElement, type WebElement } from 'react-native-web';
+import type { PlainPressableProps } from './plain';
 import './plain.css';
 
 const NEEDS_THE_LIBRARY = /^(on(?!Click|KeyDown)[A-Z]|ref$|numberOfLines$|selectable$)/;
@@ -37,5 +38,33 @@ function plain(tag: string, className: string, Full: ComponentType<TextProps>) {
   };
 }
 
-export const PlainView = plain('div', 'view', View as ComponentType<TextProps>);
+const FullView = View as ComponentType<TextProps>;
+
+export const PlainView = plain('div', 'view', FullView);
 export const PlainText = plain('span', 'text', Text);
+
+const Target = plain('div', 'view pressable', FullView) as ComponentType<ViewProps>;
+
+/** The browser tracks the press, so hovering, focusing and pressing draw nothing again. */
+export function PlainPressable({ disabled, onPress, ...rest }: PlainPressableProps) {
+  const handlers = {
+    onClick(event: MouseEvent) {
+      event.stopPropagation();
+      onPress();
+    },
+    // A button makes a click of these keys by itself. Tabs, checkboxes and radio buttons do not.
+    onKeyDown(event: KeyboardEvent) {
+      if (rest.role === 'button' || (event.key !== ' ' && event.key !== 'Enter')) return;
+      event.preventDefault();
+      if (!event.repeat) onPress();
+    },
+  };
+  return (
+    <Target
+      {...rest}
+      {...(!disabled && handlers)}
+      aria-disabled={disabled}
+      tabIndex={disabled ? -1 : 0}
+    />
+  );
+}

@@ -18,16 +18,23 @@ const BUTTON_FONT = {
   letterSpacing: 0,
 } as const;
 
+const all = configureFonts({ config: { fontFamily: typeface.regular, letterSpacing: 0 } });
+
+/** Only those that the app's parts of Paper use, since each part copies the theme several times. */
+const FONTS = {
+  default: all.default,
+  bodyLarge: all.bodyLarge,
+  bodyMedium: all.bodyMedium,
+  labelLarge: BUTTON_FONT,
+};
+
 function paperThemeOf({ dark, colors, tones }: Scheme, still: boolean) {
   return {
     ...DefaultTheme,
     dark,
     animation: { scale: still ? 0 : 1 },
     roundness: 12,
-    fonts: {
-      ...configureFonts({ config: { fontFamily: typeface.regular, letterSpacing: 0 } }),
-      labelLarge: BUTTON_FONT,
-    },
+    fonts: FONTS,
     colors: {
       ...DefaultTheme.colors,
       primary: colors.primary,
