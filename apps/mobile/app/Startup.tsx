@@ -7,9 +7,8 @@ import { preloadCargo } from '@/lib/cargo/hooks';
 import { openRecords } from '@/lib/db/databases';
 import { explainFailure, StorageProblem } from '@/lib/db/problems';
 import { preloadFleet } from '@/lib/fleet/hooks';
-import { restoration } from '@/lib/market/cache';
+import { restoreLists } from '@/lib/market/cache';
 import { loadKey } from '@/lib/market/key';
-import { queries } from '@/lib/queries';
 import { preloadSightings } from '@/lib/sightings/hooks';
 import { watchOtherTabs } from '@/lib/storage/otherTabs';
 import { loadFonts } from '@/lib/theme/fonts';
@@ -28,20 +27,17 @@ export function startEarly(): void {
 
 async function openAndRead(): Promise<void> {
   await openRecords();
-  void loadKey();
   await Promise.all([preloadFleet(), preloadCargo(), preloadSightings()]);
-}
-
-/** Uses the wait for the database, after letting its first request leave. */
-async function restoreTradeLists(): Promise<void> {
-  await new Promise((resume) => setTimeout(resume));
-  const lists = ['prices', 'locations', 'travel'] as const;
-  await Promise.all(lists.map((name) => queries.prefetchQuery(restoration(name))));
 }
 
 async function start(): Promise<Outcome> {
   // Without its fonts the app is only plainer, so that failure stops nothing.
-  const [records] = await Promise.allSettled([openAndRead(), loadFonts(), restoreTradeLists()]);
+  const [records] = await Promise.allSettled([
+    openAndRead(),
+    loadFonts(),
+    loadKey(),
+    restoreLists(),
+  ]);
   return records;
 }
 

@@ -6,7 +6,7 @@ import { secrets } from 'expo-secure-store';
 import { App } from '@/app/App';
 import { databaseOf, openRecords } from '@/lib/db/databases';
 import { addShip, editShip, readShips } from '@/lib/fleet/store';
-import { forgetMarket } from '@/lib/market/cache';
+import { forgetMarket, restoreLists } from '@/lib/market/cache';
 import { cachedList } from '@/lib/market/fetching';
 import { queries } from '@/lib/queries';
 import { activeRunsOfShip } from '@/lib/runs/hooks';
@@ -72,6 +72,7 @@ test('a damaged cache is replaced, and the refresh spares a correction', async (
   expect((await stored()).match(/Drake Interplanetary/g)).toHaveLength(1);
   screen.unmount();
   queries.clear();
+  await restoreLists();
   expect(await cachedList('hulls')).toEqual(sampleHulls());
 });
 

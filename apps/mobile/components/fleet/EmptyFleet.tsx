@@ -7,7 +7,6 @@ import { useObstacle } from '@/lib/market/status';
 export function EmptyFleet({ onAdd }: { onAdd: () => void }) {
   const hulls = useHulls();
   const obstacle = useObstacle([hulls]);
-  if (hulls.restoring) return null;
   if (!hulls.data && obstacle?.kind === 'key') {
     const message = 'Add your first ship once you have a key: the ship database comes from UEX.';
     return <KeyNeeded rejected={obstacle.rejected} message={message} />;

@@ -19,7 +19,6 @@ import { KeySteps } from './KeySteps';
 import { SlowNotice } from './SlowNotice';
 
 const BADGES: Record<KeyState, PillProps> = {
-  loading: { label: 'Checking' },
   missing: { label: 'No key', tone: 'warn', icon: 'key-outline' },
   rejected: { label: 'Key rejected', tone: 'bad', icon: 'close' },
   unchecked: { label: 'Key not checked', tone: 'info', icon: 'help' },
@@ -110,13 +109,14 @@ export function KeySettings() {
   return (
     <Section title="Market data" aside={<Pill {...BADGES[key]} />}>
       <Card>
-        {key === 'missing' && (
+        {key === 'missing' ? (
           <>
             <KeySteps />
             <KeyForm label="UEX API key" onAccepted={leaveSample} />
           </>
+        ) : (
+          <StoredKey verdict={key} />
         )}
-        {key !== 'missing' && key !== 'loading' && <StoredKey verdict={key} />}
         <Toggle
           label="Sample data"
           hint="Invented prices, with a fleet and runs kept apart from your own."

@@ -16,10 +16,9 @@ interface MissingListsProps {
 
 /** Stands in for lists that the app does not hold, and says why. */
 export function MissingLists({ lists, onLeave }: MissingListsProps) {
-  const missing = lists.filter(({ data }) => data === undefined);
-  const obstacle = useObstacle(missing);
+  const obstacle = useObstacle(lists.filter(({ data }) => data === undefined));
   const skeleton = <Skeleton label="Loading market data" />;
-  if (!obstacle || missing.some(({ restoring }) => restoring)) return skeleton;
+  if (!obstacle) return skeleton;
   switch (obstacle.kind) {
     case 'key':
       return <KeyNeeded rejected={obstacle.rejected} onLeave={onLeave} />;

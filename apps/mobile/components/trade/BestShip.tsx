@@ -12,15 +12,14 @@ const LISTED_SHIPS = 5;
 
 interface BestShipProps {
   found: Found<Hold> | undefined;
-  searching: boolean;
   /** A ranking, where there is room for more than one line. */
   listed: boolean;
   onShip: (shipId: string) => void;
 }
 
 /** Which owned ship earns most from this start. */
-export function BestShip({ found, searching, listed, onShip }: BestShipProps) {
-  const { wanted, earnings, current } = useShipEarnings(found, searching);
+export function BestShip({ found, listed, onShip }: BestShipProps) {
+  const { wanted, earnings, current } = useShipEarnings(found);
   if (!wanted) return null;
   const inUse = found?.query.ship.shipId;
   const unit = rankingUnit(found?.query.options?.rankBy);

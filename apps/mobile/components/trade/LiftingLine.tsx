@@ -11,13 +11,10 @@ function* weigh({ market, query, routes }: Found) {
 }
 
 /** What Legal only and Same system cost. */
-export function LiftingLine({ found, searching }: { found: Found; searching: boolean }) {
+export function LiftingLine({ found }: { found: Found }) {
   const { legalOnly, sameSystem, rankBy } = found.query.options ?? {};
   const wanted = (legalOnly || sameSystem) && found.routes.length > 0;
-  const start = useMemo(
-    () => (wanted && !searching ? () => weigh(found) : null),
-    [wanted, searching, found],
-  );
+  const start = useMemo(() => (wanted ? () => weigh(found) : null), [wanted, found]);
   const { result } = useAfterthought(start);
   if (!wanted) return null;
   if (!result) {

@@ -5,6 +5,7 @@ import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { useStartRun } from '@/lib/runs/mutations';
 import { tradeStartPreference } from '@/lib/trade/preferences';
 import { useRouteSearch } from '@/lib/trade/search';
+import { Searching } from '@/lib/trade/useAfterthought';
 import { useTradeWish } from '@/lib/trade/useTradeWish';
 import { BestShip } from './BestShip';
 import { FilterBar } from './FilterBar';
@@ -19,10 +20,9 @@ const setStart = (id: string) => setPreference(tradeStartPreference, id);
 export function TradeFinder() {
   const { twoPanes } = useFormFactor();
   const [shipChoice, chooseShip] = useShipChoice('trade');
-  const search = useRouteSearch(useTradeWish(shipChoice));
-  const { found, searching } = search;
+  const { found, searching } = useRouteSearch(useTradeWish(shipChoice));
   const startRun = useStartRun();
-  const bestShip = <BestShip {...search} listed={twoPanes} onShip={chooseShip} />;
+  const bestShip = <BestShip found={found} listed={twoPanes} onShip={chooseShip} />;
   const controls = (
     <Column gap="sm">
       <Column gap="xs">
@@ -31,16 +31,19 @@ export function TradeFinder() {
       </Column>
       <RunInHand />
       {!twoPanes && bestShip}
-      {found && <LiftingLine found={found} searching={searching} />}
+      {found && <LiftingLine found={found} />}
     </Column>
   );
   return (
-    <RouteList
-      {...search}
-      controls={controls}
-      aside={bestShip}
-      onPick={(route) => found && startRun(route, found)}
-      onStart={setStart}
-    />
+    <Searching value={searching}>
+      <RouteList
+        found={found}
+        searching={searching}
+        controls={controls}
+        aside={bestShip}
+        onPick={(route) => found && startRun(route, found)}
+        onStart={setStart}
+      />
+    </Searching>
   );
 }

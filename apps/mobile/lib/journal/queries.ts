@@ -56,8 +56,7 @@ async function readFollowed(sql: Sql) {
   return { waiting, recorded, drafted, contracts: await listHaulContracts(sql), now: Date.now() };
 }
 
-const isComing = ({ data, restoring, refreshing }: MarketList<unknown>) =>
-  !data && (restoring || refreshing);
+const isComing = ({ data, refreshing }: MarketList<unknown>) => !data && refreshing;
 
 /** Null until everything has loaded. With no market at all, trades and contracts still match. */
 export function useReview() {

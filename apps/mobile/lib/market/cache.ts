@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { queries } from '@/lib/queries';
 import { clearKey } from './key';
-import { FRESH_FOR, listKey, LIVE_LISTS } from './lists';
+import { LIST_NAMES, listKey, LIVE_LISTS } from './lists';
 
 /** Raise it only when stored records can no longer be read, since that leaves nothing offline. */
 const FORMAT = '1';
@@ -34,7 +34,7 @@ export const useHasUnsavedLists = (): boolean =>
 
 const storageKey = (name: string) => `market.${name}`;
 
-/** One entry a list: Android allows about 2 MB each, and a screen restores only what it needs. */
+/** One entry a list: Android allows about 2 MB each, and a refresh rewrites only its own. */
 const storeOf = (name: ListName) => ({
   queryClient: queries,
   buster: FORMAT,
@@ -80,23 +80,18 @@ export const expireUndatedLists = (): Promise<void> =>
     { cancelRefetch: false },
   );
 
-/** Reads a list from storage, once. A damaged one is discarded, and then fetched like a new one. */
-export const restoration = (name: ListName) =>
-  queryOptions({
-    queryKey: ['market', 'restored', name],
-    async queryFn() {
-      await Promise.allSettled([persistQueryClientRestore({ ...storeOf(name), maxAge: Infinity })]);
-      void expireUndatedLists();
-      return true;
-    },
-    staleTime: 'static',
-    networkMode: 'always',
-  });
+/** Reads every list from storage. A damaged one is discarded, and then fetched like a new one. */
+export async function restoreLists(): Promise<void> {
+  await Promise.allSettled(
+    LIST_NAMES.map((name) => persistQueryClientRestore({ ...storeOf(name), maxAge: Infinity })),
+  );
+  await expireUndatedLists();
+}
 
 /** Removes the key and every list, from memory and from storage. */
 export async function forgetMarket(): Promise<void> {
   await clearKey();
-  await AsyncStorage.multiRemove(Object.keys(FRESH_FOR).map(storageKey));
+  await AsyncStorage.multiRemove(LIST_NAMES.map(storageKey));
   queries.setQueryData(unsavedLists.queryKey, {});
   await queries.resetQueries({ queryKey: LIVE_LISTS });
 }

@@ -6,7 +6,7 @@ import { queryOptions, type QueryKey } from '@tanstack/react-query';
 import { followHulls } from '@/lib/fleet/store';
 import { queries } from '@/lib/queries';
 import { inSampleMode } from '@/lib/settings/sampleMode';
-import { restoration, saveList } from './cache';
+import { saveList } from './cache';
 import { callProvider, retryDelay } from './key';
 import { FRESH_FOR, listKey, type Source } from './lists';
 
@@ -15,18 +15,13 @@ const sample = sampleMarket({ now: () => Date.now() });
 const keptList = <Name extends ListName>(name: Name) =>
   queries.getQueryData<KeptList<ListOf<Name>>>(listKey('live', name));
 
-async function restored<Name extends ListName>(name: Name): Promise<ListOf<Name> | undefined> {
-  await queries.fetchQuery(restoration(name));
-  return keptList(name)?.list;
-}
-
 /** A list that another is built on: fresh if it can be had, else the cached one. */
 async function foundation<Name extends ListName>(name: Name): Promise<ListOf<Name>> {
-  const cached = await restored(name);
   try {
     return (await queries.fetchQuery(listQuery('live', name))).list;
   } catch (error) {
-    if (cached) return cached;
+    const cached = keptList(name);
+    if (cached) return cached.list;
     throw error;
   }
 }
@@ -78,7 +73,7 @@ export const listQuery = <Name extends ListName>(source: Source, name: Name) =>
   });
 
 async function fetchWares(terminal: Location): Promise<KeptList<readonly Ware[]>> {
-  const hulls = await restored('hulls');
+  const hulls = keptList('hulls')?.list;
   const fetched = await callProvider('wares', (market, signal) =>
     market.wares(terminal, { signal, hulls }),
   );
@@ -100,7 +95,7 @@ export async function cachedList<Name extends ListName>(
 ): Promise<ListOf<Name> | undefined> {
   return inSampleMode()
     ? (await queries.fetchQuery(listQuery('sample', name))).list
-    : restored(name);
+    : keptList(name)?.list;
 }
 
 /** Stores each list as it arrives. Returns its own undo. */

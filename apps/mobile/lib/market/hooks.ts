@@ -10,7 +10,6 @@ import { useMemo } from 'react';
 import { queries } from '@/lib/queries';
 import { useSampleMode } from '@/lib/settings/sampleMode';
 import { useSeenPrices } from '@/lib/sightings/hooks';
-import { restoration } from './cache';
 import { listQuery, waresQuery } from './fetching';
 import { isUsable, retestRejectedKey, useKeyState } from './key';
 
@@ -21,74 +20,62 @@ export interface MarketList<List> {
   fetchedAt: number | null;
   /** Malformed rows that were left out. */
   skipped: number;
-  /** Storage has not been read yet, so a missing list may still turn up. */
-  restoring: boolean;
   refreshing: boolean;
   /** Why the last fetch failed. Any `data` is from before it. */
   problem: MarketProblem | null;
   refresh(): Promise<void>;
 }
 
-function useListQuery<Name extends ListName>(name: Name) {
+/** Where lists come from, and whether it can be asked. */
+function useSource() {
   const sample = useSampleMode();
   const key = useKeyState();
+  return { source: sample ? 'sample' : 'live', enabled: sample || isUsable(key) } as const;
+}
+
+function useListQuery<Name extends ListName>(name: Name) {
+  const { source, enabled } = useSource();
   // Options that keep their identity and have their defaults are not gone through on each draw.
-  const restoring = useMemo(
-    () => queries.defaultQueryOptions({ ...restoration(name), enabled: !sample }),
-    [name, sample],
+  const options = useMemo(
+    () => queries.defaultQueryOptions({ ...listQuery(source, name), enabled }),
+    [name, source, enabled],
   );
-  const restored = useQuery(restoring).data === true;
-  const enabled = sample || (restored && isUsable(key));
-  const fetching = useMemo(
-    () => queries.defaultQueryOptions({ ...listQuery(sample ? 'sample' : 'live', name), enabled }),
-    [name, sample, enabled],
-  );
-  const query = useQuery(fetching);
-  return { query, enabled, restoring: !sample && (!restored || key === 'loading') };
+  return useQuery(options);
 }
 
 const SHORT_REPLY: MarketProblem = { kind: 'badReply', flaw: 'short' };
 
-interface ListQuery<List> {
-  query: UseQueryResult<KeptList<List>>;
-  enabled: boolean;
-  restoring: boolean;
-}
-
-function marketList<List>(
+function useMarketList<List>(
   name: MarketList<List>['name'],
-  { query, enabled, restoring }: ListQuery<List>,
+  query: UseQueryResult<KeptList<List>>,
 ): MarketList<List> {
-  const { data, error } = query;
+  // The query's result is a new object at each draw, while these keep their identity.
+  const { data, dataUpdatedAt, error, isEnabled, isFetching, refetch } = query;
   return {
     name,
     data: data?.list,
-    fetchedAt: data ? (data.fetchedAt ?? query.dataUpdatedAt) : null,
+    fetchedAt: data ? (data.fetchedAt ?? dataUpdatedAt) : null,
     skipped: data?.skipped ?? 0,
-    restoring,
-    refreshing: query.isFetching,
+    refreshing: isFetching,
     problem: error ? problemOf(error) : data?.doubts ? SHORT_REPLY : null,
-    async refresh() {
-      if (enabled || (await retestRejectedKey())) await query.refetch({ cancelRefetch: false });
+    refresh: async () => {
+      if (isEnabled || (await retestRejectedKey())) await refetch({ cancelRefetch: false });
     },
   };
 }
 
 const useList = <Name extends ListName>(name: Name): MarketList<ListOf<Name>> =>
-  marketList(name, useListQuery(name));
+  useMarketList(name, useListQuery(name));
 
 /** What one terminal deals in, other than commodities. It is fetched on demand, and not stored. */
 export function useWares(terminal: Location): MarketList<readonly Ware[]> {
-  const sample = useSampleMode();
-  const key = useKeyState();
-  const enabled = sample || isUsable(key);
-  const query = useQuery({ ...waresQuery(sample ? 'sample' : 'live', terminal), enabled });
-  return marketList('wares', { query, enabled, restoring: !sample && key === 'loading' });
+  const { source, enabled } = useSource();
+  return useMarketList('wares', useQuery({ ...waresQuery(source, terminal), enabled }));
 }
 
 /** Only the data, so that the caller is not drawn again each time a refresh starts or ends. */
 const useListData = <Name extends ListName>(name: Name): ListOf<Name> | undefined =>
-  useListQuery(name).query.data?.list;
+  useListQuery(name).data?.list;
 
 export const useHulls = () => useList('hulls');
 export const useLocations = () => useList('locations');

@@ -20,7 +20,7 @@ import { LIVE_LISTS } from './lists';
 
 /** `unchecked` is a key that the browser would not send. */
 export type Verdict = 'valid' | 'unchecked' | 'rejected';
-export type KeyState = Verdict | 'loading' | 'missing';
+export type KeyState = Verdict | 'missing';
 
 export const isUsable = (key: KeyState): boolean => key === 'valid' || key === 'unchecked';
 
@@ -34,8 +34,8 @@ interface Session {
   requests: AbortController;
 }
 
-/** Undefined until secure storage has been read, and null without a key. */
-const useSession = create<{ session?: Session | null }>(() => ({}));
+/** Null without a key. */
+const useSession = create<{ session: Session | null }>(() => ({ session: null }));
 
 /** The provider has refused good keys under load, so a rejected key is marked and kept. */
 const rejectedPreference = definePreference('marketKeyRejected', z.boolean(), false);
@@ -47,13 +47,13 @@ const sessionWith = (key: string): Session => ({
   requests: new AbortController(),
 });
 
-const currentSession = (): Session | null => useSession.getState().session ?? null;
+const currentSession = (): Session | null => useSession.getState().session;
 
 export function useKeyState(): KeyState {
   const session = useSession((state) => state.session);
   const [rejected] = usePreference(rejectedPreference);
   const [unchecked] = usePreference(uncheckedPreference);
-  if (!session) return session === undefined ? 'loading' : 'missing';
+  if (!session) return 'missing';
   return rejected ? 'rejected' : unchecked ? 'unchecked' : 'valid';
 }
 
@@ -139,7 +139,6 @@ export async function clearKey(): Promise<void> {
 }
 
 export async function loadKey(): Promise<void> {
-  useSession.setState({ session: undefined });
   const key = await readSecret('marketKey').catch(reportFailure);
   useSession.setState({ session: key ? sessionWith(key) : null });
 }

@@ -12,6 +12,8 @@ export const FRESH_FOR: Record<ListName, number> = {
   travel: 24 * millisecondsInHour,
 };
 
+export const LIST_NAMES = Object.keys(FRESH_FOR) as ListName[];
+
 export const LIVE_LISTS = ['market', 'live'] as const;
 
 export const listKey = (source: Source, name: ListName) => ['market', source, name] as const;

@@ -1,11 +1,11 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
-import { use } from 'react';
+import { useContext } from 'react';
 import { isTab } from './destinations';
 import type { TabName } from './routes';
 
 /** Shows a tab from any screen, closing whatever is over it. */
 export function useOpenTab(): (name: TabName) => void {
-  const root = use(NavigationContainerRefContext);
+  const root = useContext(NavigationContainerRefContext);
   const onTab = () => isTab(root?.getCurrentRoute()?.name ?? '');
   return (name) => {
     if (onTab()) return root?.navigate(name);

@@ -17,7 +17,7 @@ import {
 import { useMemo } from 'react';
 import { usePreference } from '@/lib/db/preferences';
 import { newId } from '@/lib/db/records';
-import { useAtlas, useCommodities, usePrices, useTravelModel } from '@/lib/market/hooks';
+import { commoditiesOf, useAtlas, usePrices, useTravelModel } from '@/lib/market/hooks';
 import { staleHoursPreference } from '@/lib/settings/general';
 import { routeOptionsPreference } from './preferences';
 import { useTask } from './useTask';
@@ -73,13 +73,12 @@ function* find<Ship extends TradeShip>(
 export function useNamedMarket(): NamedMarket | null {
   const atlas = useAtlas();
   const prices = usePrices().data;
-  const commodities = useCommodities();
   const travel = useTravelModel();
   return useMemo(() => {
-    if (!atlas || !prices || !commodities || !travel) return null;
-    const names = { terminalName: atlas.name, commodityName: commodities.name };
+    if (!atlas || !prices || !travel) return null;
+    const names = { terminalName: atlas.name, commodityName: commoditiesOf(prices).name };
     return { locations: atlas.all, prices, travel, atlas, newId, ...names };
-  }, [atlas, prices, commodities, travel]);
+  }, [atlas, prices, travel]);
 }
 
 /** Routes that follow `wish`, which has to keep its identity between renders. */

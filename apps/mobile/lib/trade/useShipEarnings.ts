@@ -27,7 +27,7 @@ function* compare({ market, query }: Found<Hold>, holds: Hold[]): Task<ShipEarni
  * The fleet's flyable cargo ships, best earner first. `wanted` is false when there is no choice
  * to make.
  */
-export function useShipEarnings(found: Found<Hold> | undefined, searching: boolean) {
+export function useShipEarnings(found: Found<Hold> | undefined) {
   const { ships } = useFleet();
   const cargo = useCargo();
   const holds = useMemo(
@@ -39,8 +39,8 @@ export function useShipEarnings(found: Found<Hold> | undefined, searching: boole
   );
   const wanted = holds.length > 1;
   const start = useMemo(
-    () => (wanted && found && !searching ? () => compare(found, holds) : null),
-    [wanted, found, searching, holds],
+    () => (wanted && found ? () => compare(found, holds) : null),
+    [wanted, found, holds],
   );
   const { result, current } = useAfterthought(start);
   return { wanted, earnings: result ?? [], current };

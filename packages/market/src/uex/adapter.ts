@@ -38,8 +38,9 @@ export function uexAdapter(source: ReplySource): MarketData {
       await source(KEY_TEST, { id_commodity: 1 }, signal);
     },
     withholdsKey: () => false,
-    hulls: call(readHulls),
-    locations: call(readLocations),
+    // No reader is named outside its call, so the app builds their schemas only when it fetches.
+    hulls: call((reader) => readHulls(reader)),
+    locations: call((reader) => readLocations(reader)),
     prices: call((reader, held) => readPrices(reader, locations(reader, held))),
     travel: call(async (reader, held) => readTravel(reader, await locations(reader, held))),
     shopStock: call((reader, held) =>
