@@ -74,7 +74,7 @@ export function CargoList({ cargo }: { cargo: readonly CargoLine[] }) {
     <>
       <Panes share={0.33} left={twoPanes && <Scroller>{summary}</Scroller>} right={list} />
       {editing && <CargoSheet line={editing} onClose={() => setEditing(undefined)} />}
-      {selling && <SellCargoSheet cargo={cargo} onClose={() => setSelling(false)} />}
+      {selling && <SellCargoSheet onClose={() => setSelling(false)} />}
     </>
   );
 }

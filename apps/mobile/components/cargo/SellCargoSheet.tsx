@@ -1,9 +1,8 @@
 import { holdOfShip } from '@companion/rules/fleet';
-import type { CargoLine } from '@companion/rules/ledger';
 import { useState } from 'react';
 import { LocationField } from '@/components/market/LocationField';
 import { Choices } from '@/components/ui/Chip';
-import { useLastTerminal } from '@/lib/cargo/hooks';
+import { useCargo, useLastTerminal } from '@/lib/cargo/hooks';
 import { usePreference } from '@/lib/db/preferences';
 import { useFleet } from '@/lib/fleet/hooks';
 import { shipLabel } from '@/lib/ledger/wording';
@@ -11,13 +10,8 @@ import { tradeStartPreference } from '@/lib/trade/preferences';
 import { SaleSheet } from './SaleSheet';
 
 /** Plans the sale of all that one ship has aboard, from where it last traded. */
-export function SellCargoSheet({
-  cargo,
-  onClose,
-}: {
-  cargo: readonly CargoLine[];
-  onClose: () => void;
-}) {
+export function SellCargoSheet({ onClose }: { onClose: () => void }) {
+  const cargo = useCargo() ?? [];
   const { ships, active } = useFleet();
   const laden = [...new Set(cargo.map((line) => line.shipId))];
   const [shipId, setShipId] = useState(laden.find((id) => id === active?.id) ?? laden[0] ?? null);

@@ -1,6 +1,5 @@
 import { asPlanned } from '@companion/rules/ledger';
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DealSheet } from '@/components/ledger/DealSheet';
 import { SightingSheet } from '@/components/sightings/SightingSheet';
@@ -11,7 +10,6 @@ import { useAnswers } from '@/lib/cockpit/useAnswers';
 import { useEvening } from '@/lib/cockpit/useEvening';
 import { useFlight } from '@/lib/cockpit/useFlight';
 import { usePrompt, type Situation } from '@/lib/cockpit/usePrompt';
-import type { KioskSheet } from '@/lib/cockpit/useRunTask';
 import { space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { StepWords } from './StepWords';
@@ -56,12 +54,12 @@ function AfterFlight(situation: Situation) {
 function Contents() {
   const flight = useFlight();
   const answers = useAnswers();
-  const [sheet, setSheet] = useState<KioskSheet>();
+  const { sheet, open, report } = answers;
   const Shown = flight.run || flight.visit ? Prompted : AfterFlight;
-  const sheetProps = { onSaved: answers.report, onClose: () => setSheet(undefined) };
+  const sheetProps = { onSaved: report, onClose: () => open(null) };
   return (
     <>
-      {flight.loaded && <Shown flight={flight} answers={answers} open={setSheet} />}
+      {flight.loaded && <Shown flight={flight} answers={answers} />}
       {sheet?.kind === 'deal' && <DealSheet deal={asPlanned(sheet.action)} {...sheetProps} />}
       {sheet?.kind === 'sighting' && (
         <SightingSheet

@@ -8,7 +8,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pairedBridge } from '@/lib/bridge/test/fakeBridge';
 import { addShip } from '@/lib/fleet/store';
 import { addContract } from '@/lib/hauling/contracts';
-import { connected, press, write } from '@/lib/journal/test/game';
+import { connected, event, press, trade, write } from '@/lib/journal/test/game';
 import { writeBooks } from '@/lib/ledger/write';
 import { launchApp, visit } from '@/test/launch';
 
@@ -109,6 +109,24 @@ test('a run and a haul share the strip, and a leg that cannot be bought is skipp
   await press('Dismiss');
   await press('Skip leg');
   await says('Fly to Baijini Point to load');
+});
+
+test('losing another ship than the run’s offers to write that ship’s cargo off', async () => {
+  const emit = await connected();
+  await write(addRun);
+  const hull = sampleHulls().find(({ name }) => name === 'Constellation Andromeda');
+  await write((sql) => addShip(sql, hull));
+  await visit('Controls');
+  const boarded = event('ship', 'Boarded', { hull: hull.name });
+  const aboard = { totals: { ...NO_TOTALS, ship: hull.name } };
+  await emit([boarded, trade('buy', 'Stims', 40, 160_000)], aboard);
+  await press('Add cargo');
+  await press('Make active');
+  await says('Buy 4 SCU Processed Food');
+
+  const wreck = event('combat', 'Lost', { lostShip: hull.name });
+  await emit([{ ...wreck, ts: Date.now() + 1000 }], aboard);
+  await says('Your ship was lost. Write off 40 SCU Stims?');
 });
 
 test('differing bindings never hide that the game is not in front', async () => {

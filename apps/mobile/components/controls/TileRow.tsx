@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Text } from '@/components/ui/Text';
-import { useEditTiles, useMoveTile } from '@/lib/controls/tiles';
+import { useTileChanges } from '@/lib/controls/tiles';
 import { space, TOUCH_TARGET } from '@/lib/theme/tokens';
 
 interface TileRowProps {
@@ -20,8 +20,7 @@ interface TileRowProps {
 /** A tile in the Layout editor: drag it by its handle, or move it with the arrows. */
 export function TileRow({ tile, position, last, onEdit }: TileRowProps) {
   const { id, label, hidden } = tile;
-  const editTiles = useEditTiles();
-  const moveTile = useMoveTile();
+  const { edit, move } = useTileChanges();
   return (
     <Card flush style={styles.row}>
       <Sortable.Handle>
@@ -46,19 +45,19 @@ export function TileRow({ tile, position, last, onEdit }: TileRowProps) {
         icon="arrow-up"
         label={`Move ${label} up`}
         disabled={position === 0}
-        onPress={() => moveTile(id, position - 1)}
+        onPress={() => move(id, position - 1)}
       />
       <IconButton
         icon="arrow-down"
         label={`Move ${label} down`}
         disabled={last}
-        onPress={() => moveTile(id, position + 1)}
+        onPress={() => move(id, position + 1)}
       />
       <IconButton
         icon={hidden ? 'eye-off-outline' : 'eye-outline'}
         label={`${hidden ? 'Show' : 'Hide'} ${label}`}
         tone={hidden ? 'neutral' : 'good'}
-        onPress={() => editTiles([{ id, hidden: !hidden }])}
+        onPress={() => edit([{ id, hidden: !hidden }])}
       />
     </Card>
   );

@@ -17,7 +17,7 @@ import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { useBindings } from '@/lib/controls/bindings';
-import { useAddTile, useDeleteTile, useEditTiles } from '@/lib/controls/tiles';
+import { useTileChanges } from '@/lib/controls/tiles';
 import { KeyPicker } from './KeyPicker';
 import { TileFace } from './TileFace';
 import { TileFields } from './TileFields';
@@ -34,9 +34,7 @@ interface TileSheetProps {
 }
 
 export function TileSheet({ tiles, tile, group, onSaved, onClose }: TileSheetProps) {
-  const addTile = useAddTile();
-  const editTiles = useEditTiles();
-  const deleteTile = useDeleteTile();
+  const { add, edit, remove } = useTileChanges();
   const form = useForm<TileForm>({
     resolver: zodResolver(tile?.builtIn ? builtInFormSchema : tileFormSchema),
     defaultValues: tile ?? { ...BLANK_TILE, group },
@@ -55,14 +53,12 @@ export function TileSheet({ tiles, tile, group, onSaved, onClose }: TileSheetPro
   const save = form.handleSubmit(async (values) => {
     // Stored, so that the guard also holds when the game's bindings cannot be read.
     const guarded = { ...values, guarded: values.guarded || danger !== null };
-    if (!(await (tile ? editTiles([{ ...guarded, id: tile.id }]) : addTile(guarded)))) return;
+    if (!(await (tile ? edit([{ ...guarded, id: tile.id }]) : add(guarded)))) return;
     onSaved(values.group);
     onClose();
   });
 
-  async function remove(own: Tile) {
-    if (await deleteTile(own)) onClose();
-  }
+  const discard = async () => tile && (await remove(tile)) && onClose();
 
   return (
     <Sheet
@@ -72,7 +68,7 @@ export function TileSheet({ tiles, tile, group, onSaved, onClose }: TileSheetPro
       footer={
         <>
           {tile && !tile.builtIn && (
-            <Button label="Delete" mode="contained-tonal" tone="bad" onPress={() => remove(tile)} />
+            <Button label="Delete" mode="contained-tonal" tone="bad" onPress={discard} />
           )}
           <Button label="Save tile" onPress={save} grow />
         </>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { useMoveTile } from '@/lib/controls/tiles';
+import { useTileChanges } from '@/lib/controls/tiles';
 import { space } from '@/lib/theme/tokens';
 import { TileRow } from './TileRow';
 
@@ -17,12 +17,12 @@ interface TileSorterProps {
 
 export function TileSorter({ tiles, onEdit, children }: TileSorterProps) {
   const scroller = useAnimatedRef<Animated.ScrollView>();
-  const moveTile = useMoveTile();
+  const { move } = useTileChanges();
   // The list keeps a dragged order by itself. If saving that fails, it starts again from the records.
   const [failedDrags, setFailedDrags] = useState(0);
 
   async function drop(id: string, to: number) {
-    if (!(await moveTile(id, to))) setFailedDrags((count) => count + 1);
+    if (!(await move(id, to))) setFailedDrags((count) => count + 1);
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { TouchPadProps } from './touchPadProps';
@@ -11,19 +10,15 @@ const ANY_DISTANCE = 10_000;
  */
 export function TouchPad(props: TouchPadProps) {
   const { label, hint, disabled, testID, onDown, onUp, onActivate, children } = props;
-  const gesture = useMemo(
-    () =>
-      Gesture.LongPress()
-        .minDuration(0)
-        .maxDistance(ANY_DISTANCE)
-        .shouldCancelWhenOutside(false)
-        .enabled(!disabled)
-        .withTestId(testID)
-        .runOnJS(true)
-        .onStart(onDown)
-        .onFinalize(onUp),
-    [disabled, testID, onDown, onUp],
-  );
+  const gesture = Gesture.LongPress()
+    .minDuration(0)
+    .maxDistance(ANY_DISTANCE)
+    .shouldCancelWhenOutside(false)
+    .enabled(!disabled)
+    .withTestId(testID)
+    .runOnJS(true)
+    .onStart(onDown)
+    .onFinalize(onUp);
   const activate = () => !disabled && onActivate();
   // TalkBack and keyboards send a click, as Pressable relies on. View's types leave the prop out.
   const androidActivation = {

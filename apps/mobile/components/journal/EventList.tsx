@@ -1,6 +1,7 @@
 import { eventsMatching, type Topic } from '@companion/rules/follow';
-import { eventId, type SessionTotals } from '@companion/shared/journal';
-import { useDeferredValue, type ReactNode } from 'react';
+import { eventId, type JournalEvent, type SessionTotals } from '@companion/shared/journal';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ItemList } from '@/components/data/ItemList';
 import { Button } from '@/components/ui/Button';
@@ -9,9 +10,10 @@ import { Box } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { useJournal } from '@/lib/journal/feed';
 import { useStanding } from '@/lib/journal/looks';
-import { useStillList } from '@/lib/journal/useStillList';
 import { space } from '@/lib/theme/tokens';
 import { EventRow } from './EventRow';
+
+const TOP_ZONE = 8;
 
 interface EventListProps {
   topic?: Topic | null;
@@ -25,9 +27,15 @@ interface EventListProps {
 export function EventList({ topic = null, query = '', wide, header }: EventListProps) {
   // Deferred, so that a key press can interrupt the drawing.
   const { events: all, totals: liveTotals } = useDeferredValue(useJournal());
-  const standing = useStanding();
-  const list = useStillList({ events: all, totals: liveTotals, trouble: standing.trouble });
-  const { events, totals, trouble } = list.content;
+  const live = { events: all, totals: liveTotals, trouble: useStanding().trouble };
+  const [held, hold] = useState<typeof live>();
+  const { events, totals, trouble } = held ?? live;
+  const list = useRef<FlashListRef<JournalEvent>>(null);
+
+  function showNewest() {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    hold(undefined);
+  }
 
   const shown = eventsMatching(events, topic, query);
   const arrived = all === events ? [] : all.filter((event) => !events.includes(event));
@@ -48,8 +56,10 @@ export function EventList({ topic = null, query = '', wide, header }: EventListP
   return (
     <Box grow style={styles.frame}>
       <ItemList
-        ref={list.ref}
-        onScroll={list.onScroll}
+        ref={list}
+        onScroll={({ nativeEvent }) =>
+          hold(nativeEvent.contentOffset.y > TOP_ZONE ? (held ?? live) : undefined)
+        }
         items={shown}
         keyOf={eventId}
         render={(event) => <EventRow event={event} wide={wide} />}
@@ -59,7 +69,7 @@ export function EventList({ topic = null, query = '', wide, header }: EventListP
       />
       {unseen > 0 && (
         <Box style={styles.float}>
-          <Button label={`${unseen} new`} icon="arrow-up" onPress={list.showNewest} />
+          <Button label={`${unseen} new`} icon="arrow-up" onPress={showNewest} />
         </Box>
       )}
     </Box>

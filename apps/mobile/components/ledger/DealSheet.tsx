@@ -8,7 +8,6 @@ import { FormNumber } from '@/components/forms/NumberField';
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { announceWithUndo } from '@/lib/feedback/toast';
-import { useRemoveDeal } from '@/lib/ledger/deals';
 import { useDealForm } from '@/lib/ledger/useDealForm';
 import type { Undo } from '@/lib/ledger/useLedger';
 import { DEAL_VERBS } from '@/lib/ledger/wording';
@@ -24,8 +23,7 @@ interface DealSheetProps {
 
 /** Render it only while it is open. */
 export function DealSheet({ deal, onSaved, onClose }: DealSheetProps) {
-  const remove = useRemoveDeal();
-  const { control, isDirty, save } = useDealForm(deal, (message, undo) => {
+  const { control, isDirty, save, remove } = useDealForm(deal, (message, undo) => {
     onClose();
     (onSaved ?? announceWithUndo)(message, undo);
   });
@@ -33,6 +31,7 @@ export function DealSheet({ deal, onSaved, onClose }: DealSheetProps) {
   const recorded = 'id' in deal;
   const verb = DEAL_VERBS[deal.kind];
   const number = { control, decimal: true, selectTextOnFocus: true, onSubmitEditing: save };
+  const price = { ...number, name: 'price', unit: 'aUEC' } as const;
 
   return (
     <Sheet
@@ -63,15 +62,9 @@ export function DealSheet({ deal, onSaved, onClose }: DealSheetProps) {
       )}
       <FieldRow>
         <FormNumber {...number} name="scu" label="Amount" unit="SCU" />
-        {isTrade(deal) && <FormNumber {...number} name="price" label="Price per SCU" unit="aUEC" />}
+        {isTrade(deal) && <FormNumber {...price} label="Price per SCU" />}
         {deal.kind === 'note' && (
-          <FormNumber
-            {...number}
-            name="price"
-            label="Cost per SCU"
-            unit="aUEC"
-            placeholder="Unknown"
-          />
+          <FormNumber {...price} label="Cost per SCU" placeholder="Unknown" />
         )}
       </FieldRow>
       {isTrade(deal) && (

@@ -43,17 +43,8 @@ export function SystemMap({ stopIds, reached = 0, fill, height = 260 }: SystemMa
   const hereId = useDeferredValue(useLastKnownPlace());
   if (!chart || !travel) return null;
 
-  const sketch =
-    size &&
-    sketchRoute({
-      chart,
-      travel,
-      stopIds,
-      reached,
-      hereId,
-      ...size,
-      height: size.height - KEY_HEIGHT,
-    });
+  const route = { chart, travel, stopIds, reached, hereId };
+  const sketch = size && sketchRoute({ ...route, ...size, height: size.height - KEY_HEIGHT });
   return (
     <View
       onLayout={onLayout}

@@ -3,10 +3,13 @@ import {
   asPlanned,
   destinationOf,
   expectedProfit,
+  nextAction,
+  parcelsOfLegs,
   plannedProfit,
   scuOf,
   type Entry,
   type Leg,
+  type Run,
 } from '@companion/rules/ledger';
 import { scu, signed } from '@companion/shared/format';
 import { LEG_STATUSES, type LegStatus, type Side } from '@companion/shared/ledger';
@@ -20,7 +23,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
-import { useQuotesOf } from '@/lib/cargo/hooks';
+import { useCargo, useQuotesOf } from '@/lib/cargo/hooks';
 import { announced } from '@/lib/ledger/useLedger';
 import { useAtlas } from '@/lib/market/hooks';
 import { useRunChanges } from '@/lib/runs/mutations';
@@ -32,19 +35,16 @@ import { LegLoads } from './LegLoads';
 const STATUSES = LEG_STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }));
 
 interface LegStepProps {
+  run: Run;
   leg: Leg;
-  shipId: string | null;
-  /** What Cargo Notes has of it. */
-  aboardScu: number;
-  current: boolean;
-  last: boolean;
   onDeal: (deal: Entry) => void;
   onSell: () => void;
 }
 
-export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell }: LegStepProps) {
+export function LegStep({ run, leg, onDeal, onSell }: LegStepProps) {
   const [atlas, quotesOf] = [useAtlas(), useQuotesOf()];
   const { setStatus, resume } = useRunChanges();
+  const aboardScu = scuOf(parcelsOfLegs(useCargo() ?? [], [leg]));
   const { status, commodityName, number, real } = leg;
   const [sold, deferred] = [status === 'sold', status === 'deferred'];
   const profit = expectedProfit(leg, quotesOf);
@@ -75,10 +75,10 @@ export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell 
 
   return (
     <Step
-      state={sold ? 'done' : current ? 'current' : 'ahead'}
+      state={sold ? 'done' : leg === nextAction(run)?.leg ? 'current' : 'ahead'}
       number={number}
       icon={deferred ? 'pause' : undefined}
-      last={last}
+      last={leg === run.legs.at(-1)}
     >
       <Column gap="xs" role="group" aria-label={`Leg ${number}: ${commodityName}`}>
         <FigureLine
@@ -107,7 +107,7 @@ export function LegStep({ leg, shipId, aboardScu, current, last, onDeal, onSell 
         </Text>
         {status === 'planned' && <LegLoads leg={leg} />}
         {leg.deals.map((deal) => (
-          <DealRow key={deal.id} deal={deal} shipId={shipId} onPress={onDeal} />
+          <DealRow key={deal.id} deal={deal} shipId={run.shipId} onPress={onDeal} />
         ))}
         {sold ? (
           <Text

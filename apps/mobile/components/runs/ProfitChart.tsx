@@ -1,4 +1,4 @@
-import { barStarts, profitOverTime, type Period } from '@companion/rules/ledger';
+import { barStarts, profitOverTime, sum, type Period } from '@companion/rules/ledger';
 import { compact, signed } from '@companion/shared/format';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
@@ -28,7 +28,7 @@ export function ProfitChart() {
   const starts = barStarts(period, useNow());
   const bars = profitOverTime(useProfitSince(starts[0]!) ?? [], starts);
   const profits = bars.map(({ profit }) => profit);
-  const total = profits.reduce((sum, profit) => sum + profit, 0);
+  const total = sum(bars, ({ profit }) => profit);
   const [top, bottom] = [Math.max(0, ...profits), Math.min(0, ...profits)];
   const scale = top > bottom ? (HEIGHT - 1) / (top - bottom) : 0;
   const zero = HEIGHT - 0.5 + bottom * scale;

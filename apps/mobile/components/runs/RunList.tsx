@@ -33,6 +33,7 @@ interface RunListProps {
 export function RunList({ header, split }: RunListProps) {
   const openTab = useOpenTab();
   const findRoute = { label: 'Find a route', onPress: () => openTab('Trade') };
+  const none = { icon: 'trail-sign-outline', action: findRoute } as const;
   const totals = useRunTotals();
   const [chosen, setChosen] = useState<(typeof LISTS)[number]['value']>();
   const [deal, setDeal] = useState<Deal>();
@@ -46,16 +47,7 @@ export function RunList({ header, split }: RunListProps) {
     return (
       <Scroller wide>
         {header}
-        {totals ? (
-          <EmptyView
-            icon="trail-sign-outline"
-            title="No runs yet"
-            message={message}
-            action={findRoute}
-          />
-        ) : (
-          <Skeleton />
-        )}
+        {totals ? <EmptyView {...none} title="No runs yet" message={message} /> : <Skeleton />}
       </Scroller>
     );
   }
@@ -102,11 +94,7 @@ export function RunList({ header, split }: RunListProps) {
         </>
       }
       empty={
-        <EmptyView
-          icon="trail-sign-outline"
-          title={status === 'deals' ? 'No deals yet' : `No ${status} runs`}
-          action={findRoute}
-        />
+        <EmptyView {...none} title={status === 'deals' ? 'No deals yet' : `No ${status} runs`} />
       }
     />
   );

@@ -1,12 +1,5 @@
 import { courseOf } from '@companion/rules/cockpit';
-import {
-  nextAction,
-  parcelsOfLegs,
-  saleQueryOf,
-  scuOf,
-  type Entry,
-  type Run,
-} from '@companion/rules/ledger';
+import { parcelsOfLegs, saleQueryOf, scuOf, type Entry, type Run } from '@companion/rules/ledger';
 import { useState } from 'react';
 import { SaleSheet } from '@/components/cargo/SaleSheet';
 import { ScrollingPanes } from '@/components/layout/ScrollingPanes';
@@ -31,7 +24,6 @@ export function RunView({ run }: { run: Run }) {
   const [deal, setDeal] = useState<Entry>();
   const [selling, setSelling] = useState(false);
   const sell = () => setSelling(true);
-  const current = nextAction(run)?.leg;
   const map = <SystemMap {...courseOf(run)} fill={twoPanes} />;
 
   const now = (
@@ -46,16 +38,7 @@ export function RunView({ run }: { run: Run }) {
       <Card>
         <Column gap="none">
           {run.legs.map((leg) => (
-            <LegStep
-              key={leg.id}
-              leg={leg}
-              shipId={run.shipId}
-              aboardScu={scuOf(parcelsOfLegs(cargo, [leg]))}
-              current={leg === current}
-              last={leg === run.legs.at(-1)}
-              onDeal={setDeal}
-              onSell={sell}
-            />
+            <LegStep key={leg.id} run={run} leg={leg} onDeal={setDeal} onSell={sell} />
           ))}
         </Column>
       </Card>
@@ -71,9 +54,8 @@ export function RunView({ run }: { run: Run }) {
           queryOf={(given) => saleQueryOf(run, { ...given, cargo })}
           onTake={async (plan, names) => {
             const message = `Now bound for ${names.terminalName(plan.stops[0]!.terminalId)}`;
-            setSelling(
-              !(await announced(message, takePlan(run.id, { kind: 'sale', plan }, names))),
-            );
+            const taken = takePlan(run.id, { kind: 'sale', plan }, names);
+            setSelling(!(await announced(message, taken)));
           }}
           onClose={() => setSelling(false)}
         />

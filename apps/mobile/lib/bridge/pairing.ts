@@ -26,8 +26,7 @@ export async function pairWithPc(
   await writeSecret('bridgeSecret', sharedSecret);
   bridgeClient.unpair();
   // Not setPreference, which would show "Connected" before the pairing is safely stored.
-  const pc = { host, port, pairedAt: Date.now() };
-  await savePreference(pairingPreference, pc);
+  await savePreference(pairingPreference, { host, port, pairedAt: Date.now() });
   return null;
 }
 

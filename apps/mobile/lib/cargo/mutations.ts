@@ -12,7 +12,7 @@ import { useCheckedChange } from '@/lib/ledger/deals';
 import { announced, useLedger } from '@/lib/ledger/useLedger';
 import { cargoLabel } from '@/lib/ledger/wording';
 
-/** Each resolves to whether the change was made. */
+/** The changes to a line resolve to whether they were made. */
 export function useCargoChanges() {
   const [change, checkedChange] = [useLedger(), useCheckedChange()];
   const takeOff = (kind: 'unload' | 'writeOff', done: string) => (line: CargoLine) =>
@@ -29,12 +29,8 @@ export function useCargoChanges() {
       ),
     unload: takeOff('unload', 'deleted'),
     writeOff: takeOff('writeOff', 'written off'),
+    /** All that a ship has aboard, which ends its bought legs. Resolves to its undo. */
+    writeOffHold: (shipId: string) =>
+      change({}, (books, now) => writtenOff(books, shipId, now, newId)),
   };
-}
-
-/** Writes off all that a ship has aboard, which ends its bought legs. Resolves to its undo. */
-export function useWriteOff() {
-  const change = useLedger();
-  return (shipId: string | null) =>
-    change({}, (books, now) => writtenOff(books, shipId, now, newId));
 }

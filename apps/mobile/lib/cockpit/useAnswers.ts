@@ -1,3 +1,4 @@
+import type { Action } from '@companion/rules/ledger';
 import { useEffect, useState } from 'react';
 import { useOutcomes } from '@/lib/journal/outcomes';
 import type { Remark, Report } from './prompt';
@@ -8,8 +9,10 @@ export const DONE = { icon: 'checkmark-circle', tone: 'good' } as const;
 
 export type Answers = ReturnType<typeof useAnswers>;
 
-/** The answer to the pilot's last tap. It stays in the strip, since a toast would cover tiles. */
+/** The answer to the pilot's last tap: a sheet, or a line in the strip, since a toast would cover tiles. */
 export function useAnswers() {
+  // A sheet keeps its action, whatever the log does while it is open.
+  const [sheet, open] = useState<{ kind: 'deal' | 'sighting'; action: Action } | null>(null);
   const [answer, setAnswer] = useState<Remark | null>(null);
   useEffect(() => {
     if (!answer) return;
@@ -33,6 +36,7 @@ export function useAnswers() {
     };
     setAnswer({ ...DONE, text, undo });
   };
+  /** Says something that has changed nothing. */
   const say = (text: string) => setAnswer({ text, icon: 'information-circle', tone: 'info' });
-  return { answer, report, say };
+  return { answer, report, say, sheet, open };
 }

@@ -1,9 +1,10 @@
 import { mishapSince } from '@companion/rules/cockpit';
 import { scuOf, sum } from '@companion/rules/ledger';
+import type { OwnedShip } from '@companion/shared/fleet';
 import { figure, scu } from '@companion/shared/format';
 import { useShallow } from 'zustand/react/shallow';
 import { useCargo } from '@/lib/cargo/hooks';
-import { useWriteOff } from '@/lib/cargo/mutations';
+import { useCargoChanges } from '@/lib/cargo/mutations';
 import { usePreference } from '@/lib/db/preferences';
 import { useShip } from '@/lib/fleet/hooks';
 import { useJournal } from '@/lib/journal/feed';
@@ -11,21 +12,32 @@ import { cargoLabel } from '@/lib/ledger/wording';
 import { survivedPreference } from './preferences';
 import type { Prompt, Report } from './prompt';
 
-/** After a death or a lost ship. It always asks, since cargo can often be recovered. */
-export function useMishapPrompt(shipId: string | null, report: Report): Prompt | null {
-  const ship = useShip(shipId);
-  const writeOff = useWriteOff();
+/**
+ * After a death or a lost ship, about the active ship's cargo and then the run's. It always asks,
+ * since cargo can often be recovered.
+ */
+export function useMishapPrompt(runShipId: string | null, report: Report): Prompt | null {
+  const ships = [useShip(null), useShip(runShipId)].flatMap((ship) => ship ?? []);
+  const lines = useCargo() ?? [];
+  const { writeOffHold } = useCargoChanges();
   const [survived, setSurvived] = usePreference(survivedPreference);
-  const aboard = useCargo()?.filter((line) => line.shipId === ship?.id) ?? [];
-  const lastDealAt = Math.max(0, ...aboard.map(({ updatedAt }) => updatedAt));
+  const aboardOf = ({ id }: OwnedShip) => lines.filter(({ shipId }) => shipId === id);
   const mishap = useJournal(
-    useShallow(({ events, clockSkew }) =>
-      mishapSince(events, Math.max(survived, lastDealAt - clockSkew), ship?.hull.name ?? null),
-    ),
+    useShallow(({ events, clockSkew }) => {
+      for (const ship of ships) {
+        const dealsAt = aboardOf(ship).map(({ updatedAt }) => updatedAt - clockSkew);
+        const since = Math.max(survived, ...dealsAt);
+        const found = dealsAt.length > 0 && mishapSince(events, since, ship.hull.name);
+        if (found) return { ...found, ship };
+      }
+      return null;
+    }),
   );
-  if (!mishap || !ship || !aboard[0]) return null;
+  if (!mishap) return null;
 
-  const cargo = aboard.length === 1 ? cargoLabel(aboard[0]) : `${scu(scuOf(aboard))} of cargo`;
+  const { ship } = mishap;
+  const aboard = aboardOf(ship);
+  const cargo = aboard.length === 1 ? cargoLabel(aboard[0]!) : `${scu(scuOf(aboard))} of cargo`;
   const cost = sum(aboard, (line) => line.cost ?? 0);
   return {
     id: 'mishap',
@@ -39,7 +51,7 @@ export function useMishapPrompt(shipId: string | null, report: Report): Prompt |
       {
         label: 'Write off',
         icon: 'trash-outline',
-        run: async () => report(`Wrote off ${cargo}`, await writeOff(ship.id)),
+        run: async () => report(`Wrote off ${cargo}`, await writeOffHold(ship.id)),
       },
       { label: 'Keep it', icon: 'close', run: () => setSurvived(mishap.ts) },
     ],

@@ -14,7 +14,7 @@ import { DONE, type Answers } from './useAnswers';
 import type { Evening } from './useEvening';
 import type { Flight } from './useFlight';
 import { useMishapPrompt } from './useMishapPrompt';
-import { takePlan, useRunTask, type KioskSheet } from './useRunTask';
+import { takePlan, useRunTask } from './useRunTask';
 import { useWarning } from './useWarning';
 
 const suggestionPrompt = (suggestion: ShownSuggestion): Prompt => ({
@@ -81,16 +81,15 @@ export interface Situation {
   /** Given only once there is nothing left to fly. */
   evening?: Evening | null;
   answers: Answers;
-  open(sheet: KioskSheet): void;
 }
 
 /** What the strip shows: a question if one is open, or else the next step. */
-export function usePrompt({ flight, evening, answers, open }: Situation): Prompt {
+export function usePrompt({ flight, evening, answers }: Situation): Prompt {
   const navigation = useNavigation();
-  const { answer, report, say } = answers;
+  const { answer, report } = answers;
   // A part sale on the last leg ends the run with cargo still to sell.
   const replan = useReplan(flight.run ?? (flight.visit ? null : evening?.lastRun));
-  const runTask = useRunTask(flight.run, { replan, report, say, open });
+  const runTask = useRunTask(flight.run, replan, answers);
   const openHaul = () => navigation.navigate('HaulRoute');
   const task = runTask ?? (flight.visit && haulTask(flight.visit, report, openHaul));
   const step = task ? taskPrompt(task, flight) : evening?.prompt;

@@ -1,5 +1,5 @@
 import { courseOf, kioskStep, type KioskStep } from '@companion/rules/cockpit';
-import type { Action, Run } from '@companion/rules/ledger';
+import type { Run } from '@companion/rules/ledger';
 import { ageLabel, dotted, figure, scu, signed, staleBefore } from '@companion/shared/format';
 import { useQuotesOf } from '@/lib/cargo/hooks';
 import { usePreference } from '@/lib/db/preferences';
@@ -12,12 +12,7 @@ import { useAddSighting } from '@/lib/sightings/hooks';
 import { SIDE_WORDS } from '@/lib/sightings/words';
 import { priceLabel } from '@/lib/trade/wording';
 import type { PromptFact, PromptKey, Report, Task } from './prompt';
-
-/** A sheet about one action. It keeps that action, whatever the log does while it is open. */
-export interface KioskSheet {
-  kind: 'deal' | 'sighting';
-  action: Action;
-}
+import type { Answers } from './useAnswers';
 
 function snagOf({ kind, scu: wanted, onlyScu, price, breakEven }: KioskStep): string | null {
   if (wanted === 0) return 'No room or no cash for this load';
@@ -45,15 +40,11 @@ export async function takePlan({ offer, take }: Replan, report: Report): Promise
   if (offer) report(`New plan, ${signed(offer.gain)} aUEC`, await take());
 }
 
-interface Desk {
-  replan: Replan;
-  report: Report;
-  /** Says something that has changed nothing. */
-  say(text: string): void;
-  open(sheet: KioskSheet): void;
-}
-
-export function useRunTask(run: Run | null, { replan, report, say, open }: Desk): Task | null {
+export function useRunTask(
+  run: Run | null,
+  replan: Replan,
+  { report, say, open }: Answers,
+): Task | null {
   const quotesOf = useQuotesOf();
   const { confirm, setStatus } = useRunChanges();
   const addSighting = useAddSighting();

@@ -8,7 +8,7 @@ import type { Binding, BindingsReport } from '@companion/shared/controls';
 import { z } from 'zod';
 import { useLinkState } from '@/lib/bridge/status';
 import { definePreference, setPreference, usePreference } from '@/lib/db/preferences';
-import { useEditTiles } from './tiles';
+import { useTileChanges } from './tiles';
 
 const NONE: Binding[] = [];
 
@@ -34,13 +34,13 @@ export function useBindingChanges(tiles: readonly Tile[]) {
 
 /** Applies the accepted changes. The declined ones are not offered again on Controls. */
 export function useSettleChanges() {
-  const editTiles = useEditTiles();
+  const { edit } = useTileChanges();
   return async (accepted: readonly BindingChange[], declined: readonly BindingChange[]) => {
     const edits = accepted.map(({ after }) => {
       const { id, keys, mode, pressMs, doubleTap } = after;
       return { id, keys, mode, pressMs, doubleTap };
     });
-    return (await editTiles(edits)) && setPreference(declinedPreference, declined.map(changeKey));
+    return (await edit(edits)) && setPreference(declinedPreference, declined.map(changeKey));
   };
 }
 

@@ -36,56 +36,41 @@ async function changeTiles(sql: Sql, change: (all: Tile[]) => Tile[]): Promise<v
   }
 }
 
-function useChangeTiles() {
-  const save = useRecordsMutation(TILES);
-  return async (change: (all: Tile[]) => Tile[]) =>
-    (await save((sql) => changeTiles(sql, change))).ok;
-}
-
-export function useAddTile() {
-  const change = useChangeTiles();
-  return (form: TileForm) =>
-    change((all) => [
-      { ...form, id: newId(), order: lastPlaceIn(all, form.group), hidden: false, builtIn: false },
-    ]);
-}
-
 /** A tile that changes group goes to the end of the new one. */
-export function useEditTiles() {
-  const change = useChangeTiles();
-  return (edits: readonly TileEdit[]) =>
-    change((all) =>
-      all.flatMap((tile) => {
-        const edit = edits.find(({ id }) => id === tile.id);
-        if (!edit) return [];
-        const group = edit.group ?? tile.group;
-        const order = group === tile.group ? tile.order : lastPlaceIn(all, group);
-        return { ...tile, ...edit, order };
-      }),
-    );
-}
+const edited = (all: Tile[], edits: readonly TileEdit[]) =>
+  all.flatMap((tile) => {
+    const edit = edits.find(({ id }) => id === tile.id);
+    if (!edit) return [];
+    const group = edit.group ?? tile.group;
+    const order = group === tile.group ? tile.order : lastPlaceIn(all, group);
+    return { ...tile, ...edit, order };
+  });
 
-export function useMoveTile() {
-  const change = useChangeTiles();
-  return (id: string, to: number) => change((all) => reordered(all, id, to));
-}
-
-function useRemoveTiles() {
+/** Each resolves to whether the change was made. */
+export function useTileChanges() {
   const save = useRecordsMutation(TILES);
-  return (message: string, which: SQL) =>
+  const change = async (make: (all: Tile[]) => Tile[]) =>
+    (await save((sql) => changeTiles(sql, make))).ok;
+  const remove = (message: string, which: SQL) =>
     removeWithUndo(message, async () => {
       const removed = await save((sql) => sql.delete(tiles).where(which).returning());
-      return removed.ok && (() => save((sql) => changeTiles(sql, () => removed.value)));
+      return removed.ok && (() => change(() => removed.value));
     });
-}
-
-export function useDeleteTile() {
-  const remove = useRemoveTiles();
-  return ({ id, label }: Tile) => remove(`Deleted “${label}”`, eq(tiles.id, id));
-}
-
-/** The player's own tiles are kept. */
-export function useResetBuiltInTiles() {
-  const remove = useRemoveTiles();
-  return () => remove('Reset the built-in tiles', eq(tiles.builtIn, true));
+  return {
+    add: (form: TileForm) =>
+      change((all) => [
+        {
+          ...form,
+          id: newId(),
+          order: lastPlaceIn(all, form.group),
+          hidden: false,
+          builtIn: false,
+        },
+      ]),
+    edit: (edits: readonly TileEdit[]) => change((all) => edited(all, edits)),
+    move: (id: string, to: number) => change((all) => reordered(all, id, to)),
+    remove: ({ id, label }: Tile) => remove(`Deleted “${label}”`, eq(tiles.id, id)),
+    /** The player's own tiles are kept. */
+    resetBuiltIn: () => remove('Reset the built-in tiles', eq(tiles.builtIn, true)),
+  };
 }

@@ -10,7 +10,7 @@ import { activeShipPreference } from '@/lib/fleet/store';
 import { setContractStatus, setPayout, tickStops } from '@/lib/hauling/contracts';
 import { lotsWhere, readBooks } from '@/lib/ledger/read';
 import { undoReceipt, writeBooks, type Receipt } from '@/lib/ledger/write';
-import { recordTrades } from '@/lib/runs/logged';
+import { recordTrade, type Context } from '@/lib/runs/logged';
 import { tradeStartPreference } from '@/lib/trade/preferences';
 import { setState } from './store';
 
@@ -42,18 +42,14 @@ const lastFirst =
   };
 
 /** One at a time, so that each has a receipt of its own. */
-async function record(
-  sql: Sql,
-  trades: readonly LoggedDeal[],
-  pilot: Parameters<typeof recordTrades>[2],
-): Promise<Made> {
+async function record(sql: Sql, trades: readonly LoggedDeal[], pilot: Context): Promise<Made> {
   const placements: (Placement | null)[] = [];
   const undos: Undo[] = [];
   for (const trade of trades) {
-    const recorded = await recordTrades(sql, [trade], pilot);
-    placements.push(...recorded.placements);
-    if (!recorded.placements[0]) continue;
-    await keepReceipt(sql, trade.eventId, recorded.receipt);
+    const { placement, receipt } = await recordTrade(sql, trade, pilot);
+    placements.push(placement);
+    if (!placement) continue;
+    await keepReceipt(sql, trade.eventId, receipt);
     undos.push((later) => unrecordTrade(later, trade.eventId));
   }
   return { placements, undo: lastFirst(undos) };

@@ -1,8 +1,8 @@
-import type { Suggestion } from '@companion/rules/follow';
+import { placedAlike, wordingOf, type Suggestion } from '@companion/rules/follow';
 import { useNavigation } from '@react-navigation/native';
 import { accept, dismiss, takeUp, undoOutcome } from './mutations';
 import { givesWay, putAway, useOutcomes, type Outcome } from './outcomes';
-import { useOffer, useReview } from './queries';
+import { usePlacements, useReview } from './queries';
 
 export type SuggestionKind = Suggestion['change']['kind'];
 
@@ -18,21 +18,31 @@ export interface ShownSuggestion {
   dismiss(): unknown;
 }
 
-function useShownOffer(
-  skip: readonly SuggestionKind[],
-  fresh: Outcome | null,
-): ShownSuggestion | null {
-  const review = useReview();
-  const suggestion = review?.offered.find(
+/** One tap answers only as many trades as go to the same place. */
+function upTo(count: number, { change, events, certain }: Suggestion): Suggestion {
+  if (change.kind !== 'trade') return { change, events, certain };
+  const trades = change.trades.slice(0, count);
+  return { change: { kind: 'trade', trades }, events: events.slice(0, count), certain };
+}
+
+function useShownOffer(skip: readonly SuggestionKind[], fresh: Outcome | null) {
+  const { offered, situation } = useReview() ?? {};
+  const first = offered?.find(
     ({ change: { kind }, events }) => !skip.includes(kind) && !givesWay(kind, events[0]!.at, fresh),
   );
-  const offer = useOffer(suggestion, review?.situation);
-  if (!review || !offer) return null;
+  const placed = usePlacements(
+    first?.change.kind === 'trade' ? first.change.trades : [],
+    situation,
+  );
+  if (!situation || !first || !placed) return null;
 
-  const { change, events, wording } = offer;
-  const actions = [{ label: wording.verb, run: () => takeUp(offer, review.situation) }];
-  if (offer.replacesTyped && change.kind === 'trade') {
-    const addBeside = () => accept({ ...change, separate: true }, events, review.situation);
+  const count = placedAlike(placed);
+  const offer = upTo(count, first);
+  const { change, events } = offer;
+  const wording = wordingOf(offer, placed.slice(0, count), situation.ships);
+  const actions = [{ label: wording.verb, run: () => takeUp(offer, situation) }];
+  if (change.kind === 'trade' && placed[0]?.how === 'correction') {
+    const addBeside = () => accept({ ...change, separate: true }, events, situation);
     actions.unshift({ label: 'Keep both', run: addBeside });
   }
   return {

@@ -82,37 +82,32 @@ export function useCheckedChange() {
   };
 }
 
-/** Records what the player typed, after asking about anything doubtful. Resolves to its undo. */
-export function useEnterDeal() {
-  const change = useCheckedChange();
-  return async (draft: Entry) => {
-    const entry = { ...draft, at: Date.now() };
-    const part = { lotIds: entry.legId ? [entry.legId] : [] };
-    const before = await booksNow(part);
-    const another =
-      loggedTwin(before, entry).length > 0 &&
-      (await ask({
-        title: 'The game has logged this already',
-        message: `The journal has just recorded ${scu(entry.scu)} ${entry.commodityName} here.`,
-        yes: 'Add another',
-        no: 'It is the same deal',
-      }));
-    return change(part, (books) => (another ? entered : typedIn)(books, entry, newId), before);
+/** `enter` and `correct` ask about anything doubtful first, and resolve to their undo. */
+export function useDealChanges() {
+  const [change, checkedChange] = [useLedger(), useCheckedChange()];
+  return {
+    async enter(draft: Entry) {
+      const entry = { ...draft, at: Date.now() };
+      const part = { lotIds: entry.legId ? [entry.legId] : [] };
+      const before = await booksNow(part);
+      const another =
+        loggedTwin(before, entry).length > 0 &&
+        (await ask({
+          title: 'The game has logged this already',
+          message: `The journal has just recorded ${scu(entry.scu)} ${entry.commodityName} here.`,
+          yes: 'Add another',
+          no: 'It is the same deal',
+        }));
+      const record = another ? entered : typedIn;
+      return checkedChange(part, (books) => record(books, entry, newId), before);
+    },
+    correct: ({ id, lotId }: Deal, correction: Correction) =>
+      checkedChange({ lotIds: [lotId, correction.legId ?? lotId] }, (books) =>
+        corrected(books, id, correction, newId),
+      ),
+    remove: ({ id, lotId }: Deal) =>
+      removeWithUndo('Deal removed', () =>
+        change({ lotIds: [lotId] }, (books) => withoutDeal(books, id)),
+      ),
   };
-}
-
-export function useCorrectDeal() {
-  const change = useCheckedChange();
-  return ({ id, lotId }: Deal, correction: Correction) =>
-    change({ lotIds: [lotId, correction.legId ?? lotId] }, (books) =>
-      corrected(books, id, correction, newId),
-    );
-}
-
-export function useRemoveDeal() {
-  const change = useLedger();
-  return ({ id, lotId }: Deal) =>
-    removeWithUndo('Deal removed', () =>
-      change({ lotIds: [lotId] }, (books) => withoutDeal(books, id)),
-    );
 }

@@ -7,7 +7,7 @@ import { readRecords, restoreRecords } from '@/lib/backup/records';
 import { readCargo } from '@/lib/cargo/store';
 import { openRecords } from '@/lib/db/databases';
 import { newId } from '@/lib/db/records';
-import { recordedEvents, recordTrades } from '@/lib/runs/logged';
+import { recordedEvents, recordTrade } from '@/lib/runs/logged';
 import { readProfitSince, readRunTotals } from '@/lib/runs/store';
 import { readSightings } from '@/lib/sightings/store';
 import { booksAtHand } from './useLedger';
@@ -56,7 +56,7 @@ const log =
       terminals: [],
       shipId: null,
     };
-    return (await recordTrades(sql, [{ ...trade, ...more }], PILOT)).receipt;
+    return (await recordTrade(sql, { ...trade, ...more }, PILOT)).receipt;
   };
 
 const [scu, total] = [fc.integer({ min: 1, max: 120 }), fc.nat(900_000)];

@@ -4,7 +4,7 @@ import { dealForm, type Deal, type DealForm } from '@companion/shared/ledger';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState, type Control } from 'react-hook-form';
 import type { z } from 'zod';
-import { useCorrectDeal, useEnterDeal } from './deals';
+import { useDealChanges } from './deals';
 import type { Undo } from './useLedger';
 import { dealLabel } from './wording';
 
@@ -12,23 +12,14 @@ export type DealControl = Control<z.input<DealForm>, unknown, z.output<DealForm>
 
 /** The form for a new entry, or for correcting a deal. */
 export function useDealForm(deal: Entry | Deal, onSaved: (message: string, undo: Undo) => void) {
-  const [enter, correct] = [useEnterDeal(), useCorrectDeal()];
+  const { enter, correct, remove } = useDealChanges();
   const exact = priceOf(deal);
   const shown = exact === null ? null : Math.round(exact * 100) / 100;
-  const { commodityId, commodityName, terminalId, terminalName, shipId, legId } = deal;
   const { control, handleSubmit } = useForm<z.input<DealForm>, unknown, z.output<DealForm>>({
     resolver: zodResolver(dealForm(deal)),
     mode: 'onChange',
-    defaultValues: {
-      commodityId,
-      commodityName,
-      terminalId,
-      terminalName,
-      shipId,
-      legId,
-      scu: amountText(deal.scu || null),
-      price: amountText(shown),
-    },
+    // The schema takes its own fields out of these.
+    defaultValues: { ...deal, scu: amountText(deal.scu || null), price: amountText(shown) },
   });
   const { isDirty } = useFormState({ control });
 
@@ -45,5 +36,5 @@ export function useDealForm(deal: Entry | Deal, onSaved: (message: string, undo:
     const undo = await ('id' in deal ? correct(deal, typed) : enter({ ...deal, ...typed }));
     if (undo) onSaved(dealLabel({ ...deal, ...typed }), undo);
   }
-  return { control, isDirty, save: () => handleSubmit(record)() };
+  return { control, isDirty, remove, save: () => handleSubmit(record)() };
 }

@@ -4,69 +4,49 @@ import {
   VISIT_MS,
   type LoggedDeal,
   type Pilot,
-  type Placement,
 } from '@companion/rules/ledger';
 import { and, between, eq } from 'drizzle-orm';
 import { newId } from '@/lib/db/records';
 import type { Sql } from '@/lib/db/sql';
 import { deals, legs, runs } from '@/lib/db/tables/runs';
 import { among, idsOf, lotsAboard, lotsWhere, readBooks } from '@/lib/ledger/read';
-import { writeBooks, type Receipt } from '@/lib/ledger/write';
+import { writeBooks } from '@/lib/ledger/write';
 
-type Context = Omit<Pilot, 'now'> & { separate?: boolean };
-/** One for each trade: null where the books hold it already. */
-type Placements = (Placement | null)[];
+export type Context = Omit<Pilot, 'now'> & { separate?: boolean };
 
 async function booksAround(sql: Sql, trades: readonly LoggedDeal[]) {
-  const goods = among(
-    legs.commodityId,
-    trades.map(({ commodityId }) => commodityId),
-  );
+  const goods = trades.map(({ commodityId }) => commodityId);
   const flying = await sql
     .select({ id: legs.id })
     .from(runs)
     .innerJoin(legs, eq(legs.runId, runs.id))
-    .where(and(eq(runs.status, 'active'), goods));
+    .where(and(eq(runs.status, 'active'), among(legs.commodityId, goods)));
   const times = trades.map(({ at }) => at);
   const evening = between(deals.at, Math.min(...times) - VISIT_MS, Math.max(...times) + EVENING_MS);
-  const recorded = among(
-    deals.eventId,
-    trades.map(({ eventId }) => eventId),
-  );
+  const eventIds = trades.map(({ eventId }) => eventId);
   const lotIds = [
     ...idsOf(flying),
     ...(await lotsAboard(sql)),
     ...(await lotsWhere(sql, evening)),
-    ...(await lotsWhere(sql, recorded)),
+    ...(await lotsWhere(sql, among(deals.eventId, eventIds))),
   ];
   return readBooks(sql, { lotIds });
 }
 
-async function place(sql: Sql, trades: readonly LoggedDeal[], context: Context) {
-  const before = await booksAround(sql, trades);
-  let after = before;
-  const placements = trades.map((trade) => {
-    const placement = placeTrade(after, trade, { ...context, now: Date.now(), newId });
-    after = placement?.books ?? after;
+/** Where logged trades would go in this order: null for one that the books hold. Nothing is written. */
+export async function previewTrades(sql: Sql, trades: readonly LoggedDeal[], context: Context) {
+  let books = await booksAround(sql, trades);
+  return trades.map((trade) => {
+    const placement = placeTrade(books, trade, { ...context, now: Date.now(), newId });
+    books = placement?.books ?? books;
     return placement;
   });
-  return { before, after, placements };
 }
 
-/** Where logged trades would go if they were recorded in this order. Nothing is written. */
-export const previewTrades = async (
-  sql: Sql,
-  trades: readonly LoggedDeal[],
-  context: Context,
-): Promise<Placements> => (await place(sql, trades, context)).placements;
-
-export async function recordTrades(
-  sql: Sql,
-  trades: readonly LoggedDeal[],
-  context: Context,
-): Promise<{ placements: Placements; receipt: Receipt }> {
-  const { before, after, placements } = await place(sql, trades, context);
-  return { placements, receipt: await writeBooks(sql, before, after) };
+export async function recordTrade(sql: Sql, trade: LoggedDeal, context: Context) {
+  const books = await booksAround(sql, [trade]);
+  const placement = placeTrade(books, trade, { ...context, now: Date.now(), newId });
+  return { placement, receipt: await writeBooks(sql, books, placement?.books ?? books) };
 }
 
 export async function recordedEvents(sql: Sql, eventIds: readonly string[]): Promise<Set<string>> {

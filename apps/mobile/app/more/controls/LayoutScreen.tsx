@@ -14,7 +14,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { Choices } from '@/components/ui/Chip';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { offerAllChangesAgain, useBindings } from '@/lib/controls/bindings';
-import { NO_ROOM_TEXT, useResetBuiltInTiles, useTiles } from '@/lib/controls/tiles';
+import { NO_ROOM_TEXT, useTileChanges, useTiles } from '@/lib/controls/tiles';
 import { ask } from '@/lib/feedback/question';
 import { announce } from '@/lib/feedback/toast';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
@@ -35,7 +35,7 @@ async function confirmAndReset(reset: () => Promise<boolean>) {
 function Editor({ tiles }: { tiles: Tile[] }) {
   const { twoPanes, short } = useFormFactor();
   const bindings = useBindings();
-  const reset = useResetBuiltInTiles();
+  const { resetBuiltIn } = useTileChanges();
   const [chosen, setGroup] = useState<TileGroup>();
   const group = chosen ?? 'power';
   const [editing, setEditing] = useState<{ tile?: Tile } | null>(null);
@@ -68,7 +68,7 @@ function Editor({ tiles }: { tiles: Tile[] }) {
             label="Reset"
             mode="contained-tonal"
             tone="neutral"
-            onPress={() => confirmAndReset(reset)}
+            onPress={() => confirmAndReset(resetBuiltIn)}
           />
           <Button label="Add a tile" icon="add" onPress={add} grow={!twoPanes} />
         </>

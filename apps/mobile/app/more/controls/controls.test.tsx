@@ -8,7 +8,7 @@ import { secrets } from 'expo-secure-store';
 import { AppState, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { fakeBridge, pairedBridge } from '@/lib/bridge/test/fakeBridge';
-import { useAddTile, useDeleteTile, useResetBuiltInTiles } from '@/lib/controls/tiles';
+import { useTileChanges } from '@/lib/controls/tiles';
 import { openRecords, useDatabases } from '@/lib/db/databases';
 import { tiles } from '@/lib/db/tables/tiles';
 import { useToast } from '@/lib/feedback/toast';
@@ -114,20 +114,18 @@ test('own tiles belong to the device, survive a reset, and stop at the limit', a
   const database = await openRecords();
   const stored = () => database.read((sql) => sql.select().from(tiles));
   const wrapper = (props) => <QueryClientProvider client={queries} {...props} />;
-  const useChanges = () => [useAddTile(), useDeleteTile(), useResetBuiltInTiles()];
-  const [addTile, deleteTile, resetBuiltInTiles] = renderHook(useChanges, { wrapper }).result
-    .current;
-  const add = () => addTile({ ...BLANK_TILE, label: 'Ramp', keys: ['f13'] });
+  const changes = renderHook(useTileChanges, { wrapper }).result.current;
+  const add = () => changes.add({ ...BLANK_TILE, label: 'Ramp', keys: ['f13'] });
   await setSampleMode(true);
 
   const results = await act(() => Promise.all(Array.from({ length: MAX_TILES - 36 + 1 }, add)));
   expect(results.indexOf(false)).toBe(MAX_TILES - 36);
   expect(useToast.getState().toast.message).toMatch('at most 150 tiles');
-  await act(resetBuiltInTiles);
+  await act(changes.resetBuiltIn);
   const rows = await stored();
   expect(new Set(rows.map(({ order }) => order)).size).toBe(MAX_TILES - 36);
 
   // A removal right after another counts as a double tap.
-  await waitFor(async () => expect(await deleteTile(rows[0])).toBe(true));
+  await waitFor(async () => expect(await changes.remove(rows[0])).toBe(true));
   expect(await act(add)).toBe(true);
 });
