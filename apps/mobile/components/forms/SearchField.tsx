@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { TextBox, type TextFieldProps } from './TextField';
 
 interface SearchFieldProps extends TextFieldProps {
@@ -6,15 +8,22 @@ interface SearchFieldProps extends TextFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps) {
-  const onPress = () => props.onChangeText('');
+  const input = useRef<TextInput>(null);
+  function clear() {
+    props.onChangeText('');
+    input.current?.focus();
+  }
   return (
     <TextBox
+      ref={input}
       icon="search-outline"
       placeholder={props.label}
       autoCapitalize="none"
       enterKeyHint="search"
       button={
-        props.value ? { icon: 'close-circle', label: 'Clear the search', onPress } : undefined
+        props.value
+          ? { icon: 'close-circle', label: 'Clear the search', onPress: clear }
+          : undefined
       }
       {...props}
     />

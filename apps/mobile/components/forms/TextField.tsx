@@ -1,11 +1,18 @@
 import type { Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
+import {
+  StyleSheet,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeProps,
+} from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { IconButton } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import type { IconName, NextStep } from '@/lib/theme/parts';
 import { scaled } from '@/lib/theme/textScale';
-import { LARGE_TEXT_SCALE, MAX_TEXT_SCALE, space, TOUCH_TARGET } from '@/lib/theme/tokens';
+import { LARGE_TEXT_SCALE, MAX_TEXT_SCALE, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { Labelled, type FieldNotes } from './Labelled';
 
@@ -24,7 +31,19 @@ export function TextBox(props: TextFieldProps) {
   const { label, hideLabel, hint, warning, error, grow, icon, unit, button, ...input } = props;
   const { tones } = useScheme();
   const flag = error ? tones.bad : warning ? tones.warn : undefined;
-  const glyph = (name: IconName) => () => <Icon name={name} />;
+  // Not Paper's adornments: its affix hides while the field is empty, and its icon is a whole button.
+  const inside = (native: NativeProps) => (
+    <Row gap="none" style={[icon && styles.beforeIcon, !!unit && styles.afterUnit]}>
+      {icon && <Icon name={icon} />}
+      <NativeTextInput {...native} style={[native.style, styles.text, icon && styles.afterIcon]} />
+      {!!unit && (
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
+          {unit}
+        </Text>
+      )}
+      {button && <IconButton {...button} />}
+    </Row>
+  );
   return (
     <TextInput
       dense
@@ -36,22 +55,9 @@ export function TextBox(props: TextFieldProps) {
       maxLength={200}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       outlineColor={flag?.ink}
-      left={icon && <TextInput.Icon icon={glyph(icon)} disabled aria-hidden />}
-      right={
-        button ? (
-          <TextInput.Icon
-            icon={glyph(button.icon)}
-            accessibilityLabel={button.label}
-            onPress={button.onPress}
-            style={styles.button}
-          />
-        ) : (
-          !!unit && <TextInput.Affix text={unit} textStyle={styles.unit} />
-        )
-      }
+      render={inside}
       {...input}
       style={[styles.input, flag && { backgroundColor: flag.wash }]}
-      contentStyle={!icon && styles.bare}
     />
   );
 }
@@ -97,7 +103,8 @@ export function FormText<Values extends FieldValues, Output>(
 
 const styles = StyleSheet.create({
   input: scaled({ fontSize: 15 }, MAX_TEXT_SCALE),
-  bare: { paddingLeft: space.md },
-  unit: scaled({ fontSize: 13 }, LARGE_TEXT_SCALE),
-  button: { width: TOUCH_TARGET, height: TOUCH_TARGET },
+  text: { flex: 1, minWidth: 0, paddingHorizontal: space.md },
+  beforeIcon: { paddingLeft: space.md },
+  afterIcon: { paddingLeft: space.sm },
+  afterUnit: { paddingRight: space.md },
 });
