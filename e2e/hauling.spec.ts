@@ -205,7 +205,8 @@ test('a contract is entered, hauled, edited and deleted offline, with no key', a
   await button(page, 'Confirm').click();
   await expect(tick(page, /SAL-5.*Load 3 SCU/)).toBeChecked();
 
-  await button(page, 'Abandon').click();
+  await button(page, 'Abandon').dblclick({ delay: 100 });
+  await expect(shown(page, 'Marked abandoned')).toBeVisible();
   await button(page, 'Reopen').click();
   await tick(page, 'Riker Spaceport').click();
   await expect(shown(page, '3 of 3 stops done')).toBeVisible();

@@ -2,6 +2,7 @@ import { stopsDone } from '@companion/rules/hauling';
 import type { ContractWithStops } from '@companion/shared/contracts';
 import { groupBy } from '@companion/shared/groups';
 import { auec } from '@companion/shared/format';
+import { useState } from 'react';
 import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,10 +13,18 @@ import { Text } from '@/components/ui/Text';
 import type { ChosenStatus } from '@/lib/hauling/contracts';
 import { useContractChanges } from '@/lib/hauling/mutations';
 import { progressLine, STATUS_PILLS, stopLine } from '@/lib/hauling/words';
+import { useArmed } from '@/lib/hooks/useSettled';
 import { TickRow } from './TickRow';
 
 function StatusActions({ contract: { id, status } }: { contract: ContractWithStops }) {
   const { setStatus } = useContractChanges();
+  const [pressed, setPressed] = useState(false);
+  // The next status's button takes this one's place, under the second half of a double tap.
+  const armed = useArmed(status) || !pressed;
+  function change(to: ChosenStatus) {
+    setPressed(true);
+    return setStatus(id, to);
+  }
   if (status === 'done')
     return (
       <Text variant="small" tone="muted">
@@ -28,7 +37,8 @@ function StatusActions({ contract: { id, status } }: { contract: ContractWithSto
       mode="contained-tonal"
       tone={tone}
       label={label}
-      onPress={() => setStatus(id, to)}
+      disabled={!armed}
+      onPress={() => change(to)}
     />
   );
   if (status === 'abandoned') return <Row>{button('Reopen', 'open')}</Row>;
