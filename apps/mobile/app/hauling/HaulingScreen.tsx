@@ -9,7 +9,6 @@ import { Panes } from '@/components/layout/Panes';
 import { Section } from '@/components/layout/Section';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useShipChoice } from '@/lib/fleet/hooks';
 import { useHaul } from '@/lib/hauling/useHaul';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
@@ -20,8 +19,14 @@ export function HaulingScreen() {
   const { twoPanes } = useFormFactor();
   const [ship, chooseShip] = useShipChoice('haul');
   const haul = useHeldWhileHidden(useHaul());
-  if (!haul || (haul.open.length === 0 && !(twoPanes && haul.chosen.length > 0))) {
-    return <Page title="Hauling">{haul ? <AddContract first /> : <Skeleton />}</Page>;
+  // The contracts are read in less time than a skeleton would take to draw.
+  if (!haul) return <Page title="Hauling" fill />;
+  if (haul.open.length === 0 && !(twoPanes && haul.chosen.length > 0)) {
+    return (
+      <Page title="Hauling">
+        <AddContract first />
+      </Page>
+    );
   }
 
   const setUp = (

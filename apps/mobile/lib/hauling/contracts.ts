@@ -36,13 +36,15 @@ const allOf =
 
 /** Newest first. */
 export async function listContracts(sql: Sql, where?: SQL): Promise<ContractWithStops[]> {
-  const rows = await sql.select().from(contracts).where(where).orderBy(desc(contracts.createdAt));
   const ids = sql.select({ id: contracts.id }).from(contracts).where(where);
-  const stops = await sql
-    .select()
-    .from(contractStops)
-    .where(inArray(contractStops.contractId, ids))
-    .orderBy(contractStops.order);
+  const [rows, stops] = await Promise.all([
+    sql.select().from(contracts).where(where).orderBy(desc(contracts.createdAt)),
+    sql
+      .select()
+      .from(contractStops)
+      .where(inArray(contractStops.contractId, ids))
+      .orderBy(contractStops.order),
+  ]);
   const stopsOf = groupBy(stops, (stop) => stop.contractId);
   return rows.map((row) => ({ ...row, stops: stopsOf.get(row.id) ?? [] }));
 }
