@@ -1,5 +1,10 @@
 import type { Atlas } from '@companion/market/atlas';
-import { FUEL_RESERVE, type FlightStage, type QuantumDrive } from '@companion/rules/nav';
+import {
+  FUEL_RESERVE,
+  planFlight,
+  type FlightStage,
+  type QuantumDrive,
+} from '@companion/rules/nav';
 import type { OwnedShip } from '@companion/shared/fleet';
 import { counted, figure } from '@companion/shared/format';
 import { Fact } from '@/components/data/Fact';
@@ -13,7 +18,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Step } from '@/components/ui/Step';
 import { Text } from '@/components/ui/Text';
-import { useFlightPlan } from '@/lib/nav/useFlightPlan';
+import { useTravelModel } from '@/lib/market/hooks';
+import { useFuelStops } from '@/lib/nav/useFuelStops';
 import { driveSource, fuel } from '@/lib/nav/words';
 
 const endOf = ({ steps }: FlightStage) => steps[steps.length - 1]!.toId;
@@ -54,14 +60,16 @@ function StageSteps({ atlas, stage, last }: StageProps) {
 interface FlightSummaryProps {
   atlas: Atlas;
   ship: OwnedShip;
-  flight: QuantumDrive & { fromId: string; toId: string };
+  flight: { fromId: string; toId: string; drive: QuantumDrive };
 }
 
 export function FlightSummary({ atlas, ship, flight }: FlightSummaryProps) {
-  const plan = useFlightPlan(flight);
-  if (!plan) return null;
+  const travel = useTravelModel();
+  const fuelStops = useFuelStops();
+  if (!travel || !fuelStops) return null;
+  const plan = planFlight({ ...flight, travel, fuelStops });
   const { stages, fits } = plan;
-  const { tankScu } = flight;
+  const { tankScu } = flight.drive;
   const low = stages.find((stage) => stage.low);
   if (stages[0]?.steps.length === 0) {
     return <EmptyView icon="walk-outline" title="Both are at the same place" />;

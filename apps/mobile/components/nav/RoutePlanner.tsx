@@ -62,7 +62,8 @@ function Outcome({ atlas, ship, fromId, toId }: OutcomeProps) {
       </>
     );
   }
-  return <FlightSummary atlas={atlas} ship={ship} flight={{ fromId, toId, tankScu, scuPerGm }} />;
+  const drive = { tankScu, scuPerGm };
+  return <FlightSummary atlas={atlas} ship={ship} flight={{ fromId, toId, drive }} />;
 }
 
 interface RoutePlannerProps {

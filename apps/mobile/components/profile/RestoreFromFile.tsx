@@ -12,12 +12,8 @@ interface RestoreFromFileProps {
 }
 
 export function RestoreFromFile({ children, onRestored }: RestoreFromFileProps) {
-  const {
-    data: plan,
-    error,
-    mutate,
-    reset,
-  } = useMutation({ mutationFn: planRestore, networkMode: 'always', gcTime: 0 });
+  const picking = useMutation({ mutationFn: planRestore, networkMode: 'always', gcTime: 0 });
+  const { data: plan, error, mutate, reset } = picking;
   return (
     <>
       {/* Not awaited: some browsers never report a cancelled picker, which would lock the button. */}

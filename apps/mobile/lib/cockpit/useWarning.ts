@@ -9,7 +9,7 @@ import { WHOLE_FLEET } from '@companion/shared/fleet';
 import { useFleet, useHold } from '@/lib/fleet/hooks';
 import { useJournal } from '@/lib/journal/feed';
 import { useLocator } from '@/lib/map/hooks';
-import { useFuelStops } from '@/lib/nav/useFlightPlan';
+import { useFuelStops } from '@/lib/nav/useFuelStops';
 import type { Remark } from './prompt';
 import type { Flight } from './useFlight';
 

@@ -1,11 +1,8 @@
 import { placeFinder } from '@companion/rules/contract-text';
-import { fuelPlanner, haulMap, type FuelPlanner, type HaulMap } from '@companion/rules/hauling';
-import { fuelStopsIn, shortestDrive } from '@companion/rules/nav';
+import { haulMap, type HaulMap } from '@companion/rules/hauling';
 import { createTravelModel, type TravelModel } from '@companion/rules/travel';
-import type { OwnedShip } from '@companion/shared/fleet';
 import type { Location } from '@companion/shared/market';
-import { useMemo } from 'react';
-import { oncePer, useAtlas, useTravelModel, useTravelTable } from '@/lib/market/hooks';
+import { oncePer, useAtlas, useTravelModel } from '@/lib/market/hooks';
 
 const mapOf = oncePer((locations: readonly Location[]) => {
   let find: ReturnType<typeof placeFinder> | undefined;
@@ -20,15 +17,4 @@ export function useHaulMap(): HaulMap {
   const atlas = useAtlas();
   const travel = useTravelModel();
   return atlas && travel ? mapOf(atlas.all)(travel) : NO_MAP;
-}
-
-export function useFuelPlanner(ships: readonly OwnedShip[]): FuelPlanner | undefined {
-  const atlas = useAtlas();
-  const travel = useTravelModel();
-  const table = useTravelTable().data;
-  return useMemo(() => {
-    const drive = shortestDrive(ships);
-    if (!drive || !atlas || !travel || !table) return undefined;
-    return fuelPlanner(travel, fuelStopsIn(atlas.byId, table.refuelTerminalIds), drive);
-  }, [ships, atlas, travel, table]);
 }

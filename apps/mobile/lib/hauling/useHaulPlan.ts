@@ -1,19 +1,23 @@
 import {
+  fuelPlanner,
   planHaul,
   shortestHaul,
   type HaulPlan,
   type HaulRequest,
   type ShortestHaul,
 } from '@companion/rules/hauling';
+import { shortestDrive } from '@companion/rules/nav';
 import type { Hold } from '@companion/shared/fleet';
 import { useEffect, useMemo, useRef } from 'react';
 import { useFreeHold } from '@/lib/cargo/hooks';
 import { usePreference } from '@/lib/db/preferences';
 import { useFleet, useHold, useShipChoice } from '@/lib/fleet/hooks';
+import { useTravelModel } from '@/lib/market/hooks';
+import { useFuelStops } from '@/lib/nav/useFuelStops';
 import { useTask } from '@/lib/trade/useTask';
 import { marksPreference, shortestPreference, wantsShortestPreference } from './preferences';
 import { useHaul, type Haul } from './useHaul';
-import { useFuelPlanner, useHaulMap } from './useHaulMap';
+import { useHaulMap } from './useHaulMap';
 
 /** Short, since it also runs behind the flight controls. */
 const SLICE_MS = 8;
@@ -36,16 +40,19 @@ export const useHaulHold = (): Hold | null => useHold(useShipChoice('haul')[0]);
 export function useHaulRequest(haul: Haul | undefined, hold: Hold | null): HaulRequest | undefined {
   const { loaded, ships } = useFleet();
   const free = useFreeHold(hold);
+  const travel = useTravelModel();
+  const fuelStops = useFuelStops();
   const ready = loaded && (!hold || !!free);
-  const hulls = useMemo(() => (free ? (free.hulls?.length ? free.hulls : [free]) : []), [free]);
-  const flying = useMemo(
-    () => ships.filter(({ id }) => hulls.some(({ shipId }) => shipId === id)),
-    [ships, hulls],
-  );
-  const planFuel = useFuelPlanner(flying);
+  // Apart from the haul, so that what the fuel planner has learnt outlasts a tick.
+  const carriers = useMemo(() => {
+    const hulls = free ? (free.hulls?.length ? free.hulls : [free]) : [];
+    const drive = shortestDrive(ships.filter(({ id }) => hulls.some((hull) => hull.shipId === id)));
+    const planFuel = drive && travel && fuelStops && fuelPlanner(travel, fuelStops, drive);
+    return { hulls, planFuel: planFuel ?? undefined };
+  }, [free, ships, travel, fuelStops]);
   return useMemo(
-    () => (haul && ready ? { ...haul, contracts: haul.chosen, hulls, planFuel } : undefined),
-    [haul, ready, hulls, planFuel],
+    () => (haul && ready ? { ...haul, ...carriers, contracts: haul.chosen } : undefined),
+    [haul, ready, carriers],
   );
 }
 

@@ -5,13 +5,11 @@ import { useHaulPlan } from './useHaulPlan';
 import { boxesLine } from './words';
 
 export interface VisitLine {
-  id: string;
   commodityName: string;
   scu: number;
   estimated: boolean;
   /** Such as "5 × 16, 1 × 4". Empty where the sizes are not known. */
   boxes: string;
-  marks: number[];
 }
 
 export interface NextVisit {
@@ -34,12 +32,10 @@ export interface NextVisit {
 }
 
 const lineOf = (row: PlannedStop): VisitLine => ({
-  id: row.stop.id,
   commodityName: row.stop.commodityName,
   scu: scuOf(row.stop),
   estimated: row.stop.estimated,
   boxes: boxesLine(row),
-  marks: row.destinations.map(({ mark }) => mark),
 });
 
 /** Undefined while it loads, and null when no haul has a visit left. */
