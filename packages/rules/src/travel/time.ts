@@ -13,8 +13,9 @@ export const approachMinutes = (inSpace: boolean): number =>
 export const cruiseMinutes = (gm: number, jumps: number): number =>
   gm / QUANTUM_GM_PER_MINUTE + jumps * JUMP_MINUTES;
 
-/** Buying and loading a cargo at one end, then unloading and selling it at the other. */
-export const cargoMinutes = (scu: number): number =>
-  2 * (KIOSK_MINUTES + scu / HANDLED_SCU_PER_MINUTE);
-
+/** What a cargo takes at its two ends: a fixed time, and so much for each SCU. */
+export const BOTH_KIOSKS_MINUTES = 2 * KIOSK_MINUTES;
 export const MINUTES_PER_SCU = 2 / HANDLED_SCU_PER_MINUTE;
+
+/** Buying and loading a cargo at one end, then unloading and selling it at the other. */
+export const cargoMinutes = (scu: number): number => BOTH_KIOSKS_MINUTES + scu * MINUTES_PER_SCU;

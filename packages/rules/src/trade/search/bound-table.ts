@@ -6,8 +6,8 @@ import type { SearchSpace } from './search-space';
  */
 const CASH_STEP = { coarse: 1.2, fine: 1.12 };
 const MANY_LEGS = 6;
-const TIME_LEVELS = 20;
-const MOST_CELLS = 640;
+const TIME_LEVELS = 15;
+const MOST_CELLS = 720;
 
 const NOTHING_KNOWN = new Float64Array(MOST_CELLS).fill(Infinity);
 
@@ -23,7 +23,10 @@ function richestBelow(graph: SearchSpace['graph'], richest: readonly number[]): 
   return below;
 }
 
-/** Upper bounds on the rest of a route, by the terminal, cash and time that it arrives with. */
+/**
+ * Upper bounds on the rest of a route, by the terminal, cash and time that it arrives with. A cell is
+ * one level of cash in one row of time.
+ */
 export class BoundTable {
   /** For each bid of the graph: the highest `richest` of it and of those that pay less. */
   readonly richestBelow: number[];
@@ -31,7 +34,7 @@ export class BoundTable {
   readonly poorer: Float64Array[];
   /** The terminals whose row is its own. The others are shared, and copied before a change. */
   private readonly owned = new Set<number>();
-  private readonly cashLevels: number;
+  readonly cashLevels: number;
   private readonly logStep: number;
   readonly minutesStep: number;
   private readonly cells: number;
@@ -60,16 +63,26 @@ export class BoundTable {
     this.cells = timeLevels * this.cashLevels;
   }
 
-  /** A table that starts from this one's figures, and is lowered apart from it. */
-  fork(): BoundTable {
-    return new BoundTable(this.space, this.richest, this.mostCash, this);
+  /** A table that starts from this one's figures, or lower `richest` ones, and is lowered apart. */
+  fork(richest = this.richest): BoundTable {
+    return new BoundTable(this.space, richest, this.mostCash, this);
   }
 
-  cellOf(cash: number, minutes: number): number {
-    const { cashLevels, minutesStep } = this;
+  levelOf(cash: number): number {
     const level = Math.log(cash / this.leastCash) / this.logStep;
-    const row = minutes > minutesStep ? Math.ceil(minutes / minutesStep) - 1 : 0;
-    return row * cashLevels + (level < cashLevels ? (level > 0 ? level | 0 : 0) : cashLevels - 1);
+    return level < this.cashLevels ? (level > 0 ? level | 0 : 0) : this.cashLevels - 1;
+  }
+
+  rowOf(minutes: number): number {
+    return minutes > this.minutesStep ? Math.ceil(minutes / this.minutesStep) - 1 : 0;
+  }
+
+  minutesBelow(row: number): number {
+    return row > 0 ? row * this.minutesStep : 0;
+  }
+
+  cellOf(level: number, minutes: number): number {
+    return this.rowOf(minutes) * this.cashLevels + level;
   }
 
   /** The most cash and time of any arrival in a cell. The top level has no limit on cash. */
@@ -86,11 +99,14 @@ export class BoundTable {
   }
 
   at(terminal: number, cash: number, minutes: number): number {
+    const level = this.poorer[terminal] === NOTHING_KNOWN ? 0 : this.levelOf(cash);
+    return this.atLevel(terminal, level, minutes);
+  }
+
+  atLevel(terminal: number, level: number, minutes: number): number {
     if (minutes < 0) return -Infinity;
     const richest = this.richest[terminal]!;
-    const known = this.poorer[terminal]!;
-    if (known === NOTHING_KNOWN) return richest;
-    const bound = known[this.cellOf(cash, minutes)]!;
+    const bound = this.poorer[terminal]![this.cellOf(level, minutes)]!;
     return bound < richest ? bound : richest;
   }
 

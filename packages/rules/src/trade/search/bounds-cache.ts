@@ -1,4 +1,3 @@
-import { isInside } from '../market/market-index';
 import type { Task } from '../task';
 import { Bounds } from './bounds';
 import type { HopFinder } from './hop-finder';
@@ -7,40 +6,39 @@ import { ScarceStocks } from './scarce-stocks';
 
 /** Bounds made for one rate hold for every higher one, and are worth making anew this far above. */
 const RATE_STEP = 1.1;
+/** A loop's first legs reach few terminals, so their bounds wait until they are asked for. */
+const UNPREPARED_LOOP_LEGS = 2;
 
 /** The bounds that a search has made, for each place that loops return to and each rate. */
 export class BoundsCache {
   /** Highest rate first. */
   private readonly byHome = new Map<string | null, Bounds[]>();
-  private nextMakingAt = 0;
   private scarce?: ScarceStocks;
 
   constructor(
     readonly hops: HopFinder,
     private readonly mostCash: MostCash,
-    private readonly partLoads: boolean,
   ) {}
 
   *get(homeId: string | null, rate: number): Task<Bounds> {
-    const { hops, mostCash, partLoads } = this;
-    const { space, pacer } = hops;
-    const made = this.byHome.get(homeId) ?? [];
-    const kept = made.find((bounds) => bounds.basis.rate <= rate);
-    if (kept && (rate <= kept.basis.rate * RATE_STEP || pacer.steps < this.nextMakingAt))
-      return kept;
+    const kept = this.nearest(homeId, rate);
+    if (kept && rate <= kept.basis.rate * RATE_STEP) return kept;
 
-    const began = pacer.steps;
+    const { hops, mostCash } = this;
+    const { maxLegs, ends } = hops.space;
     const scarce = (this.scarce ??= new ScarceStocks(hops));
-    const ends = space.index.terminals.map(
-      (terminal) => isInside(terminal, homeId) && isInside(terminal, space.options.endId),
-    );
-    const bounds = yield* new Bounds({ hops, mostCash, scarce, ends, rate, partLoads }).prepare();
+    const looser = kept ?? this.nearest(null, rate);
+    const bounds = new Bounds({ hops, mostCash, scarce, ends: ends.within(homeId), rate }, looser);
+    if (!kept) yield* bounds.prepare(looser ? maxLegs - UNPREPARED_LOOP_LEGS : maxLegs);
+    const made = [...(this.byHome.get(homeId) ?? []), bounds];
     this.byHome.set(
       homeId,
-      [...made, bounds].sort((a, b) => b.basis.rate - a.basis.rate),
+      made.sort((a, b) => b.basis.rate - a.basis.rate),
     );
-    // Loose bounds are put up with until they have cost half as much as new ones would.
-    this.nextMakingAt = pacer.steps + (pacer.steps - began) / 2;
     return bounds;
+  }
+
+  private nearest(homeId: string | null, rate: number): Bounds | undefined {
+    return this.byHome.get(homeId)?.find(({ basis }) => basis.rate <= rate);
   }
 }

@@ -6,19 +6,18 @@ import { UNREACHED, type MostCash } from './most-cash';
 import { NOTHING_EARNED, type Earned, type ScarceStocks } from './scarce-stocks';
 
 /** A bound is pushed this far under its threshold, so that it also serves a slightly lower one. */
-const OVERSHOOT = 0.05;
-const STEPS = { look: 9, cell: 60, fork: 200 };
+const OVERSHOOT = 0.1;
+const STEPS = { look: 9, part: 5, cell: 60, fork: 200 };
 
 /** What a set of bounds is made for. */
 interface Basis {
   hops: HopFinder;
   mostCash: MostCash;
   scarce: ScarceStocks;
-  /** By terminal: whether a route may end there. */
-  ends: readonly boolean[];
+  /** By terminal: what stopping there is worth. */
+  ends: number[];
   /** The charge for each minute. */
   rate: number;
-  partLoads: boolean;
 }
 
 /**
@@ -33,33 +32,30 @@ export class Bounds {
   readonly outlooks: Outlook[] = [];
   /** Cells that no further work would lower. */
   private readonly settled = new Set<number>();
+  private preparedLegs = 0;
 
   constructor(
     readonly basis: Basis,
+    /** Bounds to start from: those for more ends, a lower rate or more left to earn. */
+    looser?: Bounds,
     private readonly earned = NOTHING_EARNED,
     private readonly byEarned = new Map<Earned, Bounds>(),
-  ) {}
+  ) {
+    const { hops, ends } = basis;
+    this.setTable(0, looser?.tables[0]!.fork(ends) ?? new BoundTable(hops.space, ends));
+    looser?.tables.forEach((table, legs) => legs > 0 && this.setTable(legs, table.fork()));
+    hops.pacer.steps += (STEPS.fork + ends.length) * this.tables.length;
+  }
 
-  /** Works out the bounds for the richest arrivals, backward from the last leg. */
-  *prepare(): Task<Bounds> {
-    const { hops, mostCash, ends, rate, partLoads } = this.basis;
-    const { tables } = this;
+  /** Works out the bounds for the richest arrivals, backward from the last leg, for so many legs. */
+  *prepare(lastLegs: number): Task<void> {
+    const { hops, mostCash, ends } = this.basis;
     const { space, pacer } = hops;
-    const stopping = ends.map((mayEnd) => (mayEnd ? 0 : -Infinity));
-    tables[0] = new BoundTable(space, stopping);
-    for (let legs = 1; legs <= space.maxLegs; legs++) {
-      const likely = space.forecasts[legs === space.maxLegs ? 'first' : 'later'];
-      const forecast = space.options.rankBy === 'likely' ? likely : null;
-      const rest = tables[legs - 1]!;
-      const outlook = (this.outlooks[legs] = {
-        supply: space.supply,
-        forecast,
-        rate,
-        partLoads,
-        rest,
-      });
+    for (let legs = 1; legs <= lastLegs; legs++) {
+      const outlook = this.outlooks[legs]!;
+      const { richest } = outlook.rest;
       const arriving = mostCash.arriving[legs]!;
-      const row = tables[0]!.richest.slice();
+      const row = ends.slice();
       for (let terminal = 0; terminal < row.length; terminal++) {
         const from = { terminal, cash: arriving[terminal]!, minutesLeft: space.maxMinutes };
         if (from.cash === UNREACHED) continue;
@@ -67,32 +63,37 @@ export class Bounds {
           from,
           outlook,
           row[terminal]!,
-          ({ worth, to }) => (row[terminal] = worth + rest.richest[to]!),
+          (hop) => (row[terminal] = hop.worth + richest[hop.to]!),
         );
         if (pacer.due()) yield;
       }
-      tables[legs] = new BoundTable(space, row, Math.min(mostCash.useful, Math.max(...arriving)));
+      const topCash = Math.min(mostCash.useful, Math.max(...arriving));
+      this.setTable(legs, new BoundTable(space, row, topCash));
+      this.preparedLegs = legs;
       pacer.steps += space.graph.bidCount;
     }
-    return this;
+  }
+
+  private setTable(legs: number, rest: BoundTable): void {
+    const { hops, rate } = this.basis;
+    const { supply, rankedForecast } = hops.space;
+    this.tables[legs] = rest;
+    this.outlooks[legs + 1] = {
+      supply,
+      forecast: rankedForecast(legs + 1),
+      rate,
+      partLoads: true,
+      rest,
+    };
   }
 
   /** The bounds for a route that has also flown this hop. */
   after(hop: Hop, profit = hop.profit): Bounds {
-    const earned = this.basis.scarce.after(this.earned, hop, profit);
-    return earned === this.earned ? this : (this.byEarned.get(earned) ?? this.fork(earned));
-  }
-
-  /** With less left to earn these bounds still hold, so the new ones start from them. */
-  private fork(earned: Earned): Bounds {
-    const next = new Bounds(this.basis, earned, this.byEarned);
-    next.tables.push(...this.tables.map((table) => table.fork()));
-    this.outlooks.forEach((outlook, legs) => {
-      next.outlooks[legs] = { ...outlook, rest: next.tables[legs - 1]! };
-    });
-    this.basis.hops.pacer.steps += (STEPS.fork + this.basis.ends.length) * this.tables.length;
-    this.byEarned.set(earned, next);
-    return next;
+    const { basis, byEarned } = this;
+    const earned = basis.scarce.after(this.earned, hop, profit);
+    if (earned === this.earned) return this;
+    if (!byEarned.has(earned)) byEarned.set(earned, new Bounds(basis, this, earned, byEarned));
+    return byEarned.get(earned)!;
   }
 
   /** The bound for one arrival. It is lowered to `threshold` at most, and until a pause is due. */
@@ -107,20 +108,22 @@ export class Bounds {
     const { hops } = basis;
     const { pacer } = hops;
     const table = this.tables[legs]!;
-    const bound = table.at(terminal, cash, minutes);
+    const level = table.levelOf(cash);
+    const bound = table.atLevel(terminal, level, minutes);
     pacer.steps += STEPS.look;
     if (bound <= threshold || legs === 0 || pacer.overdue) return bound;
-    const cell = table.cellOf(cash, minutes);
+    const cell = table.cellOf(level, minutes);
     const key = (cell * this.tables.length + legs) * table.richest.length + terminal;
     if (settled.has(key)) return bound;
     const limits = table.limitsOf(cell);
-    if (limits.cash === Infinity && limits.minutes === Infinity && !basis.scarce.any) return bound;
+    const isRichest = limits.cash === Infinity && limits.minutes === Infinity;
+    if (isRichest && legs <= this.preparedLegs && !basis.scarce.any) return bound;
 
     pacer.steps += STEPS.cell;
     const richest = basis.mostCash.arriving[legs]![terminal]!;
     const from = { terminal, cash: Math.min(limits.cash, richest), minutesLeft: limits.minutes };
     const floor = threshold - Math.abs(threshold) * OVERSHOOT;
-    let best = Math.max(floor, this.tables[0]!.richest[terminal]!);
+    let best = Math.max(floor, basis.ends[terminal]!);
     hops.scan(
       from,
       this.outlooks[legs]!,
@@ -134,24 +137,26 @@ export class Bounds {
 
   /**
    * The higher of `best` and the bound by way of one hop. A real route may find less to load, and
-   * so have more time left. Each part of the load is therefore tried, with only the time of the
-   * parts under it.
+   * so have more time left. Each row of time that it could arrive in is therefore tried, with the
+   * largest share of the load that leaves that much.
    */
   private through({ cash, minutesLeft }: Position, legs: number, hop: Hop, best: number): number {
-    const { scarce, rate, partLoads } = this.basis;
+    const { hops, scarce, rate } = this.basis;
     const left = scarce.left(this.earned, hop);
-    const handling = partLoads ? hop.scu * MINUTES_PER_SCU : 0;
-    const parts = Math.max(1, Math.ceil(handling / this.tables[legs]!.minutesStep));
+    const handling = hop.scu * MINUTES_PER_SCU;
     const charge = rate * (hop.minutes - handling);
-    for (let part = 1; part <= parts; part++) {
-      const minutes = minutesLeft - hop.minutes + handling * (1 - (part - 1) / parts);
-      if (minutes < 0) break;
-      const share = part / parts;
+    const spare = minutesLeft - hop.minutes + handling;
+    const rest = this.tables[legs - 1]!;
+    for (let row = rest.rowOf(spare - handling); row <= rest.rowOf(spare); row++) {
+      const share = Math.min(1, (spare - rest.minutesBelow(row)) / handling);
       const profit = Math.min(hop.profit * share, left);
       const worth = Math.min((hop.worth + charge) * share, left) - charge;
+      hops.pacer.steps += STEPS.part;
+      if (share < 1 && worth + rest.at(hop.to, cash + profit, spare) <= best) break;
       const next = left < Infinity ? this.after(hop, profit) : this;
-      const rest = next.tighten(hop.to, legs - 1, cash + profit, minutes, best - worth);
-      if (worth + rest > best) best = worth + rest;
+      const minutes = Math.min(spare, (row + 0.5) * rest.minutesStep);
+      const bound = worth + next.tighten(hop.to, legs - 1, cash + profit, minutes, best - worth);
+      if (bound > best) best = bound;
     }
     return best;
   }

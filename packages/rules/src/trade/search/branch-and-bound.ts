@@ -3,9 +3,9 @@ import type { Task } from '../task';
 import type { Bounds } from './bounds';
 import type { BoundsCache } from './bounds-cache';
 import type { Hop, HopFinder } from './hop-finder';
-import { planAfter, planAt, type Plan } from './plan';
+import { planAfter, planAt, positionOf, type Plan } from './plan';
 import type { SearchSpace } from './search-space';
-import { TIE, type Shortlist } from './shortlist';
+import type { Target } from './target';
 
 const STEPS = { plan: 20, listing: 20, candidate: 6 };
 
@@ -29,9 +29,7 @@ export class BranchAndBound {
 
   constructor(
     private readonly bounds: BoundsCache,
-    private readonly shortlist: Shortlist,
-    /** It looks only for plans that would be among this many best. */
-    private readonly places: number,
+    private readonly target: Target,
   ) {
     this.hops = bounds.hops;
     this.space = bounds.hops.space;
@@ -45,11 +43,11 @@ export class BranchAndBound {
     this.cuts = 0;
     if (starts.length === 1) yield* this.setOut(starts[0]!, width);
     if (starts.length > 1) {
-      const { richest } = (yield* bounds.get(null, this.rateFor(starts[0]!))).tables[
+      const { richest } = (yield* bounds.get(null, this.target.rateFor(starts[0]!))).tables[
         space.maxLegs
       ]!;
       for (const start of starts.sort((a, b) => richest[b.terminal]! - richest[a.terminal]! || 0)) {
-        const toAnyEnd = yield* bounds.get(null, this.rateFor(start));
+        const toAnyEnd = yield* bounds.get(null, this.target.rateFor(start));
         if (this.isPromising(start, toAnyEnd)) yield* this.setOut(start, width);
         if (this.hops.pacer.due()) yield;
       }
@@ -60,31 +58,27 @@ export class BranchAndBound {
   private *setOut(start: Plan, width: number): Task<void> {
     const { space, provenFirstLegs } = this;
     const { homeId } = start.start;
-    const bounds = yield* this.bounds.get(homeId, this.rateFor(start));
+    const bounds = yield* this.bounds.get(homeId, this.target.rateFor(start));
     for (const { hop, bound } of this.candidates(start, bounds, Infinity)) {
-      if (bound <= this.thresholdAfter(start)) break;
+      if (bound <= this.target.thresholdAfter(start)) break;
       const plan = planAfter(space, start, hop);
       if (provenFirstLegs.has(plan.firstLeg)) continue;
       const { cuts } = this;
-      const onward = yield* this.bounds.get(homeId, this.rateFor(plan));
+      const onward = yield* this.bounds.get(homeId, this.target.rateFor(plan));
       yield* this.explore(plan, onward.after(hop), width);
       if (this.cuts === cuts) provenFirstLegs.add(plan.firstLeg);
     }
   }
 
   private *explore(plan: Plan, bounds: Bounds, width: number): Task<void> {
-    const { space, supply, shortlist, places } = this;
+    const { space, supply, target } = this;
     if (this.hops.pacer.due(STEPS.plan)) yield;
-    if (bounds.basis.ends[plan.terminal]) shortlist.consider(plan, places);
-    else if (plan.legsLeft > 1 && shortlist.scoreToBeat(plan.firstLeg, places) === 0) {
-      // A long route often misses its end, so until there is something to list, head there at once.
-      yield* this.explore({ ...plan, legsLeft: 1 }, bounds, width);
-    }
+    if (bounds.basis.ends[plan.terminal] === 0) target.consider(plan);
     if (plan.legsLeft === 0 || !this.isPromising(plan, bounds)) return;
 
     take(supply, plan.hop!.loads);
     for (const { hop, bound } of this.candidates(plan, bounds, width)) {
-      if (bound <= this.thresholdAfter(plan)) break;
+      if (bound <= this.target.thresholdAfter(plan)) break;
       yield* this.explore(planAfter(space, plan, hop), bounds.after(hop), width);
     }
     putBack(supply, plan.hop!.loads);
@@ -92,13 +86,13 @@ export class BranchAndBound {
 
   /** The best `width` of the hops that could still lead onto the shortlist, best bound first. */
   private candidates(plan: Plan, bounds: Bounds, width: number): Candidate[] {
-    const { terminal, cash } = plan;
-    const minutesLeft = this.space.maxMinutes - plan.minutes;
+    const from = positionOf(this.space, plan);
+    const { cash, minutesLeft } = from;
     const { forecast, rate, rest } = bounds.outlooks[plan.legsLeft]!;
     const outlook = { supply: this.supply, forecast, rate, partLoads: false, rest };
     const found: Candidate[] = [];
-    let threshold = this.thresholdAfter(plan);
-    this.hops.scan({ terminal, cash, minutesLeft }, outlook, threshold, (hop) => {
+    let threshold = this.target.thresholdAfter(plan);
+    this.hops.scan(from, outlook, threshold, (hop) => {
       const bound = hop.worth + rest.at(hop.to, cash + hop.profit, minutesLeft - hop.minutes);
       if (bound > threshold && found.push({ hop, bound }) >= width) {
         found.sort(bestBoundFirst).length = width;
@@ -112,19 +106,8 @@ export class BranchAndBound {
   }
 
   private isPromising(plan: Plan, bounds: Bounds): boolean {
-    const threshold = this.thresholdAfter(plan);
+    const threshold = this.target.thresholdAfter(plan);
     const minutes = this.space.maxMinutes - plan.minutes;
     return bounds.tighten(plan.terminal, plan.legsLeft, plan.cash, minutes, threshold) > threshold;
-  }
-
-  /** What the rest of a route must be worth for the whole to tie with the score to beat. */
-  private thresholdAfter({ firstLeg, value, minutes }: Plan): number {
-    const score = this.shortlist.scoreToBeat(firstLeg, this.places);
-    return (this.shortlist.perMinute ? score * minutes : score) - value - TIE;
-  }
-
-  /** Beating a profit per minute is the same as making a profit after paying that for each. */
-  private rateFor({ firstLeg }: Plan): number {
-    return this.shortlist.perMinute ? this.shortlist.scoreToBeat(firstLeg, this.places) : 0;
   }
 }

@@ -1,63 +1,58 @@
 import { CargoHold } from '../load/hold';
 import type { Pacer, Task } from '../task';
+import { BeamSearch } from './beam-search';
 import { BoundsCache } from './bounds-cache';
 import { BranchAndBound } from './branch-and-bound';
 import type { HopFinder } from './hop-finder';
 import { MixedHops } from './mixed-hops';
-import { mostCash, type MostCash } from './most-cash';
+import { mostCash } from './most-cash';
 import type { SearchSpace } from './search-space';
 import type { Shortlist } from './shortlist';
 import { SingleGoodHops } from './single-good-hops';
+import { Target } from './target';
 
-/** How many hops each pass tries at each stop after the first. */
-const WIDTHS = [1, 4, Infinity];
-const WARM_UP_LEGS = 2;
-const LARGE_HOLD_SCU = 100;
-/** The best route takes far less work than the list, so a search that may not finish favours it. */
-const LONG_SEARCH_SHARE = 0.18;
-const FIRST_PLACE_TURNS = 3;
+/** How many hops each pass of the branch and bound tries at each stop after the first. */
+const WIDTHS = [1, Infinity];
+/** How dearly each pass of the beam search values time. */
+const HASTES = [1, 0.4] as const;
+/** The share of its effort after which a search counts as long, with and without a route to show. */
+const LONG = { listed: 0.4, empty: 0.08 };
 
-/** Improves the shortlist until it is proven. It can be dropped at any pause. */
+/** One way to load the ship, and the places that it may take. */
+interface Loading {
+  hops: HopFinder;
+  target: Target;
+}
+
+/**
+ * Improves the shortlist until it is proven. It can be dropped at any pause. A long search may
+ * never finish, so the beam search then gets a turn, which also leaves less to rule out.
+ */
 export function* findPlans(space: SearchSpace, pacer: Pacer, shortlist: Shortlist): Task<void> {
-  // Bounds for mixed cargoes are slow to make, so short routes stock the list meanwhile.
-  if (space.options.fill && space.maxLegs > WARM_UP_LEGS) {
-    const warmUp = findPlans({ ...space, maxLegs: WARM_UP_LEGS }, pacer, shortlist);
-    while (shortlist.plans.length === 0 && !warmUp.next().done) yield;
-  }
   const hops = hopFinder(space, pacer, space.hold);
-  const cash = yield* mostCash(hops);
-  // Under a time limit, allowing for part loads makes a large hold's bounds loose. Without that
-  // they prove nothing, but find the best routes far sooner.
-  if (space.maxMinutes < Infinity && space.hold.scu > LARGE_HOLD_SCU)
-    yield* searchWith(hops, cash, shortlist, false);
-  yield* searchWith(hops, cash, shortlist, true);
-}
-
-function* searchWith(
-  hops: HopFinder,
-  cash: MostCash,
-  shortlist: Shortlist,
-  partLoads: boolean,
-): Task<void> {
-  const bounds = new BoundsCache(hops, cash, partLoads);
-  const lighter = lighterLoadings(hops).map((each) => new BoundsCache(each, cash, partLoads));
-  const forFirstPlace = (each: BoundsCache) => new BranchAndBound(each, shortlist, 1);
-  const firstPlace = broaden([bounds, ...lighter].map(forFirstPlace));
-  const wholeList = broaden([new BranchAndBound(bounds, shortlist, shortlist.size)]);
-  while (!wholeList.next().done) {
+  const full = { hops, target: new Target(shortlist, shortlist.size) };
+  const lighter = lighterLoadings(hops).map((hops) => ({ hops, target: new Target(shortlist, 1) }));
+  const proving = prove(full, lighter);
+  const approximating = approximate(full, lighter);
+  const isLong = () =>
+    pacer.steps > space.maxSteps * (shortlist.plans.length > 0 ? LONG.listed : LONG.empty);
+  while (!proving.next().done) {
     yield;
-    if (hops.pacer.steps < hops.space.maxSteps * LONG_SEARCH_SHARE) continue;
-    for (let turn = 0; turn < FIRST_PLACE_TURNS && !firstPlace.next().done; turn++) yield;
+    while (isLong() && !approximating.next().done) yield;
   }
-  yield* broaden(lighter.map(forFirstPlace));
 }
 
-/** Iterative broadening: every pass tries more hops at each stop, until one leaves none out. */
-function* broaden(searches: readonly BranchAndBound[]): Task<void> {
-  const unproven = new Set(searches);
-  for (const width of WIDTHS) {
-    for (const search of unproven) if (yield* search.pass(width)) unproven.delete(search);
+function* prove(full: Loading, lighter: Loading[]): Task<void> {
+  const cash = yield* mostCash(full.hops);
+  for (const { hops, target } of [full, ...lighter]) {
+    const search = new BranchAndBound(new BoundsCache(hops, cash), target);
+    for (const width of WIDTHS) if (yield* search.pass(width)) break;
   }
+}
+
+function* approximate(full: Loading, lighter: Loading[]): Task<void> {
+  for (const haste of HASTES) yield* new BeamSearch(full.hops, full.target).pass(haste);
+  for (const { hops, target } of lighter) yield* new BeamSearch(hops, target).pass(HASTES[0]);
 }
 
 const hopFinder = (space: SearchSpace, pacer: Pacer, hold: CargoHold): HopFinder =>

@@ -1,4 +1,4 @@
-import { cargoMinutes, MINUTES_PER_SCU } from '../../travel';
+import { MINUTES_PER_SCU } from '../../travel';
 import type { CargoHold } from '../load/hold';
 import type { Forecast } from '../market/likely';
 import type { Load } from '../market/market-index';
@@ -44,8 +44,6 @@ export interface Outlook {
 /** Returns the threshold for the hops that follow. */
 export type Visit = (hop: Hop) => number;
 
-export const KIOSK_MINUTES = cargoMinutes(0);
-
 export function worthOf(
   value: number,
   scu: number,
@@ -60,6 +58,7 @@ export function worthOf(
 /** Finds the hops from a terminal that are worth looking at, without listing the others. */
 export abstract class HopFinder {
   protected readonly timed: boolean;
+  private readonly leastMinutes: number[][] = [];
 
   constructor(
     readonly space: SearchSpace,
@@ -67,6 +66,13 @@ export abstract class HopFinder {
     readonly hold: CargoHold,
   ) {
     this.timed = space.maxMinutes < Infinity || space.options.rankBy === 'profitPerHour';
+  }
+
+  /** By buyer, the minutes of a hop with no cargo. The caller fills in those that it needs. */
+  protected leastMinutesFrom(from: number): number[] {
+    return (this.leastMinutes[from] ??= new Array(
+      this.timed ? this.space.index.terminals.length : 0,
+    ));
   }
 
   /** Visits at least the hops whose worth, with the bound on the rest, is over the threshold. */

@@ -1,13 +1,6 @@
-import { MINUTES_PER_SCU } from '../../travel';
+import { BOTH_KIOSKS_MINUTES, MINUTES_PER_SCU } from '../../travel';
 import { fillHold } from '../load/fill';
-import {
-  HopFinder,
-  KIOSK_MINUTES,
-  worthOf,
-  type Outlook,
-  type Position,
-  type Visit,
-} from './hop-finder';
+import { HopFinder, worthOf, type Outlook, type Position, type Visit } from './hop-finder';
 
 /** By buyer: limits on what a mixed cargo from one seller can earn. */
 interface Ceilings {
@@ -16,7 +9,7 @@ interface Ceilings {
   perCash: Float64Array;
 }
 
-const STEPS = { scan: 10, trade: 5, look: 8, flight: 4, fill: 20, filledTrade: 22, hull: 3 };
+const STEPS = { scan: 10, trade: 5, look: 8, flight: 4, fill: 20, filledTrade: 22, hull: 8 };
 
 /** Fills the hold for each buyer whose ceiling could be enough. */
 export class MixedHops extends HopFinder {
@@ -38,7 +31,7 @@ export class MixedHops extends HopFinder {
       if (most === 0 || most + richest[to]! <= threshold) continue;
       steps += STEPS.look + (timed ? STEPS.flight : 0);
       most = Math.min(most, cash * ceilings.perCash[to]!);
-      const leastMinutes = timed ? space.flightMinutes(from, to) + KIOSK_MINUTES : 0;
+      const leastMinutes = timed ? space.flightMinutes(from, to) + BOTH_KIOSKS_MINUTES : 0;
       const after = rest.at(to, cash + most, minutesLeft - leastMinutes);
       if (most - rate * leastMinutes + after <= threshold) continue;
 

@@ -1,4 +1,4 @@
-import type { Hop } from './hop-finder';
+import type { Hop, Position } from './hop-finder';
 import type { SearchSpace, Start } from './search-space';
 
 /** A route as far as it has got. */
@@ -46,6 +46,12 @@ export function planAfter({ options, index }: SearchSpace, plan: Plan, hop: Hop)
     minutes: plan.minutes + hop.minutes,
   };
 }
+
+export const positionOf = ({ maxMinutes }: SearchSpace, plan: Plan): Position => ({
+  terminal: plan.terminal,
+  cash: plan.cash,
+  minutesLeft: maxMinutes - plan.minutes,
+});
 
 export const hopsOf = ({ before, hop }: Plan): Hop[] =>
   before && hop ? [...hopsOf(before), hop] : [];

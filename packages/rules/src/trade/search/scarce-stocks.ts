@@ -3,7 +3,7 @@ import type { Hop, HopFinder } from './hop-finder';
 import type { SearchSpace } from './search-space';
 
 /** Each further stock, and each further part, multiplies the bounds that may be needed. */
-const FOLLOWED_STOCKS = 6;
+const FOLLOWED_STOCKS = 4;
 const PARTS = 6;
 
 /** How many parts of its total each followed stock has earned, as one digit each. */

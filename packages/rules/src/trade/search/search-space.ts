@@ -8,14 +8,17 @@ import { TradeGraph } from '../market/trade-graph';
 import { MAX_LEGS, optionsOf, type RouteOptions } from '../options';
 import { STEPS_PER_MS } from '../task';
 import type { RouteQuery } from '../types';
+import { Ends } from './ends';
 
 /** The longest flight that counts as "nearby" for an empty first hop. */
 export const EMPTY_HOP_MINUTES = 10;
 /** A route that takes exactly the time allowed fits, in whatever order its minutes are added. */
 const ROUNDING_MINUTES = 1e-6;
-/** In steps, for a market of up to the usual size. A larger one gets more in proportion. */
+/** In steps, for a market of up to the usual size. */
 const LIMIT_OF_EFFORT = 550 * STEPS_PER_MS;
 const USUAL_QUOTES = 2_600;
+/** A larger market gets more, but less than in proportion, since its steps take longer. */
+const EFFORT_GROWTH = 0.9;
 
 export interface Start {
   terminal: number;
@@ -31,6 +34,7 @@ export interface SearchSpace {
   options: RouteOptions;
   startId: string | null;
   starts: Start[];
+  ends: Ends;
   hold: CargoHold;
   budget: number;
   maxLegs: number;
@@ -45,6 +49,8 @@ export interface SearchSpace {
   travel: TravelModel;
   flightMinutes(from: number, to: number): number;
   forecasts: Record<'first' | 'later', Forecast>;
+  /** By the legs left, the hop's own included. Null unless routes are ranked by likely profit. */
+  rankedForecast(legsLeft: number): Forecast | null;
 }
 
 /** The terminals outside `startId` that the options let a ship fly to, quickest first. */
@@ -80,24 +86,28 @@ export function searchSpaceOf(index: TradeIndex, query: RouteQuery): SearchSpace
   const travel = index.travel.avoiding(options.avoidLocationIds);
   const joins = (from: string, to: string) =>
     from === to || (!options.sameSystem && travel.joins(from, to));
+  const ends = new Ends(index.terminals, options.endId);
+  const maxLegs = query.maxLegs >= 1 ? Math.min(Math.floor(query.maxLegs), MAX_LEGS) : 1;
+  const first = new Forecast(index.sides.length, now, 'first');
+  const later = new Forecast(index.sides.length, now, 'later');
   return {
     index,
     options,
     startId,
-    starts: startsOf(index, startId, options),
+    starts: startsOf(index, startId, options).filter(({ homeId }) => ends.any(homeId)),
+    ends,
     hold: new CargoHold(query.ship, options.wholeBoxes),
     budget: query.budget === null ? Infinity : query.budget > 0 ? query.budget : 0,
-    maxLegs: query.maxLegs >= 1 ? Math.min(Math.floor(query.maxLegs), MAX_LEGS) : 1,
+    maxLegs,
     maxMinutes: (options.maxMinutes ?? Infinity) + ROUNDING_MINUTES,
-    maxSteps: LIMIT_OF_EFFORT * Math.max(1, index.sides.length / USUAL_QUOTES),
+    maxSteps: LIMIT_OF_EFFORT * Math.max(1, index.sides.length / USUAL_QUOTES) ** EFFORT_GROWTH,
     staleBefore: staleBefore(now, query.staleHours),
     supply,
     graph: new TradeGraph(index, supply, joins),
     travel,
     flightMinutes: travel.minutesAmong(index.terminals.map(({ id }) => id)),
-    forecasts: {
-      first: new Forecast(index.sides.length, now, 'first'),
-      later: new Forecast(index.sides.length, now, 'later'),
-    },
+    forecasts: { first, later },
+    rankedForecast: (legsLeft) =>
+      options.rankBy !== 'likely' ? null : legsLeft === maxLegs ? first : later,
   };
 }
