@@ -1,7 +1,5 @@
-import type { LinkFailure } from '@companion/link/types';
 import { failureText } from '@companion/link/wording';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { FormText } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
@@ -16,21 +14,19 @@ import { AddressFields } from './AddressFields';
 
 export function PairingForm({ start, onPaired }: { start: PairingFields; onPaired: () => void }) {
   const form = useForm({ resolver: zodResolver(pairingFormSchema), defaultValues: start });
-  const { isSubmitting } = useFormState({ control: form.control });
-  const [failure, setFailure] = useState<LinkFailure | null>(null);
+  const { isSubmitting, errors } = useFormState({ control: form.control });
   const [secondsLeft, lockFor] = useLockCountdown();
   const locked = secondsLeft > 0;
 
   const pair = form.handleSubmit(async ({ code, ...address }) => {
-    setFailure(null);
     const failed = await pairWithPc(address, code);
-    if (!failed) onPaired();
-    else if (failed.cause === 'wrong-code') {
-      form.setError('code', { message: failureText(failed) }, { shouldFocus: true });
-    } else if (failed.cause === 'locked') {
+    if (!failed) return onPaired();
+    if (failed.cause === 'locked') {
       lockFor(failed.secondsLeft);
-      form.setValue('code', '');
-    } else setFailure(failed);
+      return form.setValue('code', '');
+    }
+    const at = failed.cause === 'wrong-code' ? 'code' : 'root';
+    form.setError(at, { message: failureText(failed) }, { shouldFocus: true });
   });
   const submit = useSinglePress(locked ? undefined : pair);
 
@@ -48,7 +44,7 @@ export function PairingForm({ start, onPaired }: { start: PairingFields; onPaire
           selectTextOnFocus
           onSubmitEditing={submit}
         />
-        {failure && <Notice tone="bad" title="Could not pair" message={failureText(failure)} />}
+        {errors.root && <Notice tone="bad" title="Could not pair" message={errors.root.message} />}
         {locked && (
           <Notice
             tone="warn"

@@ -10,11 +10,7 @@ import { useStripShape } from './stripShape';
 function FlightMap() {
   const { course } = useFlight();
   const { roomy } = useStripShape();
-  return (
-    <Box style={styles.map}>
-      <SystemMap {...course} height={roomy ? 260 : 210} />
-    </Box>
-  );
+  return <SystemMap {...course} height={roomy ? 260 : 210} />;
 }
 
 /** The map and the journal, beside a tablet's tiles. */
@@ -32,8 +28,7 @@ export function SidePane() {
 
 const styles = StyleSheet.create({
   // The most that leaves room for all 36 tiles on a screen 1,280 points wide.
-  pane: { width: 284, marginLeft: space.xs },
-  map: { marginHorizontal: space.xs },
+  pane: { width: 284, marginLeft: space.xs, paddingHorizontal: space.xs },
   // A list brings margins of its own. They may overhang, but not the tiles or the screen's edge.
-  list: { marginHorizontal: -space.md },
+  list: { marginHorizontal: -space.lg },
 });

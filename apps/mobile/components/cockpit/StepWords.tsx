@@ -2,7 +2,7 @@ import { wrapText } from '@companion/rules/cockpit';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { Prompt } from '@/lib/cockpit/prompt';
-import { useMeasured } from '@/lib/hooks/useMeasured';
+import { useRoom } from '@/lib/controls/useRoom';
 import { scaled } from '@/lib/theme/textScale';
 import { typeface } from '@/lib/theme/tokens';
 import { STRIP_ZOOM, useStripShape } from './stripShape';
@@ -13,7 +13,7 @@ const TITLES = [{ fontSize: 30, lineHeight: 38 }, { fontSize: 24, lineHeight: 30
 /** The step, as large as its words allow and never under 20 points. Long ones run on as a sentence. */
 export function StepWords({ title, detail }: Pick<Prompt, 'title' | 'detail'>) {
   const { stepHeight, zoom } = useStripShape();
-  const [room, onLayout] = useMeasured();
+  const [room, ruler] = useRoom();
   const heightOf = (text: string, { fontSize, lineHeight }: typeof LEAST) =>
     room ? wrapText(text, fontSize * zoom, room.width).lines * lineHeight : Infinity;
   const fitting = TITLES.filter(
@@ -35,7 +35,7 @@ export function StepWords({ title, detail }: Pick<Prompt, 'title' | 'detail'>) {
       role="heading"
       aria-level={2}
       aria-live="polite"
-      onLayout={onLayout}
+      {...ruler}
       style={[styles.room, { minHeight: stepHeight * zoom }]}
     >
       <Text

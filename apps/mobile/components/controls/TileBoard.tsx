@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Column, Row } from '@/components/ui/Flex';
 import type { Deck } from '@/lib/controls/deck';
-import { useMeasured } from '@/lib/hooks/useMeasured';
+import { useRoom } from '@/lib/controls/useRoom';
 import { space } from '@/lib/theme/tokens';
 import { LiveTile } from './LiveTile';
 import { PAGE_TABS_HEIGHT, PageTabs } from './PageTabs';
@@ -62,12 +62,12 @@ function Pages({ tiles, deck, disabled, room }: TileBoardProps & { room: Size })
 /** Fills its parent with pages of tiles. Nothing scrolls or swipes, since a touch is a press. */
 export function TileBoard(props: TileBoardProps) {
   const navigation = useNavigation();
-  const [room, onLayout] = useMeasured();
+  const [room, ruler] = useRoom();
   const shown = props.tiles.filter(({ hidden }) => !hidden);
   return (
     <View style={styles.board}>
       {/* Measured at each visit: beneath another screen the sidebar is open, and the room smaller. */}
-      {useIsFocused() && <View testID="board" onLayout={onLayout} style={styles.ruler} />}
+      {useIsFocused() && <View testID="board" {...ruler} style={styles.ruler} />}
       {room && shown.length > 0 && <Pages {...props} tiles={shown} room={room} />}
       {props.tiles.length > 0 && shown.length === 0 && (
         <EmptyView

@@ -36,10 +36,9 @@ interface TileFaceProps {
   caption?: string;
 }
 
-function paintOf({ colors, tones }: Scheme, { tile, signal, greyed }: TileFaceProps) {
-  const lit = signal && !greyed && LIT[signal];
+function paintOf({ colors, tones }: Scheme, { tile, signal, greyed }: TileFaceProps, lit?: Tone) {
   if (lit) {
-    const [face, ink] = [tones[lit.tone].ink, colors.onPrimary];
+    const [face, ink] = [tones[lit].ink, colors.onPrimary];
     return { face, edge: face, lamp: ink, ring: ink, icon: face, label: ink, caption: ink };
   }
   if (greyed || tile.keys.length === 0) {
@@ -56,8 +55,8 @@ function paintOf({ colors, tones }: Scheme, { tile, signal, greyed }: TileFacePr
 /** How a tile looks. It takes no touches itself. */
 export function TileFace(props: TileFaceProps) {
   const { tile, size, signal, greyed, caption } = props;
-  const paint = paintOf(useScheme(), props);
   const lit = signal && !greyed ? LIT[signal] : undefined;
+  const paint = paintOf(useScheme(), props, lit?.tone);
   const zoom = Math.min(MAX_ZOOM, Math.max(1, useTextScale()));
   // Sized for the keys alone, so that nothing shifts when a press lights the tile.
   const fit = fitTileWords(tile.label, caption ?? pressText(tile), size, zoom);

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { usePaired } from '@/lib/bridge/status';
 import { followBridge } from '@/lib/journal/feed';
-import { clearOutcomes, putAway, useAsked, useOutcomes } from '@/lib/journal/outcomes';
+import { clearOutcomes, putAway, useOutcomes } from '@/lib/journal/outcomes';
 import { useFollowing } from '@/lib/journal/useFollowing';
 import { useWaiting } from '@/lib/journal/waiting';
 import { useSampleMode } from '@/lib/settings/sampleMode';
@@ -20,8 +20,7 @@ export function JournalFollower() {
   const paired = usePaired();
   const sample = useSampleMode();
   const { events } = useWaiting();
-  const fresh = useOutcomes((outcomes) => outcomes.fresh);
-  const { asked } = useAsked();
+  const { fresh, asked } = useOutcomes();
 
   // The sample market has records of its own, which get the events afresh and have their own Undo.
   useEffect(() => (paired ? followBridge() : undefined), [paired, sample]);
@@ -35,7 +34,7 @@ export function JournalFollower() {
   return (
     <>
       {events > 0 && <Following />}
-      {asked && <QuestionSheet {...asked} onClose={() => useAsked.setState({ asked: null })} />}
+      {asked && <QuestionSheet {...asked} onClose={() => useOutcomes.setState({ asked: null })} />}
     </>
   );
 }

@@ -20,35 +20,6 @@ function pillOf({ state, recorded }: ListedTrade): PillProps {
   return state === 'waiting' ? { label: 'Waiting', tone: 'warn' } : { label: 'Left out' };
 }
 
-interface TradeRowProps {
-  trade: ListedTrade;
-  disabled: boolean;
-  onPress: () => unknown;
-}
-
-function TradeRow({ trade, ...button }: TradeRowProps) {
-  const { event, recorded } = trade;
-  if (event.kind !== 'trade' || !event.data) return null;
-  const { side, commodity, scu, place } = event.data;
-  const title = dealLabel({ kind: side, scu, commodityName: commodity ?? 'of unknown goods' });
-  return (
-    <ItemRow
-      title={title}
-      detail={dotted(clockTime(event.ts), place?.name)}
-      figure={signed(balanceChange(event))}
-      pills={[pillOf(trade)]}
-      trailing={
-        <IconButton
-          icon={recorded ? 'arrow-undo-outline' : 'add-circle-outline'}
-          label={`${recorded ? 'Undo' : 'Record'}: ${title}`}
-          tone="good"
-          {...button}
-        />
-      }
-    />
-  );
-}
-
 /** Every stored trade from the log, each with the way into the books or out of them. */
 export function LoggedTrades() {
   const trades = useLoggedTrades();
@@ -62,17 +33,35 @@ export function LoggedTrades() {
     if (suggestion) await takeUp(suggestion, situation);
   }
 
+  function rowOf(trade: ListedTrade) {
+    const { event, recorded } = trade;
+    if (event.kind !== 'trade' || !event.data) return null;
+    const { side, commodity, scu, place } = event.data;
+    const title = dealLabel({ kind: side, scu, commodityName: commodity ?? 'of unknown goods' });
+    return (
+      <ItemRow
+        title={title}
+        detail={dotted(clockTime(event.ts), place?.name)}
+        figure={signed(balanceChange(event))}
+        pills={[pillOf(trade)]}
+        trailing={
+          <IconButton
+            icon={recorded ? 'arrow-undo-outline' : 'add-circle-outline'}
+            label={`${recorded ? 'Undo' : 'Record'}: ${title}`}
+            tone="good"
+            disabled={!armed}
+            onPress={() => (recorded ? unrecord : record)(trade)}
+          />
+        }
+      />
+    );
+  }
+
   return (
     <ItemList
       items={trades ?? []}
       keyOf={({ id }) => id}
-      render={(trade) => (
-        <TradeRow
-          trade={trade}
-          disabled={!armed}
-          onPress={() => (trade.recorded ? unrecord : record)(trade)}
-        />
-      )}
+      render={rowOf}
       header={
         !!trades?.length && (
           <Notice

@@ -6,12 +6,13 @@ import { useScheme } from '@/lib/theme/useScheme';
 /** A shorter hop is all but hidden by the stops at its ends. */
 const ARROW_FROM = 4 * STOP_RADIUS;
 
+const movedTo = ({ x, y }: { x: number; y: number }) => `translate(${x} ${y})`;
+
 function Hop({ hop }: { hop: MapHop }) {
   const { colors, tones } = useScheme();
   const { kind, flown, from, bend, to } = hop;
   const ink = flown ? colors.outline : kind === 'jump' ? tones.info.ink : colors.primary;
   const [across, down] = [to.x - from.x, to.y - from.y];
-  const middle = pointOn(hop, 0.5);
   const heading = (Math.atan2(down, across) * 180) / Math.PI;
   return (
     <>
@@ -27,35 +28,25 @@ function Hop({ hop }: { hop: MapHop }) {
         <Path
           d="M6 0L-5 5.5L-2.5 0L-5 -5.5Z"
           fill={ink}
-          transform={`translate(${middle.x} ${middle.y}) rotate(${heading})`}
+          transform={`${movedTo(pointOn(hop, 0.5))} rotate(${heading})`}
         />
       )}
     </>
   );
 }
 
-function Stop({ stop: { x, y, number, reached } }: { stop: MapStop }) {
+function Stop({ stop }: { stop: MapStop }) {
   const { colors, tones } = useScheme();
+  const [fill, edge, ink] = stop.reached
+    ? [tones.neutral.wash, colors.outline, tones.neutral.ink]
+    : [colors.primary, colors.card, colors.onPrimary];
   return (
-    <>
-      <Circle
-        cx={x}
-        cy={y}
-        r={STOP_RADIUS}
-        fill={reached ? tones.neutral.wash : colors.primary}
-        stroke={reached ? colors.outline : colors.card}
-        strokeWidth={1.5}
-      />
-      <Text
-        x={x}
-        y={y + 4.5}
-        fontFamily={typeface.semibold}
-        fontSize={number > 99 ? 11 : 13}
-        fill={reached ? tones.neutral.ink : colors.onPrimary}
-      >
-        {number}
+    <G transform={movedTo(stop)}>
+      <Circle r={STOP_RADIUS} fill={fill} stroke={edge} strokeWidth={1.5} />
+      <Text y={4.5} fontFamily={typeface.semibold} fontSize={stop.number > 99 ? 11 : 13} fill={ink}>
+        {stop.number}
       </Text>
-    </>
+    </G>
   );
 }
 
@@ -69,18 +60,10 @@ export function RouteOverlay({ sketch: { hops, stops, here, labels } }: { sketch
         <Hop key={at} hop={hop} />
       ))}
       {here && (
-        <>
-          <Circle
-            cx={here.x}
-            cy={here.y}
-            r={STOP_RADIUS + 4}
-            fill={blue}
-            fillOpacity={0.25}
-            stroke={blue}
-            strokeWidth={2}
-          />
-          <Circle cx={here.x} cy={here.y} r={6} fill={blue} />
-        </>
+        <G transform={movedTo(here)} fill={blue}>
+          <Circle r={STOP_RADIUS + 4} fillOpacity={0.25} stroke={blue} strokeWidth={2} />
+          <Circle r={6} />
+        </G>
       )}
       {stops.map((stop) => (
         <Stop key={stop.id} stop={stop} />

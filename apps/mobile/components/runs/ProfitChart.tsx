@@ -1,4 +1,4 @@
-import { barStarts, profitOverTime, sum, type Period } from '@companion/rules/ledger';
+import { sum } from '@companion/rules/ledger';
 import { compact, signed } from '@companion/shared/format';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
@@ -7,8 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { useNow } from '@/lib/hooks/useNow';
-import { useProfitSince } from '@/lib/runs/hooks';
+import { FIRST_PERIOD, useProfitBars } from '@/lib/runs/hooks';
 import { gainTone } from '@/lib/runs/wording';
 import { useScheme } from '@/lib/theme/useScheme';
 
@@ -23,10 +22,9 @@ const PERIODS = [
 /** Real profit by the hour or the day in which it was made. Losses hang below the line. */
 export function ProfitChart() {
   const { colors, tones } = useScheme();
-  const [period, setPeriod] = useState<Period>('week');
+  const [period, setPeriod] = useState(FIRST_PERIOD);
   const { label, tick, bar } = PERIODS.find(({ value }) => value === period)!;
-  const starts = barStarts(period, useNow());
-  const bars = profitOverTime(useProfitSince(starts[0]!) ?? [], starts);
+  const { starts, bars } = useProfitBars(period);
   const profits = bars.map(({ profit }) => profit);
   const total = sum(bars, ({ profit }) => profit);
   const [top, bottom] = [Math.max(0, ...profits), Math.min(0, ...profits)];

@@ -12,7 +12,7 @@ import { ask } from '@/lib/feedback/question';
 import { CONTRACT_TABLES } from '@/lib/hauling/contracts';
 import { LEDGER_TABLES } from '@/lib/ledger/write';
 import { makeChange, unrecordTrade } from './changes';
-import { addOutcome, dropOutcomeOf, useAsked, useOutcomes, type Outcome } from './outcomes';
+import { addOutcome, dropOutcomeOf, useOutcomes, type Outcome } from './outcomes';
 import { claim, nameGoods, settle, settleAllTrades } from './store';
 import { LOGGED } from './waiting';
 
@@ -51,7 +51,7 @@ export async function accept(change: Change, events: readonly KeptEvent[], situa
 /** Makes the change, or opens the sheet that asks what the log left open. */
 export const takeUp = (suggestion: Suggestion, situation: Situation) =>
   isQuestion(suggestion.change)
-    ? useAsked.setState({ asked: suggestion })
+    ? useOutcomes.setState({ asked: suggestion })
     : accept(suggestion.change, suggestion.events, situation);
 
 export const dismiss = (events: readonly KeptEvent[]) =>

@@ -20,15 +20,14 @@ interface Outcomes {
   all: readonly Outcome[];
   /** The one that the bar shows for a while. */
   fresh: Outcome | null;
+  /** The suggestion whose question is open in a sheet. */
+  asked: Suggestion | null;
 }
 
-const NO_OUTCOMES: Outcomes = { all: [], fresh: null };
+const NO_OUTCOMES: Outcomes = { all: [], fresh: null, asked: null };
 
 /** These outlive the screen that they were made on, and end with the app. */
 export const useOutcomes = create<Outcomes>(() => NO_OUTCOMES);
-
-/** The suggestion whose question is open in a sheet. */
-export const useAsked = create<{ asked: Suggestion | null }>(() => ({ asked: null }));
 
 export const clearOutcomes = (): void => useOutcomes.setState(NO_OUTCOMES);
 

@@ -52,8 +52,8 @@ async function readFollowed(sql: Sql) {
 const isComing = ({ data, refreshing }: MarketList<unknown>) => !data && refreshing;
 
 /** Null until everything has loaded. With no market at all, trades and contracts still match. */
-export function useReview() {
-  const { data } = useRecordsQuery({ ...FOLLOWED, key: ['followed'], read: readFollowed });
+export function useReview(enabled = true) {
+  const { data } = useRecordsQuery({ ...FOLLOWED, key: ['followed'], read: readFollowed, enabled });
   const { loaded, ships, active } = useFleet();
   const locations = useLocations();
   const prices = usePrices();
@@ -65,7 +65,7 @@ export function useReview() {
       caughtUp ? { place: place?.name ?? null, ship } : null,
     ),
   );
-  if (!data || !loaded || isComing(locations) || isComing(prices)) return null;
+  if (!enabled || !data || !loaded || isComing(locations) || isComing(prices)) return null;
   const { waiting, ...records } = data;
   const situation = {
     ...records,

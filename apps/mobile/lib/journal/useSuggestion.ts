@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { accept, dismiss, takeUp, undoOutcome } from './mutations';
 import { givesWay, putAway, useOutcomes, type Outcome } from './outcomes';
 import { usePlacements, useReview } from './queries';
+import { useWaiting } from './waiting';
 
 export type SuggestionKind = Suggestion['change']['kind'];
 
@@ -26,7 +27,7 @@ function upTo(count: number, { change, events, certain }: Suggestion): Suggestio
 }
 
 function useShownOffer(skip: readonly SuggestionKind[], fresh: Outcome | null) {
-  const { offered, situation } = useReview() ?? {};
+  const { offered, situation } = useReview(useWaiting().events > 0) ?? {};
   const first = offered?.find(
     ({ change: { kind }, events }) => !skip.includes(kind) && !givesWay(kind, events[0]!.at, fresh),
   );

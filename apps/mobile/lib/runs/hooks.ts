@@ -1,4 +1,11 @@
-import { fitted, usesShip, type Run } from '@companion/rules/ledger';
+import {
+  barStarts,
+  fitted,
+  profitOverTime,
+  usesShip,
+  type Period,
+  type Run,
+} from '@companion/rules/ledger';
 import { WHOLE_FLEET, type Hold } from '@companion/shared/fleet';
 import type { RunStatus } from '@companion/shared/ledger';
 import { useMemo } from 'react';
@@ -6,6 +13,7 @@ import { useCargo, useQuotesOf } from '@/lib/cargo/hooks';
 import { databaseOf } from '@/lib/db/databases';
 import { useRecordsQuery } from '@/lib/db/records';
 import { useFleet, useHold } from '@/lib/fleet/hooks';
+import { useNow } from '@/lib/hooks/useNow';
 import { PAGE } from '@/lib/ledger/deals';
 import { BOOKS } from '@/lib/ledger/read';
 import {
@@ -55,15 +63,24 @@ export const useRunsSince = (since: number) =>
   useRecordsQuery({ ...BOOKS, key: ['runsSince', since], read: (sql) => readRunsSince(sql, since) })
     .data;
 
-export const useRunTotals = () =>
-  useRecordsQuery({ ...BOOKS, key: ['runTotals'], read: readRunTotals }).data;
+export const FIRST_PERIOD: Period = 'week';
 
-export const useProfitSince = (since: number) =>
-  useRecordsQuery({
+export function useProfitBars(period: Period) {
+  const starts = barStarts(period, useNow());
+  const { data = [] } = useRecordsQuery({
     ...BOOKS,
-    key: ['profitSince', since],
-    read: (sql) => readProfitSince(sql, since),
-  }).data;
+    key: ['profitSince', starts[0]],
+    read: (sql) => readProfitSince(sql, starts[0]!),
+  });
+  return { starts, bars: profitOverTime(data, starts) };
+}
+
+/** What the list opens with is read in the same turn, so that it is drawn once. */
+export function useRunTotals() {
+  useRunAt('active', 0);
+  useProfitBars(FIRST_PERIOD);
+  return useRecordsQuery({ ...BOOKS, key: ['runTotals'], read: readRunTotals }).data;
+}
 
 /** What a run's further plans are sized to: its ship or fleet today, or as it was if that is gone. */
 export function useRunHold(run: Run | null | undefined): Hold | null {

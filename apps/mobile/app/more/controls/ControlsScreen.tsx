@@ -18,7 +18,6 @@ import { space } from '@/lib/theme/tokens';
 
 const NO_TILES: readonly Tile[] = [];
 
-/** It does not wait for its tiles, so the board is measured and the strip's records read meanwhile. */
 export function ControlsScreen() {
   const { short, tablet } = useFormFactor();
   const { roomy } = useStripShape();
