@@ -1,5 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
+
+const FILL: CSSProperties = {
+  display: 'flex',
+  flexDirection: 'column',
+  flex: 1,
+  minHeight: 0,
+  // The navigators switch this, and every element that inherits it would be styled again.
+  pointerEvents: 'auto',
+};
 
 /**
  * Takes a screen that is not in front out of the picture and the focus order. Unlike `display: none`
@@ -7,13 +16,7 @@ import type { ReactNode } from 'react';
  */
 export function Scene({ children }: { children: ReactNode }) {
   const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
-  return (
-    <div
-      style={{ display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0, contentVisibility }}
-    >
-      {children}
-    </div>
-  );
+  return <div style={{ ...FILL, contentVisibility }}>{children}</div>;
 }
 
 /**
