@@ -1,4 +1,5 @@
 /** What the shell takes from native libraries. The web build needs none of them to start. */
+export { LinearGradient } from 'expo-linear-gradient';
 export { GestureHandlerRootView } from 'react-native-gesture-handler';
 export {
   KeyboardAvoidingView,

@@ -1,3 +1,4 @@
+import type { LinearGradientProps } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -8,6 +9,14 @@ export const KeyboardProvider = ({ children }: { children: ReactNode }) => child
 
 export function GestureHandlerRootView({ style, children }: ViewProps) {
   return <View style={style ?? styles.fill}>{children}</View>;
+}
+
+/** From top to bottom. The library's measures itself for an angle, and is then drawn again. */
+export function LinearGradient({ colors, locations, style, ...rest }: LinearGradientProps) {
+  const stops = colors.map((color, at) => `${String(color)} ${(locations?.[at] ?? at) * 100}%`);
+  return (
+    <View {...rest} style={[style, { backgroundImage: `linear-gradient(${stops.join()})` }]} />
+  );
 }
 
 export const useReducedMotion = (): boolean =>

@@ -1,7 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
+import { LinearGradient } from '@/lib/device';
 import { useScheme } from '@/lib/theme/useScheme';
 
 interface FrameProps {

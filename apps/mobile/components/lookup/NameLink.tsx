@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { linkProps } from '@/components/ui/keyboard';
-import { PlainText } from '@/components/ui/plain';
+import { plainText } from '@/components/ui/plain';
 
 type NameLinkProps = ({ commodityId: string } | { terminalId: string }) & { children: string };
 
@@ -12,11 +12,7 @@ export function NameLink({ children, ...target }: NameLinkProps) {
     'commodityId' in target
       ? navigation.navigate('Commodity', target)
       : navigation.navigate('Terminal', target);
-  return (
-    <PlainText {...linkProps(open)} style={styles.link}>
-      {children}
-    </PlainText>
-  );
+  return plainText({ ...linkProps(open), style: styles.link, children });
 }
 
 const styles = StyleSheet.create({

@@ -37,6 +37,8 @@ export function Chip({ label, icon, selected, removable, even, ...target }: Chip
     >
       <PaperChip
         compact
+        // Left out, it is an animated value, whose shadow is worked out at each draw.
+        elevation={0}
         accessibilityRole="none"
         icon={mark && (() => <Icon name={mark} size={16} color={ink} />)}
         maxFontSizeMultiplier={LARGE_TEXT_SCALE}

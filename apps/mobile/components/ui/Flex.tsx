@@ -1,7 +1,7 @@
 import type { FlexStyle, ViewProps } from 'react-native';
 import { keptStyle } from '@/lib/theme/keptStyle';
 import { space, type Space } from '@/lib/theme/tokens';
-import { PlainView } from './plain';
+import { plainView } from './plain';
 
 interface FlexProps extends ViewProps {
   gap?: Space | 'none';
@@ -28,7 +28,7 @@ const flexing = (
       flex: grow ? 1 : undefined,
       flexWrap: wrap ? 'wrap' : undefined,
     }));
-    return <PlainView {...rest} style={style ? [layout, style] : layout} />;
+    return plainView({ ...rest, style: [layout, style] });
   };
 
 export const Box = flexing('column', 'none');

@@ -6,7 +6,7 @@ import type { Tone } from '@/lib/theme/schemes';
 import { corner } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { Box } from './Flex';
-import { PlainText } from './plain';
+import { plainText } from './plain';
 
 interface IconProps {
   name: IconName;
@@ -26,11 +26,8 @@ export const Icon = memo(function Icon({ name, size = 20, tone, color }: IconPro
     userSelect: 'none',
   }));
   // The font is loaded at start-up, so the library's component would only add two more layers.
-  return (
-    <PlainText aria-hidden allowFontScaling={false} style={look}>
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </PlainText>
-  );
+  const children = String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+  return plainText({ 'aria-hidden': true, allowFontScaling: false, style: look, children });
 });
 
 /** An icon on a tinted square. */

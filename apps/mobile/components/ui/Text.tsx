@@ -5,7 +5,7 @@ import type { Tone } from '@/lib/theme/schemes';
 import { scaled } from '@/lib/theme/textScale';
 import { MAX_TEXT_SCALE, textVariants, type TextVariant } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
-import { PlainText } from './plain';
+import { plainText } from './plain';
 
 interface ThemedTextProps extends TextProps {
   variant?: TextVariant;
@@ -31,5 +31,5 @@ export const Text = memo(function Text(props: ThemedTextProps) {
     textAlign: center ? 'center' : undefined,
     includeFontPadding: false,
   }));
-  return <PlainText {...rest} maxFontSizeMultiplier={limit} style={style ? [look, style] : look} />;
+  return plainText({ ...rest, maxFontSizeMultiplier: limit, style: [look, style] });
 });

@@ -1,19 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '@/lib/theme/tokens';
-import { PlainPressable, type PlainPressableProps } from './plain';
+import { plainPressable, type PressableProps } from './plain';
 
-export type TouchableProps = Partial<PlainPressableProps>;
+export type TouchableProps = Partial<PressableProps>;
 
 /** A row, tab or choice that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, onPress, role = 'button', ...rest }: TouchableProps) {
-  return (
-    <PlainPressable
-      role={role}
-      {...rest}
-      onPress={() => onPress?.()}
-      style={[styles.target, style, rest.disabled && styles.disabled]}
-    />
-  );
+  const look = [styles.target, style, rest.disabled && styles.disabled];
+  return plainPressable({ ...rest, role, style: look, onPress: () => onPress?.() });
 }
 
 const styles = StyleSheet.create({

@@ -1,53 +1,58 @@
 // react-native-web gives every view and text a dozen hooks, for measuring and touch handling that
 // most never use. These are the same elements without them. They are not positioned either, since a
 // browser paints each positioned element as a layer of its own.
-import type { ComponentType, KeyboardEvent, MouseEvent } from 'react';
-import { Text, View, type TextProps, type ViewProps } from 'react-native';
+import { createElement, type ComponentType, type KeyboardEvent, type MouseEvent } from 'react';
+import { Text, View, type ViewProps } from 'react-native';
 import { unstable_createElement as createWebElement, type WebElement } from 'react-native-web';
-import type { PlainPressableProps } from './plain';
+import type { PressableProps } from './plain';
 import './plain.css';
 
-const NEEDS_THE_LIBRARY = /^(on(?!Click|KeyDown)[A-Z]|ref$|numberOfLines$|selectable$)/;
+const NEEDS_THE_LIBRARY = /^(on[A-Z]|ref$|numberOfLines$|selectable$)/;
 
-function plain(tag: string, className: string, Full: ComponentType<TextProps>) {
-  const byStyle = new WeakMap<object, WebElement>();
-  function elementOf(props: object): WebElement {
-    const { type, props: attributes } = createWebElement(tag, props);
-    return {
-      type,
-      props: { ...attributes, className: `${className} ${attributes.className ?? ''}` },
-    };
+const PHONES_ONLY = {
+  allowFontScaling: undefined,
+  maxFontSizeMultiplier: undefined,
+};
+
+/** The elements made for one list of styles, by their other props, and the lists that go on from it. */
+class Made extends Map<string, WebElement> {
+  private longer = new WeakMap<object, Made>();
+
+  with(style: unknown): Made {
+    if (Array.isArray(style)) return style.reduce((made: Made, each) => made.with(each), this);
+    if (!style) return this;
+    if (!this.longer.has(style)) this.longer.set(style, new Made());
+    return this.longer.get(style)!;
   }
-  function styled(style: object): WebElement {
-    if (!byStyle.has(style)) byStyle.set(style, elementOf({ style }));
-    return byStyle.get(style)!;
-  }
-  return function Plain({
-    children,
-    maxFontSizeMultiplier,
-    allowFontScaling,
-    ...props
-  }: TextProps) {
-    'use no memo';
-    const names = Object.keys(props);
-    if (names.some((name) => NEEDS_THE_LIBRARY.test(name)))
-      return <Full {...props}>{children}</Full>;
-    const { type: Tag, props: attributes } =
-      names.length === 1 && props.style ? styled(props.style) : elementOf(props);
-    return <Tag {...attributes}>{children}</Tag>;
+}
+
+type Props = ViewProps & Record<string, unknown>;
+
+function plain(tag: string, className: string, Full: ComponentType) {
+  const unstyled = new Made();
+  return (props: Props) => {
+    const { style, children, onClick, onKeyDown, 'aria-label': label, ...rest } = props;
+    if (Object.keys(rest).some((name) => NEEDS_THE_LIBRARY.test(name))) {
+      return createElement(Full, props as object);
+    }
+    const [made, key] = [unstyled.with(style), JSON.stringify(rest)];
+    if (!made.has(key)) made.set(key, createWebElement(tag, { ...rest, ...PHONES_ONLY, style }));
+    const { type, props: kept } = made.get(key)!;
+    const own = { className: `${className} ${kept.className ?? ''}`, 'aria-label': label };
+    return createElement(type, { ...kept, ...own, onClick, onKeyDown, children });
   };
 }
 
-const FullView = View as ComponentType<TextProps>;
-
-export const PlainView = plain('div', 'view', FullView);
-export const PlainText = plain('span', 'text', Text);
-
-const Target = plain('div', 'view pressable', FullView) as ComponentType<ViewProps>;
+export const plainView = plain('div', 'view', View);
+export const plainText = plain('span', 'text', Text);
+const target = plain('div', 'view pressable', View);
 
 /** The browser tracks the press, so hovering, focusing and pressing draw nothing again. */
-export function PlainPressable({ disabled, onPress, ...rest }: PlainPressableProps) {
-  const handlers = {
+export function plainPressable({ disabled, onPress, accessibilityHint, ...rest }: PressableProps) {
+  if (disabled) return target({ ...rest, 'aria-disabled': true, tabIndex: -1 });
+  return target({
+    ...rest,
+    tabIndex: 0,
     onClick(event: MouseEvent) {
       event.stopPropagation();
       onPress();
@@ -58,13 +63,5 @@ export function PlainPressable({ disabled, onPress, ...rest }: PlainPressablePro
       event.preventDefault();
       if (!event.repeat) onPress();
     },
-  };
-  return (
-    <Target
-      {...rest}
-      {...(!disabled && handlers)}
-      aria-disabled={disabled}
-      tabIndex={disabled ? -1 : 0}
-    />
-  );
+  });
 }

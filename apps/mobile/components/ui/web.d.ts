@@ -2,7 +2,7 @@ declare module '*.css';
 
 declare module 'react-native-web' {
   export interface WebElement {
-    type: 'div';
+    type: string;
     props: { className?: string };
   }
   /** A DOM element, from React Native's styles and accessibility props. */
