@@ -11,6 +11,7 @@ import { QuestionDialog } from '@/components/layout/QuestionDialog';
 import { ToastBar } from '@/components/layout/ToastBar';
 import { MarketProvider } from '@/components/market/MarketProvider';
 import { useSavedPreference } from '@/lib/db/preferences';
+import { Clock } from '@/lib/hooks/useNow';
 import { queries } from '@/lib/queries';
 import { onboardedPreference } from '@/lib/settings/general';
 import { Themed } from '@/lib/theme/Themed';
@@ -41,15 +42,17 @@ export function App(props: NavigationProps) {
           <QueryClientProvider client={queries}>
             <Themed>
               <FaultBoundary>
-                <OverlayHost>
-                  <Startup>
-                    <MarketProvider>
-                      <Screens {...props} />
-                    </MarketProvider>
-                  </Startup>
-                  <QuestionDialog />
-                  <ToastBar />
-                </OverlayHost>
+                <Clock>
+                  <OverlayHost>
+                    <Startup>
+                      <MarketProvider>
+                        <Screens {...props} />
+                      </MarketProvider>
+                    </Startup>
+                    <QuestionDialog />
+                    <ToastBar />
+                  </OverlayHost>
+                </Clock>
               </FaultBoundary>
             </Themed>
           </QueryClientProvider>

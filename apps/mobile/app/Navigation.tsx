@@ -7,14 +7,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import {
-  useMemo,
-  useState,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from 'react';
 import { BridgeBadge } from '@/components/bridge/BridgeBadge';
 import { SuggestionBar } from '@/components/journal/SuggestionBar';
 import { FaultBoundary } from '@/components/layout/FaultBoundary';
@@ -107,16 +100,13 @@ export function Navigation({ firstTab, navigationRef }: NavigationProps & { firs
   const { tablet } = useFormFactor();
   const { dark, colors } = useScheme();
   const still = useReducedMotion() || tablet;
-  const theme = useMemo(() => {
-    const base = dark ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: colors.page } };
-  }, [dark, colors]);
+  const base = dark ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
-      theme={theme}
+      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       onReady={fetchLaterScripts}
       documentTitle={{ formatter: (options) => `${options?.title ?? 'Trade'} · Second Screen` }}
     >

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
 import { LinearGradient } from '@/lib/device';
 import { useScheme } from '@/lib/theme/useScheme';
@@ -15,24 +14,21 @@ export function Frame({ except = {}, children }: FrameProps) {
   const { colors } = useScheme();
   const insets = useSafeAreaInsets();
   const inset = (edge: Edge) => (except[edge] ? 0 : insets[edge]);
+  const clear = {
+    flex: 1,
+    paddingTop: inset('top'),
+    paddingRight: inset('right'),
+    paddingBottom: inset('bottom'),
+    paddingLeft: inset('left'),
+  };
   return (
     <LinearGradient
       role="main"
       colors={[colors.pageTop, colors.page]}
       locations={[0, 0.45]}
-      style={[
-        styles.frame,
-        {
-          paddingTop: inset('top'),
-          paddingRight: inset('right'),
-          paddingBottom: inset('bottom'),
-          paddingLeft: inset('left'),
-        },
-      ]}
+      style={clear}
     >
       {children}
     </LinearGradient>
   );
 }
-
-const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -25,8 +25,6 @@ interface PageProps {
   fill?: boolean;
   /** Buttons that stay at the foot of the page. */
   footer?: ReactNode;
-  /** Leave out the shell's bottom slot, on a page that places its content itself. */
-  ownSuggestions?: boolean;
   children?: ReactNode;
 }
 
@@ -47,8 +45,7 @@ function BottomSlot() {
   );
 }
 
-export function Page(props: PageProps) {
-  const { title, subtitle, actions, fill, footer, ownSuggestions, children } = props;
+export function Page({ title, subtitle, actions, fill, footer, children }: PageProps) {
   const styles = useStyles();
   const { name } = useRoute();
   const navigation = useNavigation();
@@ -87,7 +84,7 @@ export function Page(props: PageProps) {
       <Column grow gap="none">
         {fill ? children : <Scroller>{children}</Scroller>}
       </Column>
-      {!ownSuggestions && <BottomSlot />}
+      <BottomSlot />
       {!!footer && (
         <Row wrap gap="md" style={styles.footer}>
           {footer}

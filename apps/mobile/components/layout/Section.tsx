@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Column, Row } from '@/components/ui/Flex';
+import { StyleSheet } from 'react-native';
+import { Box, Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/lib/theme/tokens';
 
@@ -18,7 +18,7 @@ export function Section({ title, aside, children }: SectionProps) {
         <Text role="heading" aria-level={2} variant="heading">
           {title}
         </Text>
-        <View style={styles.aside}>{aside}</View>
+        <Box style={styles.aside}>{aside}</Box>
       </Row>
       {children}
     </Column>

@@ -1,4 +1,4 @@
-import { memo, use, useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
@@ -13,11 +13,7 @@ import { sidebarFoldedPreference } from '@/lib/settings/general';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles, useScheme } from '@/lib/theme/useScheme';
 
-const SidebarTab = memo(function SidebarTab(props: {
-  name: TabName;
-  folded: boolean;
-  selected: boolean;
-}) {
+function SidebarTab(props: { name: TabName; folded: boolean; selected: boolean }) {
   const openTab = useOpenTab();
   const { name, folded, selected } = props;
   const styles = useStyles();
@@ -40,7 +36,7 @@ const SidebarTab = memo(function SidebarTab(props: {
       )}
     </Touchable>
   );
-});
+}
 
 export function Sidebar({ current, foot }: { current: TabName; foot: ReactNode }) {
   const styles = useStyles();

@@ -1,6 +1,5 @@
-import { memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from '@/components/ui/Flex';
+import { Box, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Text } from '@/components/ui/Text';
@@ -10,13 +9,15 @@ import { useOpenTab } from '@/lib/navigation/useOpenTab';
 import { corner, space } from '@/lib/theme/tokens';
 import { themedStyles } from '@/lib/theme/useScheme';
 
-export const TabBar = memo(function TabBar({ current }: { current: string }) {
+export function TabBar({ current }: { current: string }) {
   const openTab = useOpenTab();
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const { short } = useFormFactor();
   return (
-    <Box
+    <Row
+      gap="none"
+      align="stretch"
       role="tablist"
       style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
     >
@@ -40,17 +41,12 @@ export const TabBar = memo(function TabBar({ current }: { current: string }) {
           </Touchable>
         );
       })}
-    </Box>
+    </Row>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-  bar: {
-    flexDirection: 'row',
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-    backgroundColor: colors.card,
-  },
+  bar: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.card },
   tab: { flex: 1, alignItems: 'center' },
   stacked: { paddingVertical: space.xs + 2 },
   inline: { flexDirection: 'row', gap: space.xs },

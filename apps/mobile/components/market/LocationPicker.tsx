@@ -2,7 +2,7 @@ import { locationText, shortName, type Atlas } from '@companion/market/atlas';
 import { dotted } from '@companion/shared/format';
 import type { Location, LocationKind } from '@companion/shared/market';
 import { sortedByName } from '@companion/shared/names';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { Choices } from '@/components/ui/Chip';
 import { atlasOf, useLocations } from '@/lib/market/hooks';
@@ -25,12 +25,12 @@ const GROUPS: Record<LocationKind, string> = {
   planet: 'Bodies',
   system: 'Systems',
 };
+const KINDS = Object.keys(GROUPS) as LocationKind[];
 const ALL = 'All';
 
 export interface LocationFilter {
-  /** Every kind unless given. */
+  /** Every kind unless given. Keep both stable between renders: a search index is built from them. */
   kinds?: readonly LocationKind[];
-  /** Keep it stable between renders: the search index is built from what it lets through. */
   accept?: (location: Location) => boolean;
 }
 
@@ -44,28 +44,18 @@ interface LocationPickerProps extends LocationFilter {
 }
 
 function LocationList({ atlas, ...props }: LocationPickerProps & { atlas: Atlas }) {
-  const { title, kinds, accept, selectedId, above, onPick, onClose } = props;
+  const { title, kinds = KINDS, accept, selectedId, above, onPick, onClose } = props;
   const [group, setGroup] = useState(ALL);
-  const wanted = (kinds ?? (Object.keys(GROUPS) as LocationKind[])).join();
-  const offered = useMemo(() => {
-    const fit = atlas.all.filter((each) => wanted.includes(each.kind) && (accept?.(each) ?? true));
-    return sortedByName(fit, shortName);
-  }, [atlas, wanted, accept]);
-  const items = useMemo(
-    () => (group === ALL ? offered : offered.filter(({ kind }) => GROUPS[kind] === group)),
-    [offered, group],
-  );
-  const textOf = useCallback((location: Location) => locationText(atlas, location), [atlas]);
-  const groups = new Set(
-    Object.entries(GROUPS).flatMap(([kind, label]) => (wanted.includes(kind) ? label : [])),
-  );
+  const offered = atlas.all.filter((each) => kinds.includes(each.kind) && (accept?.(each) ?? true));
+  const items = offered.filter(({ kind }) => group === ALL || GROUPS[kind] === group);
+  const groups = new Set(KINDS.filter((kind) => kinds.includes(kind)).map((kind) => GROUPS[kind]));
 
   return (
     <PickerSheet
       title={title}
       searchLabel="Search by name, body or system"
-      items={items}
-      textOf={textOf}
+      items={sortedByName(items, shortName)}
+      textOf={(location) => locationText(atlas, location)}
       keyOf={({ id }) => id}
       rowOf={(location) => ({
         title: shortName(location),

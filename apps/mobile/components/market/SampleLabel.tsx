@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useSampleMode } from '@/lib/settings/sampleMode';
@@ -10,20 +10,17 @@ export function SampleLabel() {
   const styles = useStyles();
   if (!useSampleMode()) return null;
   return (
-    <View style={styles.strip}>
+    <Row gap="xs" style={styles.strip}>
       <Icon name="flask-outline" size={13} tone="info" />
       <Text variant="tiny" tone="info">
         Sample data, invented prices. Turn it off in Profile.
       </Text>
-    </View>
+    </Row>
   );
 }
 
 const useStyles = themedStyles(({ tones }) => ({
   strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
     marginBottom: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { IconName, NextStep } from '@/lib/theme/parts';
 import type { Tone } from '@/lib/theme/schemes';
 import { corner, space } from '@/lib/theme/tokens';
 import { useScheme } from '@/lib/theme/useScheme';
 import { Button } from './Button';
+import { Box, Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -27,13 +28,15 @@ interface NoticeProps {
 export function Notice({ title, message, tone = 'info', icon, action }: NoticeProps) {
   const { tones } = useScheme();
   return (
-    <View
+    <Row
+      wrap
+      gap="none"
       role={tone === 'bad' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.notice, { backgroundColor: tones[tone].wash }]}
     >
       <Icon name={icon ?? ICONS[tone]} tone={tone} />
-      <View style={styles.words}>
+      <Box grow style={styles.words}>
         <Text variant="label" tone={tone}>
           {title}
         </Text>
@@ -42,21 +45,14 @@ export function Notice({ title, message, tone = 'info', icon, action }: NoticePr
             {message}
           </Text>
         )}
-      </View>
+      </Box>
       {action && <Button {...action} mode="text" tone={tone} style={styles.action} />}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    paddingHorizontal: space.md,
-    borderRadius: corner.md,
-  },
-  words: { flex: 1, minWidth: '40%', paddingVertical: space.sm },
+  notice: { columnGap: space.sm, paddingHorizontal: space.md, borderRadius: corner.md },
+  words: { minWidth: '40%', paddingVertical: space.sm },
   action: { marginLeft: 'auto', marginRight: -space.md },
 });

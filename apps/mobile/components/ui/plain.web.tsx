@@ -9,11 +9,6 @@ import './plain.css';
 
 const NEEDS_THE_LIBRARY = /^(on[A-Z]|ref$|numberOfLines$|selectable$)/;
 
-const PHONES_ONLY = {
-  allowFontScaling: undefined,
-  maxFontSizeMultiplier: undefined,
-};
-
 /** The elements made for one list of styles, by their other props, and the lists that go on from it. */
 class Made extends Map<string, WebElement> {
   private longer = new WeakMap<object, Made>();
@@ -30,13 +25,13 @@ type Props = ViewProps & Record<string, unknown>;
 
 function plain(tag: string, className: string, Full: ComponentType) {
   const unstyled = new Made();
-  return (props: Props) => {
+  return ({ allowFontScaling, maxFontSizeMultiplier, ...props }: Props) => {
     const { style, children, onClick, onKeyDown, 'aria-label': label, ...rest } = props;
     if (Object.keys(rest).some((name) => NEEDS_THE_LIBRARY.test(name))) {
       return createElement(Full, props as object);
     }
     const [made, key] = [unstyled.with(style), JSON.stringify(rest)];
-    if (!made.has(key)) made.set(key, createWebElement(tag, { ...rest, ...PHONES_ONLY, style }));
+    if (!made.has(key)) made.set(key, createWebElement(tag, { ...rest, style }));
     const { type, props: kept } = made.get(key)!;
     const own = { className: `${className} ${kept.className ?? ''}`, 'aria-label': label };
     return createElement(type, { ...kept, ...own, onClick, onKeyDown, children });

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { z } from 'zod';
 import type { Sql } from './sql';
 import { openedIn, useDatabases, type Databases, type Scope } from './databases';
@@ -87,6 +86,5 @@ export function usePreference<Value>(
   preference: Preference<Value>,
 ): [Value, (value: Value) => Promise<boolean>] {
   const json = useDatabases((state) => shownJson(state, preference));
-  const set = useCallback((value: Value) => setPreference(preference, value), [preference]);
-  return [preference.decode(json), set];
+  return [preference.decode(json), (value) => setPreference(preference, value)];
 }

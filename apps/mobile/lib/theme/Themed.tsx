@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { configureFonts, DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from '@/lib/device';
@@ -64,11 +64,10 @@ export function Themed({ children }: { children: ReactNode }) {
   const dark = (appearance === 'system' ? system : appearance) === 'dark';
   const scheme = dark ? darkScheme : lightScheme;
   const still = useReducedMotion();
-  const paperTheme = useMemo(() => paperThemeOf(scheme, still), [scheme, still]);
   return (
     <SchemeContext value={scheme}>
       {/* Not PaperProvider, which ignores reduced motion once it is given a theme. */}
-      <ThemeProvider theme={paperTheme}>
+      <ThemeProvider theme={paperThemeOf(scheme, still)}>
         <StatusBar style={dark ? 'light' : 'dark'} />
         {children}
       </ThemeProvider>
