@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { usePaired } from '@/lib/bridge/status';
 import { followBridge } from '@/lib/journal/feed';
+import { dismiss, takeUp } from '@/lib/journal/mutations';
 import { clearOutcomes, putAway, useOutcomes } from '@/lib/journal/outcomes';
-import { useFollowing } from '@/lib/journal/useFollowing';
+import { useReview } from '@/lib/journal/queries';
 import { useWaiting } from '@/lib/journal/waiting';
 import { useSampleMode } from '@/lib/settings/sampleMode';
 import { QuestionSheet } from './QuestionSheet';
@@ -10,8 +11,17 @@ import { QuestionSheet } from './QuestionSheet';
 const OUTCOME_MS = 10_000;
 const CHAIN_OFFER_MS = 5 * 60_000;
 
+/** Passes over events that call for nothing, and applies the others if the player has so chosen. */
 function Following() {
-  useFollowing();
+  const review = useReview();
+  const next = review?.automatic[0];
+  const step = useEffectEvent(() => {
+    if (review?.passed.length) void dismiss(review.passed);
+    else if (next) void takeUp(next, review.situation);
+  });
+  // A step that fails is tried again only once there is other work.
+  const work = [...(review?.passed ?? []), ...(next?.events ?? [])].map(({ id }) => id).join();
+  useEffect(() => step(), [work]);
   return null;
 }
 

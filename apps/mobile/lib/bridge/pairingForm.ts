@@ -56,11 +56,9 @@ const codeSchema = typed
 export const pairingFormSchema = addressFormSchema.and(z.object({ code: codeSchema }));
 export type PairingFields = z.input<typeof pairingFormSchema>;
 
-export type PairingLinkParams = Partial<PairingFields>;
-
 /** What the form opens with: the parts of a pairing link, or else the address already paired. */
 export function startingFields(
-  link: PairingLinkParams | undefined,
+  link: Partial<PairingFields> | undefined,
   paired: BridgeAddress | null,
 ): PairingFields {
   const given = (value: unknown) => typed.safeParse(value).data;

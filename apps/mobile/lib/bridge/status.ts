@@ -4,15 +4,13 @@ import { usePreference } from '@/lib/db/preferences';
 import { bridgeClient } from './client';
 import { pairingPreference } from './pairing';
 
-export type BridgeStatus = 'unpaired' | 'connecting' | 'offline' | 'connected';
-
 /** Renders again only when the picked part changes. `pick` must not build a new object. */
 export const useLinkState = <Part>(pick: (state: LinkState) => Part): Part =>
   useSyncExternalStore(bridgeClient.subscribe, () => pick(bridgeClient.getState()));
 
 export const usePaired = (): boolean => usePreference(pairingPreference)[0] !== null;
 
-export function useBridgeStatus(): BridgeStatus {
+export function useBridgeStatus() {
   const paired = usePaired();
   const status = useLinkState((state) => state.status);
   if (!paired) return 'unpaired';

@@ -20,9 +20,11 @@ type TileEdit = Pick<Tile, 'id'> & Partial<TileForm & Pick<Tile, 'hidden'>>;
 
 const readTiles = async (sql: Sql) => withBuiltIns(await sql.select().from(tiles));
 
-/** Every tile, hidden ones too. Undefined while loading. */
-export const useTiles = (): Tile[] | undefined =>
-  useRecordsQuery({ ...TILES, key: ['tiles'], read: readTiles }).data;
+const NONE: Tile[] = [];
+
+/** Every tile, hidden ones too. There are none only for a moment at start-up. */
+export const useTiles = (): Tile[] =>
+  useRecordsQuery({ ...TILES, key: ['tiles'], read: readTiles }).data ?? NONE;
 
 /** Stores the tiles that `change` makes from the stored ones, so that quick edits add up. */
 async function changeTiles(sql: Sql, change: (all: Tile[]) => Tile[]): Promise<void> {

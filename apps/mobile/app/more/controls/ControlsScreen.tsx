@@ -1,4 +1,4 @@
-import { withGuards, type Tile } from '@companion/rules/controls';
+import { withGuards } from '@companion/rules/controls';
 import { StyleSheet } from 'react-native';
 import { NextStepStrip } from '@/components/cockpit/NextStepStrip';
 import { SidePane } from '@/components/cockpit/SidePane';
@@ -16,13 +16,11 @@ import { useDeck } from '@/lib/controls/useDeck';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
 import { space } from '@/lib/theme/tokens';
 
-const NO_TILES: readonly Tile[] = [];
-
 export function ControlsScreen() {
   const { short, tablet } = useFormFactor();
   const { roomy } = useStripShape();
   const connected = useBridgeStatus() === 'connected';
-  const tiles = useTiles() ?? NO_TILES;
+  const tiles = useTiles();
   const deck = useDeck(tiles, connected);
   const bindings = useBindings();
   const journal = useJournalBeside();

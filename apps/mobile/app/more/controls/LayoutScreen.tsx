@@ -12,14 +12,11 @@ import { Panes } from '@/components/layout/Panes';
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Choices } from '@/components/ui/Chip';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { offerAllChangesAgain, useBindings } from '@/lib/controls/bindings';
 import { NO_ROOM_TEXT, useTileChanges, useTiles } from '@/lib/controls/tiles';
 import { ask } from '@/lib/feedback/question';
 import { announce } from '@/lib/feedback/toast';
 import { useFormFactor } from '@/lib/hooks/useFormFactor';
-
-const TITLE = 'Layout editor';
 
 async function confirmAndReset(reset: () => Promise<boolean>) {
   const sure = await ask({
@@ -32,7 +29,8 @@ async function confirmAndReset(reset: () => Promise<boolean>) {
   if (sure && (await reset())) await offerAllChangesAgain();
 }
 
-function Editor({ tiles }: { tiles: Tile[] }) {
+export function LayoutScreen() {
+  const tiles = useTiles();
   const { twoPanes, short } = useFormFactor();
   const bindings = useBindings();
   const { resetBuiltIn } = useTileChanges();
@@ -46,7 +44,7 @@ function Editor({ tiles }: { tiles: Tile[] }) {
 
   const list = (
     <TileSorter tiles={listed} onEdit={(tile) => setEditing({ tile })}>
-      {listed.length === 0 && (
+      {tiles.length > 0 && listed.length === 0 && (
         <EmptyView
           icon="grid-outline"
           title="No tiles here yet"
@@ -59,7 +57,7 @@ function Editor({ tiles }: { tiles: Tile[] }) {
 
   return (
     <Page
-      title={TITLE}
+      title="Layout editor"
       subtitle="Tap a tile to edit it, or drag its handle"
       fill
       footer={
@@ -93,16 +91,6 @@ function Editor({ tiles }: { tiles: Tile[] }) {
           onClose={() => setEditing(null)}
         />
       )}
-    </Page>
-  );
-}
-
-export function LayoutScreen() {
-  const tiles = useTiles();
-  if (tiles) return <Editor tiles={tiles} />;
-  return (
-    <Page title={TITLE}>
-      <Skeleton />
     </Page>
   );
 }
