@@ -14,9 +14,11 @@ interface FieldRowProps {
 /** Fields side by side, which large text puts one under another. */
 export function FieldRow({ lead, children }: FieldRowProps) {
   const flexBasis = LEAST_WIDTH * useTextScale();
+  // `map` alone would keep a place for a field that is left out.
+  const fields = Children.toArray(children);
   return (
     <Row wrap align="flex-start">
-      {Children.map(children, (field, at) => (
+      {Children.map(fields, (field, at) => (
         <Box style={{ flexBasis, flexGrow: lead && at === 0 ? 12 : 1 }}>{field}</Box>
       ))}
     </Row>

@@ -1,9 +1,11 @@
 import { dotted } from '@companion/shared/format';
+import { StyleSheet } from 'react-native';
 import { Box } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/lib/theme/parts';
+import { space } from '@/lib/theme/tokens';
 import { Labelled, useFieldBox, type FieldNotes } from './Labelled';
 
 export interface SelectFieldProps extends FieldNotes {
@@ -26,7 +28,7 @@ export function SelectField(props: SelectFieldProps) {
         style={useFieldBox(notes)}
       >
         {icon && <Icon name={icon} />}
-        <Box grow>
+        <Box grow style={styles.words}>
           <Text
             variant={detail ? 'label' : 'body'}
             numberOfLines={2}
@@ -45,3 +47,5 @@ export function SelectField(props: SelectFieldProps) {
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({ words: { paddingVertical: space.xs } });
