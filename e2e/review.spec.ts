@@ -58,6 +58,8 @@ test('the form asks which gateway is meant, and follows a large amount', async (
 
   await field(page, 'SCU per box').last().fill('7');
   await boxes.last().click();
+  // The field selects its text from a timer, which keys sent at once can overtake.
+  await page.evaluate('new Promise((resume) => setTimeout(resume))');
   await page.keyboard.type('143');
   await expect.poll(counts).toEqual(['31', '9', '143']);
   await page.keyboard.press('Backspace');
