@@ -4,13 +4,19 @@ import { Labelled, useFieldBox } from '@/components/forms/Labelled';
 import { IconButton } from '@/components/ui/Button';
 import { Box } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import { usePreference, type Preference } from '@/lib/db/preferences';
+import {
+  preferenceValue,
+  setPreference,
+  usePreference,
+  type Preference,
+} from '@/lib/db/preferences';
 
 const notes = { label: 'Max legs' };
 
 export function LegsField({ preference }: { preference: Preference<number> }) {
-  const [legs, setLegs] = usePreference(preference);
-  const step = (by: number) => () => void setLegs(legs + by);
+  const [legs] = usePreference(preference);
+  // Read at the press, so that a new figure does not have both buttons drawn again.
+  const step = (by: number) => void setPreference(preference, preferenceValue(preference) + by);
   return (
     <Labelled {...notes}>
       <Box style={[useFieldBox(notes), styles.box]}>
@@ -18,7 +24,7 @@ export function LegsField({ preference }: { preference: Preference<number> }) {
           icon="remove"
           label="Fewer legs"
           disabled={legs <= 1}
-          onPress={step(-1)}
+          onPress={() => step(-1)}
           style={styles.button}
         />
         <Text variant="strong" grow center role="status" aria-label={`Max legs: ${legs}`}>
@@ -28,7 +34,7 @@ export function LegsField({ preference }: { preference: Preference<number> }) {
           icon="add"
           label="More legs"
           disabled={legs >= MAX_LEGS}
-          onPress={step(1)}
+          onPress={() => step(1)}
           style={styles.button}
         />
       </Box>

@@ -5,7 +5,7 @@ import type { KeptList } from '@companion/market/reconcile';
 import { createTravelModel, type TravelModel } from '@companion/rules/travel';
 import type { Commodity, Location, PriceList, TravelTable, Ware } from '@companion/shared/market';
 import { sortedByName } from '@companion/shared/names';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { queries } from '@/lib/queries';
 import { useSampleMode } from '@/lib/settings/sampleMode';
@@ -33,24 +33,22 @@ function useSource() {
   return { source: sample ? 'sample' : 'live', enabled: sample || isUsable(key) } as const;
 }
 
-function useListQuery<Name extends ListName>(name: Name) {
+function useListOptions<Name extends ListName>(name: Name) {
   const { source, enabled } = useSource();
   // Options that keep their identity and have their defaults are not gone through on each draw.
-  const options = useMemo(
+  return useMemo(
     () => queries.defaultQueryOptions({ ...listQuery(source, name), enabled }),
     [name, source, enabled],
   );
-  return useQuery(options);
 }
 
 const SHORT_REPLY: MarketProblem = { kind: 'badReply', flaw: 'short' };
 
 function useMarketList<List>(
   name: MarketList<List>['name'],
-  query: UseQueryResult<KeptList<List>>,
+  options: UseQueryOptions<KeptList<List>>,
 ): MarketList<List> {
-  // The query's result is a new object at each draw, while these keep their identity.
-  const { data, dataUpdatedAt, error, isEnabled, isFetching, refetch } = query;
+  const { data, dataUpdatedAt, error, isEnabled, isFetching, refetch } = useQuery(options);
   return {
     name,
     data: data?.list,
@@ -65,17 +63,17 @@ function useMarketList<List>(
 }
 
 const useList = <Name extends ListName>(name: Name): MarketList<ListOf<Name>> =>
-  useMarketList(name, useListQuery(name));
+  useMarketList(name, useListOptions(name));
 
 /** What one terminal deals in, other than commodities. It is fetched on demand, and not stored. */
 export function useWares(terminal: Location): MarketList<readonly Ware[]> {
   const { source, enabled } = useSource();
-  return useMarketList('wares', useQuery({ ...waresQuery(source, terminal), enabled }));
+  return useMarketList('wares', { ...waresQuery(source, terminal), enabled });
 }
 
 /** Only the data, so that the caller is not drawn again each time a refresh starts or ends. */
 const useListData = <Name extends ListName>(name: Name): ListOf<Name> | undefined =>
-  useListQuery(name).data?.list;
+  useQuery(useListOptions(name)).data?.list;
 
 export const useHulls = () => useList('hulls');
 export const useLocations = () => useList('locations');
