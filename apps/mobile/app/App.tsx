@@ -11,13 +11,23 @@ import { QuestionDialog } from '@/components/layout/QuestionDialog';
 import { ToastBar } from '@/components/layout/ToastBar';
 import { MarketProvider } from '@/components/market/MarketProvider';
 import { useSavedPreference } from '@/lib/db/preferences';
+import { useHaulContracts } from '@/lib/hauling/hooks';
 import { Clock } from '@/lib/hooks/useNow';
+import { useSettled } from '@/lib/hooks/useSettled';
 import { queries } from '@/lib/queries';
 import { onboardedPreference } from '@/lib/settings/general';
 import { Themed } from '@/lib/theme/Themed';
 import { Navigation, type NavigationProps } from './Navigation';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
 import { Startup } from './Startup';
+
+/** Hauling and Controls open on the contracts, which are then at hand for their first frame. */
+function KeptContracts() {
+  useHaulContracts();
+  return null;
+}
+
+const AfterFirstScreen = () => useSettled(null, 500) && <KeptContracts />;
 
 function Screens(props: NavigationProps) {
   const onboarded = useSavedPreference(onboardedPreference);
@@ -30,6 +40,7 @@ function Screens(props: NavigationProps) {
         <Navigation {...props} firstTab={firstTab} />
       </SightingHost>
       <JournalFollower />
+      <AfterFirstScreen />
     </BridgeProvider>
   );
 }
