@@ -25,7 +25,7 @@ type Props = ViewProps & Record<string, unknown>;
 
 function plain(tag: string, className: string, Full: ComponentType) {
   const unstyled = new Made();
-  return ({ allowFontScaling, maxFontSizeMultiplier, ...props }: Props) => {
+  return ({ accessible, allowFontScaling, maxFontSizeMultiplier, ...props }: Props) => {
     const { style, children, onClick, onKeyDown, 'aria-label': label, ...rest } = props;
     if (Object.keys(rest).some((name) => NEEDS_THE_LIBRARY.test(name))) {
       return createElement(Full, props as object);
