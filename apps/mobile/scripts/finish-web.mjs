@@ -20,10 +20,14 @@ await trimFonts(exported(/\.ttf$/), sources);
 
 // Otherwise the fonts would be asked for only once the script has run.
 const page = inApp('dist/web/index.html');
-const links = exported(/\.ttf$/).map((path) => {
-  const href = relative(inApp('dist/web'), path).replaceAll(sep, '/');
-  return `<link rel="preload" href="/${href}" as="font" crossorigin />`;
-});
+const urlOf = (path) => `/${relative(inApp('dist/web'), path).replaceAll(sep, '/')}`;
+const links = [
+  ...exported(/\.ttf$/).map(
+    (path) => `<link rel="preload" href="${urlOf(path)}" as="font" crossorigin />`,
+  ),
+  // For `fetchLaterScripts`, which cannot learn the name from Metro without running the script.
+  `<meta name="gestures-script" content="${urlOf(exported(/gestures-\w+\.js$/)[0])}" />`,
+];
 writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
 
 copyFileSync(inApp('assets/icon.png'), inApp('dist/web/icon.png'));
