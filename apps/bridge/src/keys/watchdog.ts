@@ -7,24 +7,12 @@ import type { Desktop } from './desktop';
 export const WATCHDOG_FLAG = '--key-watchdog';
 
 /**
- * Waits in the watchdog's place, in a fortieth of its memory, and hands it the last line if that
- * names a key. Windows has no such shell: cmd.exe loses lines that it reads from a pipe.
- */
-const SLEEPER = 'while read -r line; do keys=$line; done; [ -z "$keys" ] || echo "$keys" | "$@"';
-
-function watchdogCommand(): string[] {
-  const script = isSea() ? [] : [...process.execArgv, process.argv[1]!];
-  const command = [process.execPath, ...script, WATCHDOG_FLAG];
-  return process.platform === 'win32' ? command : ['/bin/sh', '-c', SLEEPER, 'sh', ...command];
-}
-
-/**
  * A process that is ended by force runs no more code, and the system keeps its keys down. So a
  * second process is told of every key, and lets them up when its input closes.
  */
 export function withWatchdog(desktop: Desktop, onLost: () => void): Desktop {
-  const [program, ...args] = watchdogCommand();
-  const watchdog = spawn(program!, args, {
+  const script = isSea() ? [] : [...process.execArgv, process.argv[1]!];
+  const watchdog = spawn(process.execPath, [...script, WATCHDOG_FLAG], {
     stdio: ['pipe', 'ignore', 'ignore'],
     // Otherwise Windows ends it together with the bridge, as would a signal to the whole group.
     detached: true,
