@@ -5,6 +5,8 @@ import type { SearchSpace } from './search-space';
 /** Each further stock, and each further part, multiplies the bounds that may be needed. */
 const FOLLOWED_STOCKS = 4;
 const PARTS = 6;
+/** On a shorter route, following them costs more than it saves. */
+const LEAST_LEGS = 5;
 
 /** How many parts of its total each followed stock has earned, as one digit each. */
 export type Earned = number;
@@ -50,6 +52,7 @@ export class ScarceStocks {
     const { options, maxLegs } = hops.space;
     // Elsewhere a hop is not worth just one stock's profit, or it is time that loosens the bounds.
     if (options.fill || options.rankBy !== 'profit' || options.maxMinutes !== null) return;
+    if (maxLegs < LEAST_LEGS) return;
     earningsOf(hops)
       .filter(({ load, total }) => total < load * Math.ceil(maxLegs / 2))
       .sort((a, b) => b.load - a.load)
