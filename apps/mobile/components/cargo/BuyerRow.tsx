@@ -2,6 +2,7 @@ import type { Buyer } from '@companion/rules/cargo';
 import { dotted, figure } from '@companion/shared/format';
 import { isLawless, sideOf, type Location } from '@companion/shared/market';
 import { use } from 'react';
+import { StyleSheet } from 'react-native';
 import { PriceAge } from '@/components/market/PriceAge';
 import { OpenSighting } from '@/components/sightings/SightingHost';
 import { FigureLine } from '@/components/ui/FigureLine';
@@ -10,6 +11,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { amountLabel } from '@/lib/sightings/words';
+import { space } from '@/lib/theme/tokens';
 import { LAWLESS_PILL } from '@/lib/trade/badges';
 import { priceLabel } from '@/lib/trade/wording';
 
@@ -32,6 +34,7 @@ export function BuyerRow({ buyer, title, system, scu }: BuyerRowProps) {
       <Touchable
         accessibilityHint="Enter what the kiosk shows"
         onPress={() => openSighting({ terminalId, commodityId, side: 'sell' })}
+        style={styles.row}
       >
         <FigureLine words={<Text variant="label">{title}</Text>}>
           <Text variant="label">{`${priceLabel(price)} each`}</Text>
@@ -55,3 +58,5 @@ export function BuyerRow({ buyer, title, system, scu }: BuyerRowProps) {
     </Box>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.xs } });
