@@ -14,7 +14,7 @@ import { IconButton } from '@/components/ui/Button';
 import { NoMatches } from '@/components/ui/EmptyView';
 import { Box } from '@/components/ui/Flex';
 import { useFlyTo } from '@/lib/nav/useFlyTo';
-import type { TreeState } from '@/lib/nav/useLocationTree';
+import { searchOf, type TreeState } from '@/lib/nav/useLocationTree';
 import { kindLabel } from '@/lib/nav/words';
 import { space } from '@/lib/theme/tokens';
 
@@ -69,7 +69,12 @@ export function LocationTree({ atlas, tree }: { atlas: Atlas; tree: TreeState })
   return (
     <>
       <Inset>
-        <SearchField label="Search the map" value={tree.typed} onChangeText={tree.setTyped} />
+        <SearchField
+          label="Search the map"
+          value={tree.typed}
+          onChangeText={tree.setTyped}
+          onFocus={() => searchOf(atlas)}
+        />
       </Inset>
       <ItemList
         ref={list}

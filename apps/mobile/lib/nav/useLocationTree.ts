@@ -4,7 +4,7 @@ import { searchOver } from '@companion/shared/search';
 import { useState } from 'react';
 import { oncePer } from '@/lib/market/hooks';
 
-const searchOf = oncePer((atlas: Atlas) =>
+export const searchOf = oncePer((atlas: Atlas) =>
   searchOver(atlas.all, (each) => locationText(atlas, each)),
 );
 
