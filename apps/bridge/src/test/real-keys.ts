@@ -128,6 +128,8 @@ export function itSendsRealKeys(setUp, names) {
     // To a new bridge, this is a key that the last one may have left down.
     await scene.bridge.restart();
     await shows(`down ${names.lshift}`, ...tap('x'), `up ${names.lshift}`);
+    // Under Wine the dead link may stay open, and look alive until its heartbeats run out.
+    scene.client.connect(scene.pairing);
   });
 
   return { scene, shows, press };
