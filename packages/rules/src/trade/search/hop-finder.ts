@@ -58,7 +58,6 @@ export function worthOf(
 /** Finds the hops from a terminal that are worth looking at, without listing the others. */
 export abstract class HopFinder {
   protected readonly timed: boolean;
-  private readonly leastMinutes: number[][] = [];
 
   constructor(
     readonly space: SearchSpace,
@@ -66,13 +65,6 @@ export abstract class HopFinder {
     readonly hold: CargoHold,
   ) {
     this.timed = space.maxMinutes < Infinity || space.options.rankBy === 'profitPerHour';
-  }
-
-  /** By buyer, the minutes of a hop with no cargo. The caller fills in those that it needs. */
-  protected leastMinutesFrom(from: number): number[] {
-    return (this.leastMinutes[from] ??= new Array(
-      this.timed ? this.space.index.terminals.length : 0,
-    ));
   }
 
   /** Visits at least the hops whose worth, with the bound on the rest, is over the threshold. */

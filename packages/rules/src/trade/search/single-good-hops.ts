@@ -5,6 +5,9 @@ const STEPS = { scan: 10, offer: 5, load: 4, forecast: 6, flight: 2, handling: 7
 
 /** Goes down each good's bids by price, and stops where none that is left could be enough. */
 export class SingleGoodHops extends HopFinder {
+  /** By seller and buyer: the minutes of a hop with no cargo, filled in as they are needed. */
+  private readonly leastMinutes: number[][] = [];
+
   scan(
     { terminal: from, cash, minutesLeft }: Position,
     outlook: Outlook,
@@ -14,7 +17,7 @@ export class SingleGoodHops extends HopFinder {
     const { hold, space, timed } = this;
     const { supply, forecast, rate, partLoads, rest } = outlook;
     const { richest, richestBelow, poorer, minutesStep, cashLevels } = rest;
-    const leastMinutes = this.leastMinutesFrom(from);
+    const leastMinutes = (this.leastMinutes[from] ??= new Array(timed ? richest.length : 0));
     const offers = space.graph.offersAt[from]!;
     const leastCharge = rate * BOTH_KIOSKS_MINUTES;
     let steps = STEPS.scan + STEPS.offer * offers.length;
