@@ -32,8 +32,7 @@ export function useWarning(flight: Flight): Remark | null {
   const targetId = useJournal(({ events }) => locate(quantumTarget(events)));
   if (!atlas || !travel || !fuelStops) return null;
 
-  const hulls = hold?.hulls ?? [hold];
-  const drive = shortestDrive(ships.filter(({ id }) => hulls.some((hull) => hull?.shipId === id)));
+  const drive = shortestDrive(hold, ships);
   const around = { byId: atlas.byId, travel, fuelStops, drive, hereId };
   const flownIds = visit?.flownIds ?? [];
   const reached = flownIds.length + course.reached;

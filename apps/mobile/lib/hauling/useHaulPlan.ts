@@ -46,7 +46,7 @@ export function useHaulRequest(haul: Haul | undefined, hold: Hold | null): HaulR
   // Apart from the haul, so that what the fuel planner has learnt outlasts a tick.
   const carriers = useMemo(() => {
     const hulls = free ? (free.hulls?.length ? free.hulls : [free]) : [];
-    const drive = shortestDrive(ships.filter(({ id }) => hulls.some((hull) => hull.shipId === id)));
+    const drive = shortestDrive(free, ships);
     const planFuel = drive && travel && fuelStops && fuelPlanner(travel, fuelStops, drive);
     return { hulls, planFuel: planFuel ?? undefined };
   }, [free, ships, travel, fuelStops]);

@@ -156,9 +156,11 @@ describe('the tank’s range', () => {
   });
 
   test('of a fleet is that of its shortest-ranged ship whose figures are known', () => {
-    const ship = (fuelQuantumCapacity, fuelPerGm) => ({ fuelQuantumCapacity, fuelPerGm });
-    const fleet = [ship(2, 0.01), ship(null, 1), ship(3, 0.03)];
-    expect(shortestDrive(fleet)).toEqual({ tankScu: 3, scuPerGm: 0.03 });
+    const ship = (id, fuelQuantumCapacity, fuelPerGm) => ({ id, fuelQuantumCapacity, fuelPerGm });
+    const fleet = [ship('a', 2, 0.01), ship('b', null, 1), ship('c', 3, 0.03)];
+    const hulls = fleet.map(({ id }) => ({ shipId: id }));
+    expect(shortestDrive({ hulls }, fleet)).toEqual({ tankScu: 3, scuPerGm: 0.03 });
+    expect(shortestDrive({ shipId: 'a' }, fleet)).toEqual({ tankScu: 2, scuPerGm: 0.01 });
   });
 });
 

@@ -1,4 +1,4 @@
-import type { OwnedShip } from '@companion/shared/fleet';
+import type { Hold, OwnedShip } from '@companion/shared/fleet';
 import type { TravelModel, TravelStep, Trip } from '../travel';
 import type { FuelStops } from './fuel-stops';
 
@@ -33,11 +33,14 @@ interface Flight {
   spareGm?: number;
 }
 
-/** Ships that fly together stop when the one with the shortest known range must. */
+/** Of the ships that make up a hold, since they all stop when the shortest known range must. */
 export function shortestDrive(
-  ships: readonly Pick<OwnedShip, 'fuelQuantumCapacity' | 'fuelPerGm'>[],
+  hold: Hold | null | undefined,
+  ships: readonly OwnedShip[],
 ): QuantumDrive | undefined {
+  const hulls = hold ? (hold.hulls ?? [hold]) : [];
   return ships
+    .filter(({ id }) => hulls.some(({ shipId }) => shipId === id))
     .flatMap(({ fuelQuantumCapacity: tankScu, fuelPerGm: scuPerGm }) =>
       tankScu && scuPerGm ? { tankScu, scuPerGm } : [],
     )
